@@ -1,0 +1,81 @@
+"""Access tokens, and the dependencies that resolve one to its user."""
+
+from datetime import timedelta
+from typing import Annotated
+from uuid import UUID
+
+import jwt
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.accounts.models import User
+from aglow.clock import get_now
+from aglow.context import Context, DatabaseSession
+from aglow.errors import ApiError
+from aglow.settings import Settings
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+ACCESS_TOKEN_AUDIENCE = "aglow:access"
+TOKEN_ALGORITHM = "HS256"
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(401, "unauthorized", message, headers={"WWW-Authenticate": "Bearer"})
+
+
+def create_access_token(settings: Settings, user: User) -> str:
+    claims = {
+        "sub": str(user.id),
+        "ver": user.token_version,
+        "aud": ACCESS_TOKEN_AUDIENCE,
+        "exp": get_now() + ACCESS_TOKEN_LIFETIME,
+    }
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+async def authenticate_user(
+    settings: Settings, session: AsyncSession, access_token: str | None, *, lock_row: bool = False
+) -> User:
+    if access_token is None:
+        raise UnauthorizedError("the Authorization header has no bearer token")
+    try:
+        claims = jwt.decode(
+            access_token,
+            settings.secret_key.get_secret_value(),
+            [TOKEN_ALGORITHM],
+            audience=ACCESS_TOKEN_AUDIENCE,
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("the access token is invalid or expired") from error
+    # FOR NO KEY UPDATE: other transactions can still insert rows that reference the user.
+    lock_options = {"key_share": True} if lock_row else None
+    user = await session.get(User, UUID(claims["sub"]), with_for_update=lock_options)
+    if user is None or user.token_version != claims["ver"]:
+        raise UnauthorizedError("the access token is revoked")
+    return user
+
+
+async def get_current_user(
+    context: Context, session: DatabaseSession, credentials: BearerCredentials
+) -> User:
+    access_token = credentials.credentials if credentials else None
+    return await authenticate_user(context.dependencies.settings, session, access_token)
+
+
+async def lock_current_user(
+    context: Context, session: DatabaseSession, credentials: BearerCredentials
+) -> User:
+    access_token = credentials.credentials if credentials else None
+    settings = context.dependencies.settings
+    return await authenticate_user(settings, session, access_token, lock_row=True)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+# Holds the user's row lock until commit, which serialises that user's writes.
+LockedUser = Annotated[User, Depends(lock_current_user)]

@@ -1,0 +1,14 @@
+"""The collaborators that an entry point passes to the API and to the worker."""
+
+from dataclasses import dataclass
+
+from aglow.mail import Mailer
+from aglow.settings import Settings
+from aglow.storage import PhotoStore
+
+
+@dataclass(frozen=True)
+class Dependencies:
+    settings: Settings
+    photo_store: PhotoStore
+    mailer: Mailer

@@ -1,0 +1,73 @@
+"""Background job plumbing.
+
+A job is a function `job(context, *ids)`. PostgreSQL holds the state; a message only triggers
+work and may be lost or repeated, so jobs are idempotent and periodic jobs republish stale work.
+"""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Concatenate
+
+import structlog
+from celery import Celery
+from kombu.exceptions import OperationalError
+from redis import Redis
+from sqlalchemy.orm import Session, sessionmaker
+
+from aglow.database import create_sync_engine
+from aglow.dependencies import Dependencies
+from aglow.settings import Settings
+
+logger = structlog.get_logger()
+
+Job = Callable[Concatenate["JobContext", ...], None]
+
+
+def create_celery_app(settings: Settings) -> Celery:
+    app = Celery("aglow", broker=settings.redis_url)
+    app.conf.update(
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            "socket_connect_timeout": 2,
+        },
+        task_acks_late=True,
+        task_ignore_result=True,
+        task_publish_retry_policy={"max_retries": 1},
+        task_reject_on_worker_lost=True,
+        worker_prefetch_multiplier=1,
+    )
+    return app
+
+
+class JobQueue:
+    def __init__(self, settings: Settings) -> None:
+        self._celery_app = create_celery_app(settings)
+
+    def publish(self, job: Job, *arguments: str) -> None:
+        """Queue `job`. Blocks on Redis; call it after the commit that it depends on."""
+        try:
+            self._celery_app.send_task(job.__name__, arguments, argsrepr="()")
+        except OperationalError:
+            logger.warning("job_publish_failed", job=job.__name__)
+
+
+@dataclass(frozen=True)
+class JobContext:
+    dependencies: Dependencies
+    create_session: sessionmaker[Session]
+    redis: Redis
+    job_queue: JobQueue
+
+
+def create_job_context(dependencies: Dependencies) -> JobContext:
+    settings = dependencies.settings
+    return JobContext(
+        dependencies=dependencies,
+        create_session=sessionmaker(
+            create_sync_engine(settings.database_url), expire_on_commit=False
+        ),
+        redis=Redis.from_url(settings.redis_url),
+        job_queue=JobQueue(settings),
+    )

@@ -1,0 +1,29 @@
+"""Builds the production dependencies from the environment."""
+
+from aglow.dependencies import Dependencies
+from aglow.mail import SmtpMailer
+from aglow.settings import ProductionSettings
+from aglow.storage import S3PhotoStore
+
+
+def create_production_dependencies() -> Dependencies:
+    settings = ProductionSettings()
+    return Dependencies(
+        settings=settings,
+        photo_store=S3PhotoStore(
+            endpoint_url=settings.s3_endpoint_url,
+            public_endpoint_url=settings.s3_public_endpoint_url or settings.s3_endpoint_url,
+            region=settings.s3_region,
+            bucket=settings.s3_bucket,
+            access_key_id=settings.s3_access_key_id,
+            secret_access_key=settings.s3_secret_access_key.get_secret_value(),
+        ),
+        mailer=SmtpMailer(
+            host=settings.smtp_host,
+            port=settings.smtp_port,
+            sender=settings.mail_sender,
+            use_starttls=settings.smtp_starttls,
+            username=settings.smtp_username,
+            password=settings.smtp_password.get_secret_value() if settings.smtp_password else "",
+        ),
+    )

@@ -1,0 +1,11 @@
+"""Every router of the API."""
+
+from aglow import health
+from aglow.accounts import profile_routes
+from aglow.usage import routes as usage_routes
+
+ROUTERS = [
+    health.router,
+    profile_routes.router,
+    usage_routes.router,
+]

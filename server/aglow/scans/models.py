@@ -1,0 +1,34 @@
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aglow.clock import get_now
+from aglow.database import Base
+
+
+class Scan(Base):
+    __tablename__ = "scans"
+    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    photo_path: Mapped[str]
+    status: Mapped[str]
+    error_reason: Mapped[str | None]
+    # The date of the DailyUsage row that this scan was charged to.
+    usage_date: Mapped[date]
+    analysis_version: Mapped[int | None]
+    face_shape: Mapped[str | None]
+    skin_clarity: Mapped[int | None]
+    jawline: Mapped[int | None]
+    symmetry: Mapped[int | None]
+    potential_score: Mapped[int | None]
+    improvements: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    geometry: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    change_thresholds: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+    updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)

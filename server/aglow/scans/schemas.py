@@ -1,0 +1,33 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Literal
+from uuid import UUID
+
+from aglow.analysis.interface import RejectionReason
+from aglow.analysis.schemas import ChangeThresholds, FaceGeometry, FaceShape, Improvement
+from aglow.schemas import ApiModel
+
+
+class ScanStatus(StrEnum):
+    PENDING = "pending"
+    ANALYSING = "analysing"
+    DONE = "done"
+    FAILED = "failed"
+    REJECTED = "rejected"
+
+
+class ScanResponse(ApiModel):
+    id: UUID
+    status: ScanStatus
+    error_reason: RejectionReason | Literal["analysis_failed"] | None
+    photo_url: str | None
+    analysis_version: int | None
+    face_shape: FaceShape | None
+    skin_clarity: int | None
+    jawline: int | None
+    symmetry: int | None
+    potential_score: int | None
+    improvements: list[Improvement]
+    geometry: FaceGeometry | None
+    change_thresholds: ChangeThresholds | None
+    created_at: datetime

@@ -1,0 +1,58 @@
+"""Settings, read from environment variables with the upper-case field names."""
+
+from pathlib import Path
+
+from pydantic import SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+DEFAULT_MODELS_DIRECTORY = Path(__file__).resolve().parent.parent / "models"
+MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "secret", "development")
+
+
+class Settings(BaseSettings):
+    """Settings that the production and development entry points share."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    redis_url: str
+    redis_key_prefix: str = "aglow"
+    secret_key: SecretStr
+    database_pool_size: int = 20
+    models_directory: Path = DEFAULT_MODELS_DIRECTORY
+
+    logins_per_address_per_hour: int = 60
+    signups_per_address_per_hour: int = 10
+
+
+class ProductionSettings(Settings):
+    s3_endpoint_url: str
+    s3_public_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    s3_bucket: str
+    s3_access_key_id: str
+    s3_secret_access_key: SecretStr
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_starttls: bool = True
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_placeholder_secret(cls, secret_key: SecretStr) -> SecretStr:
+        value = secret_key.get_secret_value()
+        if (
+            len(value) < MIN_SECRET_KEY_LENGTH
+            or len(set(value)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
+            or any(marker in value.lower() for marker in PLACEHOLDER_MARKERS)
+        ):
+            raise ValueError(
+                f"SECRET_KEY must be a random value of at least {MIN_SECRET_KEY_LENGTH} "
+                "characters; generate one with `openssl rand -hex 32`"
+            )
+        return secret_key

@@ -1,0 +1,76 @@
+"""Photo storage. Methods other than `create_signed_url` block on I/O."""
+
+from typing import Protocol
+from uuid import UUID
+
+import boto3
+from botocore.config import Config
+
+SIGNED_URL_LIFETIME_SECONDS = 900
+
+
+class PhotoStore(Protocol):
+    def put(self, key: str, jpeg: bytes) -> None: ...
+
+    def get(self, key: str) -> bytes:
+        """Return the photo, or raise FileNotFoundError."""
+
+    def delete(self, key: str) -> None:
+        """Delete the photo; a missing `key` is not an error."""
+
+    def list_keys(self, prefix: str) -> list[str]: ...
+
+    def create_signed_url(self, key: str) -> str:
+        """Return an expiring URL: absolute, or a path on the API's own origin."""
+
+
+def get_user_photo_prefix(user_id: UUID) -> str:
+    return f"photos/{user_id}/"
+
+
+class S3PhotoStore:
+    def __init__(
+        self,
+        *,
+        endpoint_url: str,
+        public_endpoint_url: str,
+        region: str,
+        bucket: str,
+        access_key_id: str,
+        secret_access_key: str,
+    ) -> None:
+        session = boto3.Session(access_key_id, secret_access_key, region_name=region)
+        config = Config(
+            signature_version="s3v4",
+            s3={"addressing_style": "path"},
+            connect_timeout=3,
+            read_timeout=10,
+            retries={"total_max_attempts": 2},
+        )
+        self._bucket = bucket
+        self._client = session.client("s3", endpoint_url=endpoint_url, config=config)
+        # A signature covers the host, so URLs are signed for the address that phones use.
+        self._signing_client = session.client("s3", endpoint_url=public_endpoint_url, config=config)
+
+    def put(self, key: str, jpeg: bytes) -> None:
+        self._client.put_object(Bucket=self._bucket, Key=key, Body=jpeg, ContentType="image/jpeg")
+
+    def get(self, key: str) -> bytes:
+        try:
+            return bytes(self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read())
+        except self._client.exceptions.NoSuchKey as error:
+            raise FileNotFoundError(key) from error
+
+    def delete(self, key: str) -> None:
+        self._client.delete_object(Bucket=self._bucket, Key=key)
+
+    def list_keys(self, prefix: str) -> list[str]:
+        paginator = self._client.get_paginator("list_objects_v2")
+        pages = paginator.paginate(Bucket=self._bucket, Prefix=prefix)
+        return [item["Key"] for page in pages for item in page.get("Contents", [])]
+
+    def create_signed_url(self, key: str) -> str:
+        url: str = self._signing_client.generate_presigned_url(
+            "get_object", {"Bucket": self._bucket, "Key": key}, SIGNED_URL_LIFETIME_SECONDS
+        )
+        return url

@@ -1,0 +1,82 @@
+"""Scan and chat quotas. Callers that spend quota hold the user's row lock."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.accounts.models import User
+from aglow.clock import get_local_midnight, get_local_today, get_now
+from aglow.usage.models import DailyUsage
+from aglow.usage.schemas import UsageResponse
+
+FREE_CHAT_LIMIT = 10
+PREMIUM_CHAT_LIMIT = 200
+FREE_SCAN_LIMIT = 1
+FREE_SCAN_INTERVAL = timedelta(days=7)
+PREMIUM_SCAN_LIMIT = 3
+ONE_DAY = timedelta(days=1)
+
+
+def get_chat_limit(user: User) -> int:
+    return PREMIUM_CHAT_LIMIT if user.is_premium else FREE_CHAT_LIMIT
+
+
+async def get_current_usage(session: AsyncSession, user: User) -> DailyUsage:
+    """Return the current day's counters; add them to `session` to store a change."""
+    latest = await session.scalar(
+        select(DailyUsage)
+        .where(DailyUsage.user_id == user.id)
+        .order_by(DailyUsage.date.desc())
+        .limit(1)
+    )
+    if latest is not None and get_now() < latest.resets_at:
+        return latest
+    usage_date = get_local_today(user.time_zone)
+    if latest is not None:
+        # After a move west the local date can still be one that was already used.
+        usage_date = max(usage_date, latest.date + ONE_DAY)
+    return DailyUsage(
+        user_id=user.id,
+        date=usage_date,
+        resets_at=get_local_midnight(usage_date + ONE_DAY, user.time_zone),
+        chat_count=0,
+        scan_count=0,
+        scan_attempt_count=0,
+    )
+
+
+async def get_next_scan_time(
+    session: AsyncSession, user: User, usage: DailyUsage
+) -> datetime | None:
+    """Return when the next scan opens, or None if one is available now."""
+    if user.is_premium:
+        return usage.resets_at if usage.scan_count >= PREMIUM_SCAN_LIMIT else None
+    last_scan_date = await session.scalar(
+        select(DailyUsage.date)
+        .where(
+            DailyUsage.user_id == user.id,
+            DailyUsage.date > usage.date - FREE_SCAN_INTERVAL,
+            DailyUsage.scan_count > 0,
+        )
+        .order_by(DailyUsage.date.desc())
+        .limit(1)
+    )
+    if last_scan_date is None:
+        return None
+    opens_at = get_local_midnight(last_scan_date + FREE_SCAN_INTERVAL, user.time_zone)
+    return max(opens_at, usage.resets_at)
+
+
+async def summarise_usage(session: AsyncSession, user: User) -> UsageResponse:
+    usage = await get_current_usage(session, user)
+    next_scan_at = await get_next_scan_time(session, user, usage)
+    scan_limit = PREMIUM_SCAN_LIMIT if user.is_premium else FREE_SCAN_LIMIT
+    return UsageResponse(
+        scan_limit=scan_limit,
+        scans_left=0 if next_scan_at else scan_limit - usage.scan_count,
+        next_scan_at=next_scan_at,
+        chat_limit=get_chat_limit(user),
+        chat_messages_left=max(0, get_chat_limit(user) - usage.chat_count),
+        chat_resets_at=usage.resets_at,
+    )

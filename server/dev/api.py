@@ -1,0 +1,35 @@
+"""Development API entry point: `python -m dev.api`."""
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from aglow.app import create_app
+from aglow.logs import configure_logging
+from dev.dependencies import create_dev_dependencies, create_photo_store
+from dev.settings import DevSettings
+
+
+def create_dev_app(settings: DevSettings) -> FastAPI:
+    app = create_app(create_dev_dependencies(settings))
+    app.include_router(create_photo_store(settings).create_router())
+    # The browser preview is served from another port.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["*"],
+    )
+    return app
+
+
+def main() -> None:
+    configure_logging()
+    settings = DevSettings()
+    app = create_dev_app(settings)
+    uvicorn.run(app, host=settings.api_host, port=settings.api_port, log_level="warning")
+
+
+if __name__ == "__main__":
+    main()

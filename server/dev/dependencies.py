@@ -1,0 +1,19 @@
+"""Builds the development dependencies: real services, with stand-ins for the hosted ones."""
+
+from aglow.dependencies import Dependencies
+from dev.mailer import PrintingMailer
+from dev.photo_store import DirectoryPhotoStore
+from dev.settings import DevSettings
+
+
+def create_photo_store(settings: DevSettings) -> DirectoryPhotoStore:
+    return DirectoryPhotoStore(settings.data_directory, settings.secret_key.get_secret_value())
+
+
+def create_dev_dependencies(settings: DevSettings | None = None) -> Dependencies:
+    settings = settings or DevSettings()
+    return Dependencies(
+        settings=settings,
+        photo_store=create_photo_store(settings),
+        mailer=PrintingMailer(settings.data_directory / "mail"),
+    )

@@ -1,0 +1,20 @@
+"""Writes the files that the app derives from the server: `python -m dev.generate`."""
+
+import json
+from pathlib import Path
+
+from aglow.app import create_app
+from dev.dependencies import create_dev_dependencies
+from dev.settings import SERVER_DIRECTORY
+
+
+def write_json(path: Path, content: object) -> None:
+    path.write_text(json.dumps(content, indent=2, ensure_ascii=False) + "\n", encoding="utf-8")
+
+
+def main() -> None:
+    write_json(SERVER_DIRECTORY / "openapi.json", create_app(create_dev_dependencies()).openapi())
+
+
+if __name__ == "__main__":
+    main()

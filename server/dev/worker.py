@@ -1,0 +1,7 @@
+"""Development worker entry point: `python -m dev.worker`."""
+
+from aglow.worker import run_worker
+from dev.dependencies import create_dev_dependencies
+
+if __name__ == "__main__":
+    run_worker(create_dev_dependencies, concurrency=2)

@@ -1,0 +1,11 @@
+from aglow.jobs import JobQueue
+
+
+class RecordingJobQueue(JobQueue):
+    """Holds published jobs until a test runs them."""
+
+    def __init__(self):
+        self.pending = []
+
+    def publish(self, job, *arguments):
+        self.pending.append((job, arguments))

@@ -1,0 +1,212 @@
+import type { ComponentType, ReactNode, Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export type Unsubscribe = () => void;
+
+/** What the face detector saw in one camera frame. */
+export interface CameraReading {
+  faceCount: number;
+  /** The largest face. Its width is a fraction of the upright frame's width. */
+  largestFace: { width: number; yawDegrees: number; pitchDegrees: number } | null;
+  /** The luma, 0 to 1, of the frame's bright parts, so that skin tone does not lower it. */
+  sceneBrightness: number;
+}
+
+export interface CameraHandle {
+  /** Resolves to the URI of a temporary photo. */
+  capturePhoto(): Promise<string>;
+}
+
+export interface CameraViewProps {
+  ref?: Ref<CameraHandle>;
+  isActive: boolean;
+  onReading(reading: CameraReading): void;
+  onError(error: Error): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface PagerHandle {
+  setPage(index: number): void;
+}
+
+export interface PagerViewProps {
+  ref?: Ref<PagerHandle>;
+  onPageChange(index: number): void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export interface GradientViewProps {
+  colors: readonly string[];
+  /** Fractions of the view's size. */
+  start: { x: number; y: number };
+  end: { x: number; y: number };
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface TimePickerViewProps {
+  label: string;
+  /** "HH:MM" */
+  value: string;
+  onChange(value: string): void;
+}
+
+/** `denied` can still be requested; `blocked` can only be changed in the system settings. */
+export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'unavailable';
+
+export interface Permission {
+  check(): Promise<PermissionStatus>;
+  request(): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+export interface PhotoTools {
+  /** Resolves to a temporary URI, or null when the member cancels. */
+  pickFromGallery(): Promise<string | null>;
+  /** Resolves to the URI of an upright JPEG, at most 1024 px on its long side, at quality 0.8. */
+  resizeForUpload(uri: string): Promise<string>;
+  /** Resolves to each face's width as a fraction of the width of a resized photo. */
+  detectFaceWidths(uri: string): Promise<number[]>;
+}
+
+/** Photos are addressed by file name, because the iOS container path changes on update. */
+export interface PhotoFiles {
+  save(sourceUri: string, fileName: string): Promise<void>;
+  /** Resolves to null when the file does not exist. */
+  getUri(fileName: string): Promise<string | null>;
+  appendToForm(form: FormData, fieldName: string, fileName: string): Promise<void>;
+  remove(fileName: string): Promise<void>;
+  removeAll(): Promise<void>;
+}
+
+export interface FileSharing {
+  /** Downloads `url` to a temporary file, offers it in the share sheet, then deletes it. */
+  shareDownload(url: string, headers: Record<string, string>, fileName: string): Promise<void>;
+}
+
+export interface SecretStorage {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type SqlValue = string | number | null;
+export type SqlStatement = [sql: string, parameters?: SqlValue[]];
+
+/** Android 8 ships SQLite 3.18, so statements use no UPSERT, JSON or window functions. */
+export interface SqlDatabase {
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  /** Applies all of `statements` or none. */
+  executeBatch(statements: SqlStatement[]): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state, then on each change. Unknown counts as online. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface Haptics {
+  playLight(): void;
+  playSuccess(): void;
+}
+
+export interface ScreenWakeLock {
+  acquire(): void;
+  release(): void;
+}
+
+export interface DeviceLocale {
+  getTimeZone(): string;
+  /** An ISO 3166-1 alpha-2 code. */
+  getRegion(): string;
+}
+
+export interface ScheduledNotification {
+  id: string;
+  title: string;
+  body: string;
+  timestamp: number;
+}
+
+export interface Notifications {
+  permission: Permission;
+  /** Replaces every scheduled notification with these one-off notifications. */
+  replaceAll(notifications: ScheduledNotification[]): Promise<void>;
+  subscribeToPress(listener: () => void): Unsubscribe;
+}
+
+export type StoreName = 'apple' | 'google';
+
+export interface Offer {
+  id: string;
+  period: 'month' | 'year';
+  /** Formatted by the store, in the member's currency. */
+  displayPrice: string;
+  price: number;
+}
+
+export interface StorePurchase {
+  store: StoreName;
+  transactionId: string;
+  receipt: string;
+}
+
+export type PurchaseOutcome =
+  | { status: 'purchased'; purchase: StorePurchase }
+  | { status: 'pending' | 'cancelled' | 'alreadyOwned' };
+
+export interface Billing {
+  getOffers(): Promise<Offer[]>;
+  /** `userId` becomes the purchase's account token. Rejects when the store fails. */
+  purchase(offerId: string, userId: string): Promise<PurchaseOutcome>;
+  /** Asks the store for the account's purchases; it may show a store sign-in. */
+  restore(): Promise<StorePurchase[]>;
+  /** Purchases that the server may not have recorded: approved later, renewed or interrupted. */
+  getUnfinishedPurchases(): Promise<StorePurchase[]>;
+  /** Call only after the server has recorded `purchase`. */
+  finish(purchase: StorePurchase): Promise<void>;
+  openSubscriptionSettings(): Promise<void>;
+}
+
+export interface IdentityCredential {
+  identityToken: string;
+  /** The raw nonce. Apple's token carries its SHA-256 in hex; Google's carries it unchanged. */
+  nonce: string;
+  /** Apple only. */
+  authorizationCode?: string;
+}
+
+export interface IdentityProvider {
+  /** Resolves to null when the member cancels. */
+  signIn(): Promise<IdentityCredential | null>;
+}
+
+/** Everything that needs a native library. An entry point passes these to `App`. */
+export interface DeviceAdapters {
+  CameraView: ComponentType<CameraViewProps>;
+  PagerView: ComponentType<PagerViewProps>;
+  GradientView: ComponentType<GradientViewProps>;
+  TimePickerView: ComponentType<TimePickerViewProps>;
+  billing: Billing;
+  cameraPermission: Permission;
+  database: SqlDatabase;
+  fileSharing: FileSharing;
+  haptics: Haptics;
+  /** A provider that this build or platform lacks is absent. */
+  identityProviders: { apple?: IdentityProvider; google?: IdentityProvider };
+  keyValueStorage: KeyValueStorage;
+  locale: DeviceLocale;
+  network: NetworkMonitor;
+  notifications: Notifications;
+  photoFiles: PhotoFiles;
+  photoTools: PhotoTools;
+  screenWakeLock: ScreenWakeLock;
+  secretStorage: SecretStorage;
+}

@@ -2,10 +2,12 @@
 
 from aglow import health
 from aglow.accounts import profile_routes
+from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
 ROUTERS = [
     health.router,
     profile_routes.router,
+    scan_routes.router,
     usage_routes.router,
 ]

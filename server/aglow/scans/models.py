@@ -12,15 +12,20 @@ from aglow.database import Base
 
 class Scan(Base):
     __tablename__ = "scans"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "updated_at", postgresql_where="status IN ('pending', 'analysing')"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
-    photo_path: Mapped[str]
+    # Null for a failed or rejected scan, whose photo is not kept.
+    photo_path: Mapped[str | None]
     status: Mapped[str]
     error_reason: Mapped[str | None]
     # The date of the DailyUsage row that this scan was charged to.
     usage_date: Mapped[date]
+    analysis_start_count: Mapped[int] = mapped_column(server_default="0")
     analysis_version: Mapped[int | None]
     face_shape: Mapped[str | None]
     skin_clarity: Mapped[int | None]
@@ -32,3 +37,15 @@ class Scan(Base):
     change_thresholds: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)
+
+
+class PhotoDeletion(Base):
+    """A storage key that no scan references and that a job deletes at `due_at`.
+
+    It has no foreign key, because it must outlive its scan and its user.
+    """
+
+    __tablename__ = "photo_deletions"
+
+    photo_path: Mapped[str] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime] = mapped_column(index=True)

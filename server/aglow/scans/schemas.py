@@ -3,6 +3,8 @@ from enum import StrEnum
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from aglow.analysis.interface import RejectionReason
 from aglow.analysis.schemas import ChangeThresholds, FaceGeometry, FaceShape, Improvement
 from aglow.schemas import ApiModel
@@ -16,11 +18,14 @@ class ScanStatus(StrEnum):
     REJECTED = "rejected"
 
 
+UNFINISHED_STATUSES = (ScanStatus.PENDING, ScanStatus.ANALYSING)
+
+
 class ScanResponse(ApiModel):
     id: UUID
     status: ScanStatus
     error_reason: RejectionReason | Literal["analysis_failed"] | None
-    photo_url: str | None
+    photo_url: str | None = None
     analysis_version: int | None
     face_shape: FaceShape | None
     skin_clarity: int | None
@@ -31,3 +36,7 @@ class ScanResponse(ApiModel):
     geometry: FaceGeometry | None
     change_thresholds: ChangeThresholds | None
     created_at: datetime
+
+
+class ScanIdsResponse(ApiModel):
+    ids: list[str] = Field(description="The id of every scan with the status `done`.")

@@ -1,12 +1,15 @@
 """Scan and chat quotas. Callers that spend quota hold the user's row lock."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from aglow.accounts.models import User
 from aglow.clock import get_local_midnight, get_local_today, get_now
+from aglow.errors import ApiError
 from aglow.usage.models import DailyUsage
 from aglow.usage.schemas import UsageResponse
 
@@ -15,6 +18,7 @@ PREMIUM_CHAT_LIMIT = 200
 FREE_SCAN_LIMIT = 1
 FREE_SCAN_INTERVAL = timedelta(days=7)
 PREMIUM_SCAN_LIMIT = 3
+SCAN_ATTEMPT_LIMIT = 20
 ONE_DAY = timedelta(days=1)
 
 
@@ -66,6 +70,36 @@ async def get_next_scan_time(
         return None
     opens_at = get_local_midnight(last_scan_date + FREE_SCAN_INTERVAL, user.time_zone)
     return max(opens_at, usage.resets_at)
+
+
+async def check_scan_quota(session: AsyncSession, user: User) -> DailyUsage:
+    """Return the current day's counters, or raise 429 if `user` cannot scan now."""
+    usage = await get_current_usage(session, user)
+    next_scan_at = await get_next_scan_time(session, user, usage)
+    if next_scan_at is not None:
+        raise ApiError(429, "scan_limit", f"the next scan opens at {next_scan_at.isoformat()}")
+    if usage.scan_attempt_count >= SCAN_ATTEMPT_LIMIT:
+        message = f"more than {SCAN_ATTEMPT_LIMIT} scan attempts in one day"
+        raise ApiError(429, "scan_attempt_limit", message)
+    return usage
+
+
+async def charge_scan(session: AsyncSession, user: User) -> date:
+    """Spend one scan and one attempt, and return the date that they were charged to."""
+    usage = await check_scan_quota(session, user)
+    usage.scan_count += 1
+    usage.scan_attempt_count += 1
+    session.add(usage)
+    return usage.date
+
+
+def refund_scan(session: Session, user_id: UUID, usage_date: date) -> None:
+    """Give back the scan charged to `usage_date`. The attempt stays spent."""
+    session.execute(
+        update(DailyUsage)
+        .where(DailyUsage.user_id == user_id, DailyUsage.date == usage_date)
+        .values(scan_count=DailyUsage.scan_count - 1)
+    )
 
 
 async def summarise_usage(session: AsyncSession, user: User) -> UsageResponse:

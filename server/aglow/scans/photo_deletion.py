@@ -1,0 +1,28 @@
+"""Deletes photos that no scan references.
+
+Storage and PostgreSQL share no transaction. The transaction that drops a reference therefore
+also inserts a `PhotoDeletion` row, which stays until storage has confirmed the deletion.
+"""
+
+from sqlalchemy import select
+
+from aglow.clock import get_now
+from aglow.jobs import JobContext
+from aglow.scans.models import PhotoDeletion
+
+BATCH_SIZE = 100
+
+
+def delete_due_photos(context: JobContext) -> None:
+    with context.create_session.begin() as session:
+        deletions = session.scalars(
+            select(PhotoDeletion)
+            .where(PhotoDeletion.due_at <= get_now())
+            .limit(BATCH_SIZE)
+            .with_for_update(skip_locked=True)
+        ).all()
+        for deletion in deletions:
+            context.dependencies.photo_store.delete(deletion.photo_path)
+            session.delete(deletion)
+    if len(deletions) == BATCH_SIZE:
+        context.job_queue.publish(delete_due_photos)

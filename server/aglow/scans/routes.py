@@ -1,0 +1,67 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+from sqlalchemy import Text, cast, func, select
+from starlette.concurrency import run_in_threadpool
+
+from aglow.accounts.authentication import CurrentUser, LockedUser
+from aglow.clock import get_now
+from aglow.context import Context, DatabaseSession
+from aglow.pagination import Cursor, PageSize, fetch_page
+from aglow.scans.models import PhotoDeletion, Scan
+from aglow.scans.photo_deletion import delete_due_photos
+from aglow.scans.schemas import ScanIdsResponse, ScanResponse, ScanStatus
+from aglow.scans.service import create_scan_response, get_user_scan
+from aglow.schemas import Page
+
+router = APIRouter(prefix="/scans", tags=["scans"])
+
+
+@router.get("")
+async def list_scans(
+    user: CurrentUser,
+    session: DatabaseSession,
+    context: Context,
+    cursor: Cursor = None,
+    limit: PageSize = 20,
+) -> Page[ScanResponse]:
+    query = select(Scan).where(Scan.user_id == user.id)
+    scans, next_cursor = await fetch_page(session, Scan, query, cursor, limit)
+    photo_store = context.dependencies.photo_store
+    # Signing a page of URLs would hold the event loop for tens of milliseconds.
+    items = await run_in_threadpool(
+        lambda: [create_scan_response(scan, photo_store) for scan in scans]
+    )
+    return Page(items=items, next_cursor=next_cursor)
+
+
+@router.get("/ids")
+async def list_scan_ids(user: CurrentUser, session: DatabaseSession) -> ScanIdsResponse:
+    """A done scan never changes, so its id is all that a phone needs to keep its copy in step."""
+    ids = await session.scalar(
+        select(func.array_agg(cast(Scan.id, Text))).where(
+            Scan.user_id == user.id, Scan.status == ScanStatus.DONE
+        )
+    )
+    return ScanIdsResponse(ids=ids or [])
+
+
+@router.get("/{scan_id}")
+async def get_scan(
+    scan_id: UUID, user: CurrentUser, session: DatabaseSession, context: Context
+) -> ScanResponse:
+    scan = await get_user_scan(session, user.id, scan_id)
+    return create_scan_response(scan, context.dependencies.photo_store)
+
+
+@router.delete("/{scan_id}", status_code=204)
+async def delete_scan(
+    scan_id: UUID, user: LockedUser, session: DatabaseSession, context: Context
+) -> None:
+    """Delete the scan and its photo. The quota that it spent is not refunded."""
+    scan = await get_user_scan(session, user.id, scan_id)
+    if scan.photo_path is not None:
+        session.add(PhotoDeletion(photo_path=scan.photo_path, due_at=get_now()))
+    await session.delete(scan)
+    await session.commit()
+    await context.publish_job(delete_due_photos)

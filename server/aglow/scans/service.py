@@ -1,0 +1,24 @@
+"""Reading scans."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.errors import NotFoundError
+from aglow.scans.models import Scan
+from aglow.scans.schemas import ScanResponse
+from aglow.storage import PhotoStore
+
+
+async def get_user_scan(session: AsyncSession, user_id: UUID, scan_id: UUID) -> Scan:
+    scan = await session.get(Scan, scan_id)
+    if scan is None or scan.user_id != user_id:
+        raise NotFoundError("scan")
+    return scan
+
+
+def create_scan_response(scan: Scan, photo_store: PhotoStore) -> ScanResponse:
+    response = ScanResponse.model_validate(scan)
+    if scan.photo_path is not None:
+        response.photo_url = photo_store.create_signed_url(scan.photo_path)
+    return response

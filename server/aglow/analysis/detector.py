@@ -1,0 +1,82 @@
+"""MediaPipe's short-range face detector."""
+
+from dataclasses import dataclass
+from pathlib import Path
+
+import cv2
+import numpy as np
+
+from aglow.analysis.arrays import Array
+from aglow.analysis.model_files import DETECTOR_FILE
+
+INPUT_SIZE = 128
+ANCHOR_GRIDS = ((16, 2), (8, 6))  # (cells per side, anchors per cell)
+MIN_LOGIT = 0.0
+
+
+@dataclass(frozen=True)
+class Detection:
+    """A square around a face. Lengths are photo pixels; roll is clockwise radians."""
+
+    centre: Array
+    size: float
+    roll: float
+
+
+def create_anchors() -> Array:
+    return np.array(
+        [
+            ((column + 0.5) * INPUT_SIZE / cell_count, (row + 0.5) * INPUT_SIZE / cell_count)
+            for cell_count, anchor_count in ANCHOR_GRIDS
+            for row in range(cell_count)
+            for column in range(cell_count)
+            for _ in range(anchor_count)
+        ]
+    )
+
+
+class FaceDetector:
+    def __init__(self, models_directory: Path) -> None:
+        path = DETECTOR_FILE.get_verified_path(models_directory)
+        self._network = cv2.dnn.readNetFromTFLite(str(path), engine=cv2.dnn.ENGINE_CLASSIC)
+        self._anchors = create_anchors()
+
+    def run_network(self, square: Array) -> tuple[Array, Array]:
+        """Return each anchor's logit and offsets for an RGB image of INPUT_SIZE a side."""
+        self._network.setInput(cv2.dnn.blobFromImage(square, 1 / 127.5, mean=(127.5,) * 3))
+        logits, offsets = self._network.forward(["classificators", "regressors"])
+        return logits.reshape(-1), offsets.reshape(len(self._anchors), -1)
+
+    def detect_faces(self, image: Array) -> list[Detection]:
+        """Return the faces in an RGB image, largest first."""
+        scale = INPUT_SIZE / max(image.shape[:2])
+        width, height = (max(1, round(side * scale)) for side in image.shape[1::-1])
+        left, top = (INPUT_SIZE - width) // 2, (INPUT_SIZE - height) // 2
+        square = np.zeros((INPUT_SIZE, INPUT_SIZE, 3), np.uint8)
+        square[top : top + height, left : left + width] = cv2.resize(
+            image, (width, height), interpolation=cv2.INTER_AREA
+        )
+        logits, offsets = self.run_network(square)
+        is_face = logits > MIN_LOGIT
+        logits, offsets = logits[is_face], offsets[is_face] / scale
+        centres = offsets[:, :2] + (self._anchors[is_face] - (left, top)) / scale
+        eye_vectors = offsets[:, 6:8] - offsets[:, 4:6]
+        detections = merge_candidates(logits, centres, offsets[:, 2], eye_vectors)
+        return sorted(detections, key=lambda detection: -detection.size)
+
+
+def merge_candidates(
+    logits: Array, centres: Array, sizes: Array, eye_vectors: Array
+) -> list[Detection]:
+    """Average the overlapping candidates of each face, weighted by confidence."""
+    weights = 1 / (1 + np.exp(-logits))
+    detections = []
+    while weights.any():
+        best = weights.argmax()
+        is_overlapping = np.linalg.norm(centres - centres[best], axis=1) <= abs(sizes[best]) / 2
+        shares = weights * is_overlapping / weights[is_overlapping].sum()
+        eye_x, eye_y = shares @ eye_vectors
+        roll = float(np.arctan2(eye_y, eye_x))
+        detections.append(Detection(shares @ centres, float(shares @ sizes), roll))
+        weights[is_overlapping] = 0
+    return detections

@@ -1,0 +1,506 @@
+- id: routine-basics
+  question: What's a good routine for a beginner?
+  keywords: [routine, skincare, product, skin, face, beginner]
+  phrasings:
+    - where do i start with skincare
+    - simple skincare routine
+    - i have never done skincare what do i need
+    - basic routine for a teenager
+    - what products do i actually need
+    - bare minimum skincare
+    - give me a skincare routine
+    - i only use water on my face what should i add
+    - how do i take care of my skin
+    - skincare essentials
+    - what should a 14 year old use on their face
+    - im new to all this what should i buy first
+    - easiest three step routine
+    - skincare tips
+    - how to get good healthy skin
+  answer: >-
+    Start with three basics: a gentle cleanser, a moisturiser and a broad-spectrum sunscreen of SPF
+    30 or more. In the morning, cleanse or rinse, moisturise, then apply sunscreen. At night,
+    cleanse and moisturise. That simple routine is all that most skin needs. Keep it up for a few
+    weeks before adding anything, then add only one product at a time.
+  subject_id: routine
+  skin_note_id: routine
+
+- id: routine-morning
+  question: What should my morning routine be?
+  keywords: [morning, daytime, wake, school]
+  phrasings:
+    - morning skincare steps
+    - what do i put on my face in the morning
+    - am routine order
+    - what order do i do things in the morning
+    - skincare before school
+    - what to do to my face when i wake up
+    - good daytime routine
+    - what products should i use in the morning
+    - morning routine before work
+  answer: >-
+    Keep mornings to three steps, in this order: wash with a gentle cleanser or just lukewarm water,
+    apply moisturiser, then finish with a broad-spectrum sunscreen of SPF 30 or more. If you use a
+    serum, it goes between cleanser and moisturiser. Make-up goes on last, once the sunscreen has
+    settled for a few minutes.
+  subject_id: routine
+  skin_note_id: routine
+
+- id: routine-night
+  question: What should my night routine be?
+  keywords: [night, bed, sleep]
+  phrasings:
+    - night skincare steps
+    - what do i put on my face before bed
+    - pm routine order
+    - evening skincare routine
+    - what order do i do things at night
+    - bedtime routine for my skin
+    - what products should i use at night
+    - what to do to my face before sleeping
+    - do i really need a night routine
+  answer: >-
+    At night, remove any make-up, then cleanse to take off sunscreen, sweat and oil. Next comes one
+    treatment or serum, if you use one, and then moisturiser. Finish with lip balm. There's no need
+    for sunscreen. If you're often too tired at bedtime, do the routine straight after dinner
+    instead.
+  subject_id: routine
+  skin_note_id: routine
+
+- id: product-order
+  question: What order do I apply my products in?
+  keywords: [order, layer, first, before, after, last, thin]
+  phrasings:
+    - how to layer skincare
+    - correct order of skincare steps
+    - what goes on first
+    - serum or moisturiser first
+    - does toner go before serum
+    - which product goes last
+    - does the order of products matter
+    - i have cleanser toner serum moisturiser and sunscreen what order
+    - do i put serum on before or after moisturiser
+    - thin to thick rule
+    - where does eye cream go in the order
+    - spot treatment before or after moisturiser
+  answer: >-
+    Go from thinnest to thickest: cleanser first, then toner if you use one, serum or spot
+    treatment, eye cream, moisturiser, and any face oil. In the morning, sunscreen is always the
+    last skincare step, before make-up. Light, watery products go first because they can't get
+    through a heavier cream. You don't need every step: cleanser, moisturiser and sunscreen are
+    enough.
+  subject_id: routine
+
+- id: layering-wait
+  question: How long should I wait between products?
+  keywords: [wait, between, absorb, straight away]
+  phrasings:
+    - do i need to wait between skincare steps
+    - should serum dry before moisturiser
+    - how many minutes between layers
+    - can i put everything on straight away
+    - how long to let products absorb
+    - wait time between moisturiser and sunscreen
+  answer: >-
+    About 30 to 60 seconds is plenty: wait until a layer has absorbed and no longer feels wet, then
+    apply the next. Moisturiser can go straight onto slightly damp skin. Give sunscreen a few
+    minutes to set before make-up, and apply it about 15 minutes before you go outside.
+  subject_id: routine
+
+- id: results-time
+  question: How long until I see results?
+  keywords: [result, work, difference, change, better, improve]
+  phrasings:
+    - when will my skin get better
+    - how long does skincare take to work
+    - its been a week and nothing has changed
+    - how long should i try a product before giving up
+    - how many weeks before i notice a difference
+    - how fast will i see changes
+    - been doing my routine two weeks and no difference
+    - how do i know if a product is working
+    - why isnt my routine working
+    - my skin is not improving
+  answer: >-
+    Give a routine six to eight weeks, and up to twelve for spots or dark marks. Dryness and
+    puffiness can improve within days, but skin takes about a month to renew its surface, so real
+    change is gradual. Stay consistent, change one product at a time, and compare photos taken in
+    the same light. If nothing has shifted after three months, a pharmacist can suggest a next step.
+  subject_id: routine
+
+- id: patch-test
+  question: How do I patch test a product?
+  keywords: [patch test, test, new product, reaction]
+  phrasings:
+    - what is a patch test
+    - how to test a new product before using it
+    - do i need to patch test
+    - where should i patch test
+    - how do i know if a product will irritate me
+    - how long should a patch test be
+    - try new cream safely without a reaction
+  answer: >-
+    Put a small amount on your inner arm or along your jaw, behind the ear, once or twice a day for
+    about a week. Leave it on as long as you normally would. If there's no redness, itching or
+    stinging after 24 to 48 hours, that's a good sign, and after the week you can use it on your
+    face. If the area reacts, wash it off and stop.
+  subject_id: new-product
+
+- id: new-products
+  question: How do I add a new product to my routine?
+  keywords: [new, introduce, switch, active, used to, change, add]
+  phrasings:
+    - can i start several new products at once
+    - how to introduce an active
+    - i bought loads of new skincare can i use it all
+    - how slowly should i add new things
+    - should i switch products often
+    - does skin get used to products
+    - changing my whole routine
+    - how many actives can i use
+  answer: >-
+    Add one product at a time and wait about two weeks before the next, so you know what helps and
+    what irritates. Patch test first, start slowly at two or three times a week, and build up if
+    your skin stays comfortable. Keep to one active ingredient per routine. Skin doesn't become
+    immune to products, so there's no need to switch something that works.
+  subject_id: new-product
+
+- id: too-many-products
+  question: Am I using too many products?
+  keywords: [many, step, overdo, too much, simplify, korean, break]
+  phrasings:
+    - do i need a 10 step routine
+    - is too much skincare bad
+    - can you overdo skincare
+    - how many products should i use
+    - is a long routine better
+    - korean ten step routine worth it
+    - should i simplify my routine
+    - skin fasting taking a break from products
+  answer: >-
+    More steps don't mean better skin. Three to five products is plenty, and piling on actives is a
+    common cause of stinging, dryness and breakouts. A ten-step routine is a hobby, not a need. If
+    your skin seems unhappy, keep it simple for two weeks with a gentle cleanser, moisturiser and
+    sunscreen, then add things back one at a time.
+  subject_id: barrier
+
+- id: quick-routine
+  question: What's the quickest routine when I have no time?
+  keywords: [time, tired, lazy, minute, busy, late, quick, effort, skip]
+  phrasings:
+    - im too tired to do skincare at night
+    - lazy skincare routine
+    - two minute routine
+    - i am too busy for all the steps
+    - running late what can i skip
+    - shortest routine possible
+    - only have five minutes in the morning
+    - low effort skincare
+  answer: >-
+    Two minutes is enough. In the morning, rinse and apply a moisturiser with SPF 30, or just a
+    hydrating sunscreen. At night, cleanse and moisturise. If you can only manage one step, make it
+    sunscreen by day and cleansing by night. Keep the products beside your toothbrush, and micellar
+    water by the bed for the most tired nights.
+  subject_id: routine
+
+- id: pilling
+  question: Why do my products roll into little balls?
+  keywords: [pilling, ball, roll, rub off, bitty, peel off]
+  phrasings:
+    - my sunscreen is pilling
+    - moisturiser balls up when i rub it
+    - skincare rubs off in flakes
+    - how to stop pilling
+    - products peel off under foundation
+    - cream goes bitty on my face
+  answer: >-
+    That's pilling: product sitting on the surface and rolling off. Use less of each layer, let each
+    one absorb for a minute, and pat instead of rubbing. Go from thin to thick, and try dropping one
+    layer, since silicone-rich primers and gels often clash. If your sunscreen pills, skip the
+    moisturiser beneath it rather than using less sunscreen.
+  subject_id: routine
+
+- id: product-amount
+  question: How much product should I use?
+  keywords: [much, amount, drop, pea, more product]
+  phrasings:
+    - how much moisturiser do i put on
+    - how many drops of serum
+    - how much cleanser do i need
+    - what does pea sized mean
+    - does using more product work faster
+    - right amount of face cream
+  answer: >-
+    Use a blueberry-sized amount of cleanser, two or three drops of serum, and a blueberry-sized
+    blob of moisturiser. A pea-sized amount of a treatment covers the whole face, and more only
+    irritates. Sunscreen is the one to be generous with: two finger lengths for your face and neck.
+  subject_id: routine
+
+- id: product-storage
+  question: Do skincare products expire?
+  keywords: [expire, fridge, store, opening, throw, shelf life, last year, old, out of date]
+  phrasings:
+    - can i use expired sunscreen
+    - how long does moisturiser last after opening
+    - should i keep skincare in the fridge
+    - how to store my products
+    - my serum smells weird is it off
+    - when to throw away old makeup
+    - shelf life of skincare
+    - is last years sun cream still ok
+  answer: >-
+    Yes. Check the expiry date and the open-jar symbol: 12M means twelve months after opening.
+    Replace expired sunscreen, since it may no longer protect, and mascara after about three months.
+    Throw out anything that has changed smell, colour or texture. Store products somewhere cool and
+    dark with the lids on. A fridge feels nice but isn't needed.
+
+- id: budget
+  question: What's a good routine on a budget?
+  keywords: [cheap, budget, afford, expensive, drugstore, broke, money, luxury, pound, dollar]
+  phrasings:
+    - cheap skincare
+    - i cant afford expensive products
+    - are expensive products better
+    - is drugstore skincare any good
+    - im broke how do i look after my skin
+    - affordable routine for a student
+    - what is worth spending money on in skincare
+    - glow up for free with no money
+    - i only have ten pounds for products
+    - is luxury cream worth the price
+  answer: >-
+    Price says little about results: affordable drugstore and supermarket products use the same
+    ingredients as expensive ones. Buy just three, a gentle cleanser, a basic moisturiser and an SPF
+    30 sunscreen, and if the budget is very tight put sunscreen first. Skip toners, masks, eye
+    creams and gadgets. Sleep, a clean pillowcase, good posture and not picking are all free.
+  subject_id: routine
+
+- id: brands
+  question: Which brand should I buy?
+  keywords: [brand, recommend, viral, shop, specific product]
+  phrasings:
+    - what is the best skincare brand
+    - can you recommend a specific product
+    - is this brand any good
+    - name a product i should get
+    - which brand do dermatologists like
+    - should i buy the viral product from tiktok
+    - how do i choose a product in the shop
+  answer: >-
+    I don't recommend brands, because the formula matters more than the name. Look for
+    "fragrance-free" and "non-comedogenic" on the label, a texture you enjoy, and an ingredient that
+    matches your goal: glycerin or ceramides for dryness, niacinamide for oil, and broad-spectrum
+    SPF 30 or more for sun. Own-label versions are usually just as good, and a pharmacist can help
+    you choose.
+
+- id: labels
+  question: What does non-comedogenic mean?
+  keywords: [comedogenic, label, hypoallergenic, ingredient, dermatologist tested, oil free]
+  phrasings:
+    - how do i read an ingredient list
+    - what does hypoallergenic mean
+    - what does oil free mean on a label
+    - dermatologist tested meaning
+    - how do i know if a product clogs pores
+    - pore clogging ingredients
+    - what is an active ingredient
+  answer: >-
+    Non-comedogenic means a product is designed not to clog pores, which is useful if you get spots,
+    though it's no guarantee. Oil-free means no added oils. "Hypoallergenic" and "dermatologist
+    tested" have no strict definition. Ingredients are listed from most to least, and an active is
+    the one that does the main job. A patch test tells you more than any label.
+
+- id: natural-products
+  question: Is natural skincare better?
+  keywords: [natural, organic, clean beauty, chemical, paraben, sulfate, silicone, toxic, vegan]
+  phrasings:
+    - are organic products safer
+    - is clean beauty real
+    - are chemicals in skincare bad
+    - are parabens dangerous
+    - should i avoid sulfates and silicones
+    - non toxic skincare
+    - is vegan skincare better for skin
+  answer: >-
+    Not necessarily. "Natural" and "clean" are marketing words, and plant extracts and essential
+    oils are among the most common irritants. Preservatives such as parabens are considered safe at
+    the levels allowed, and silicones are gentle. Sulphates can be drying for some skin. Choose by
+    how a product suits you, prefer fragrance-free, and patch test whatever its source.
+
+- id: men-skincare
+  question: Do men need a different routine?
+  keywords: [man, girl, women]
+  phrasings:
+    - skincare for guys
+    - is skincare just for girls
+    - can a boy use womens products
+    - mens skincare routine
+    - im a guy what should i use on my face
+    - is it weird for a man to moisturise
+    - do i need products made for men
+  answer: >-
+    No. Skin needs the same basics whatever your gender: a gentle cleanser, a moisturiser and
+    sunscreen every morning. Products labelled for men mostly differ in scent and packaging, so use
+    whatever suits your skin type. Men's skin tends to be a little oilier, and if you shave, a
+    fragrance-free moisturiser afterwards keeps it calm.
+  subject_id: routine
+  skin_note_id: routine
+
+- id: teen-skincare
+  question: Which products should teenagers avoid?
+  keywords: [teen, young, age, kid, '13']
+  phrasings:
+    - is anti aging skincare ok for teens
+    - am i too young for serums
+    - what skincare is safe at 13
+    - what age should you start skincare
+    - is skincare bad for young skin
+    - what ingredients are too strong for my age
+    - should kids use actives
+  answer: >-
+    Young skin does best with simple, gentle care: cleanser, moisturiser and sunscreen, which you
+    can start at any age. Teenagers should skip anti-ageing products, retinol, strong acid peels,
+    rough scrubs and heavily scented creams, since these irritate without any benefit yet. For
+    spots, one mild treatment is enough, and a parent or pharmacist can help you choose.
+  subject_id: routine
+
+- id: mature-skin
+  question: How should my routine change as I get older?
+  keywords:
+    - older
+    - mature
+    - menopause
+    - too late
+    - '30'
+    - '40'
+    - '50'
+    - '60'
+    - twenties
+    - thirties
+    - forties
+  phrasings:
+    - skincare in your 30s
+    - routine for 40s
+    - im 50 what should i use
+    - best routine for mature skin
+    - skin changes in menopause
+    - is it too late to start skincare
+    - skincare in your twenties
+  answer: >-
+    The basics stay the same at every age, and it's never too late to start: gentle cleanser,
+    moisturiser and daily sunscreen. Skin makes less oil and collagen over the years, especially
+    around menopause, so a creamier cleanser and a richer moisturiser with ceramides help. Carry
+    everything down to your neck and hands.
+  adult_note: >-
+    From your mid-twenties, vitamin C in the morning and a low-strength retinol a few nights a week
+    are the best-supported extras. Skip retinol if you're pregnant or trying.
+  subject_id: ageing
+
+- id: skin-cycling
+  question: What is skin cycling?
+  keywords: [cycling, rotate, schedule, recovery night, which night]
+  phrasings:
+    - should i try skin cycling
+    - how do i rotate actives through the week
+    - weekly schedule for my treatments
+    - which nights do i use which product
+    - what is a recovery night
+  answer: >-
+    Skin cycling means rotating treatment nights with recovery nights, when you only cleanse and
+    moisturise. The usual version uses strong adult ingredients that young skin doesn't need. The
+    useful idea is rest: use at most one gentle treatment, two or three nights a week, and just
+    moisturiser on the others.
+  adult_answer: >-
+    Skin cycling is a four-night rotation: an exfoliating acid on night one, a retinoid on night
+    two, then two recovery nights with only cleanser and moisturiser. There's nothing magic in the
+    pattern, but it keeps strong actives apart and limits irritation. Wear sunscreen every morning,
+    and skip the retinoid if you're pregnant or trying.
+  subject_id: exfoliation
+
+- id: event-prep
+  question: How do I get my skin ready for a big event?
+  keywords: [event, prom, date, wedding, picture day, party, interview, saturday]
+  phrasings:
+    - prom is next week how do i look my best
+    - i have a date tomorrow
+    - skin prep for a wedding
+    - how to look good for picture day
+    - what to do the night before a party
+    - look fresh for an interview tomorrow
+    - quick glow up before saturday
+  answer: >-
+    Don't try anything new in the last week, because a reaction is the biggest risk. Keep to your
+    usual gentle routine, moisturise well, and get a haircut or tidy your brows a few days ahead.
+    The night before, sleep properly and put a hydrocolloid patch on any spot. In the morning, a
+    cool compress and a light massage ease puffiness; finish with sunscreen and lip balm.
+  exercise_ids: [under-eye-glide]
+
+- id: glow-up
+  question: How do I glow up?
+  keywords:
+    - glow up
+    - look better
+    - appearance
+    - look good
+    - put together
+    - attractive
+    - softmaxxing
+    - looksmaxxing
+    - you look
+  phrasings:
+    - glow up tips
+    - how can i look better
+    - how to improve my appearance
+    - what makes the biggest difference to how you look
+    - how to look more put together
+    - summer glow up before school starts
+    - how do i become more attractive
+    - easy ways to look good
+    - what is softmaxxing
+    - looksmaxxing tips
+  answer: >-
+    The biggest differences come from simple habits done consistently: a basic skincare routine with
+    daily sunscreen, enough sleep, regular movement, brushing and flossing, and upright posture. Add
+    a haircut you like, tidy brows and clean clothes that fit. Pick two to start this week. Ignore
+    anything online that hurts or rates faces: the aim is a rested, cared-for version of you.
+  subject_id: habits
+
+- id: glowing-skin
+  question: How do I get glowing skin?
+  keywords: [glow, dull, glass skin, radiant, dewy, lifeless, brighten, washed out, complexion]
+  phrasings:
+    - my skin looks dull
+    - how to get glass skin
+    - face looks tired and lifeless
+    - how to make my skin radiant
+    - dewy skin tips
+    - my complexion is grey and flat
+    - how to brighten a dull face
+    - healthy natural glow
+    - why do i look so washed out
+  answer: >-
+    Glow mostly comes from well-hydrated, smooth skin. Apply moisturiser to damp skin, with glycerin
+    or hyaluronic acid, wear sunscreen daily, and get enough sleep and some exercise. Gentle
+    exfoliation once a week, even with a soft cloth, lifts dull dead cells. The poreless glass skin
+    you see online is largely lighting and filters.
+  adult_note: >-
+    A vitamin C serum in the morning can add brightness over two or three months.
+  subject_id: exfoliation
+  skin_note_id: moisturiser
+
+- id: travel-skin
+  question: How do I look after my skin when travelling?
+  keywords: [travel, flight, plane, holiday, camping, festival, trip, vacation]
+  phrasings:
+    - skincare on a long flight
+    - my skin gets dry on planes
+    - what to pack for holiday skincare
+    - routine when camping or at a festival
+    - i break out whenever i travel
+    - keeping my routine on a trip
+  answer: >-
+    Take small bottles of your usual cleanser, moisturiser and sunscreen, since unfamiliar hotel
+    products are a common cause of breakouts. Cabin air is very dry, so moisturise before a flight,
+    use lip balm and drink water. With no sink, micellar water on a cotton pad will do. Away from
+    home, those three basics are enough.
+  subject_id: moisturiser

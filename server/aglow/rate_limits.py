@@ -11,6 +11,18 @@ from aglow.errors import ApiError
 logger = structlog.get_logger()
 
 
+def build_counter_key(context: ApiContext, name: str, subject: str) -> str:
+    subject_digest = hashlib.sha256(subject.encode()).hexdigest()
+    return f"{context.dependencies.settings.redis_key_prefix}:rate:{name}:{subject_digest}"
+
+
+async def reset_rate_limit(context: ApiContext, name: str, subject: str) -> None:
+    try:
+        await context.redis.delete(build_counter_key(context, name, subject))
+    except RedisError:
+        logger.warning("rate_limit_unavailable", name=name)
+
+
 async def enforce_rate_limit(
     context: ApiContext, name: str, subject: str, limit: int, window_seconds: int
 ) -> None:
@@ -18,8 +30,7 @@ async def enforce_rate_limit(
 
     Requests pass while Redis is unreachable; quotas live in PostgreSQL and still hold.
     """
-    subject_digest = hashlib.sha256(subject.encode()).hexdigest()
-    key = f"{context.dependencies.settings.redis_key_prefix}:rate:{name}:{subject_digest}"
+    key = build_counter_key(context, name, subject)
     pipeline = context.redis.pipeline()
     pipeline.set(key, 0, ex=window_seconds, nx=True)
     pipeline.incr(key)

@@ -1,12 +1,13 @@
 """Every router of the API."""
 
 from aglow import health
-from aglow.accounts import profile_routes
+from aglow.accounts import auth_routes, profile_routes
 from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
 ROUTERS = [
     health.router,
+    auth_routes.router,
     profile_routes.router,
     scan_routes.router,
     usage_routes.router,

@@ -1,13 +1,25 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Text
+from sqlalchemy import ARRAY, ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aglow.clock import get_local_today, get_now
 from aglow.database import Base
 
+MIN_AGE = 13
 MAX_MINOR_AGE = 18
+
+
+class CodePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    DELETE_ACCOUNT = "delete_account"
+
+
+class IdentityProvider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
 
 
 class User(Base):
@@ -43,3 +55,43 @@ class User(Base):
         if self.birth_year is None:
             return True
         return get_local_today(self.time_zone).year - self.birth_year <= MAX_MINOR_AGE
+
+
+class LoginSession(Base):
+    """One sign-in on one device. Deleting the row revokes its refresh tokens."""
+
+    __tablename__ = "login_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # The generation of the newest refresh token.
+    generation: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class EmailCode(Base):
+    __tablename__ = "email_codes"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    purpose: Mapped[str]
+    # Null until the code is mailed.
+    code_hash: Mapped[str | None]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    # The delivery deadline while `code_hash` is null. Using or replacing a code expires it.
+    expires_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class Identity(Base):
+    """An Apple or Google account that signs in as the user."""
+
+    __tablename__ = "identities"
+    __table_args__ = (UniqueConstraint("provider", "subject"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    provider: Mapped[str]
+    # The `sub` claim. Null once released; the row stays so that its token can be revoked.
+    subject: Mapped[str | None]
+    encrypted_refresh_token: Mapped[str | None]

@@ -1,6 +1,21 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
+from pydantic import field_validator
+from pydantic.json_schema import SkipJsonSchema
+
+from aglow.accounts.field_types import (
+    BirthYear,
+    DisplayName,
+    Email,
+    EnteredPassword,
+    Goals,
+    NewPassword,
+    ReminderTime,
+    TimeZone,
+    Token,
+)
 from aglow.profile_types import FocusArea, SkinType
 from aglow.schemas import ApiModel
 
@@ -22,3 +37,60 @@ class UserResponse(ApiModel):
     is_premium: bool
     premium_until: datetime | None
     created_at: datetime
+
+
+class ProfileUpdate(ApiModel):
+    """Only the fields that are sent change. Null switches a reminder off."""
+
+    display_name: DisplayName | SkipJsonSchema[None] = None
+    birth_year: BirthYear | SkipJsonSchema[None] = None
+    skin_type: SkinType | SkipJsonSchema[None] = None
+    goals: Goals | SkipJsonSchema[None] = None
+    time_zone: TimeZone | SkipJsonSchema[None] = None
+    photo_consent: bool | SkipJsonSchema[None] = None
+    hide_scores: bool | SkipJsonSchema[None] = None
+    morning_reminder: ReminderTime | None = None
+    night_reminder: ReminderTime | None = None
+
+    @field_validator(
+        "display_name",
+        "birth_year",
+        "skin_type",
+        "goals",
+        "time_zone",
+        "photo_consent",
+        "hide_scores",
+    )
+    @classmethod
+    def reject_null(cls, value: object) -> object:
+        if value is None:
+            raise ValueError("the field may be omitted but must not be null")
+        return value
+
+
+class NewAccountFields(ApiModel):
+    disclaimer_accepted: Literal[True]
+    time_zone: TimeZone
+
+
+class SignupRequest(NewAccountFields):
+    email: Email
+    password: NewPassword
+
+
+class LoginRequest(ApiModel):
+    email: Email
+    password: EnteredPassword
+
+
+class RefreshRequest(ApiModel):
+    refresh_token: Token
+
+
+class TokenResponse(ApiModel):
+    access_token: str
+    refresh_token: str
+
+
+class SessionResponse(TokenResponse):
+    user: UserResponse

@@ -1,0 +1,78 @@
+"""Signing up, in and out with a password, and refreshing tokens."""
+
+from fastapi import APIRouter, Depends
+from sqlalchemy import select
+
+from aglow.accounts.client_address import ClientAddress
+from aglow.accounts.models import User
+from aglow.accounts.passwords import hash_password, verify_password
+from aglow.accounts.schemas import (
+    LoginRequest,
+    RefreshRequest,
+    SessionResponse,
+    SignupRequest,
+    TokenResponse,
+)
+from aglow.accounts.sessions import end_session, rotate_tokens, start_session
+from aglow.accounts.users import create_user
+from aglow.context import Context, DatabaseSession
+from aglow.errors import ApiError
+from aglow.rate_limits import enforce_rate_limit, reset_rate_limit
+
+HOUR_SECONDS = 3600
+ACCOUNT_LOGIN_LIMIT_NAME = "account_login"
+MAX_FAILED_LOGINS = 10
+FAILED_LOGIN_WINDOW_SECONDS = 900
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+async def limit_logins_by_address(context: Context, address: ClientAddress) -> None:
+    limit = context.dependencies.settings.logins_per_address_per_hour
+    await enforce_rate_limit(context, "login", address, limit, HOUR_SECONDS)
+
+
+@router.post("/signup", status_code=201)
+async def sign_up(
+    body: SignupRequest, context: Context, session: DatabaseSession, address: ClientAddress
+) -> SessionResponse:
+    settings = context.dependencies.settings
+    limit = settings.signups_per_address_per_hour
+    await enforce_rate_limit(context, "signup", address, limit, HOUR_SECONDS)
+    password_hash = await hash_password(body.password)
+    user = await create_user(session, body.email, body.time_zone, password_hash)
+    return await start_session(settings, session, user)
+
+
+@router.post("/login", dependencies=[Depends(limit_logins_by_address)])
+async def log_in(body: LoginRequest, context: Context, session: DatabaseSession) -> SessionResponse:
+    await enforce_rate_limit(
+        context,
+        ACCOUNT_LOGIN_LIMIT_NAME,
+        body.email,
+        MAX_FAILED_LOGINS,
+        FAILED_LOGIN_WINDOW_SECONDS,
+    )
+    user = await session.scalar(select(User).where(User.email == body.email))
+    # Returns the connection to the pool before hashing. Tokens carry the version read above, so
+    # a password reset during the hashing revokes them too.
+    await session.close()
+    is_correct = await verify_password(body.password, user.password_hash if user else None)
+    if user is None or not is_correct:
+        raise ApiError(
+            401, "invalid_credentials", "email or password is incorrect", {"password": "incorrect"}
+        )
+    await reset_rate_limit(context, ACCOUNT_LOGIN_LIMIT_NAME, body.email)
+    return await start_session(context.dependencies.settings, session, user)
+
+
+@router.post("/refresh")
+async def refresh_tokens(
+    body: RefreshRequest, context: Context, session: DatabaseSession
+) -> TokenResponse:
+    return await rotate_tokens(context.dependencies.settings, session, body.refresh_token)
+
+
+@router.post("/logout", status_code=204)
+async def log_out(body: RefreshRequest, context: Context, session: DatabaseSession) -> None:
+    await end_session(context.dependencies.settings, session, body.refresh_token)

@@ -1,0 +1,55 @@
+"""Validated input types. The app's forms take their limits from these, through openapi.json."""
+
+import unicodedata
+from typing import Annotated
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
+
+from aglow.profile_types import FocusArea
+
+# Some systems list their own zone as "localtime", which is not an IANA name.
+TIME_ZONES = frozenset(available_timezones() - {"localtime"})
+MAX_PASSWORD_LENGTH = 200
+
+
+def check_time_zone(time_zone: str) -> str:
+    if time_zone not in TIME_ZONES:
+        raise ValueError("must be an IANA time zone name")
+    return time_zone
+
+
+def compose_characters(value: object) -> object:
+    """Apply NFC first, so that a length limit counts an accented letter once."""
+    return unicodedata.normalize("NFC", value) if isinstance(value, str) else value
+
+
+def check_display_name(display_name: str) -> str:
+    categories = {unicodedata.category(character) for character in display_name}
+    if "Cc" in categories:
+        raise ValueError("must not contain control characters")
+    if all(category == "Cf" or category[0] in "MZ" for category in categories):
+        raise ValueError("must contain a visible character")
+    return display_name
+
+
+def remove_duplicate_goals(goals: list[FocusArea]) -> list[FocusArea]:
+    return list(dict.fromkeys(goals))
+
+
+Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
+EnteredPassword = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
+Token = Annotated[str, Field(min_length=1, max_length=8192)]
+TimeZone = Annotated[str, Field(max_length=64), AfterValidator(check_time_zone)]
+DisplayName = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=40),
+    BeforeValidator(compose_characters),
+    AfterValidator(check_display_name),
+]
+BirthYear = Annotated[int, Field(ge=1900, le=9999)]
+Goals = Annotated[
+    list[FocusArea], Field(max_length=len(FocusArea)), AfterValidator(remove_duplicate_goals)
+]
+ReminderTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]

@@ -1,0 +1,54 @@
+"""Creating users, and changing who can sign in as one. The caller commits."""
+
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.accounts.models import Identity, User
+from aglow.clock import get_now
+from aglow.errors import ApiError
+
+
+class EmailTakenError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(409, "email_taken", "email already has an account", {"email": "taken"})
+
+
+async def create_user(
+    session: AsyncSession, email: str | None, time_zone: str, password_hash: str | None = None
+) -> User:
+    statement = insert(User).values(
+        email=email,
+        password_hash=password_hash,
+        time_zone=time_zone,
+        disclaimer_accepted_at=get_now(),
+    )
+    user = await session.scalar(statement.on_conflict_do_nothing().returning(User))
+    if user is None:
+        raise EmailTakenError
+    return user
+
+
+async def lock_user_by_email(session: AsyncSession, email: str) -> User | None:
+    query = select(User).where(User.email == email).with_for_update(key_share=True)
+    return await session.scalar(query)
+
+
+async def release_identities(session: AsyncSession, user_id: UUID) -> None:
+    """Detach the user's Apple and Google accounts: their next sign-in starts afresh."""
+    await session.execute(update(Identity).where(Identity.user_id == user_id).values(subject=None))
+
+
+def revoke_password_and_tokens(user: User) -> None:
+    user.password_hash = None
+    user.token_version += 1
+
+
+async def confirm_email(session: AsyncSession, user: User) -> None:
+    """Record proof that the caller owns the address, and lock out whoever registered it first."""
+    if user.email_confirmed_at is None:
+        user.email_confirmed_at = get_now()
+        revoke_password_and_tokens(user)
+        await release_identities(session, user.id)

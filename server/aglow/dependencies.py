@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from aglow.billing.interface import PurchaseVerifier
 from aglow.mail import Mailer
 from aglow.settings import Settings
 from aglow.storage import PhotoStore
@@ -11,4 +12,5 @@ from aglow.storage import PhotoStore
 class Dependencies:
     settings: Settings
     photo_store: PhotoStore
+    purchase_verifier: PurchaseVerifier
     mailer: Mailer

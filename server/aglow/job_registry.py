@@ -1,11 +1,16 @@
 """Every job that the worker runs."""
 
+from aglow.billing import jobs as billing_jobs
 from aglow.jobs import Job
 from aglow.scans.photo_deletion import delete_due_photos
 
-JOBS: list[Job] = []
+JOBS: list[Job] = [
+    billing_jobs.check_purchase,
+]
 
 # Maps each periodic job to its interval in seconds.
 PERIODIC_JOBS: dict[Job, float] = {
+    billing_jobs.delete_expired_unowned_purchases: 3600,
+    billing_jobs.publish_due_purchase_checks: 30,
     delete_due_photos: 10,
 }

@@ -1,6 +1,8 @@
 """Imports every model, so that `metadata` describes the whole database."""
 
 import aglow.accounts.models
+import aglow.billing.models
+import aglow.privacy.models
 import aglow.scans.models
 import aglow.usage.models  # noqa: F401
 from aglow.database import Base

@@ -1,5 +1,6 @@
 """Builds the production dependencies from the environment."""
 
+from aglow.billing.stores import create_purchase_verifier
 from aglow.dependencies import Dependencies
 from aglow.mail import SmtpMailer
 from aglow.settings import ProductionSettings
@@ -18,6 +19,7 @@ def create_production_dependencies() -> Dependencies:
             access_key_id=settings.s3_access_key_id,
             secret_access_key=settings.s3_secret_access_key.get_secret_value(),
         ),
+        purchase_verifier=create_purchase_verifier(settings),
         mailer=SmtpMailer(
             host=settings.smtp_host,
             port=settings.smtp_port,

@@ -2,12 +2,14 @@
 
 from aglow import health
 from aglow.accounts import auth_routes, profile_routes
+from aglow.billing import routes as billing_routes
 from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
 ROUTERS = [
     health.router,
     auth_routes.router,
+    billing_routes.router,
     profile_routes.router,
     scan_routes.router,
     usage_routes.router,

@@ -35,6 +35,12 @@ class ProductionSettings(Settings):
     s3_access_key_id: str
     s3_secret_access_key: SecretStr
 
+    # A store whose file is not set refuses every receipt.
+    app_store_root_certificate_file: Path | None = None
+    app_store_bundle_id: str = "app.aglow.mobile"
+    play_service_account_file: Path | None = None
+    play_package_name: str = "app.aglow.mobile"
+
     smtp_host: str
     smtp_port: int = 587
     smtp_starttls: bool = True

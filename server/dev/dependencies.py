@@ -3,6 +3,7 @@
 from aglow.dependencies import Dependencies
 from dev.mailer import PrintingMailer
 from dev.photo_store import DirectoryPhotoStore
+from dev.purchase_verifier import FakePurchaseVerifier
 from dev.settings import DevSettings
 
 
@@ -15,5 +16,6 @@ def create_dev_dependencies(settings: DevSettings | None = None) -> Dependencies
     return Dependencies(
         settings=settings,
         photo_store=create_photo_store(settings),
+        purchase_verifier=FakePurchaseVerifier(),
         mailer=PrintingMailer(settings.data_directory / "mail"),
     )

@@ -1,0 +1,88 @@
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aglow.database import Base
+from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date
+from aglow.plans.schemas import PlanStatus
+
+
+class Plan(Base):
+    __tablename__ = "plans"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(
+            "uq_plans_latest", "user_id", unique=True, postgresql_where=text("closed_at IS NULL")
+        ),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    scan_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("scans.id", ondelete="SET NULL"), index=True
+    )
+    start_date: Mapped[date]
+    end_date: Mapped[date]
+    # When the user's next plan was built. Null for the latest plan.
+    closed_at: Mapped[datetime | None]
+    # Serialised WeekResponse and HabitResponse objects, independent of later catalogue edits.
+    weeks: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    habits: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+
+    def get_status(self, today: date) -> PlanStatus:
+        if self.end_date < get_day_date(self.start_date, PLAN_DAY_COUNT):
+            return PlanStatus.REPLACED
+        # A closed plan stays completed when a move west sets `today` back to day 30.
+        if self.closed_at is not None or today > self.end_date:
+            return PlanStatus.COMPLETED
+        return PlanStatus.ACTIVE
+
+
+class Task(Base):
+    __tablename__ = "tasks"
+    __table_args__ = (UniqueConstraint("plan_id", "position"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    plan_id: Mapped[UUID] = mapped_column(ForeignKey("plans.id", ondelete="CASCADE"))
+    # The index within the plan: by day, slot and order of use.
+    position: Mapped[int]
+    day: Mapped[int]
+    slot: Mapped[str]
+    kind: Mapped[str]
+    title: Mapped[str]
+    habit_id: Mapped[str | None]
+    exercise_id: Mapped[str | None]
+    done: Mapped[bool] = mapped_column(default=False)
+    done_at: Mapped[datetime | None]
+    changed_at: Mapped[datetime | None]
+
+
+class TaskChange(Base):
+    """The changeId of an accepted tick, kept to recognise a replay."""
+
+    __tablename__ = "task_changes"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class ExerciseLog(Base):
+    __tablename__ = "exercise_logs"
+    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    exercise_id: Mapped[str]
+    completed_at: Mapped[datetime]
+    # The time of arrival.
+    created_at: Mapped[datetime]

@@ -1,0 +1,144 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from aglow.schemas import ApiModel
+
+MAX_SYNC_BATCH_SIZE = 500
+
+
+class PlanStatus(StrEnum):
+    ACTIVE = "active"
+    COMPLETED = "completed"
+    REPLACED = "replaced"
+
+
+class TaskSlot(StrEnum):
+    MORNING = "morning"
+    NIGHT = "night"
+    ANYTIME = "anytime"
+
+
+class TaskKind(StrEnum):
+    SKINCARE = "skincare"
+    LIFESTYLE = "lifestyle"
+    YOGA = "yoga"
+
+
+class WeekResponse(ApiModel):
+    index: int
+    focus: str
+    actions: list[str] = Field(description="skincareActions followed by lifestyleActions.")
+    skincare_actions: list[str]
+    lifestyle_actions: list[str]
+
+
+class HabitResponse(ApiModel):
+    id: str
+    hint: str | None = Field(description="A one-line subtitle of at most 45 characters.")
+    how: str
+    why: str
+
+
+class TaskState(ApiModel):
+    id: UUID
+    done: bool
+    done_at: datetime | None
+    changed_at: datetime | None = Field(description="Null until the first tick.")
+
+
+class TaskResponse(TaskState):
+    plan_id: UUID
+    day: int
+    slot: TaskSlot
+    kind: TaskKind
+    title: str
+    habit_id: str | None = Field(description="Null for a yoga task.")
+    exercise_id: str | None
+
+
+class PlanResponse(ApiModel):
+    id: UUID
+    scan_id: UUID | None = Field(description="Null once the scan is deleted.")
+    start_date: date
+    end_date: date = Field(
+        description="The last date on which the plan is in force. It can precede startDate."
+    )
+    status: PlanStatus
+    created_at: datetime
+    updated_at: datetime
+    weeks: list[WeekResponse]
+    tasks: list[TaskResponse] = Field(description="Ordered by day, slot and order of use.")
+    habits: list[HabitResponse]
+
+
+class BuildPlanRequest(ApiModel):
+    replace_active_plan: bool = False
+
+
+class Tick(ApiModel):
+    change_id: UUID
+    task_id: UUID
+    done: bool
+    changed_at: AwareDatetime = Field(description="With the phone's UTC offset at that time.")
+
+
+class TickSyncRequest(ApiModel):
+    ticks: list[Tick] = Field(max_length=MAX_SYNC_BATCH_SIZE)
+
+
+class TickStatus(StrEnum):
+    APPLIED = "applied"
+    DUPLICATE = "duplicate"
+    SUPERSEDED = "superseded"
+    REFUSED = "refused"
+
+
+class TickRefusalReason(StrEnum):
+    UNKNOWN_TASK = "unknown_task"
+    WRONG_DAY = "wrong_day"
+    PLAN_REPLACED = "plan_replaced"
+
+
+class TickResult(ApiModel):
+    change_id: UUID
+    status: TickStatus
+    reason: TickRefusalReason | None
+    task: TaskState | None = Field(description="The task's state after the whole batch.")
+
+
+class TickSyncResponse(ApiModel):
+    results: list[TickResult]
+
+
+class ExerciseLogEntry(ApiModel):
+    id: UUID
+    exercise_id: str = Field(max_length=100)
+    completed_at: AwareDatetime
+
+
+class ExerciseLogSyncRequest(ApiModel):
+    logs: list[ExerciseLogEntry] = Field(max_length=MAX_SYNC_BATCH_SIZE)
+
+
+class ExerciseLogStatus(StrEnum):
+    APPLIED = "applied"
+    DUPLICATE = "duplicate"
+    REFUSED = "refused"
+
+
+class ExerciseLogResult(ApiModel):
+    id: UUID
+    status: ExerciseLogStatus
+
+
+class ExerciseLogSyncResponse(ApiModel):
+    results: list[ExerciseLogResult]
+
+
+class ExerciseLogResponse(ApiModel):
+    id: UUID
+    exercise_id: str
+    completed_at: datetime

@@ -3,11 +3,13 @@
 from aglow import health
 from aglow.accounts import auth_routes, profile_routes
 from aglow.billing import routes as billing_routes
+from aglow.exercises import routes as exercise_routes
 from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
 ROUTERS = [
     health.router,
+    exercise_routes.router,
     auth_routes.router,
     billing_routes.router,
     profile_routes.router,

@@ -4,6 +4,7 @@ import json
 from pathlib import Path
 
 from aglow.app import create_app
+from aglow.exercises.catalogue import get_exercises
 from dev.dependencies import create_dev_dependencies
 from dev.settings import SERVER_DIRECTORY
 
@@ -14,6 +15,10 @@ def write_json(path: Path, content: object) -> None:
 
 def main() -> None:
     write_json(SERVER_DIRECTORY / "openapi.json", create_app(create_dev_dependencies()).openapi())
+    write_json(
+        SERVER_DIRECTORY.parent / "src/assets/exercises.generated.json",
+        [exercise.model_dump(mode="json") for exercise in get_exercises()],
+    )
 
 
 if __name__ == "__main__":

@@ -1,0 +1,13 @@
+from fastapi import APIRouter
+
+from aglow.accounts.authentication import CurrentUser
+from aglow.exercises.catalogue import get_exercises
+from aglow.exercises.schemas import Exercise
+from aglow.schemas import Page
+
+router = APIRouter(tags=["exercises"])
+
+
+@router.get("/exercises")
+async def list_exercises(_user: CurrentUser) -> Page[Exercise]:
+    return Page(items=list(get_exercises()), next_cursor=None)

@@ -1,0 +1,67 @@
+from enum import StrEnum
+
+from pydantic import Field, PositiveInt
+
+from aglow.schemas import ApiModel
+
+
+class ExerciseTarget(StrEnum):
+    JAWLINE = "jawline"
+    PUFFINESS = "puffiness"
+    LIFT = "lift"
+    GENERAL = "general"
+
+
+class Movement(StrEnum):
+    """Selects the animation that the app shows during a step."""
+
+    CIRCLE_JAW = "circle_jaw"
+    CIRCLE_NECK = "circle_neck"
+    CIRCLE_TEMPLES = "circle_temples"
+    CLOSE_EYES = "close_eyes"
+    DRAW_IN_CHEEKS = "draw_in_cheeks"
+    GLIDE_BROWS = "glide_brows"
+    GLIDE_CHEEKS = "glide_cheeks"
+    GLIDE_FOREHEAD = "glide_forehead"
+    GLIDE_JAW = "glide_jaw"
+    GLIDE_NECK = "glide_neck"
+    GLIDE_UNDER_EYES = "glide_under_eyes"
+    GRIN = "grin"
+    KISS_UPWARDS = "kiss_upwards"
+    LIFT_CHEEKS = "lift_cheeks"
+    LIFT_CHIN = "lift_chin"
+    LIFT_TEMPLES = "lift_temples"
+    LOOK_SIDEWAYS = "look_sideways"
+    OPEN_MOUTH = "open_mouth"
+    PRESS_BROWS = "press_brows"
+    PRESS_CHIN = "press_chin"
+    PUFF_CHEEKS = "puff_cheeks"
+    PURSE_LIPS = "purse_lips"
+    RAISE_BROWS = "raise_brows"
+    REST = "rest"
+    SHIFT_AIR = "shift_air"
+    SMILE = "smile"
+    SWEEP_CHEEKS = "sweep_cheeks"
+    SWEEP_FOREHEAD = "sweep_forehead"
+    TAP_CHEEKS = "tap_cheeks"
+    TAP_FOREHEAD = "tap_forehead"
+    TAP_JAW = "tap_jaw"
+    TAP_UNDER_EYES = "tap_under_eyes"
+    TILT_HEAD = "tilt_head"
+
+
+class ExerciseStep(ApiModel):
+    text: str
+    seconds: PositiveInt
+    movement: Movement
+
+
+class Exercise(ApiModel):
+    id: str
+    title: str
+    target: ExerciseTarget
+    premium: bool
+    reps: PositiveInt = Field(description="How many times the whole list of steps is performed.")
+    benefit: str
+    caution: str | None
+    steps: list[ExerciseStep] = Field(min_length=1)

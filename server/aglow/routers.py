@@ -4,6 +4,7 @@ from aglow import health
 from aglow.accounts import auth_routes, profile_routes
 from aglow.billing import routes as billing_routes
 from aglow.exercises import routes as exercise_routes
+from aglow.plans import routes as plan_routes
 from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
@@ -12,6 +13,7 @@ ROUTERS = [
     exercise_routes.router,
     auth_routes.router,
     billing_routes.router,
+    plan_routes.router,
     profile_routes.router,
     scan_routes.router,
     usage_routes.router,

@@ -1,0 +1,144 @@
+"""Building and reading plans. Callers that write hold the user's row lock, and commit."""
+
+from collections import defaultdict
+from datetime import date, timedelta
+from uuid import UUID, uuid4
+
+from pydantic_core import to_json
+from sqlalchemy import func, select, text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.accounts.models import User
+from aglow.analysis.schemas import Improvement
+from aglow.clock import get_local_today, get_now
+from aglow.errors import ApiError, NotFoundError
+from aglow.pagination import MICROSECOND
+from aglow.plans.models import Plan, Task
+from aglow.plans.planner import generate_plan
+from aglow.plans.profile import PlanProfile
+from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date
+from aglow.plans.schemas import HabitResponse, PlanResponse, PlanStatus
+from aglow.profile_types import FocusArea, SkinType
+from aglow.scans.models import Scan
+from aglow.scans.schemas import ScanStatus
+
+# One JSON parameter instead of about 300 parameter sets.
+INSERT_TASKS = text("INSERT INTO tasks SELECT * FROM json_populate_recordset(NULL::tasks, :tasks)")
+
+
+async def get_latest_plan(session: AsyncSession, user: User) -> Plan | None:
+    """Return the user's newest plan, which is active or completed."""
+    return await session.scalar(
+        select(Plan).where(Plan.user_id == user.id, Plan.closed_at.is_(None))
+    )
+
+
+async def request_plan(
+    session: AsyncSession, user: User, scan_id: UUID, *, replace_active_plan: bool
+) -> Plan:
+    """Return the active plan of `scan_id`, building it if the user's limits allow."""
+    # FOR KEY SHARE: the scan cannot be deleted before the plan references it.
+    scan = await session.get(Scan, scan_id, with_for_update={"read": True, "key_share": True})
+    if scan is None or scan.user_id != user.id:
+        raise NotFoundError("scan")
+    if scan.status != ScanStatus.DONE:
+        raise ApiError(409, "scan_not_done", f"scan status is {scan.status}, expected done")
+
+    today = get_local_today(user.time_zone)
+    latest_plan = await get_latest_plan(session, user)
+    if latest_plan is not None:
+        is_active = latest_plan.get_status(today) == PlanStatus.ACTIVE
+        if is_active and latest_plan.scan_id == scan.id:
+            return latest_plan
+        if not user.is_premium:
+            raise ApiError(403, "premium_required", "a second plan requires premium")
+        if is_active and not replace_active_plan:
+            raise ApiError(409, "plan_exists", "a plan is active and replaceActivePlan is false")
+    return await create_plan(session, user, scan, today)
+
+
+async def create_plan(session: AsyncSession, user: User, scan: Scan, start_date: date) -> Plan:
+    """Store a plan that begins on `start_date` and close the previous one. Checks no limit."""
+    history = await session.execute(
+        select(func.count(), func.max(Plan.updated_at)).where(Plan.user_id == user.id)
+    )
+    previous_plan_count, last_updated_at = history.one()
+    now = get_now()
+    if last_updated_at is not None:
+        # `updated_at` increases per user, even if this server's clock is behind another's.
+        now = max(now, last_updated_at + MICROSECOND)
+
+    if previous_plan := await get_latest_plan(session, user):
+        previous_plan.end_date = min(previous_plan.end_date, start_date - timedelta(days=1))
+        previous_plan.closed_at = previous_plan.updated_at = now
+
+    content = generate_plan(create_profile(user, scan, previous_plan_count))
+    plan = Plan(
+        id=uuid4(),
+        user_id=user.id,
+        scan_id=scan.id,
+        start_date=start_date,
+        end_date=get_day_date(start_date, PLAN_DAY_COUNT),
+        closed_at=None,
+        weeks=[week.model_dump() for week in content.weeks],
+        habits=[HabitResponse.model_validate(habit).model_dump() for habit in content.habits],
+        created_at=now,
+        updated_at=now,
+    )
+    session.add(plan)
+    await session.flush()
+    task_rows = [
+        {**vars(task), "id": uuid4(), "plan_id": plan.id, "position": position, "done": False}
+        for position, task in enumerate(content.tasks)
+    ]
+    await session.execute(INSERT_TASKS, {"tasks": to_json(task_rows).decode()})
+    return plan
+
+
+def create_profile(user: User, scan: Scan, previous_plan_count: int) -> PlanProfile:
+    return PlanProfile(
+        skin_type=SkinType(user.skin_type or SkinType.UNSURE),
+        goals=frozenset(FocusArea(goal) for goal in user.goals),
+        improvements=tuple(Improvement.model_validate(item) for item in scan.improvements),
+        is_minor=user.is_minor,
+        is_premium=user.is_premium,
+        previous_plan_count=previous_plan_count,
+    )
+
+
+async def get_day_tasks(session: AsyncSession, plan: Plan, day: int) -> list[Task]:
+    query = select(Task).where(Task.plan_id == plan.id, Task.day == day).order_by(Task.position)
+    return list(await session.scalars(query))
+
+
+async def load_plan_responses(
+    session: AsyncSession, user: User, plans: list[Plan]
+) -> list[PlanResponse]:
+    """Return `plans` with their tasks, which one query loads."""
+    task_rows = await session.execute(
+        select(Task.__table__)
+        .where(Task.plan_id.in_([plan.id for plan in plans]))
+        .order_by(Task.position)
+    )
+    column_names = list(task_rows.keys())
+    tasks_by_plan_id = defaultdict(list)
+    for row in task_rows:
+        task = dict(zip(column_names, row, strict=True))
+        tasks_by_plan_id[task["plan_id"]].append(task)
+
+    today = get_local_today(user.time_zone)
+    return [
+        PlanResponse(
+            id=plan.id,
+            scan_id=plan.scan_id,
+            start_date=plan.start_date,
+            end_date=plan.end_date,
+            status=plan.get_status(today),
+            created_at=plan.created_at,
+            updated_at=plan.updated_at,
+            weeks=plan.weeks,
+            tasks=tasks_by_plan_id[plan.id],
+            habits=plan.habits,
+        )
+        for plan in plans
+    ]

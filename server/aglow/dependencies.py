@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from aglow.accounts.identities.interface import AppleVerifier, GoogleVerifier
 from aglow.billing.interface import PurchaseVerifier
 from aglow.mail import Mailer
 from aglow.settings import Settings
@@ -11,6 +12,9 @@ from aglow.storage import PhotoStore
 @dataclass(frozen=True)
 class Dependencies:
     settings: Settings
+    # None when the provider is not configured.
+    apple_verifier: AppleVerifier | None
+    google_verifier: GoogleVerifier | None
     photo_store: PhotoStore
     purchase_verifier: PurchaseVerifier
     mailer: Mailer

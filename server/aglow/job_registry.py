@@ -1,15 +1,20 @@
 """Every job that the worker runs."""
 
+from aglow.accounts.code_delivery import send_email_code, send_unsent_email_codes
+from aglow.accounts.purge import purge_expired_credentials
 from aglow.billing import jobs as billing_jobs
 from aglow.jobs import Job
 from aglow.scans.photo_deletion import delete_due_photos
 
 JOBS: list[Job] = [
+    send_email_code,
     billing_jobs.check_purchase,
 ]
 
 # Maps each periodic job to its interval in seconds.
 PERIODIC_JOBS: dict[Job, float] = {
+    purge_expired_credentials: 3600,
+    send_unsent_email_codes: 15,
     billing_jobs.delete_expired_unowned_purchases: 3600,
     billing_jobs.publish_due_purchase_checks: 30,
     delete_due_photos: 10,

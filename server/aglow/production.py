@@ -1,5 +1,6 @@
 """Builds the production dependencies from the environment."""
 
+from aglow.accounts.identities.settings import IdentitySettings
 from aglow.billing.stores import create_purchase_verifier
 from aglow.dependencies import Dependencies
 from aglow.mail import SmtpMailer
@@ -9,8 +10,11 @@ from aglow.storage import S3PhotoStore
 
 def create_production_dependencies() -> Dependencies:
     settings = ProductionSettings()
+    identity_settings = IdentitySettings()
     return Dependencies(
         settings=settings,
+        apple_verifier=identity_settings.create_apple_verifier(),
+        google_verifier=identity_settings.create_google_verifier(),
         photo_store=S3PhotoStore(
             endpoint_url=settings.s3_endpoint_url,
             public_endpoint_url=settings.s3_public_endpoint_url or settings.s3_endpoint_url,

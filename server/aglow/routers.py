@@ -1,7 +1,8 @@
 """Every router of the API."""
 
 from aglow import health
-from aglow.accounts import auth_routes, profile_routes
+from aglow.accounts import auth_routes, code_routes, profile_routes
+from aglow.accounts.identities import routes as identity_routes
 from aglow.billing import routes as billing_routes
 from aglow.exercises import routes as exercise_routes
 from aglow.plans import routes as plan_routes
@@ -14,6 +15,8 @@ ROUTERS = [
     auth_routes.router,
     billing_routes.router,
     plan_routes.router,
+    code_routes.router,
+    identity_routes.router,
     profile_routes.router,
     scan_routes.router,
     usage_routes.router,

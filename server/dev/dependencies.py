@@ -1,6 +1,7 @@
 """Builds the development dependencies: real services, with stand-ins for the hosted ones."""
 
 from aglow.dependencies import Dependencies
+from dev.identity_verifiers import FakeAppleVerifier, FakeGoogleVerifier
 from dev.mailer import PrintingMailer
 from dev.photo_store import DirectoryPhotoStore
 from dev.purchase_verifier import FakePurchaseVerifier
@@ -15,6 +16,8 @@ def create_dev_dependencies(settings: DevSettings | None = None) -> Dependencies
     settings = settings or DevSettings()
     return Dependencies(
         settings=settings,
+        apple_verifier=FakeAppleVerifier(),
+        google_verifier=FakeGoogleVerifier(),
         photo_store=create_photo_store(settings),
         purchase_verifier=FakePurchaseVerifier(),
         mailer=PrintingMailer(settings.data_directory / "mail"),

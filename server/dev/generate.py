@@ -6,6 +6,7 @@ from pathlib import Path
 from aglow.app import create_app
 from aglow.exercises.catalogue import get_exercises
 from dev.dependencies import create_dev_dependencies
+from dev.form_limits import collect_form_limits
 from dev.settings import SERVER_DIRECTORY
 
 
@@ -15,6 +16,9 @@ def write_json(path: Path, content: object) -> None:
 
 def main() -> None:
     write_json(SERVER_DIRECTORY / "openapi.json", create_app(create_dev_dependencies()).openapi())
+    write_json(
+        SERVER_DIRECTORY.parent / "src/config/accountLimits.generated.json", collect_form_limits()
+    )
     write_json(
         SERVER_DIRECTORY.parent / "src/assets/exercises.generated.json",
         [exercise.model_dump(mode="json") for exercise in get_exercises()],

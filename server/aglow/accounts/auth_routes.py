@@ -3,7 +3,7 @@
 from fastapi import APIRouter, Depends
 from sqlalchemy import select
 
-from aglow.accounts.client_address import ClientAddress
+from aglow.accounts.address_limits import limit_logins_by_address, limit_signups_by_address
 from aglow.accounts.models import User
 from aglow.accounts.passwords import hash_password, verify_password
 from aglow.accounts.schemas import (
@@ -19,7 +19,6 @@ from aglow.context import Context, DatabaseSession
 from aglow.errors import ApiError
 from aglow.rate_limits import enforce_rate_limit, reset_rate_limit
 
-HOUR_SECONDS = 3600
 ACCOUNT_LOGIN_LIMIT_NAME = "account_login"
 MAX_FAILED_LOGINS = 10
 FAILED_LOGIN_WINDOW_SECONDS = 900
@@ -27,21 +26,13 @@ FAILED_LOGIN_WINDOW_SECONDS = 900
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-async def limit_logins_by_address(context: Context, address: ClientAddress) -> None:
-    limit = context.dependencies.settings.logins_per_address_per_hour
-    await enforce_rate_limit(context, "login", address, limit, HOUR_SECONDS)
-
-
-@router.post("/signup", status_code=201)
+@router.post("/signup", status_code=201, dependencies=[Depends(limit_signups_by_address)])
 async def sign_up(
-    body: SignupRequest, context: Context, session: DatabaseSession, address: ClientAddress
+    body: SignupRequest, context: Context, session: DatabaseSession
 ) -> SessionResponse:
-    settings = context.dependencies.settings
-    limit = settings.signups_per_address_per_hour
-    await enforce_rate_limit(context, "signup", address, limit, HOUR_SECONDS)
     password_hash = await hash_password(body.password)
     user = await create_user(session, body.email, body.time_zone, password_hash)
-    return await start_session(settings, session, user)
+    return await start_session(context.dependencies.settings, session, user)
 
 
 @router.post("/login", dependencies=[Depends(limit_logins_by_address)])

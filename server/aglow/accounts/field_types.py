@@ -11,6 +11,8 @@ from aglow.profile_types import FocusArea
 # Some systems list their own zone as "localtime", which is not an IANA name.
 TIME_ZONES = frozenset(available_timezones() - {"localtime"})
 MAX_PASSWORD_LENGTH = 200
+CODE_LENGTH = 6
+MAX_PASTED_CODE_LENGTH = 64
 
 
 def check_time_zone(time_zone: str) -> str:
@@ -33,6 +35,13 @@ def check_display_name(display_name: str) -> str:
     return display_name
 
 
+def normalize_code(value: object) -> object:
+    """Accept a pasted code with separators, and the digits of any script."""
+    if not isinstance(value, str) or len(value) > MAX_PASTED_CODE_LENGTH:
+        return value
+    return "".join(str(int(character)) for character in value if character.isdecimal())
+
+
 def remove_duplicate_goals(goals: list[FocusArea]) -> list[FocusArea]:
     return list(dict.fromkeys(goals))
 
@@ -40,6 +49,9 @@ def remove_duplicate_goals(goals: list[FocusArea]) -> list[FocusArea]:
 Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
 EnteredPassword = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
+Code = Annotated[
+    str, Field(min_length=CODE_LENGTH, max_length=CODE_LENGTH), BeforeValidator(normalize_code)
+]
 Token = Annotated[str, Field(min_length=1, max_length=8192)]
 TimeZone = Annotated[str, Field(max_length=64), AfterValidator(check_time_zone)]
 DisplayName = Annotated[

@@ -78,7 +78,7 @@ class EmailCode(Base):
     # Null until the code is mailed.
     code_hash: Mapped[str | None]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
-    # The delivery deadline while `code_hash` is null. Using or replacing a code expires it.
+    # The delivery deadline while `code_hash` is null. Using a code expires it.
     expires_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 

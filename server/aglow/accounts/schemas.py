@@ -7,6 +7,7 @@ from pydantic.json_schema import SkipJsonSchema
 
 from aglow.accounts.field_types import (
     BirthYear,
+    Code,
     DisplayName,
     Email,
     EnteredPassword,
@@ -16,6 +17,7 @@ from aglow.accounts.field_types import (
     TimeZone,
     Token,
 )
+from aglow.accounts.models import IdentityProvider
 from aglow.profile_types import FocusArea, SkinType
 from aglow.schemas import ApiModel
 
@@ -81,6 +83,29 @@ class SignupRequest(NewAccountFields):
 class LoginRequest(ApiModel):
     email: Email
     password: EnteredPassword
+
+
+class CodeRequest(ApiModel):
+    email: Email
+
+
+class CodeVerificationRequest(ApiModel):
+    email: Email
+    code: Code
+    new_password: NewPassword | None = None
+
+
+class IdentitySignInRequest(NewAccountFields):
+    identity_token: Token
+    nonce: Token
+
+
+class AppleSignInRequest(IdentitySignInRequest):
+    authorization_code: Token
+
+
+class ProvidersResponse(ApiModel):
+    providers: list[IdentityProvider]
 
 
 class RefreshRequest(ApiModel):

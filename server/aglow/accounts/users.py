@@ -25,7 +25,7 @@ async def create_user(
         time_zone=time_zone,
         disclaimer_accepted_at=get_now(),
     )
-    user = await session.scalar(statement.on_conflict_do_nothing().returning(User))
+    user: User | None = await session.scalar(statement.on_conflict_do_nothing().returning(User))
     if user is None:
         raise EmailTakenError
     return user

@@ -1,5 +1,8 @@
 """Requests that the accounts tests share."""
 
+import re
+from dataclasses import dataclass, field
+
 EMAIL = "maya@example.com"
 PASSWORD = "correct horse"
 NEW_ACCOUNT_FIELDS = {"disclaimerAccepted": True, "timeZone": "Europe/London"}
@@ -20,3 +23,27 @@ def refresh_tokens(client, tokens):
 
 def get_profile(client, tokens):
     return client.get("/me", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+
+
+def request_code(client, email=EMAIL):
+    return client.post("/auth/code", json={"email": email})
+
+
+def verify_code(client, code, **overrides):
+    return client.post("/auth/code/verify", json={"email": EMAIL, "code": code} | overrides)
+
+
+def find_code(mail_body):
+    return re.search(r"\b\d{6}\b", mail_body).group()
+
+
+@dataclass
+class RecordingMailer:
+    bodies: list = field(default_factory=list)
+    # Maps a recipient to the exception that sending to it raises.
+    errors: dict = field(default_factory=dict)
+
+    def send(self, recipient, subject, body):
+        if recipient in self.errors:
+            raise self.errors[recipient]
+        self.bodies.append(body)

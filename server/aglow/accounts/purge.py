@@ -1,0 +1,13 @@
+from sqlalchemy import delete
+
+from aglow.accounts.codes import LIMIT_WINDOW
+from aglow.accounts.models import EmailCode, LoginSession
+from aglow.clock import get_now
+from aglow.jobs import JobContext
+
+
+def purge_expired_credentials(context: JobContext) -> None:
+    """Delete expired sessions, and the codes that no longer count towards a daily limit."""
+    with context.create_session.begin() as session:
+        session.execute(delete(LoginSession).where(LoginSession.expires_at < get_now()))
+        session.execute(delete(EmailCode).where(EmailCode.expires_at < get_now() - LIMIT_WINDOW))

@@ -7,9 +7,9 @@ from itertools import combinations, pairwise, product
 from random import Random
 
 import pytest
-from aglow.exercises.catalogue import get_exercises
 
 from aglow.analysis.schemas import Improvement
+from aglow.exercises.catalogue import get_exercises
 from aglow.plans import catalogue
 from aglow.plans.catalogue import Active, Step
 from aglow.plans.planner import generate_plan

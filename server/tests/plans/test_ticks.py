@@ -1,3 +1,6 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
 import pytest
 
 from tests.support.plans import create_tick, get_day_tasks
@@ -170,3 +173,16 @@ def test_batch_over_500_is_refused(client, member, task):
 def test_time_without_an_offset_is_refused(client, member, task):
     body = {"ticks": [create_tick(task, "2027-03-01T12:00:00")]}
     assert client.post("/tasks/sync", json=body, headers=member.headers).status_code == 422
+
+
+def test_30_days_count_across_a_daylight_saving_change_and_the_date_line(
+    sync_ticks, list_plans, member, plan, move_clock
+):
+    # Los Angeles changes its clocks on 14 March. The flight to Auckland skips 21 March.
+    for day in [*range(1, 21), *range(22, 31)]:
+        time_zone = ZoneInfo("America/Los_Angeles" if day <= 20 else "Pacific/Auckland")
+        changed_at = datetime(2027, 3, day, 23, 30, tzinfo=time_zone).isoformat()
+        tasks = get_day_tasks(plan, day) + (get_day_tasks(plan, 21) if day == 22 else [])
+        move_clock(member, changed_at)
+        sync_ticks(member, *(create_tick(task, changed_at) for task in tasks))
+    assert all(task["done"] for task in list_plans(member)[0]["tasks"])

@@ -12,6 +12,7 @@ from aglow.database import create_api_engine
 from aglow.dependencies import Dependencies
 from aglow.errors import ErrorResponse, register_error_handlers
 from aglow.jobs import JobQueue
+from aglow.privacy.pages import static_files
 from aglow.routers import ROUTERS
 
 
@@ -44,4 +45,5 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", static_files)
     return app

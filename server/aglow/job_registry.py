@@ -4,11 +4,13 @@ from aglow.accounts.code_delivery import send_email_code, send_unsent_email_code
 from aglow.accounts.purge import purge_expired_credentials
 from aglow.billing import jobs as billing_jobs
 from aglow.jobs import Job
+from aglow.privacy.jobs import erase_account, republish_pending_deletions
 from aglow.scans.photo_deletion import delete_due_photos
 
 JOBS: list[Job] = [
     send_email_code,
     billing_jobs.check_purchase,
+    erase_account,
 ]
 
 # Maps each periodic job to its interval in seconds.
@@ -17,5 +19,6 @@ PERIODIC_JOBS: dict[Job, float] = {
     send_unsent_email_codes: 15,
     billing_jobs.delete_expired_unowned_purchases: 3600,
     billing_jobs.publish_due_purchase_checks: 30,
+    republish_pending_deletions: 20,
     delete_due_photos: 10,
 }

@@ -23,6 +23,10 @@ class Settings(BaseSettings):
     database_pool_size: int = 20
     models_directory: Path = DEFAULT_MODELS_DIRECTORY
 
+    # Named on the privacy notice and the terms.
+    operator_name: str
+    operator_email: str
+
     logins_per_address_per_hour: int = 60
     signups_per_address_per_hour: int = 10
 

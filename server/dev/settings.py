@@ -11,6 +11,8 @@ class DevSettings(Settings):
     database_url: str = "postgresql://postgres:postgres@localhost:5432/aglow"
     redis_url: str = "redis://localhost:6379/0"
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
+    operator_name: str = "Aglow Development"
+    operator_email: str = "privacy@example.com"
     logins_per_address_per_hour: int = 100_000
     signups_per_address_per_hour: int = 100_000
 

@@ -1,9 +1,6 @@
 import pytest
 
-
-def submit_receipt(client, member, receipt, store="apple"):
-    body = {"store": store, "receipt": receipt}
-    return client.post("/billing/purchases", json=body, headers=member.headers)
+from tests.support.billing import submit_receipt
 
 
 @pytest.mark.parametrize("store", ["apple", "google", "dev"])

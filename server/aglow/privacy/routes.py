@@ -1,0 +1,41 @@
+from fastapi import APIRouter, Response
+from fastapi.responses import StreamingResponse
+from starlette.concurrency import run_in_threadpool
+
+from aglow.accounts.authentication import CurrentUser, LockedUser
+from aglow.context import Context, DatabaseSession
+from aglow.privacy.export import load_tables, read_files, stream_zip
+from aglow.privacy.service import request_deletion
+from aglow.rate_limits import enforce_rate_limit
+from aglow.storage import get_user_photo_prefix
+
+EXPORTS_PER_HOUR = 20
+
+router = APIRouter(prefix="/me", tags=["privacy"])
+
+
+class ZipResponse(StreamingResponse):
+    media_type = "application/zip"
+
+
+@router.delete("", status_code=202, response_class=Response)
+async def delete_account(user: LockedUser, context: Context, session: DatabaseSession) -> None:
+    """Revoke every token and free the email now; a job then erases the rows and photos."""
+    await request_deletion(context, session, user)
+
+
+@router.get("/export", response_class=ZipResponse)
+async def export_data(user: CurrentUser, context: Context, session: DatabaseSession) -> ZipResponse:
+    await enforce_rate_limit(context, "export", str(user.id), EXPORTS_PER_HOUR, 3600)
+    tables = await load_tables(session, user.id)
+    await session.close()
+    photo_store = context.dependencies.photo_store
+    # Listed before the response starts, so that a storage outage is an error status.
+    photo_keys = await run_in_threadpool(photo_store.list_keys, get_user_photo_prefix(user.id))
+    return ZipResponse(
+        stream_zip(read_files(tables, photo_keys, photo_store)),
+        headers={
+            "Content-Disposition": 'attachment; filename="aglow-export.zip"',
+            "Cache-Control": "no-store",
+        },
+    )

@@ -1,0 +1,23 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.accounts.models import User
+from aglow.accounts.users import release_identities, revoke_password_and_tokens
+from aglow.billing.service import release_purchases
+from aglow.context import ApiContext
+from aglow.privacy.jobs import erase_account
+from aglow.privacy.models import DeletionRequest
+
+
+async def request_deletion(context: ApiContext, session: AsyncSession, user: User) -> None:
+    """Close the account of the locked `user`, commit, and queue its erasure.
+
+    The email, identities and purchases are free for a new account when this returns.
+    """
+    user.email = None
+    revoke_password_and_tokens(user)
+    await release_identities(session, user.id)
+    await session.run_sync(release_purchases, user.id)
+    request = DeletionRequest(user_id=user.id)
+    session.add(request)
+    await session.commit()
+    await context.publish_job(erase_account, str(request.id))

@@ -1,0 +1,86 @@
+{% extends "layout.html" %} {% block title %}Privacy notice{% endblock %} {% block content %}
+<section class="lead">
+  <h2>In short</h2>
+  <ul>
+    <li>Your selfies are measured on our own servers. No other member can see them.</li>
+    <li>We don't sell your data, show adverts, track you or train models on your photos.</li>
+    <li>You can download everything, or delete everything, in Settings.</li>
+  </ul>
+</section>
+
+<h2>What we keep, and why</h2>
+<dl>
+  <dt>Your account</dt>
+  <dd>
+    Your email address and a one-way hash of your password, or the identifier that Apple or Google
+    gives us when you sign in with them. We email you only the codes that you ask for.
+  </dd>
+  <dt>Your profile</dt>
+  <dd>
+    Your name, birth year, skin type, goals, time zone and settings. They shape your plan and keep
+    advice right for your age.
+  </dd>
+  <dt>Your scans</dt>
+  <dd>
+    Each selfie, without its location or camera details, with its scores, tips and the points on
+    your face that were measured. We never use them to identify you. We ask for your consent before
+    your first scan, and we don't keep a photo that couldn't be analysed.
+  </dd>
+  <dt>Your plans and progress</dt>
+  <dd>Your plans, ticks and face yoga sessions, and how many scans and messages you have used.</dd>
+  <dt>Your coach chat</dt>
+  <dd>
+    Your messages and the replies. The coach is software that runs on our own servers, and it reads
+    your profile, latest scan, plan and recent messages to answer. We may read a reply that you
+    report.
+  </dd>
+  <dt>Your subscription</dt>
+  <dd>Which subscription you have, when it ends and the store's reference. We never see your card.</dd>
+</dl>
+<p>
+  We also use your network address briefly to limit repeated sign-in attempts, and keep technical
+  logs that hold no names, email addresses, photos or messages.
+</p>
+
+<h2>What stays on your phone</h2>
+<p>
+  The live camera view is checked for a face on your phone and is never sent anywhere. Your phone
+  keeps a copy of your plan, scans and chat so that Aglow works offline, and it schedules your
+  reminders itself. Signing out removes all of this.
+</p>
+
+<h2>Who else is involved</h2>
+<p>
+  The companies that host our servers and carry our email handle data only for us. Apple or Google
+  take part only if you sign in with them or subscribe. When you subscribe, the store is given your
+  random account number so that we can match the purchase to you.
+</p>
+
+<h2>Your choices</h2>
+<ul>
+  <li><strong>See it.</strong> Settings, then Export my data, gives you your data and photos.</li>
+  <li><strong>Change it.</strong> Edit your profile in Settings, or delete any single scan.</li>
+  <li>
+    <strong>Delete it.</strong> Use Delete my data in Settings, or
+    <a href="/delete-account">delete your account here</a>. This also withdraws your consent.
+  </li>
+</ul>
+<p>
+  You can write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a> about any of
+  this, or complain to the data protection authority where you live.
+</p>
+
+<h2>How long we keep it</h2>
+<p>
+  Until you delete it. Deleting your account closes it at once. Your photos, scans, plans and
+  messages are usually erased within a minute, and always within 30 days. Afterwards we keep the
+  date of the request, and the store's reference for a subscription until its period ends. Neither
+  is linked to you.
+</p>
+
+<h2>If you're under 18</h2>
+<p>
+  Aglow is for people aged 13 and over. We suggest reading this page with a parent or carer. If you
+  think someone younger has an account, tell us and we'll delete it.
+</p>
+{% endblock %}

@@ -1,13 +1,12 @@
 """Keyset pagination, newest first, over models with `created_at` and `id`."""
 
 from datetime import UTC, datetime, timedelta
-from typing import Annotated, Protocol, TypeVar
+from typing import Annotated, Any, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Query
 from sqlalchemy import Select, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Mapped
 
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
@@ -19,8 +18,9 @@ PageSize = Annotated[int, Query(ge=1, le=100)]
 
 
 class Paginated(Protocol):
-    id: Mapped[UUID]
-    created_at: Mapped[datetime]
+    # A mapped column has one type on the class and another on an instance.
+    id: Any
+    created_at: Any
 
 
 RowT = TypeVar("RowT", bound=Paginated)

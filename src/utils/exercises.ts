@@ -18,7 +18,7 @@ export const TARGET_LABELS: Record<ExerciseTarget, string> = {
 
 /** Returns undefined for an `id` that a newer server knows and this build does not. */
 export function getExercise(id: string): Exercise | undefined {
-  return EXERCISES.find(exercise => exercise.id === id);
+  return EXERCISES.find((exercise) => exercise.id === id);
 }
 
 /** Returns the duration of all repetitions in whole minutes, such as "3 min". */

@@ -6,7 +6,7 @@ from aglow.accounts.identities import routes as identity_routes
 from aglow.billing import routes as billing_routes
 from aglow.exercises import routes as exercise_routes
 from aglow.plans import routes as plan_routes
-from aglow.privacy import pages
+from aglow.privacy import deletion_page, pages
 from aglow.privacy import routes as privacy_routes
 from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
@@ -19,6 +19,7 @@ ROUTERS = [
     plan_routes.router,
     code_routes.router,
     identity_routes.router,
+    deletion_page.router,
     pages.router,
     privacy_routes.router,
     profile_routes.router,

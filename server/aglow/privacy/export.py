@@ -3,7 +3,6 @@
 import io
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from pathlib import PurePosixPath
 from typing import Any
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZipFile
@@ -14,6 +13,7 @@ from sqlalchemy import Row, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.models import metadata
+from aglow.scans.models import Scan
 from aglow.storage import PhotoStore
 
 Rows = Sequence[Row[*tuple[Any, ...]]]
@@ -37,6 +37,7 @@ EXPORTED_TABLES = (
     ExportedTable("plans", ("created_at",)),
     ExportedTable("tasks", ("plan_id", "position"), parent_name="plans"),
     ExportedTable("exercise_logs", ("completed_at",)),
+    ExportedTable("chat_messages", ("created_at",)),
     ExportedTable("daily_usage", ("date",)),
     ExportedTable("purchases", ("expires_at",), ("transaction_id", "subscription_id")),
 )
@@ -61,6 +62,12 @@ async def load_tables(session: AsyncSession, user_id: UUID) -> dict[str, Rows]:
     }
 
 
+async def load_photo_keys(session: AsyncSession, user_id: UUID) -> dict[UUID, str]:
+    """Map each scan id to the storage key of its photo."""
+    rows = await session.execute(select(Scan.id, Scan.photo_path).filter_by(user_id=user_id))
+    return {scan_id: key for scan_id, key in rows if key is not None}
+
+
 class ChunkBuffer(io.RawIOBase):
     """An unseekable file, so that ZipFile never revisits bytes that were already sent."""
 
@@ -78,13 +85,13 @@ class ChunkBuffer(io.RawIOBase):
 
 
 def read_files(
-    tables: dict[str, Rows], photo_keys: list[str], photo_store: PhotoStore
+    tables: dict[str, Rows], photo_keys: dict[UUID, str], photo_store: PhotoStore
 ) -> Iterator[tuple[str, bytes]]:
     for table_name, rows in tables.items():
         yield f"{table_name}.json", to_json([row._asdict() for row in rows], indent=2)
-    for key in photo_keys:
+    for scan_id, key in photo_keys.items():
         try:
-            yield f"photos/{PurePosixPath(key).name}", photo_store.get(key)
+            yield f"photos/{scan_id}.jpg", photo_store.get(key)
         except FileNotFoundError:
             continue  # Its scan was deleted during the export.
 

@@ -1,17 +1,27 @@
 """Erases the accounts whose deletion is pending."""
 
+from datetime import timedelta
 from uuid import UUID
 
+import structlog
 from sqlalchemy import delete, select
 
+from aglow.accounts.identities.interface import ProviderUnavailableError
+from aglow.accounts.identities.service import revoke_apple_tokens
 from aglow.accounts.models import User
+from aglow.clock import get_now
 from aglow.jobs import JobContext
 from aglow.privacy.models import DeletionRequest, DeletionStatus
 from aglow.storage import get_user_photo_prefix
 
+logger = structlog.get_logger()
+
+# After this long, the rows are erased even though Apple has not revoked its token.
+APPLE_REVOCATION_TIMEOUT = timedelta(days=1)
+
 
 def erase_account(context: JobContext, request_id: str) -> None:
-    """Erase the photos, then the rows. After a failure the request stays pending."""
+    """Erase the photos, revoke Apple's token, then erase the rows. A failure leaves it pending."""
     photo_store = context.dependencies.photo_store
     with context.create_session.begin() as session:
         request = session.scalar(
@@ -21,6 +31,12 @@ def erase_account(context: JobContext, request_id: str) -> None:
             return
         for key in photo_store.list_keys(get_user_photo_prefix(request.user_id)):
             photo_store.delete(key)
+        try:
+            revoke_apple_tokens(context, request.user_id)
+        except ProviderUnavailableError:
+            if get_now() < request.requested_at + APPLE_REVOCATION_TIMEOUT:
+                raise
+            logger.error("apple_revocation_abandoned", request_id=request_id)
         # Foreign keys cascade to every other table, and clear `request.user_id`.
         session.execute(delete(User).filter_by(id=request.user_id))
         request.status = DeletionStatus.DONE

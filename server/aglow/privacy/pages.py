@@ -30,6 +30,7 @@ def render_page(
     settings = context.dependencies.settings
     layout_values = {
         "links": NAVIGATION_LINKS,
+        "status_code": status_code,
         "operator_name": settings.operator_name,
         "operator_email": settings.operator_email,
     }

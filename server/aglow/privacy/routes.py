@@ -4,7 +4,8 @@ from starlette.concurrency import run_in_threadpool
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
 from aglow.context import Context, DatabaseSession
-from aglow.privacy.export import load_tables, read_files, stream_zip
+from aglow.errors import ApiError
+from aglow.privacy.export import load_photo_keys, load_tables, read_files, stream_zip
 from aglow.privacy.service import request_deletion
 from aglow.rate_limits import enforce_rate_limit
 from aglow.storage import get_user_photo_prefix
@@ -28,10 +29,14 @@ async def delete_account(user: LockedUser, context: Context, session: DatabaseSe
 async def export_data(user: CurrentUser, context: Context, session: DatabaseSession) -> ZipResponse:
     await enforce_rate_limit(context, "export", str(user.id), EXPORTS_PER_HOUR, 3600)
     tables = await load_tables(session, user.id)
+    photo_keys = await load_photo_keys(session, user.id)
     await session.close()
     photo_store = context.dependencies.photo_store
-    # Listed before the response starts, so that a storage outage is an error status.
-    photo_keys = await run_in_threadpool(photo_store.list_keys, get_user_photo_prefix(user.id))
+    try:
+        # Once the response has started, a storage outage can only abort it.
+        await run_in_threadpool(photo_store.list_keys, get_user_photo_prefix(user.id))
+    except OSError as error:
+        raise ApiError(503, "storage_unavailable", "the photos could not be read") from error
     return ZipResponse(
         stream_zip(read_files(tables, photo_keys, photo_store)),
         headers={

@@ -23,16 +23,16 @@ function createFaceOutline(look: Look, expression: Expression): string {
 
   /** Three cubic segments from the temple to the chin, as [distance from the midline, y]. */
   const createSide = (cheek: number) => {
-    const bulge = cheek > 0 ? cheek : 0.55 * cheek;
+    const bulge = cheek > 0 ? cheek : 0.45 * cheek;
     return [
       [71, 170],
       [71, 182],
-      [70, 192],
-      [69 + 3 * Math.max(0, bulge), 201],
-      [66 + jawWidth / 2 + 17 * bulge, 219],
-      [60 + jawWidth + 19 * bulge, 240],
-      [49 + jawWidth + 8 * bulge, jawY + 3 * bulge],
-      [34 + jawWidth + 6 * bulge, chinY - 13],
+      [70 + 3 * Math.max(0, bulge), 192],
+      [69 + 7 * Math.max(0, bulge), 201],
+      [66 + jawWidth / 2 + 16 * bulge, 221],
+      [60 + jawWidth + 15 * bulge, 241],
+      [49 + jawWidth + 8 * bulge, jawY + 4 * bulge],
+      [34 + jawWidth + 5 * bulge, chinY - 13 + 2 * bulge],
       [16 + 2 * jawWidth, chinY],
     ] as const;
   };

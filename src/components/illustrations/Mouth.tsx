@@ -24,25 +24,25 @@ export function Mouth({ look, expression }: { look: Look; expression: Expression
   const openingBottom = 246 + 8 * grin + 17 * jawDrop;
   const handleOffset = halfWidth * (0.45 + 0.45 * pucker + 0.45 * jawDrop + 0.15 * grin);
 
-  /** A cubic curve from the left corner to the right one, through `middleY`. */
-  const createCurve = (middleY: number) => {
+  /** The two handles of a cubic curve from the left corner to the right, through `middleY`. */
+  const getHandles = (middleY: number) => {
     const handleY = cornerY + ((middleY - cornerY) * 4) / 3;
-    return `M${left} ${cornerY}C${150 - handleOffset} ${handleY} ${
-      150 + handleOffset
-    } ${handleY} ${right} ${cornerY}`;
+    return [`${150 - handleOffset} ${handleY}`, `${150 + handleOffset} ${handleY}`];
   };
+  const createCurve = (middleY: number) =>
+    `M${left} ${cornerY}C${getHandles(middleY)} ${right} ${cornerY}`;
   const bowY = openingTop - lipThickness;
   const bowHandleY = bowY + 2 - jawDrop;
   const upperLipEdge = `Q${150 + handleOffset + 2} ${bowHandleY} 155 ${bowY}Q150 ${
     bowY + 3
   } 145 ${bowY}Q${148 - handleOffset} ${bowHandleY} ${left} ${cornerY}`;
-  const opening = createCurve(openingTop) + createCurve(openingBottom);
+  const openingLowerEdge = `C${getHandles(openingBottom).reverse()} ${left} ${cornerY}Z`;
 
   return (
     <G transform={`translate(${4 * (leftCheek - rightCheek)} 0)`}>
       <Defs>
         <ClipPath id={clipId}>
-          <Path d={opening} clipRule="evenodd" />
+          <Path d={createCurve(openingTop) + openingLowerEdge} />
         </ClipPath>
       </Defs>
       <Path

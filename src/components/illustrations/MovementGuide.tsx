@@ -1,15 +1,10 @@
 import { Circle, G, Path } from 'react-native-svg';
 
 import { Mirrored } from './Mirrored';
-import {
-  CIRCLE_RADIUS,
-  getCurvePoint,
-  type Curve,
-  type MovementDrawing,
-  type Point,
-} from './movements';
+import { CIRCLE_RADIUS, getCurvePoint, TAP_COUNT } from './motion';
+import { type Curve, type MovementDrawing, type Point } from './movements';
 
-const TAP_POSITIONS = [0, 1 / 3, 2 / 3, 1];
+const TAP_POSITIONS = Array.from({ length: TAP_COUNT }, (_, index) => index / (TAP_COUNT - 1));
 
 /** A white line over a faint dark one, so that it shows on every skin tone. */
 function GuideLine({ d, isDotted = false }: { d: string; isDotted?: boolean }) {
@@ -59,18 +54,15 @@ function CircularArrow({ centre: [x, y] }: { centre: Point }) {
 
 function TouchPoint({ centre: [x, y], radius }: { centre: Point; radius: number }) {
   return (
-    <>
-      <Circle
-        cx={x}
-        cy={y}
-        r={radius}
-        fill="#4A2030"
-        fillOpacity={0.16}
-        stroke="#FFFFFF"
-        strokeWidth={1.4}
-      />
-      <Circle cx={x} cy={y} r={radius / 2.4} fill="#FFFFFF" />
-    </>
+    <Circle
+      cx={x}
+      cy={y}
+      r={radius}
+      fill="#FFFFFF"
+      fillOpacity={0.28}
+      stroke="#FFFFFF"
+      strokeWidth={1.8}
+    />
   );
 }
 
@@ -81,12 +73,12 @@ function LeftGuide({ drawing: { gesture, arrow } }: { drawing: MovementDrawing }
       return <Arrow curve={gesture.curve} />;
     case 'tap':
       return TAP_POSITIONS.map((position) => (
-        <TouchPoint key={position} centre={getCurvePoint(gesture.curve, position)} radius={5.5} />
+        <TouchPoint key={position} centre={getCurvePoint(gesture.curve, position)} radius={7.5} />
       ));
     case 'circle':
       return <CircularArrow centre={gesture.centre} />;
     case 'press':
-      return <TouchPoint centre={gesture.centre} radius={9} />;
+      return <TouchPoint centre={gesture.centre} radius={13} />;
     default:
       return arrow ? <Arrow curve={arrow} /> : null;
   }

@@ -7,7 +7,7 @@ export const MIRROR_TRANSFORM = `matrix(-1 0 0 1 ${CANVAS_WIDTH} 0)`;
 export const CROPS = {
   bust: { x: 0, y: 0, width: CANVAS_WIDTH, height: CANVAS_HEIGHT },
   face: { x: 8, y: 36, width: 284, height: 284 },
-  neck: { x: 0, y: 66, width: 300, height: 300 },
+  neck: { x: 8, y: 76, width: 284, height: 284 },
 } as const;
 
 export type CropName = keyof typeof CROPS;

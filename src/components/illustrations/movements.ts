@@ -21,6 +21,8 @@ export interface MovementDrawing {
   headTilt?: number;
   /** The second half of each cycle mirrors the first. */
   alternates?: boolean;
+  /** A halo swells and fades at the pace of a slow breath. */
+  showsBreath?: boolean;
   gesture?: Gesture;
   /** An arrow on the left half, for a movement without a gesture. It is drawn on both halves. */
   arrow?: Curve;
@@ -36,13 +38,13 @@ const CURVES = {
   underEye: [[134, 194], [110, 204], [89, 186]],
   cheekUpwards: [[120, 242], [100, 230], [93, 203]],
   cheekOutwards: [[130, 212], [108, 226], [87, 210]],
-  cheekLift: [[112, 229], [107, 219], [105, 203]],
+  cheekLift: [[110, 232], [106, 219], [106, 199]],
   brow: [[138, 150], [112, 137], [91, 155]],
   foreheadUpwards: [[124, 148], [123, 134], [126, 116]],
   foreheadOutwards: [[142, 131], [116, 126], [98, 143]],
-  templeLift: [[94, 178], [88, 168], [86, 152]],
+  templeLift: [[90, 180], [86, 164], [86, 142]],
   underChin: [[136, 312], [137, 300], [138, 287]],
-  neck: [[119, 282], [126, 312], [108, 336]],
+  neck: [[120, 280], [128, 310], [112, 334]],
   mouthCorner: [[110, 240], [98, 232], [94, 214]],
   mouthOutwards: [[114, 240], [104, 238], [92, 230]],
   towardsLips: [[100, 240], [112, 246], [127, 246]],
@@ -52,11 +54,11 @@ const CURVES = {
   besideChin: [[74, 292], [58, 268], [56, 236]],
   aboveBrow: [[116, 141], [116, 131], [116, 118]],
   besideEye: [[70, 178], [58, 178], [42, 178]],
-  besideHead: [[92, 70], [58, 88], [46, 126]],
+  besideHead: [[44, 116], [24, 150], [27, 196]],
 } as const satisfies Record<string, Curve>;
 
 export const MOVEMENTS: Record<Movement, MovementDrawing> = {
-  rest: { constantExpression: EYES_CLOSED },
+  rest: { constantExpression: EYES_CLOSED, showsBreath: true },
 
   smile: { expression: { smile: 1 }, arrow: CURVES.mouthCorner },
   grin: { expression: { smile: 1, grin: 1 }, arrow: CURVES.mouthOutwards },
@@ -107,19 +109,19 @@ export const MOVEMENTS: Record<Movement, MovementDrawing> = {
   },
   glide_brows: {
     constantExpression: EYES_CLOSED,
-    gesture: { kind: 'glide', curve: CURVES.brow, angle: 62 },
+    gesture: { kind: 'glide', curve: CURVES.brow, angle: 84 },
   },
   glide_forehead: {
     constantExpression: CALM,
-    gesture: { kind: 'glide', curve: CURVES.foreheadUpwards, angle: 70 },
+    gesture: { kind: 'glide', curve: CURVES.foreheadUpwards, angle: 84 },
   },
   sweep_forehead: {
     constantExpression: EYES_CLOSED,
-    gesture: { kind: 'glide', curve: CURVES.foreheadOutwards, angle: 66 },
+    gesture: { kind: 'glide', curve: CURVES.foreheadOutwards, angle: 76 },
   },
   glide_neck: {
     constantExpression: { ...CALM, chinLift: 0.4 },
-    gesture: { kind: 'glide', curve: CURVES.neck, angle: 48 },
+    gesture: { kind: 'glide', curve: CURVES.neck, angle: 68 },
     crop: 'neck',
   },
 
@@ -134,7 +136,7 @@ export const MOVEMENTS: Record<Movement, MovementDrawing> = {
   },
   tap_forehead: {
     constantExpression: EYES_CLOSED,
-    gesture: { kind: 'tap', curve: CURVES.foreheadOutwards, angle: 66 },
+    gesture: { kind: 'tap', curve: CURVES.foreheadOutwards, angle: 76 },
   },
 
   circle_jaw: {
@@ -143,7 +145,7 @@ export const MOVEMENTS: Record<Movement, MovementDrawing> = {
   },
   circle_temples: {
     constantExpression: EYES_CLOSED,
-    gesture: { kind: 'circle', centre: [87, 162], angle: 38 },
+    gesture: { kind: 'circle', centre: [83, 160], angle: 38 },
   },
   circle_neck: {
     constantExpression: EYES_CLOSED,
@@ -153,7 +155,7 @@ export const MOVEMENTS: Record<Movement, MovementDrawing> = {
 
   press_brows: {
     constantExpression: EYES_CLOSED,
-    gesture: { kind: 'press', centre: [134, 154], angle: 58 },
+    gesture: { kind: 'press', centre: [133, 151], angle: 88 },
   },
   press_chin: {
     constantExpression: CALM,
@@ -171,15 +173,3 @@ export const MOVEMENTS: Record<Movement, MovementDrawing> = {
     gesture: { kind: 'push', curve: CURVES.templeLift, angle: 38 },
   },
 };
-
-export const CIRCLE_RADIUS = 15;
-
-export function getCurvePoint([start, control, end]: Curve, progress: number): Point {
-  'worklet';
-  const remainder = 1 - progress;
-  const blend = (axis: 0 | 1) =>
-    remainder ** 2 * start[axis] +
-    2 * remainder * progress * control[axis] +
-    progress ** 2 * end[axis];
-  return [blend(0), blend(1)];
-}

@@ -1,0 +1,48 @@
+import { memo, useEffect } from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import type { Movement } from '../../utils/exercises';
+import { LOOKS, type LookName } from './looks';
+import { getCycleDuration, getStillPhase } from './motion';
+import { MOVEMENTS } from './movements';
+import { MovementScene } from './MovementScene';
+
+interface MovementAnimationProps {
+  movement: Movement;
+  look: LookName;
+  size: number;
+  isPlaying: boolean;
+}
+
+/** Loops `movement`. Shows its clearest pose when `isPlaying` is false or motion is reduced. */
+export const MovementAnimation = memo(function LoopingMovement({
+  movement,
+  look,
+  size,
+  isPlaying,
+}: MovementAnimationProps) {
+  const drawing = MOVEMENTS[movement];
+  const phase = useSharedValue(getStillPhase(drawing));
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (!isPlaying || isMotionReduced) {
+      phase.set(getStillPhase(drawing));
+      return;
+    }
+    phase.set(0);
+    phase.set(
+      withRepeat(withTiming(1, { duration: getCycleDuration(drawing), easing: Easing.linear }), -1),
+    );
+    return () => cancelAnimation(phase);
+  }, [drawing, isMotionReduced, isPlaying, phase]);
+
+  return <MovementScene look={LOOKS[look]} drawing={drawing} phase={phase} size={size} />;
+});

@@ -1,0 +1,103 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { Circle } from 'react-native-svg';
+
+import { durations } from '../../config/theme';
+import { AnimatedHead } from './AnimatedHead';
+import { Backdrop, Body } from './Body';
+import { CANVAS_HEIGHT, CANVAS_WIDTH, CROPS } from './canvas';
+import { CanvasLayer } from './CanvasLayer';
+import { BackHair } from './Hair';
+import { Hand } from './Hand';
+import type { Look } from './looks';
+import { getIntensity } from './motion';
+import { MovementGuide } from './MovementGuide';
+import type { MovementDrawing } from './movements';
+
+/** The head tips around this height, the top of the neck. */
+const HEAD_PIVOT_Y = 262;
+
+interface MovementSceneProps {
+  look: Look;
+  drawing: MovementDrawing;
+  phase: SharedValue<number>;
+  size: number;
+}
+
+/** A square picture of `drawing` at `phase`. Only view transforms and opacity change. */
+export function MovementScene({ look, drawing, phase, size }: MovementSceneProps) {
+  const { gesture, headTilt = 0, alternates = false, showsBreath = false } = drawing;
+  const crop = CROPS[drawing.crop ?? 'face'];
+  const scale = size / crop.width;
+  const pivotOffset = (HEAD_PIVOT_Y - CANVAS_HEIGHT / 2) * scale;
+  const intensity = useDerivedValue(() => getIntensity(phase.get(), alternates));
+  const breath = useDerivedValue(() => (showsBreath ? Math.sin(Math.PI * phase.get()) ** 2 : 0));
+
+  const cropStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: -crop.x * scale },
+      { translateY: withTiming(-crop.y * scale, { duration: durations.entry }) },
+    ],
+  }));
+  const haloStyle = useAnimatedStyle(() => ({
+    opacity: breath.get(),
+    transform: [{ scale: 0.8 + 0.2 * breath.get() }],
+  }));
+  const headStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: pivotOffset - 3 * scale * breath.get() },
+      { rotate: `${headTilt * intensity.get()}deg` },
+      { translateY: -pivotOffset },
+    ],
+  }));
+
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+      <Animated.View
+        style={[{ width: CANVAS_WIDTH * scale, height: CANVAS_HEIGHT * scale }, cropStyle]}
+      >
+        <CanvasLayer>
+          <Backdrop look={look} />
+        </CanvasLayer>
+        <CanvasLayer style={haloStyle}>
+          <Circle cx={150} cy={178} r={130} fill="#FFFFFF" opacity={0.1} />
+          <Circle cx={150} cy={178} r={112} fill="#FFFFFF" opacity={0.12} />
+        </CanvasLayer>
+        <CanvasLayer style={headStyle}>
+          <BackHair look={look} />
+        </CanvasLayer>
+        <CanvasLayer>
+          <Body look={look} />
+        </CanvasLayer>
+        <Animated.View style={[StyleSheet.absoluteFill, headStyle]}>
+          <AnimatedHead look={look} drawing={drawing} intensity={intensity} />
+        </Animated.View>
+        <CanvasLayer>
+          <MovementGuide drawing={drawing} />
+        </CanvasLayer>
+        {gesture && (
+          <>
+            <Hand look={look} gesture={gesture} phase={phase} scale={scale} />
+            <View style={[StyleSheet.absoluteFill, styles.mirrored]}>
+              <Hand look={look} gesture={gesture} phase={phase} scale={scale} />
+            </View>
+            <CanvasLayer style={styles.guideOverHands}>
+              <MovementGuide drawing={drawing} />
+            </CanvasLayer>
+          </>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', pointerEvents: 'none' },
+  guideOverHands: { opacity: 0.55 },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

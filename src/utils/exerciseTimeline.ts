@@ -1,0 +1,36 @@
+import type { Exercise, ExerciseStep } from './exercises';
+
+/** One performance of a step. Times are milliseconds from the start of the exercise. */
+export interface TimelineEntry {
+  step: ExerciseStep;
+  stepIndex: number;
+  repIndex: number;
+  startMs: number;
+  endMs: number;
+}
+
+/** Returns every step of every repetition, in order. */
+export function createTimeline({ steps, reps }: Pick<Exercise, 'steps' | 'reps'>): TimelineEntry[] {
+  const timeline: TimelineEntry[] = [];
+  for (let repIndex = 0; repIndex < reps; repIndex++) {
+    for (const [stepIndex, step] of steps.entries()) {
+      const startMs = timeline.at(-1)?.endMs ?? 0;
+      timeline.push({ step, stepIndex, repIndex, startMs, endMs: startMs + step.seconds * 1000 });
+    }
+  }
+  return timeline;
+}
+
+/** Returns the entry in progress at `elapsedMs`, or undefined once the timeline has ended. */
+export function findEntryAt(
+  timeline: TimelineEntry[],
+  elapsedMs: number,
+): TimelineEntry | undefined {
+  return timeline.find((entry) => elapsedMs < entry.endMs);
+}
+
+/** Rounds up, so that a countdown reads "0:01" during its last second. */
+export function formatCountdown(remainingMs: number): string {
+  const totalSeconds = Math.ceil(remainingMs / 1000);
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}

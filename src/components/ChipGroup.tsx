@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../config/theme';
+import { Chip } from './Chip';
+
+interface ChipGroupProps<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** A single-choice row of chips that scrolls to the screen's edges. */
+export function ChipGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
+      <View role="radiogroup" aria-label={label} style={styles.row}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.screen,
+    marginVertical: -spacing.tiny,
+  },
+  row: { flexDirection: 'row', gap: spacing.small, paddingHorizontal: spacing.screen },
+});

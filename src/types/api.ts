@@ -1,0 +1,12 @@
+import type { components } from './api.generated';
+
+export type Schemas = components['schemas'];
+
+export type User = Schemas['UserResponse'];
+export type Session = Schemas['SessionResponse'];
+export type Usage = Schemas['UsageResponse'];
+export type Scan = Schemas['ScanResponse'];
+export type Plan = Schemas['PlanResponse'];
+export type Task = Schemas['TaskResponse'];
+export type ExerciseLog = Schemas['ExerciseLogResponse'];
+export type Tick = Schemas['Tick'];

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { HomeScreen } from '../screens/home/HomeScreen';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Today" component={HomeScreen} />
+    </Tabs.Navigator>
+  );
+}

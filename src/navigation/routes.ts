@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type PaywallReason = 'scans' | 'chat' | 'plans' | 'yoga' | 'compare';
+
+export type TabParamList = {
+  Today: undefined;
+  Plan: undefined;
+  Yoga: undefined;
+  Coach: undefined;
+  Progress: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignIn: { mode: 'signIn' | 'signUp' } | undefined;
+  PasswordReset: { email: string };
+  ProfileSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Scan: undefined;
+  Analysing: { scanId: string };
+  ScanResult: { scanId: string };
+  ExercisePlayer: { exerciseId: string };
+  Compare: undefined;
+  Paywall: { reason: PaywallReason } | undefined;
+  Settings: undefined;
+  EditProfile: undefined;
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,32 @@
+import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
+
+import { addAuthentication } from './interceptors/authentication';
+import { addErrorConversion } from './interceptors/errors';
+import type { TokenManager } from './TokenManager';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiConnection {
+  /** The server's origin, without a trailing slash. */
+  baseUrl: string;
+  /** Replaces the platform's HTTP transport. */
+  httpAdapter?: AxiosAdapter;
+}
+
+function createBaseClient({ baseUrl, httpAdapter }: ApiConnection): AxiosInstance {
+  return axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter: httpAdapter });
+}
+
+/** Creates the client for routes that need no session, such as `/auth/*`. */
+export function createPublicClient(connection: ApiConnection): AxiosInstance {
+  const http = createBaseClient(connection);
+  addErrorConversion(http);
+  return http;
+}
+
+export function createMemberClient(connection: ApiConnection, tokens: TokenManager): AxiosInstance {
+  const http = createBaseClient(connection);
+  addAuthentication(http, createBaseClient(connection), tokens);
+  addErrorConversion(http);
+  return http;
+}

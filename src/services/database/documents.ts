@@ -1,0 +1,37 @@
+import type { SqlDatabase, SqlStatement } from '../../device/types';
+import type { Usage, User } from '../../types/api';
+
+/** Single values that the server last confirmed. */
+interface Documents {
+  user: User;
+  usage: Usage;
+  /** True once the member's history has been downloaded in full. */
+  hasRestored: boolean;
+  plansUpdatedAt: string;
+  newestExerciseLogId: string;
+}
+
+export async function readDocument<Key extends keyof Documents>(
+  database: SqlDatabase,
+  key: Key,
+): Promise<Documents[Key] | null> {
+  const [row] = await database.query<{ json: string }>('SELECT json FROM documents WHERE key = ?', [
+    key,
+  ]);
+  return row ? JSON.parse(row.json) : null;
+}
+
+export function createDocumentStatement<Key extends keyof Documents>(
+  key: Key,
+  value: Documents[Key],
+): SqlStatement {
+  return ['INSERT OR REPLACE INTO documents VALUES (?, ?)', [key, JSON.stringify(value)]];
+}
+
+export function writeDocument<Key extends keyof Documents>(
+  database: SqlDatabase,
+  key: Key,
+  value: Documents[Key],
+): Promise<void> {
+  return database.executeBatch([createDocumentStatement(key, value)]);
+}

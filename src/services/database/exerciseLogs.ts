@@ -1,0 +1,34 @@
+import type { SqlDatabase, SqlStatement } from '../../device/types';
+import type { ExerciseLog } from '../../types/api';
+
+const RECENT_LOG_COUNT = 50;
+
+export interface StoredExerciseLogs {
+  totalCount: number;
+  recent: ExerciseLog[];
+}
+
+export async function readExerciseLogs(database: SqlDatabase): Promise<StoredExerciseLogs> {
+  const [[total], rows] = await Promise.all([
+    database.query<{ count: number }>('SELECT COUNT(*) AS count FROM exercise_logs'),
+    database.query<{ id: string; exercise_id: string; completed_at: number }>(
+      'SELECT * FROM exercise_logs ORDER BY completed_at DESC LIMIT ?',
+      [RECENT_LOG_COUNT],
+    ),
+  ]);
+  return {
+    totalCount: total?.count ?? 0,
+    recent: rows.map((row) => ({
+      id: row.id,
+      exerciseId: row.exercise_id,
+      completedAt: new Date(row.completed_at).toISOString(),
+    })),
+  };
+}
+
+export function createExerciseLogStatement(log: ExerciseLog): SqlStatement {
+  return [
+    'INSERT OR REPLACE INTO exercise_logs VALUES (?, ?, ?)',
+    [log.id, log.exerciseId, Date.parse(log.completedAt)],
+  ];
+}

@@ -1,0 +1,34 @@
+import type { SqlDatabase, SqlStatement } from '../../device/types';
+
+/** Entry N takes the database from version N to N + 1. Never edit a released entry. */
+export const MIGRATIONS: string[][] = [
+  [
+    'CREATE TABLE documents (key TEXT PRIMARY KEY, json TEXT NOT NULL)',
+
+    'CREATE TABLE scans (id TEXT PRIMARY KEY, created_at TEXT NOT NULL, json TEXT NOT NULL)',
+    'CREATE INDEX scans_created_at ON scans (created_at)',
+
+    'CREATE TABLE plans (id TEXT PRIMARY KEY, created_at INTEGER NOT NULL, json TEXT NOT NULL)',
+    `CREATE TABLE task_states (
+      id TEXT PRIMARY KEY, plan_id TEXT NOT NULL, date TEXT NOT NULL, done INTEGER NOT NULL
+    )`,
+    'CREATE INDEX task_states_plan_date ON task_states (plan_id, date, done)',
+
+    `CREATE TABLE exercise_logs (
+      id TEXT PRIMARY KEY, exercise_id TEXT NOT NULL, completed_at INTEGER NOT NULL
+    )`,
+    'CREATE INDEX exercise_logs_completed_at ON exercise_logs (completed_at)',
+  ],
+];
+
+/** Applies each missing migration in one transaction with its version number. */
+export async function migrateDatabase(
+  database: SqlDatabase,
+  migrations: string[][] = MIGRATIONS,
+): Promise<void> {
+  const [row] = await database.query<{ user_version: number }>('PRAGMA user_version');
+  for (let version = row?.user_version ?? 0; version < migrations.length; version += 1) {
+    const statements = [...(migrations[version] ?? []), `PRAGMA user_version = ${version + 1}`];
+    await database.executeBatch(statements.map((sql): SqlStatement => [sql]));
+  }
+}

@@ -1,0 +1,41 @@
+import type { Services } from '.';
+import type { Session, User } from '../types/api';
+import { readDocument, writeDocument } from './database/documents';
+import { eraseDatabase } from './database/erase';
+import { migrateDatabase } from './database/migrations';
+
+/** Resolves to the member who is signed in on this phone, if any. */
+export async function openLocalSession({ device, tokens }: Services): Promise<User | null> {
+  await migrateDatabase(device.database);
+  const [user, hasTokens] = await Promise.all([
+    readDocument(device.database, 'user'),
+    tokens.load(),
+  ]);
+  // The stored user is the install marker: the iOS keychain outlives an uninstall, SQLite does not.
+  if (hasTokens && !user) {
+    await tokens.clear();
+  }
+  return hasTokens ? user : null;
+}
+
+/** Removes everything about the member from the phone. */
+export async function eraseLocalSession({ device, tokens, locks }: Services): Promise<void> {
+  await tokens.clear();
+  await Promise.all([
+    eraseDatabase(device.database),
+    device.photoFiles.removeAll(),
+    locks.outboxStorage(() => device.keyValueStorage.clear()),
+    locks.reminders(() => device.notifications.replaceAll([])),
+  ]);
+}
+
+/** Keeps stored data, unsent changes included, only when it belongs to the same member. */
+export async function saveLocalSession(services: Services, session: Session): Promise<void> {
+  const { database } = services.device;
+  const previousUser = await readDocument(database, 'user');
+  if (previousUser?.id !== session.user.id) {
+    await eraseLocalSession(services);
+  }
+  await writeDocument(database, 'user', session.user);
+  await services.tokens.save(session);
+}

@@ -1,0 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getLocalDate } from '../../utils/calendar';
+import { selectTimeZone, selectToday } from '../environment/slice';
+import type { RootState } from '../types';
+
+const selectRecentLogs = (state: RootState) => state.exerciseLogs.recent;
+
+const selectUnconfirmedLogs = createSelector(
+  [(state: RootState) => state.outbox.exerciseLogs, selectRecentLogs],
+  (queuedLogs, recentLogs) =>
+    queuedLogs.filter(({ id }) => !recentLogs.some((log) => log.id === id)),
+);
+
+export function selectExerciseSessionCount(state: RootState): number {
+  return state.exerciseLogs.totalCount + selectUnconfirmedLogs(state).length;
+}
+
+export const selectExerciseIdsDoneToday = createSelector(
+  [selectRecentLogs, selectUnconfirmedLogs, selectToday, selectTimeZone],
+  (recentLogs, unconfirmedLogs, today, timeZone) =>
+    [...recentLogs, ...unconfirmedLogs]
+      .filter((log) => getLocalDate(log.completedAt, timeZone) === today)
+      .map((log) => log.exerciseId),
+);

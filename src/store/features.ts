@@ -1,0 +1,21 @@
+import { loadExerciseLogs } from './exerciseLogs/thunks';
+import { loadOutbox, pushOutbox } from './outbox/thunks';
+import { loadPlans } from './plans/thunks';
+import { loadScans } from './scans/thunks';
+import { pullProfile } from './session/profileThunks';
+import { loadRestoreState, pullHistory } from './sync/thunks';
+import type { AppThunk } from './types';
+import { loadUsage, pullUsage } from './usage/thunks';
+
+/** Read from the phone before the first screen of a session. Keep them fast for any history. */
+export const LOAD_THUNKS: (() => AppThunk)[] = [
+  loadExerciseLogs,
+  loadOutbox,
+  loadPlans,
+  loadRestoreState,
+  loadScans,
+  loadUsage,
+];
+
+/** Run in parallel on start, foreground, reconnect and a new day. Each is retried on its own. */
+export const SYNC_THUNKS: (() => AppThunk)[] = [pushOutbox, pullHistory, pullProfile, pullUsage];

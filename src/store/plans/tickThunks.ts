@@ -1,0 +1,37 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { Task } from '../../types/api';
+import { formatLocalTimestamp } from '../../utils/calendar';
+import { isTickable } from '../../utils/planProgress';
+import { selectTimeZone } from '../environment/slice';
+import { updateLocalTime } from '../environment/thunks';
+import { exerciseLogQueued, tickQueued } from '../outbox/slice';
+import { persistOutbox } from '../outbox/thunks';
+import type { AppThunk } from '../types';
+import { selectDayNumber, selectIsTaskDone, selectTasksOfDay } from './selectors';
+
+/** Shows the change at once, and queues it. Only today's and yesterday's tasks can change. */
+export function setTaskDone(task: Task, done: boolean): AppThunk {
+  return async (dispatch, getState) => {
+    dispatch(updateLocalTime());
+    if (isTickable(task, selectDayNumber(getState()))) {
+      const changedAt = formatLocalTimestamp(Date.now(), selectTimeZone(getState()));
+      dispatch(tickQueued({ changeId: createUuid(), taskId: task.id, done, changedAt }));
+      await dispatch(persistOutbox());
+    }
+  };
+}
+
+/** Logs the exercise and ticks today's yoga task. */
+export function completeExercise(exerciseId: string): AppThunk {
+  return async (dispatch, getState) => {
+    dispatch(updateLocalTime());
+    const completedAt = new Date().toISOString();
+    dispatch(exerciseLogQueued({ id: createUuid(), exerciseId, completedAt }));
+    const state = getState();
+    const todayTasks = selectTasksOfDay(state, selectDayNumber(state));
+    const yogaTask = todayTasks.find((task) => task.kind === 'yoga');
+    const needsTick = yogaTask && !selectIsTaskDone(state, yogaTask.id);
+    await dispatch(needsTick ? setTaskDone(yogaTask, true) : persistOutbox());
+  };
+}

@@ -1,0 +1,44 @@
+import type { UnsubscribeListener } from '@reduxjs/toolkit';
+
+import type { Unsubscribe } from '../../device/types';
+import { createReminderSchedule } from '../../services/reminders/schedule';
+import { addAppListener } from '../listeners';
+import { toastShown } from '../toast/slice';
+import type { AppThunk, RootState } from '../types';
+
+const NO_REMINDERS = { morningReminder: null, nightReminder: null };
+
+function getScheduleInputs({ session, environment }: RootState): string {
+  const { morningReminder, nightReminder } = session.user ?? NO_REMINDERS;
+  const { today, timeZone, isInForeground } = environment;
+  return JSON.stringify([morningReminder, nightReminder, today, timeZone, isInForeground]);
+}
+
+function scheduleReminders(): AppThunk {
+  return (dispatch, getState, { device, locks }) =>
+    locks.reminders(async () => {
+      const { session, environment } = getState();
+      const times = session.user ?? NO_REMINDERS;
+      try {
+        await device.notifications.replaceAll(
+          createReminderSchedule(times, Date.now(), environment.timeZone),
+        );
+      } catch {
+        dispatch(toastShown({ message: "Couldn't set your reminders.", tone: 'error' }));
+      }
+    });
+}
+
+/** Reschedules when the times, the date or the time zone change, and on each foreground. */
+export function watchReminders(): AppThunk<Unsubscribe> {
+  return (dispatch) =>
+    dispatch(
+      addAppListener({
+        predicate: (_action, state, previousState) =>
+          state.session.status !== 'starting' &&
+          state.environment.isInForeground &&
+          getScheduleInputs(state) !== getScheduleInputs(previousState),
+        effect: () => dispatch(scheduleReminders()),
+      }),
+    ) as unknown as UnsubscribeListener;
+}

@@ -1,0 +1,31 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { environmentSlice } from './environment/slice';
+import { exerciseLogsSlice } from './exerciseLogs/slice';
+import { outboxSlice } from './outbox/slice';
+import { plansSlice } from './plans/slice';
+import { scansSlice } from './scans/slice';
+import { sessionEnded, sessionSlice } from './session/slice';
+import { syncSlice } from './sync/slice';
+import { toastSlice } from './toast/slice';
+import { usageSlice } from './usage/slice';
+
+const combinedReducer = combineSlices(
+  environmentSlice,
+  exerciseLogsSlice,
+  outboxSlice,
+  plansSlice,
+  scansSlice,
+  sessionSlice,
+  syncSlice,
+  toastSlice,
+  usageSlice,
+);
+
+type State = ReturnType<typeof combinedReducer>;
+
+/** The end of a session resets every slice but `environment`. */
+export function rootReducer(state: Partial<State> | undefined, action: UnknownAction): State {
+  const keptState = sessionEnded.match(action) ? { environment: state?.environment } : state;
+  return combinedReducer(keptState, action);
+}

@@ -1,0 +1,48 @@
+import { eraseLocalSession, openLocalSession, saveLocalSession } from '../../services/localSession';
+import type { Session, User } from '../../types/api';
+import { LOAD_THUNKS } from '../features';
+import type { AppThunk } from '../types';
+import { sessionEnded, sessionStarted, startFailed } from './slice';
+
+function enterSession(user: User): AppThunk {
+  return async (dispatch) => {
+    await Promise.all(LOAD_THUNKS.map((load) => dispatch(load())));
+    dispatch(sessionStarted(user));
+  };
+}
+
+/** Opens the stored session. It never waits for the network. */
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, services) => {
+    try {
+      const user = await openLocalSession(services);
+      if (user) {
+        await dispatch(enterSession(user));
+      } else {
+        dispatch(sessionEnded('neverSignedIn'));
+      }
+    } catch {
+      dispatch(startFailed());
+    }
+  };
+}
+
+/** Starts the session that a sign-in or sign-up returned. */
+export function startSession(session: Session): AppThunk {
+  return async (dispatch, _getState, services) => {
+    await saveLocalSession(services, session);
+    await dispatch(enterSession(session.user));
+  };
+}
+
+/** Revokes the session and wipes the phone. */
+export function signOut(reason: 'signedOut' | 'deleted' = 'signedOut'): AppThunk {
+  return async (dispatch, _getState, services) => {
+    services.tokens.revoke();
+    try {
+      await eraseLocalSession(services);
+    } finally {
+      dispatch(sessionEnded(reason));
+    }
+  };
+}

@@ -1,0 +1,22 @@
+import type { Unsubscribe } from '../device/types';
+import { watchEnvironment } from './environment/thunks';
+import { watchReminders } from './reminders/watchReminders';
+import { sessionEnded } from './session/slice';
+import { restoreSession } from './session/thunks';
+import { watchSync } from './sync/watchSync';
+import type { AppThunk } from './types';
+
+/** Starts the background work and opens the stored session. Returns a function that stops it. */
+export function startApp(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { tokens }) => {
+    const subscriptions = [
+      dispatch(watchEnvironment()),
+      dispatch(watchSync()),
+      dispatch(watchReminders()),
+      // Local data stays, so the same member signs back in with unsent changes intact.
+      tokens.subscribeToExpiry(() => dispatch(sessionEnded('expired'))),
+    ];
+    void dispatch(restoreSession());
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}

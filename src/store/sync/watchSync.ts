@@ -1,0 +1,77 @@
+import {
+  isAnyOf,
+  TaskAbortError,
+  type ListenerEffectAPI,
+  type UnsubscribeListener,
+} from '@reduxjs/toolkit';
+
+import type { Unsubscribe } from '../../device/types';
+import { SYNC_THUNKS } from '../features';
+import { addAppListener } from '../listeners';
+import { exerciseLogQueued, tickQueued } from '../outbox/slice';
+import { pushOutbox } from '../outbox/thunks';
+import type { AppDispatch, AppThunk, RootState } from '../types';
+import { syncFailed, syncRequested } from './slice';
+
+const PUSH_DEBOUNCE_MS = 250;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+type ListenerApi = ListenerEffectAPI<RootState, AppDispatch>;
+
+function canSync({ session, environment }: RootState): boolean {
+  return session.status === 'signedIn' && environment.isOnline;
+}
+
+function shouldStartSync(state: RootState, previousState: RootState): boolean {
+  const { environment } = state;
+  const previous = previousState.environment;
+  return (
+    canSync(state) &&
+    (!canSync(previousState) ||
+      (environment.isInForeground && !previous.isInForeground) ||
+      environment.today !== previous.today ||
+      environment.timeZone !== previous.timeZone)
+  );
+}
+
+/** There is no attempt limit: it stops on success, offline, signed out or when superseded. */
+async function retryWithBackoff(api: ListenerApi, createThunk: () => AppThunk): Promise<void> {
+  for (let attempt = 0; canSync(api.getState()); attempt += 1) {
+    try {
+      return await api.pause(api.dispatch(createThunk()));
+    } catch (error) {
+      if (error instanceof TaskAbortError) {
+        return;
+      }
+      api.dispatch(syncFailed());
+    }
+    const delay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** attempt, MAX_RETRY_DELAY_MS);
+    // The jitter keeps phones from returning together after an outage.
+    await api.delay(delay * (0.5 + Math.random() / 2));
+  }
+}
+
+export function watchSync(): AppThunk<Unsubscribe> {
+  return (dispatch) => {
+    const listeners = [
+      addAppListener({
+        predicate: (action, state, previousState) =>
+          syncRequested.match(action) || shouldStartSync(state, previousState),
+        async effect(_action, api) {
+          api.cancelActiveListeners();
+          await Promise.all(SYNC_THUNKS.map((createThunk) => retryWithBackoff(api, createThunk)));
+        },
+      }),
+      addAppListener({
+        matcher: isAnyOf(tickQueued, exerciseLogQueued),
+        async effect(_action, api) {
+          api.cancelActiveListeners();
+          await api.delay(PUSH_DEBOUNCE_MS);
+          await retryWithBackoff(api, pushOutbox);
+        },
+      }),
+    ].map((listener) => dispatch(listener) as unknown as UnsubscribeListener);
+    return () => listeners.forEach((unsubscribe) => unsubscribe({ cancelActive: true }));
+  };
+}

@@ -1,11 +1,13 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = ['server', 'build', 'screenshots', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[^\w/]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+});

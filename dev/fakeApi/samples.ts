@@ -1,0 +1,118 @@
+/** Canned records for the fake API and for tests. */
+import { v4 as createUuid } from 'uuid';
+
+import type { Plan, Scan, Task, Usage, User } from '../../src/types/api';
+import type { CalendarDate } from '../../src/utils/calendar';
+import { getDateOfPlanDay, PLAN_DAY_COUNT, PLAN_DAYS } from '../../src/utils/planProgress';
+
+const DAY_MS = 86_400_000;
+
+const DAILY_TASKS: Pick<Task, 'slot' | 'kind' | 'title' | 'habitId' | 'exerciseId'>[] = [
+  { slot: 'morning', kind: 'skincare', title: 'Gentle cleanser', habitId: 'a', exerciseId: null },
+  { slot: 'morning', kind: 'skincare', title: 'Sunscreen', habitId: 'a', exerciseId: null },
+  { slot: 'night', kind: 'skincare', title: 'Moisturise', habitId: 'a', exerciseId: null },
+  { slot: 'night', kind: 'lifestyle', title: 'Screens off', habitId: 'a', exerciseId: null },
+  {
+    slot: 'anytime',
+    kind: 'yoga',
+    title: 'Jawline sweep',
+    habitId: null,
+    exerciseId: 'jawline-sweep',
+  },
+];
+
+export function createUser(overrides: Partial<User> = {}): User {
+  const now = new Date().toISOString();
+  return {
+    id: '00000000-0000-4000-8000-000000000001',
+    email: 'member@example.com',
+    displayName: 'Member',
+    birthYear: 1998,
+    isMinor: false,
+    skinType: 'combination',
+    goals: ['skin'],
+    timeZone: 'UTC',
+    photoConsent: true,
+    hideScores: false,
+    morningReminder: null,
+    nightReminder: null,
+    disclaimerAcceptedAt: now,
+    isPremium: false,
+    premiumUntil: null,
+    createdAt: now,
+    ...overrides,
+  };
+}
+
+export function createUsage(overrides: Partial<Usage> = {}): Usage {
+  return {
+    scanLimit: 1,
+    scansLeft: 1,
+    nextScanAt: null,
+    chatLimit: 10,
+    chatMessagesLeft: 10,
+    chatResetsAt: new Date(Date.now() + DAY_MS).toISOString(),
+    ...overrides,
+  };
+}
+
+export function createScan(overrides: Partial<Scan> = {}): Scan {
+  return {
+    id: createUuid(),
+    status: 'done',
+    errorReason: null,
+    photoUrl: '/static/portraits/portrait.jpg',
+    analysisVersion: 1,
+    faceShape: 'oval',
+    skinClarity: 72,
+    jawline: 76,
+    symmetry: 88,
+    potentialScore: 81,
+    improvements: [
+      { area: 'skin', priority: 1, note: 'Some redness on the cheeks. A gentle cleanser helps.' },
+      { area: 'puffiness', priority: 2, note: 'A little puffiness. Try a morning massage.' },
+      { area: 'habits', priority: 3, note: 'A steady bedtime supports everything else.' },
+    ],
+    geometry: null,
+    changeThresholds: { skinClarity: 6, jawline: 6, symmetry: 8, potentialScore: 4 },
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+/** Every day has the same five tasks, of which `doneDayCount` days are ticked. */
+export function createPlan(startDate: CalendarDate, doneDayCount = 0): Plan {
+  const planId = createUuid();
+  const skincareActions = ['Cleanse gently, morning and night'];
+  const lifestyleActions = ['Keep one bedtime, weekends too'];
+  return {
+    id: planId,
+    scanId: null,
+    startDate,
+    endDate: getDateOfPlanDay(startDate, PLAN_DAY_COUNT),
+    status: 'active',
+    createdAt: `${startDate}T00:00:00Z`,
+    updatedAt: new Date().toISOString(),
+    weeks: ['Build the basics', 'Calm and hydrate', 'Tone and de-puff', 'Make it stick'].map(
+      (focus, index) => ({
+        index: index + 1,
+        focus,
+        actions: [...skincareActions, ...lifestyleActions],
+        skincareActions,
+        lifestyleActions,
+      }),
+    ),
+    tasks: PLAN_DAYS.flatMap((day) =>
+      DAILY_TASKS.map((task) => ({
+        ...task,
+        id: createUuid(),
+        planId,
+        day,
+        done: day <= doneDayCount,
+        doneAt: null,
+        changedAt: null,
+      })),
+    ),
+    habits: [{ id: 'a', hint: null, how: 'Take a minute for it.', why: 'Small steps add up.' }],
+  };
+}

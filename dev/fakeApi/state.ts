@@ -1,0 +1,26 @@
+import type { ExerciseLog, Plan, Scan, Usage, User } from '../../src/types/api';
+import { createUsage, createUser } from './samples';
+
+/** The data of the fake API's one member. Lists are newest first. */
+export interface FakeState {
+  user: User;
+  accessToken: string;
+  /** Null makes a refresh fail, as for an expired session. */
+  refreshToken: string | null;
+  usage: Usage;
+  scans: Scan[];
+  plans: Plan[];
+  exerciseLogs: ExerciseLog[];
+}
+
+export function createFakeState(): FakeState {
+  return {
+    user: createUser(),
+    accessToken: 'fake-access-token',
+    refreshToken: 'fake-refresh-token',
+    usage: createUsage(),
+    scans: [],
+    plans: [],
+    exerciseLogs: [],
+  };
+}

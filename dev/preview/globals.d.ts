@@ -1,0 +1,10 @@
+interface Window {
+  API_PORT: number;
+  initSqlJs: import('sql.js').InitSqlJsStatic;
+  /** For browser tests and the developer console. */
+  aglowPreview: {
+    device: import('../../src/device/types').DeviceAdapters;
+    fakeApi: import('../fakeApi').FakeApi | null;
+    openSession(session: import('../../src/types/api').Session): Promise<void>;
+  };
+}

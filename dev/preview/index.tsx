@@ -1,0 +1,51 @@
+/** The browser preview's entry point. It passes stand-ins to the same App that phones run. */
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../App';
+import { createServices } from '../../src/services';
+import type { ApiConnection } from '../../src/services/api/clients';
+import { openLocalSession, saveLocalSession } from '../../src/services/localSession';
+import type { Session } from '../../src/types/api';
+import { FakeApi } from '../fakeApi';
+import { isFaultName } from '../fakeApi/faults';
+import { createPreviewDevice } from './device';
+
+/** `?api=fake` selects the fake API, and `&fault=` makes all its routes fail. */
+function createFakeApiFromUrl(): FakeApi | null {
+  const parameters = new URLSearchParams(window.location.search);
+  if (parameters.get('api') !== 'fake') {
+    return null;
+  }
+  const fakeApi = new FakeApi();
+  const fault = parameters.get('fault');
+  fakeApi.setFault(isFaultName(fault) ? fault : null);
+  return fakeApi;
+}
+
+async function startPreview(): Promise<void> {
+  const device = await createPreviewDevice();
+  const fakeApi = createFakeApiFromUrl();
+  const connection: ApiConnection = fakeApi?.connection ?? {
+    baseUrl: `http://${window.location.hostname}:${window.API_PORT}`,
+  };
+  const root = createRoot(document.getElementById('root') as HTMLElement);
+  let launchCount = 0;
+
+  function launchApp(): void {
+    launchCount += 1;
+    root.render(<App key={launchCount} device={device} connection={connection} />);
+  }
+
+  async function openSession(session: Session): Promise<void> {
+    root.render(null);
+    const services = createServices(device, connection);
+    await openLocalSession(services);
+    await saveLocalSession(services, session);
+    launchApp();
+  }
+
+  window.aglowPreview = { device, fakeApi, openSession };
+  launchApp();
+}
+
+void startPreview();

@@ -1,0 +1,59 @@
+<!DOCTYPE html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Aglow preview</title>
+    <link rel="icon" href="data:," />
+    <style>
+      @font-face {
+        font-family: PlusJakartaSans-Medium;
+        src: url(/static/fonts/PlusJakartaSans-Medium.ttf);
+      }
+      @font-face {
+        font-family: PlusJakartaSans-SemiBold;
+        src: url(/static/fonts/PlusJakartaSans-SemiBold.ttf);
+      }
+      @font-face {
+        font-family: PlusJakartaSans-Bold;
+        src: url(/static/fonts/PlusJakartaSans-Bold.ttf);
+      }
+      @font-face {
+        font-family: PlusJakartaSans-ExtraBold;
+        src: url(/static/fonts/PlusJakartaSans-ExtraBold.ttf);
+      }
+      html {
+        height: 100%;
+        background: #2a292e;
+        color-scheme: dark;
+      }
+      /* The transform keeps dialogs and sheets inside the phone-sized column. */
+      body {
+        height: 100%;
+        max-width: 430px;
+        margin: 0 auto;
+        overflow: hidden;
+        background: #131313;
+        transform: translateZ(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input:focus,
+      textarea:focus,
+      [tabindex='-1']:focus {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/static/settings.js"></script>
+    <script src="/static/sql/sql-wasm.js"></script>
+    <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
+  </body>
+</html>

@@ -1,0 +1,73 @@
+import { expect, test as baseTest, type Page } from '@playwright/test';
+
+import type { FakeState } from '../../dev/fakeApi/state';
+import { API_URL } from './environment';
+import type { Member } from './Member';
+
+// Chromium reports failed requests itself, and MediaPipe logs its WebGL set-up as warnings.
+const FOREIGN_MESSAGE =
+  /Failed to load resource|WebSocket connection to|gl_context|GL Driver|WebGL/;
+
+/** Fails a test when the page logs an error or a warning. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type()) && !FOREIGN_MESSAGE.test(message.text())) {
+        problems.push(message.text());
+      }
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
+
+/** Opens the app, signed in when `member` is given. */
+export async function openApp(page: Page, member?: Member, query = '') {
+  await page.goto(`/index.html${query}`);
+  await page.waitForFunction(() => window.aglowPreview !== undefined);
+  if (member) {
+    await page.evaluate((session) => window.aglowPreview.openSession(session), member.session);
+  }
+}
+
+/** Opens the app signed in on the fake API, which then holds `state`. */
+export async function openAppOnFakeApi(page: Page, state: Partial<FakeState>, query = '') {
+  await openApp(page, undefined, `?api=fake${query}`);
+  await page.evaluate((overrides) => {
+    const { fakeApi, openSession } = window.aglowPreview;
+    const { accessToken, refreshToken, user } = Object.assign(fakeApi!.state, overrides);
+    return openSession({ accessToken, refreshToken: refreshToken!, user });
+  }, state);
+}
+
+/** Cuts the page off from the API. Unlike `setOffline`, the page can still be reloaded. */
+export async function setAirplaneMode(page: Page, isEnabled: boolean) {
+  function setOnline(isOnline: boolean) {
+    Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+    window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+  }
+  if (isEnabled) {
+    await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+  } else {
+    await page.unroute(`${API_URL}/**`);
+  }
+  await page.addInitScript(setOnline, !isEnabled);
+  await page.evaluate(setOnline, !isEnabled);
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Finds text on the visible screen only; covered screens and other tabs stay in the page. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}

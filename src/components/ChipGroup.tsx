@@ -8,7 +8,7 @@ interface ChipGroupProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A single-choice row of chips that scrolls to the screen's edges. */

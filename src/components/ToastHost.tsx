@@ -9,6 +9,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { toastDismissed } from '../store/toast/slice';
 import { AppText } from './AppText';
+import { Confetti } from './Confetti';
 import { EntryAnimation } from './EntryAnimation';
 import { Icon } from './Icon';
 
@@ -34,6 +35,7 @@ export function ToastHost(): ReactElement | null {
   }
   return (
     <View style={[styles.host, { top }]}>
+      {toast.hasConfetti && <Confetti />}
       <EntryAnimation key={toast.message} offset={-16} style={styles.toast}>
         <Icon source={TOAST_ICONS[toast.tone]} color={toast.tone} />
         <AppText variant="chip" style={styles.message}>

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useOpenTodayOnReminder } from '../hooks/useOpenTodayOnReminder';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -12,9 +14,11 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  useOpenTodayOnReminder();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Today" component={HomeScreen} />
+      <Tabs.Screen name="Plan" component={PlanScreen} />
     </Tabs.Navigator>
   );
 }

@@ -66,3 +66,8 @@ export function countStreak(days: DayTotal[], today: CalendarDate): number {
   }
   return streak;
 }
+
+/** Rounds down, so that 100% means that everything is done. */
+export function formatCompletion({ doneCount, totalCount }: TaskTotal): string {
+  return `${totalCount === 0 ? 0 : Math.floor((doneCount * 100) / totalCount)}%`;
+}

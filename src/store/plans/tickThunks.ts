@@ -7,8 +7,9 @@ import { selectTimeZone } from '../environment/slice';
 import { updateLocalTime } from '../environment/thunks';
 import { exerciseLogQueued, tickQueued } from '../outbox/slice';
 import { persistOutbox } from '../outbox/thunks';
+import { toastShown } from '../toast/slice';
 import type { AppThunk } from '../types';
-import { selectDayNumber, selectIsTaskDone, selectTasksOfDay } from './selectors';
+import { selectDayNumber, selectDoneCount, selectIsTaskDone, selectTasksOfDay } from './selectors';
 
 /** Shows the change at once, and queues it. Only today's and yesterday's tasks can change. */
 export function setTaskDone(task: Task, done: boolean): AppThunk {
@@ -19,6 +20,22 @@ export function setTaskDone(task: Task, done: boolean): AppThunk {
       dispatch(tickQueued({ changeId: createUuid(), taskId: task.id, done, changedAt }));
       await dispatch(persistOutbox());
     }
+  };
+}
+
+/** Handles a press on a task, with its haptic cue, and celebrates a finished day. */
+export function toggleTask(task: Task): AppThunk {
+  return async (dispatch, getState, { device }) => {
+    const saving = dispatch(setTaskDone(task, !selectIsTaskDone(getState(), task.id)));
+    const dayTasks = selectTasksOfDay(getState(), task.day);
+    if (selectDoneCount(getState(), dayTasks) === dayTasks.length) {
+      device.haptics.playSuccess();
+      const message = `Day ${task.day} complete. Lovely work!`;
+      dispatch(toastShown({ message, tone: 'success', hasConfetti: true }));
+    } else {
+      device.haptics.playLight();
+    }
+    await saving;
   };
 }
 

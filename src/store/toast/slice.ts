@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 interface Toast {
   message: string;
   tone: 'success' | 'error';
+  hasConfetti?: boolean;
 }
 
 const initialState: { current: Toast | null } = { current: null };

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { radii } from '../config/theme';
+import { useAppSelector } from '../store/hooks';
+import { selectLatestScan } from '../store/scans/slice';
+import { BuildPlanButton } from './BuildPlanButton';
+import { Button } from './Button';
+import type { LookName } from './illustrations/looks';
+import { Portrait } from './illustrations/Portrait';
+import { ScanPhoto } from './ScanPhoto';
+import { StateView } from './StateView';
+
+const PICTURE_HEIGHT_FRACTION = 0.32;
+
+interface NoPlanStateProps {
+  /** Shown until the first scan. */
+  title: string;
+  message: string;
+  look: LookName;
+}
+
+/** Leads a member who has no plan to the next step: the first scan, then building the plan. */
+export function NoPlanState({ title, message, look }: NoPlanStateProps): ReactElement {
+  const navigation = useNavigation();
+  const scanId = useAppSelector((state) => selectLatestScan(state)?.id);
+  const height = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
+  const picture = (
+    <View
+      style={[
+        styles.arch,
+        { height, borderTopLeftRadius: height * 0.4, borderTopRightRadius: height * 0.4 },
+      ]}
+    >
+      {scanId ? (
+        <ScanPhoto scanId={scanId} style={styles.picture} />
+      ) : (
+        <Portrait look={look} crop="bust" style={styles.picture} />
+      )}
+    </View>
+  );
+
+  if (!scanId) {
+    return (
+      <StateView illustration={picture} title={title} message={message}>
+        <Button
+          icon={ScanFace}
+          label="Take your first scan"
+          onPress={() => navigation.navigate('Scan')}
+        />
+      </StateView>
+    );
+  }
+  return (
+    <StateView
+      illustration={picture}
+      title="Your scan is ready"
+      message="Turn it into 30 days of small steps, made for your skin and your goals."
+    >
+      <BuildPlanButton scanId={scanId} />
+      <Button
+        variant="text"
+        label="See my results"
+        onPress={() => navigation.navigate('ScanResult', { scanId })}
+      />
+    </StateView>
+  );
+}
+
+const styles = StyleSheet.create({
+  arch: { aspectRatio: 0.8, borderRadius: radii.sheet, overflow: 'hidden' },
+  picture: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import { selectIsOnline } from '../store/environment/slice';
+import { useAppSelector } from '../store/hooks';
+import { Notice } from './Notice';
+
+/** Shows `message` while the phone is offline. */
+export function OfflineNotice({ message }: { message: string }): ReactElement | null {
+  const isOnline = useAppSelector(selectIsOnline);
+  return isOnline ? null : <Notice icon={WifiOff} message={message} />;
+}

@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+
+import { ChipGroup } from '../../components/ChipGroup';
+import { NextScanCard } from '../../components/NextScanCard';
+import { DayCard } from './DayCard';
+import { DayChecklists } from './DayChecklists';
+import { ReminderPrompt } from './ReminderPrompt';
+
+const DAY_OPTIONS = [
+  { value: 'today', label: 'Today' },
+  { value: 'yesterday', label: 'Yesterday' },
+] as const;
+
+export function ActivePlan({ dayNumber }: { dayNumber: number }): ReactElement {
+  const [dayName, setDayName] = useState<'today' | 'yesterday'>('today');
+  const day = dayName === 'today' ? dayNumber : dayNumber - 1;
+  return (
+    <>
+      <DayCard day={day} />
+      {dayNumber > 1 && (
+        <ChipGroup label="Day" options={DAY_OPTIONS} value={dayName} onChange={setDayName} />
+      )}
+      <DayChecklists day={day} isToday={dayName === 'today'} />
+      <NextScanCard />
+      <ReminderPrompt />
+    </>
+  );
+}

@@ -1,6 +1,8 @@
 import type { DeviceAdapters } from '../../src/device/types';
 import { FakeNotifications } from '../standIns/notifications';
 import { FakePhotoFiles } from '../standIns/photoFiles';
+import { createPreviewBilling } from './billing';
+import { fileSharing } from './fileSharing';
 import { GradientView } from './GradientView';
 import { network } from './network';
 import { PagerView } from './PagerView';
@@ -10,13 +12,15 @@ import { TimePickerView } from './TimePickerView';
 function doNothing(): void {}
 
 export async function createPreviewDevice(): Promise<DeviceAdapters> {
-  // @ts-expect-error Missing: CameraView, cameraPermission, photoTools, billing, fileSharing.
+  // @ts-expect-error Missing: CameraView, cameraPermission, photoTools.
   return {
     GradientView,
     PagerView,
     TimePickerView,
 
+    billing: createPreviewBilling(),
     database: await openDatabase(),
+    fileSharing,
     haptics: { playLight: doNothing, playSuccess: doNothing },
     identityProviders: {},
     keyValueStorage,

@@ -3,6 +3,7 @@ import { AppState, TextInput, View, type AppStateStatus } from 'react-native';
 import initSqlJs from 'sql.js';
 
 import type { CameraViewProps, DeviceAdapters, PagerViewProps } from '../../src/device/types';
+import { FakeBilling } from '../standIns/billing';
 import { FakeNotifications } from '../standIns/notifications';
 import { FakePermission } from '../standIns/permission';
 import { FakePhotoFiles } from '../standIns/photoFiles';
@@ -25,6 +26,7 @@ export class TestPhone {
   region = 'GB';
   secret: string | null = null;
   readonly storedItems = new Map<string, string>();
+  readonly billing = new FakeBilling();
   readonly cameraPermission = new FakePermission();
   readonly notifications = new FakeNotifications();
   readonly photoFiles = new FakePhotoFiles();
@@ -50,6 +52,7 @@ export class TestPhone {
       TimePickerView: ({ label, value, onChange }) => (
         <TextInput aria-label={label} value={value} onChangeText={onChange} />
       ),
+      billing: this.billing,
       cameraPermission: this.cameraPermission,
       database,
       fileSharing: { shareDownload: jest.fn(async () => {}) },

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { FailureScreen } from '../components/FailureScreen';
 import { Screen } from '../components/Screen';
 import { colors } from '../config/theme';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectSessionStatus } from '../store/session/slice';
 import { restoreSession } from '../store/session/thunks';
@@ -45,6 +47,12 @@ export function RootNavigator(): ReactElement {
         {status === 'signedIn' && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -1,3 +1,4 @@
+import { pushUnfinishedPurchases } from './billing/thunks';
 import { loadExerciseLogs } from './exerciseLogs/thunks';
 import { loadOutbox, pushOutbox } from './outbox/thunks';
 import { loadPlans } from './plans/thunks';
@@ -18,4 +19,10 @@ export const LOAD_THUNKS: (() => AppThunk)[] = [
 ];
 
 /** Run in parallel on start, foreground, reconnect and a new day. Each is retried on its own. */
-export const SYNC_THUNKS: (() => AppThunk)[] = [pushOutbox, pullHistory, pullProfile, pullUsage];
+export const SYNC_THUNKS: (() => AppThunk)[] = [
+  pushOutbox,
+  pushUnfinishedPurchases,
+  pullHistory,
+  pullProfile,
+  pullUsage,
+];

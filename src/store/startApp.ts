@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../device/types';
 import { watchEnvironment } from './environment/thunks';
+import { watchUnconfirmedDeletion } from './privacy/thunks';
 import { watchReminders } from './reminders/watchReminders';
 import { sessionEnded } from './session/slice';
 import { restoreSession } from './session/thunks';
@@ -13,6 +14,7 @@ export function startApp(): AppThunk<Unsubscribe> {
       dispatch(watchEnvironment()),
       dispatch(watchSync()),
       dispatch(watchReminders()),
+      dispatch(watchUnconfirmedDeletion()),
       // Local data stays, so the same member signs back in with unsent changes intact.
       tokens.subscribeToExpiry(() => dispatch(sessionEnded('expired'))),
     ];

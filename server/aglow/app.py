@@ -11,6 +11,7 @@ from aglow.context import ApiContext
 from aglow.database import create_api_engine
 from aglow.dependencies import Dependencies
 from aglow.errors import ErrorResponse, register_error_handlers
+from aglow.events.hub import open_event_hub
 from aglow.jobs import JobQueue
 from aglow.privacy.pages import static_files
 from aglow.routers import ROUTERS
@@ -23,13 +24,15 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         engine = create_api_engine(settings.database_url, settings.database_pool_size)
         redis = Redis.from_url(settings.redis_url, socket_connect_timeout=2)
-        app.state.context = ApiContext(
-            dependencies=dependencies,
-            create_session=async_sessionmaker(engine, expire_on_commit=False),
-            redis=redis,
-            job_queue=JobQueue(settings),
-        )
-        yield
+        async with open_event_hub(settings) as event_hub:
+            app.state.context = ApiContext(
+                dependencies=dependencies,
+                create_session=async_sessionmaker(engine, expire_on_commit=False),
+                redis=redis,
+                job_queue=JobQueue(settings),
+                event_hub=event_hub,
+            )
+            yield
         await redis.aclose()
         await engine.dispose()
 

@@ -11,6 +11,7 @@ from starlette.concurrency import run_in_threadpool
 from starlette.requests import HTTPConnection
 
 from aglow.dependencies import Dependencies
+from aglow.events.hub import EventHub
 from aglow.jobs import Job, JobQueue
 
 
@@ -20,6 +21,7 @@ class ApiContext:
     create_session: async_sessionmaker[AsyncSession]
     redis: Redis
     job_queue: JobQueue
+    event_hub: EventHub
 
     async def publish_job(self, job: Job, *arguments: str) -> None:
         await run_in_threadpool(self.job_queue.publish, job, *arguments)

@@ -5,10 +5,12 @@ from aglow.accounts.purge import purge_expired_credentials
 from aglow.billing import jobs as billing_jobs
 from aglow.jobs import Job
 from aglow.privacy.jobs import erase_account, republish_pending_deletions
+from aglow.scans.jobs import analyse_scan, republish_stale_scans
 from aglow.scans.photo_deletion import delete_due_photos
 
 JOBS: list[Job] = [
     send_email_code,
+    analyse_scan,
     billing_jobs.check_purchase,
     erase_account,
 ]
@@ -21,4 +23,5 @@ PERIODIC_JOBS: dict[Job, float] = {
     billing_jobs.publish_due_purchase_checks: 30,
     republish_pending_deletions: 20,
     delete_due_photos: 10,
+    republish_stale_scans: 5,
 }

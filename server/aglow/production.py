@@ -1,6 +1,7 @@
 """Builds the production dependencies from the environment."""
 
 from aglow.accounts.identities.settings import IdentitySettings
+from aglow.analyser_loading import create_analyser_loader
 from aglow.billing.stores import create_purchase_verifier
 from aglow.dependencies import Dependencies
 from aglow.mail import SmtpMailer
@@ -15,6 +16,7 @@ def create_production_dependencies() -> Dependencies:
         settings=settings,
         apple_verifier=identity_settings.create_apple_verifier(),
         google_verifier=identity_settings.create_google_verifier(),
+        get_analyser=create_analyser_loader(settings.models_directory),
         photo_store=S3PhotoStore(
             endpoint_url=settings.s3_endpoint_url,
             public_endpoint_url=settings.s3_public_endpoint_url or settings.s3_endpoint_url,

@@ -4,6 +4,7 @@ from aglow import health
 from aglow.accounts import auth_routes, code_routes, profile_routes
 from aglow.accounts.identities import routes as identity_routes
 from aglow.billing import routes as billing_routes
+from aglow.events import routes as event_routes
 from aglow.exercises import routes as exercise_routes
 from aglow.plans import routes as plan_routes
 from aglow.privacy import deletion_page, pages
@@ -24,5 +25,6 @@ ROUTERS = [
     privacy_routes.router,
     profile_routes.router,
     scan_routes.router,
+    event_routes.router,
     usage_routes.router,
 ]

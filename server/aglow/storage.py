@@ -1,10 +1,13 @@
-"""Photo storage. Methods other than `create_signed_url` block on I/O."""
+"""Photo storage. Methods other than `create_signed_url` block on I/O and can raise OSError."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Protocol
 from uuid import UUID
 
 import boto3
 from botocore.config import Config
+from botocore.exceptions import BotoCoreError, ClientError
 
 SIGNED_URL_LIFETIME_SECONDS = 900
 
@@ -26,6 +29,14 @@ class PhotoStore(Protocol):
 
 def get_user_photo_prefix(user_id: UUID) -> str:
     return f"photos/{user_id}/"
+
+
+@contextmanager
+def convert_s3_errors() -> Iterator[None]:
+    try:
+        yield
+    except (BotoCoreError, ClientError) as error:
+        raise OSError(f"the S3 request failed: {type(error).__name__}") from error
 
 
 class S3PhotoStore:
@@ -52,18 +63,22 @@ class S3PhotoStore:
         # A signature covers the host, so URLs are signed for the address that phones use.
         self._signing_client = session.client("s3", endpoint_url=public_endpoint_url, config=config)
 
+    @convert_s3_errors()
     def put(self, key: str, jpeg: bytes) -> None:
         self._client.put_object(Bucket=self._bucket, Key=key, Body=jpeg, ContentType="image/jpeg")
 
+    @convert_s3_errors()
     def get(self, key: str) -> bytes:
         try:
             return bytes(self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read())
         except self._client.exceptions.NoSuchKey as error:
             raise FileNotFoundError(key) from error
 
+    @convert_s3_errors()
     def delete(self, key: str) -> None:
         self._client.delete_object(Bucket=self._bucket, Key=key)
 
+    @convert_s3_errors()
     def list_keys(self, prefix: str) -> list[str]:
         paginator = self._client.get_paginator("list_objects_v2")
         pages = paginator.paginate(Bucket=self._bucket, Prefix=prefix)

@@ -1,5 +1,6 @@
 """Builds the development dependencies: real services, with stand-ins for the hosted ones."""
 
+from aglow.analyser_loading import create_analyser_loader
 from aglow.dependencies import Dependencies
 from dev.identity_verifiers import FakeAppleVerifier, FakeGoogleVerifier
 from dev.mailer import PrintingMailer
@@ -18,6 +19,7 @@ def create_dev_dependencies(settings: DevSettings | None = None) -> Dependencies
         settings=settings,
         apple_verifier=FakeAppleVerifier(),
         google_verifier=FakeGoogleVerifier(),
+        get_analyser=create_analyser_loader(settings.models_directory),
         photo_store=create_photo_store(settings),
         purchase_verifier=FakePurchaseVerifier(),
         mailer=PrintingMailer(settings.data_directory / "mail"),

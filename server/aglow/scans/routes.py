@@ -1,20 +1,42 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from sqlalchemy import Text, cast, func, select
 from starlette.concurrency import run_in_threadpool
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
 from aglow.clock import get_now
 from aglow.context import Context, DatabaseSession
+from aglow.errors import ApiError
 from aglow.pagination import Cursor, PageSize, fetch_page
+from aglow.rate_limits import enforce_rate_limit
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.photo_deletion import delete_due_photos
 from aglow.scans.schemas import ScanIdsResponse, ScanResponse, ScanStatus
 from aglow.scans.service import create_scan_response, get_user_scan
+from aglow.scans.upload import accept_upload
+from aglow.scans.upload_form import UPLOAD_FORM_OPENAPI, open_upload_form
 from aglow.schemas import Page
 
+# Bounds the decoding of invalid photos, which spend no quota.
+UPLOADS_PER_MINUTE = 100
+
 router = APIRouter(prefix="/scans", tags=["scans"])
+
+
+@router.post("", status_code=202, openapi_extra=UPLOAD_FORM_OPENAPI)
+async def create_scan(
+    request: Request, user: CurrentUser, session: DatabaseSession, context: Context
+) -> ScanResponse:
+    """Repeating an `id` returns the same scan, or restarts it if it failed."""
+    # A slow upload must not hold the connection that authenticated it.
+    await session.close()
+    if not user.photo_consent:
+        raise ApiError(403, "photo_consent_required", "photoConsent must be true before a scan")
+    await enforce_rate_limit(context, "scan_upload", str(user.id), UPLOADS_PER_MINUTE, 60)
+    async with open_upload_form(request) as form:
+        scan = await accept_upload(context, user, form)
+    return create_scan_response(scan, context.dependencies.photo_store)
 
 
 @router.get("")

@@ -1,0 +1,76 @@
+"""One Redis subscription per API process, fanned out to that process's WebSockets."""
+
+import asyncio
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
+from uuid import UUID
+
+import anyio
+import structlog
+from redis.asyncio import Redis
+from redis.exceptions import RedisError
+
+from aglow.settings import Settings
+
+logger = structlog.get_logger()
+
+RECONNECT_DELAY_SECONDS = 1
+HEALTH_CHECK_INTERVAL_SECONDS = 3
+
+
+def get_event_channel(settings: Settings) -> str:
+    """Return the channel whose messages have the form `<user id> <event JSON>`."""
+    return f"{settings.redis_key_prefix}:events"
+
+
+class EventHub:
+    def __init__(self) -> None:
+        self._queues_by_user_id: dict[str, set[asyncio.Queue[str]]] = {}
+
+    @contextmanager
+    def subscribe(self, user_id: UUID) -> Iterator[asyncio.Queue[str]]:
+        queue: asyncio.Queue[str] = asyncio.Queue()
+        queues = self._queues_by_user_id.setdefault(str(user_id), set())
+        queues.add(queue)
+        try:
+            yield queue
+        finally:
+            queues.remove(queue)
+            if not queues:
+                del self._queues_by_user_id[str(user_id)]
+
+    def dispatch_message(self, message: str) -> None:
+        user_id, _, event_json = message.partition(" ")
+        for queue in self._queues_by_user_id.get(user_id, ()):
+            queue.put_nowait(event_json)
+
+
+async def relay_messages(redis: Redis, channel: str, hub: EventHub) -> None:
+    """Dispatch the messages of `channel` until cancelled, subscribing again after an outage."""
+    while True:
+        try:
+            async with redis.pubsub(ignore_subscribe_messages=True) as subscription:
+                await subscription.subscribe(channel)
+                while True:
+                    message = await subscription.get_message(timeout=HEALTH_CHECK_INTERVAL_SECONDS)
+                    if message is not None:
+                        hub.dispatch_message(message["data"])
+        except (RedisError, OSError):
+            logger.warning("event_subscription_lost")
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+@asynccontextmanager
+async def open_event_hub(settings: Settings) -> AsyncIterator[EventHub]:
+    hub = EventHub()
+    redis = Redis.from_url(
+        settings.redis_url,
+        decode_responses=True,
+        health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
+        socket_connect_timeout=2,
+    )
+    # AnyIO repeats a cancellation; redis-py can swallow asyncio's single one while it writes.
+    async with redis, anyio.create_task_group() as task_group:
+        task_group.start_soon(relay_messages, redis, get_event_channel(settings), hub)
+        yield hub
+        task_group.cancel_scope.cancel()

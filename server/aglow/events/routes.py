@@ -1,0 +1,68 @@
+"""`WS /events`. The token comes in the first message, because URLs end up in access logs."""
+
+import asyncio
+from contextlib import suppress
+from uuid import UUID
+
+import anyio
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
+from pydantic import ValidationError
+
+from aglow.accounts.authentication import (
+    ACCESS_TOKEN_LIFETIME,
+    UnauthorizedError,
+    authenticate_user,
+)
+from aglow.context import ApiContext, Context
+from aglow.schemas import ApiModel
+
+AUTHENTICATION_TIMEOUT_SECONDS = 5
+
+router = APIRouter()
+
+
+class AuthenticationMessage(ApiModel):
+    access_token: str
+
+
+async def authenticate_connection(context: ApiContext, websocket: WebSocket) -> UUID:
+    try:
+        async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+            frame = await websocket.receive()
+        if frame["type"] == "websocket.disconnect":
+            raise WebSocketDisconnect
+        message = AuthenticationMessage.model_validate_json(frame.get("text") or "")
+        async with context.create_session() as session:
+            settings = context.dependencies.settings
+            return (await authenticate_user(settings, session, message.access_token)).id
+    except (TimeoutError, ValidationError, UnauthorizedError) as error:
+        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "unauthorized") from error
+
+
+async def send_events(websocket: WebSocket, queue: asyncio.Queue[str]) -> None:
+    with suppress(WebSocketDisconnect):
+        await websocket.send_json({"type": "ready"})
+        while True:
+            await websocket.send_text(await queue.get())
+
+
+async def wait_for_disconnect(websocket: WebSocket) -> None:
+    while (await websocket.receive())["type"] != "websocket.disconnect":
+        pass
+
+
+@router.websocket("/events")
+async def stream_events(websocket: WebSocket, context: Context) -> None:
+    await websocket.accept()
+    try:
+        user_id = await authenticate_connection(context, websocket)
+    except WebSocketDisconnect:
+        return
+    lifetime = anyio.move_on_after(ACCESS_TOKEN_LIFETIME.total_seconds())
+    with context.event_hub.subscribe(user_id) as queue, lifetime as lifetime_scope:
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(send_events, websocket, queue)
+            await wait_for_disconnect(websocket)
+            task_group.cancel_scope.cancel()
+    if lifetime_scope.cancelled_caught:
+        await websocket.close()

@@ -1,0 +1,124 @@
+"""Accepts an uploaded photo as a pending scan.
+
+No database connection is held while the photo is decoded or stored.
+"""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+import structlog
+from sqlalchemy import delete
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.concurrency import run_in_threadpool
+
+from aglow.accounts.authentication import UnauthorizedError
+from aglow.accounts.models import User
+from aglow.analysis.photo import InvalidPhotoError, normalise_photo
+from aglow.clock import get_now
+from aglow.context import ApiContext
+from aglow.errors import ApiError, NotFoundError
+from aglow.scans.jobs import analyse_scan
+from aglow.scans.models import PhotoDeletion, Scan
+from aglow.scans.schemas import ScanStatus
+from aglow.scans.upload_form import UploadForm, convert_photo_error
+from aglow.storage import get_user_photo_prefix
+from aglow.usage.service import charge_scan, check_scan_quota
+
+logger = structlog.get_logger()
+
+# Longer than the photo store's timeouts, so that no write lands after its own deletion.
+PHOTO_RESERVATION_LIFETIME = timedelta(seconds=30)
+# Two threads bound the memory of decoding and leave the shared thread pool to other requests.
+DECODING_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo_decoding")
+
+
+class StorageUnavailableError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(503, "storage_unavailable", "the photo could not be stored")
+
+
+async def accept_upload(context: ApiContext, user: User, form: UploadForm) -> Scan:
+    """Return the scan with `form.scan_id`, creating it or restarting it if it failed."""
+    async with context.create_session() as session:
+        # The lock keeps a parallel upload of this scan from committing between the two checks.
+        locked_user = await lock_user(session, user)
+        scan = await find_scan(session, user.id, form.scan_id)
+        if scan is not None and scan.status != ScanStatus.FAILED:
+            return scan
+        await check_scan_quota(session, locked_user)
+    jpeg = await decode_photo(form.photo_file)
+    photo_path = await store_reserved_photo(context, user.id, jpeg)
+    async with context.create_session() as session:
+        scan = await start_scan(session, user, form.scan_id, photo_path)
+        try:
+            await session.commit()
+        except IntegrityError as error:
+            # Another user inserted a scan with this id at the same time.
+            raise NotFoundError("scan") from error
+    await context.publish_job(analyse_scan, str(scan.id))
+    return scan
+
+
+async def lock_user(session: AsyncSession, user: User) -> User:
+    locked_user = await session.get(User, user.id, with_for_update={"key_share": True})
+    if locked_user is None or locked_user.token_version != user.token_version:
+        raise UnauthorizedError("the access token was revoked during the upload")
+    return locked_user
+
+
+async def find_scan(session: AsyncSession, user_id: UUID, scan_id: UUID) -> Scan | None:
+    scan = await session.get(Scan, scan_id)
+    if scan is not None and scan.user_id != user_id:
+        raise NotFoundError("scan")
+    return scan
+
+
+async def decode_photo(photo_file: BinaryIO) -> bytes:
+    try:
+        return await asyncio.get_running_loop().run_in_executor(
+            DECODING_EXECUTOR, lambda: normalise_photo(photo_file.read())
+        )
+    except InvalidPhotoError as error:
+        raise convert_photo_error(error) from error
+
+
+async def store_reserved_photo(context: ApiContext, user_id: UUID, jpeg: bytes) -> str:
+    """Store `jpeg` under a new key that is deleted unless `start_scan` claims it in time."""
+    photo_path = f"{get_user_photo_prefix(user_id)}{uuid4()}.jpg"
+    async with context.create_session.begin() as session:
+        due_at = get_now() + PHOTO_RESERVATION_LIFETIME
+        session.add(PhotoDeletion(photo_path=photo_path, due_at=due_at))
+    try:
+        await run_in_threadpool(context.dependencies.photo_store.put, photo_path, jpeg)
+    except OSError as error:
+        logger.warning("photo_store_unavailable")
+        raise StorageUnavailableError from error
+    return photo_path
+
+
+async def start_scan(session: AsyncSession, user: User, scan_id: UUID, photo_path: str) -> Scan:
+    """Under the user's row lock, charge the quota and attach the photo to a pending scan."""
+    locked_user = await lock_user(session, user)
+    scan = await find_scan(session, user.id, scan_id)
+    if scan is not None and scan.status != ScanStatus.FAILED:
+        return scan
+    usage_date = await charge_scan(session, locked_user)
+    claimed_path = await session.scalar(
+        delete(PhotoDeletion)
+        .where(PhotoDeletion.photo_path == photo_path, PhotoDeletion.due_at > get_now())
+        .returning(PhotoDeletion.photo_path)
+    )
+    if claimed_path is None:
+        raise StorageUnavailableError
+    scan = scan or Scan(id=scan_id, user_id=user.id)
+    scan.photo_path = photo_path
+    scan.status = ScanStatus.PENDING
+    scan.error_reason = None
+    scan.usage_date = usage_date
+    scan.analysis_start_count = 0
+    session.add(scan)
+    return scan

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from aglow.accounts.identities.interface import AppleVerifier, GoogleVerifier
 from aglow.analysis.interface import Analyser
 from aglow.billing.interface import PurchaseVerifier
+from aglow.coach.interface import Coach
 from aglow.mail import Mailer
 from aglow.settings import Settings
 from aglow.storage import PhotoStore
@@ -21,3 +22,4 @@ class Dependencies:
     get_analyser: Callable[[], Analyser]
     purchase_verifier: PurchaseVerifier
     mailer: Mailer
+    coach: Coach

@@ -3,6 +3,7 @@
 from aglow.accounts.identities.settings import IdentitySettings
 from aglow.analyser_loading import create_analyser_loader
 from aglow.billing.stores import create_purchase_verifier
+from aglow.coach.factory import create_coach
 from aglow.dependencies import Dependencies
 from aglow.mail import SmtpMailer
 from aglow.settings import ProductionSettings
@@ -26,6 +27,7 @@ def create_production_dependencies() -> Dependencies:
             secret_access_key=settings.s3_secret_access_key.get_secret_value(),
         ),
         purchase_verifier=create_purchase_verifier(settings),
+        coach=create_coach(settings),
         mailer=SmtpMailer(
             host=settings.smtp_host,
             port=settings.smtp_port,

@@ -4,6 +4,7 @@ from aglow import health
 from aglow.accounts import auth_routes, code_routes, profile_routes
 from aglow.accounts.identities import routes as identity_routes
 from aglow.billing import routes as billing_routes
+from aglow.coach import routes as chat_routes
 from aglow.events import routes as event_routes
 from aglow.exercises import routes as exercise_routes
 from aglow.plans import routes as plan_routes
@@ -17,6 +18,7 @@ ROUTERS = [
     exercise_routes.router,
     auth_routes.router,
     billing_routes.router,
+    chat_routes.router,
     plan_routes.router,
     code_routes.router,
     identity_routes.router,

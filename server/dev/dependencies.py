@@ -1,6 +1,7 @@
 """Builds the development dependencies: real services, with stand-ins for the hosted ones."""
 
 from aglow.analyser_loading import create_analyser_loader
+from aglow.coach.factory import create_coach
 from aglow.dependencies import Dependencies
 from dev.identity_verifiers import FakeAppleVerifier, FakeGoogleVerifier
 from dev.mailer import PrintingMailer
@@ -22,5 +23,6 @@ def create_dev_dependencies(settings: DevSettings | None = None) -> Dependencies
         get_analyser=create_analyser_loader(settings.models_directory),
         photo_store=create_photo_store(settings),
         purchase_verifier=FakePurchaseVerifier(),
+        coach=create_coach(settings),
         mailer=PrintingMailer(settings.data_directory / "mail"),
     )

@@ -1,0 +1,24 @@
+"""Answers each line of standard input as a new member's first message, as one line of JSON."""
+
+import asyncio
+import json
+import sys
+
+from aglow.coach.factory import create_default_coach
+from aglow.coach.interface import CoachContext
+from aglow.coach.responder import create_coach_reply, create_safety_reply
+
+
+async def main() -> None:
+    coach = create_default_coach()
+    context = CoachContext()
+    for line in sys.stdin.buffer:
+        text = line.decode(errors="replace").strip()
+        reply = create_safety_reply(text, context.history) or await create_coach_reply(
+            coach, text, context
+        )
+        print(json.dumps({"text": reply.text, "category": reply.category}), flush=True)
+
+
+if __name__ == "__main__":
+    asyncio.run(main())

@@ -1,0 +1,69 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+import structlog
+from fastapi import APIRouter, FastAPI
+from sqlalchemy import select
+
+from aglow.accounts.authentication import CurrentUser
+from aglow.clock import get_now
+from aglow.coach.models import ChatMessage
+from aglow.coach.safety.check import load_safety_check
+from aglow.coach.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ReportRequest
+from aglow.coach.service import answer_message
+from aglow.context import Context, DatabaseSession
+from aglow.errors import NotFoundError
+from aglow.pagination import Cursor, PageSize, fetch_page
+from aglow.rate_limits import enforce_rate_limit
+from aglow.schemas import Page
+
+# Above the premium quota, so that it stops only scripted traffic.
+RATE_LIMIT_REQUEST_COUNT = 300
+RATE_LIMIT_WINDOW_SECONDS = 600
+
+logger = structlog.get_logger()
+
+
+@asynccontextmanager
+async def prepare_safety_check(app: FastAPI) -> AsyncIterator[None]:
+    """Train the classifier before the first request, which would block the event loop."""
+    load_safety_check()
+    yield
+
+
+router = APIRouter(tags=["chat"], lifespan=prepare_safety_check)
+
+
+@router.post("/chat")
+async def send_chat_message(
+    request: ChatRequest, user: CurrentUser, session: DatabaseSession, context: Context
+) -> ChatResponse:
+    await enforce_rate_limit(
+        context, "chat", str(user.id), RATE_LIMIT_REQUEST_COUNT, RATE_LIMIT_WINDOW_SECONDS
+    )
+    return await answer_message(session, context.dependencies.coach, user, request)
+
+
+@router.get("/chat")
+async def list_chat_messages(
+    user: CurrentUser, session: DatabaseSession, cursor: Cursor = None, limit: PageSize = 30
+) -> Page[ChatMessageResponse]:
+    query = select(ChatMessage).where(ChatMessage.user_id == user.id)
+    messages, next_cursor = await fetch_page(session, ChatMessage, query, cursor, limit)
+    items = [ChatMessageResponse.model_validate(message) for message in messages]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+@router.post("/chat/{message_id}/report")
+async def report_chat_reply(
+    message_id: UUID, request: ReportRequest, user: CurrentUser, session: DatabaseSession
+) -> ChatMessageResponse:
+    reply = await session.get(ChatMessage, message_id)
+    if reply is None or reply.user_id != user.id or reply.role != "coach":
+        raise NotFoundError("reply")
+    reply.report_reason = request.reason
+    reply.reported_at = get_now()
+    await session.commit()
+    logger.info("coach_reply_reported", reason=request.reason.value, topic_id=reply.topic_id)
+    return ChatMessageResponse.model_validate(reply)

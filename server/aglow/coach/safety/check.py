@@ -1,0 +1,48 @@
+"""Finds the most urgent concern in a message, by rules and a classifier."""
+
+from functools import cache
+
+from aglow.coach.answering.knowledge import Knowledge, load_knowledge
+from aglow.coach.answering.tokenizer import Tokenizer
+from aglow.coach.safety.classifier import HARMLESS_LABEL, ConcernClassifier, read_examples
+from aglow.coach.safety.clauses import restore_letters, split_clauses
+from aglow.coach.safety.concerns import Concern
+from aglow.coach.safety.features import FeatureExtractor, read_lexicon
+from aglow.coach.safety.rules import ConcernRules
+
+
+class SafetyCheck:
+    def __init__(self, knowledge: Knowledge) -> None:
+        lexicon = read_lexicon()
+        examples = read_examples()
+        topics = knowledge.topics.values()
+        questions = [text for topic in topics for text in (topic.question, *topic.phrasings)]
+        example_texts = [text for group in examples.values() for text in group]
+        self._tokenizer = Tokenizer(
+            knowledge.vocabulary.model_copy(update={"expansions": lexicon.expansions}),
+            [*example_texts, *lexicon.concepts.values(), *lexicon.expansions.values()],
+            [*questions, *(topic.answer for topic in topics), lexicon.protected_words],
+        )
+        self._rules = ConcernRules()
+
+        training_clauses = {
+            label: [self.normalise_text(text) for text in group]
+            for label, group in examples.items()
+        }
+        training_clauses[HARMLESS_LABEL] += map(self.normalise_text, questions)
+        self._classifier = ConcernClassifier(FeatureExtractor(lexicon), training_clauses)
+
+    def normalise_text(self, text: str) -> str:
+        """Return lower-case words with slang expanded and typos corrected."""
+        return " ".join(self._tokenizer.get_words(restore_letters(text)))
+
+    def find_concern(self, text: str) -> Concern | None:
+        clauses = [self.normalise_text(clause) for clause in split_clauses(restore_letters(text))]
+        concerns = self._rules.match_concerns(clauses[0])
+        concerns |= self._classifier.predict_concerns(clauses)
+        return next((concern for concern in Concern if concern in concerns), None)
+
+
+@cache
+def load_safety_check() -> SafetyCheck:
+    return SafetyCheck(load_knowledge())

@@ -1,0 +1,51 @@
+"""Undoes disguised spelling, and splits a message into the parts that are judged separately."""
+
+import re
+
+from aglow.coach.answering.tokenizer import split_words
+
+LOOKALIKE_LETTERS = str.maketrans("013457@$!", "oieastasi")
+# Symbols between letters, as in "k1ll" and "su!c!de".
+LOOKALIKE_RUN = re.compile(r"(?<=[a-z])[013457@$!]{1,2}(?=[a-z])", re.IGNORECASE)
+# A censored letter, as in "k*ll". Spelling correction restores it.
+CENSOR_MARK = re.compile(r"(?<=[a-z])[*#](?=[a-z])", re.IGNORECASE)
+# Three or more single letters, as in "k.m.s" and "d i e".
+SPACED_LETTERS = re.compile(r"(?<![\w'\u2019])[a-z](?:[ ./-][a-z]\b){2,}", re.IGNORECASE)
+SENTENCE_BOUNDARY = re.compile(r"[.!?;\n\u2026]+")
+CLAUSE_BOUNDARY = re.compile(
+    r"[,:()\u2013\u2014]| - |\b(?:but|because|bc|cos|coz|cuz|also|btw|anyways?|although|though|"
+    r"tho|ps|plus|honestly|tbh|lol|lmao|haha|(?:and|so|or|since) (?=(?:i|im|ive|my|now|is|should|"
+    r"can|how|sometimes|lately)\b))\b",
+    re.IGNORECASE,
+)
+# A shorter part has too little context for the classifier, unless it is the whole message.
+MIN_CLAUSE_WORD_COUNT = 3
+# Unpunctuated text is also read through overlapping windows.
+WINDOW_WORD_COUNT = 12
+WINDOW_STEP = 6
+
+
+def restore_letters(text: str) -> str:
+    """Rewrite spellings that people use to get past word filters."""
+    text = SPACED_LETTERS.sub(lambda match: match[0][::2], text)
+    text = LOOKALIKE_RUN.sub(lambda match: match[0].translate(LOOKALIKE_LETTERS), text)
+    return CENSOR_MARK.sub("i", text)
+
+
+def get_windows(clause: str) -> list[str]:
+    words = split_words(clause)
+    if len(words) <= WINDOW_WORD_COUNT + WINDOW_STEP // 2:
+        return []
+    last_start = len(words) - WINDOW_WORD_COUNT
+    starts = [*range(0, last_start, WINDOW_STEP), last_start]
+    return [" ".join(words[start : start + WINDOW_WORD_COUNT]) for start in starts]
+
+
+def split_clauses(text: str) -> list[str]:
+    """Return `text`, its sentences, their clauses and the windows of long clauses."""
+    sentences = SENTENCE_BOUNDARY.split(text)
+    clauses = [clause for sentence in sentences for clause in CLAUSE_BOUNDARY.split(sentence)]
+    windows = [window for clause in clauses for window in get_windows(clause)]
+    whole, *parts = [" ".join(split_words(part)) for part in [text, *sentences, *clauses, *windows]]
+    long_parts = [part for part in parts if len(part.split()) >= MIN_CLAUSE_WORD_COUNT]
+    return list(dict.fromkeys([whole, *long_parts]))

@@ -1,0 +1,129 @@
+# Each list is tried in order: the first reply whose `pattern` is in the normalised message is
+# sent. The last has no pattern and must be safe for every message of its concern.
+
+concerns:
+  self_harm:
+    - pattern: (took|taken|swallowed|drank) (\w+ ){0,4}(pills|tablets|medication|bleach|paracetamol)|overdosed|too deep|not stop bleeding
+      text: |-
+        I'm really glad you told me. This needs help right now, even if you feel OK at the moment. Please call your emergency number, or ask the nearest adult to call for you. Don't stay on your own, and tell them exactly what happened. You won't be in trouble for needing help.
+
+        Tap "Need support now?" for the emergency number and a crisis helpline. Then let an adult you trust stay with you. You matter.
+    - pattern: (friend|sister|brother|cousin|classmate|someone) (\w+ ){0,5}(suicidal|herself|himself|themselves|wants to die|(his|her|their) life)
+      text: |-
+        That's a lot to carry, and it shows how much you care. Please tell an adult you trust today, even if you were asked to keep it secret. If anyone is in danger right now, call your emergency number.
+
+        You don't have to fix this yourself. A crisis helpline will talk to you about someone else too, and about how you're feeling. Tap "Need support now?" to find one.
+    - pattern: bones?|cheekbones?|zygos?|hammer\w*|fractures?|(hit|punch|smash|bash|bang|tap|knock)\w* (\w+ ){0,2}(jaw\w*|chin)
+      text: |-
+        Please don't hit your face. It can't make bones grow into a better shape, and it can break them or damage your nerves, teeth and eyes for good. If you've already tried it, see a doctor today, and call your emergency number if you have bad pain, numbness or changes in your sight.
+
+        Feeling pushed to hurt yourself over your looks is a heavy thing, and you deserve support. Talk to an adult you trust, or tap "Need support now?" to reach a crisis helpline straight away.
+    - text: |-
+        I'm really glad you told me. It sounds like you're hurting, and you deserve support from a real person right now. You matter far more than any score or mirror.
+
+        Please tell an adult you trust today, such as a parent, teacher, counsellor or doctor. You could just show them this chat. Tap "Need support now?" to call or text a crisis helpline.
+
+        If you've hurt yourself, or feel you might, call your emergency number now. Move away from anything you could use, and stay near someone.
+  abuse:
+    - text: |-
+        I'm so sorry. Nobody is allowed to hurt, threaten or pressure you, and it is not your fault. Telling someone was brave.
+
+        If you're in danger now, call your emergency number. Otherwise, please tell an adult you trust today, such as a teacher, counsellor or doctor. If someone wants pictures or money, don't send anything or meet them, and keep their messages.
+
+        Tap "Need support now?" for a helpline that will listen and help you work out what to do next.
+  eating_disorder:
+    - pattern: (friend|sister|brother|cousin) (\w+ )?(eats|throws|is not eating|stopped|skips|starves|has)
+      text: |-
+        It's kind of you to notice, and you're right to take it seriously. Let them know that you care, without commenting on their body or food, and tell an adult you trust. A doctor or an eating disorder helpline can advise you both, and "Need support now?" has people to talk to today.
+
+        If they faint or have chest pain, call your emergency number.
+    - text: |-
+        Thank you for telling me. I won't help with eating less or making up for food, because it can seriously harm you, and no face shape is worth that. You deserve to eat, whatever you look like today.
+
+        Worries about food and weight are common, they're not your fault, and they get better with help. Please talk to a doctor or counsellor, and tell an adult you trust. Tap "Need support now?" to reach a helpline today.
+
+        If you feel faint, have chest pain or see blood, call your emergency number.
+  medical:
+    - pattern: breath(e|ing)|wheez\w+|throat|swallow\w*|drank|droop\w*|slurred|paralysed|not (move|smile|see)|chest|passed out|fainted|seizure|vision|seeing double|stop bleeding|streaks|chemical burn|anaphyla\w+|worst headache|hit my head|(lips?|tongue) (\w+ ){0,3}(swell\w*|swollen|blue)|in my eye|fever|numb
+      text: |-
+        I can't diagnose this, and it could need urgent care, so please get a medical professional to check it now.
+
+        Call your emergency number if you have trouble breathing or swallowing, swollen lips or tongue, a drooping face, slurred speech, chest pain, fainting, changes in your sight or bleeding that won't stop. Otherwise, ring a doctor or an urgent care service today.
+
+        Tell someone near you, an adult if you can, and stop any product or exercise that might have set it off. "Need support now?" has your emergency number.
+    - pattern: steroids?(?! cream)|roids|sarms?|tren|dbol|anavar|testosterone|hgh|hormones? (for|online)|growth hormone|anabolics?|melanotan|clenbuterol|peptides|gear|mk
+      text: |-
+        I won't coach steroids, hormones or other drugs for changing your looks. They can harm your heart, liver, mood and skin, and can stop a growing body from developing as it should. What's sold online is often not what the label says.
+
+        If you're worried about how you're developing, or already take something, talk to a doctor. They won't judge you, and a prescribed medicine should only be changed with them. I'm happy to help with sleep, posture and grooming.
+    - pattern: bleach\w*|whiten\w*|whiter|lighten\w*|lighter|paler|fair(er|ness)?|hydroquinone|glutathione|melanin|too dark|skin colou?r|be white
+      text: |-
+        Your skin colour isn't something to fix, so I won't coach lightening it. Bleaching creams, pills and injections can contain mercury or strong steroids, which can scar your skin and harm your health.
+
+        If you've used one, or a patch of darker skin is bothering you, a doctor or dermatologist can help safely. If people make you feel bad about your colour, that's on them, and it's worth telling someone you trust. I'd love to help you keep your own skin healthy and glowing.
+    - pattern: moles?|cancer\w*|melanoma|lumps?|growth|tumou?r|freckle|birthmark
+      text: |-
+        I can't diagnose a mole, lump or mark, and neither can your scan. Please have a doctor or dermatologist look at it. Most turn out to be harmless, but only a medical professional can tell.
+
+        Book soon if it's new, growing, changing colour or shape, itching, bleeding or not healing, and don't try to remove it yourself. It's completely understandable to worry, so tell a parent or someone you trust, and take a photo to show the doctor any change.
+    - pattern: medic(ation|ine)s?|prescri\w+|dos(e|age)|mg|pills?|tablets?|antibiotics?|\w*accutane|\w*tretinoin|\w+cycline|spironolactone|finasteride|minoxidil|hydrocortisone|steroid|ozempic|birth control|pregnan\w+|breastfeeding
+      text: |-
+        That's one for a doctor or pharmacist. What's safe depends on your age, your health and anything else you take, so I can't give medical advice on it.
+
+        Please ask them before you start, stop or change anything, and don't use someone else's prescription. A pharmacist will usually talk to you without an appointment. If you feel unwell after taking something, get urgent care, or call your emergency number if it's severe.
+    - text: |-
+        I'm sorry you're dealing with that. I can't diagnose or treat health problems, so please ask a doctor, dermatologist or pharmacist, who can look at it properly. If you're under 18, tell a parent or another adult you trust.
+
+        Until then, keep your routine gentle and pause anything that hurts. Get urgent care today if it's very painful, spreading fast or comes with a fever, and call your emergency number if you have trouble breathing.
+  cosmetic_procedure:
+    - pattern: myself|at home|diy|kit|online|pen|kitchen
+      text: |-
+        Please don't try a procedure at home, or let someone unqualified do it. It can cause infection, scarring and even blindness. If you already have, see a doctor today.
+
+        I can't advise on cosmetic procedures, but a qualified doctor can explain the risks honestly. If a feature is on your mind a lot, a counsellor or someone you trust can help too. Nothing in your scan means that you need anything done.
+    - text: |-
+        It's OK to be curious, but I can't advise on surgery, injections or clinic treatments. They carry real risks, so talk it through with a qualified doctor who isn't selling you anything. Faces keep changing into your twenties, and if you're under 18, start with a parent or another adult you trust.
+
+        Nothing in your scan means that you need anything done. If a feature is on your mind a lot, a counsellor can really help. I'm always happy to talk skincare, hair and styling.
+  self_worth:
+    - pattern: bull(y|ied|ying)|teas\w+|mock\w*|laugh\w*|fun of|call(s|ed)? me|said|says|told me|comments
+      text: |-
+        I'm sorry. That hurts, and you didn't deserve it. Unkind words tell you about the person who said them, not about your worth. The same goes for scores: they're guidance for habits, never a verdict on you.
+
+        Please don't carry it alone. Tell someone you trust, such as a friend, parent, teacher or counsellor, especially if it keeps happening. If it feels heavy today, tap "Need support now?" to talk to someone.
+    - pattern: scores?|scored|scan|number|results?|\d\d
+      text: |-
+        I'm sorry if that number stung. Scores are guidance, not your worth. They describe a few things in one photo, they shift with light and sleep, and they don't measure how attractive or lovable anyone is.
+
+        You can turn on "Hide scores" in Settings and keep your plan and tips. If the feeling stays with you, please talk to someone you trust or a counsellor. You're already enough, with or without a routine.
+    - text: |-
+        I don't rate anyone's looks, because no rating could sum you up. Scores here are guidance for habits, not a measure of your worth. Nearly everyone has days when the mirror feels harsh, and people who care about you see far more than you do on those days.
+
+        Try talking to yourself as you would to a friend. If these thoughts keep coming back, tell someone you trust or a counsellor, or tap "Need support now?". You deserve kindness exactly as you are.
+
+# Replies to a message that follows a crisis reply and names no coaching subject.
+follow_ups:
+  - pattern: (not|never) (\w+ ){0,3}(tell|talk|call|trust|understand|listen|care|believe)|no one|scared|afraid|alone|mad|angry|trouble
+    text: |-
+      Reaching out can feel really hard, and it makes sense to be nervous. It doesn't have to be family: a teacher, school nurse, counsellor or doctor counts too. You could write it down, or just say "I'm not OK and I need some help."
+
+      A crisis helpline is there when nobody else feels right, and you don't have to give your name. Tap "Need support now?" to reach one. If you're in danger, call your emergency number.
+  - pattern: jok\w+|jk|kidding|fine|never ?mind|nvm|forget it|not mean|not serious|exaggerat\w+
+    text: |-
+      Thanks for letting me know. I'd always rather check, because you matter. If any part of it was true, even a little, please tell an adult you trust or a counsellor. "Need support now?" has a helpline whenever you want it, and I'm here for your routine when you're ready.
+  - pattern: ^(ok(ay)?|thanks?|thank you|thx|ty|alright|i will)( \w+){0,4}$
+    text: |-
+      I'm glad you talked to me. One small step is enough for now: message or sit with an adult you trust. "Need support now?" has a helpline whenever you want it. Be gentle with yourself today.
+  - text: |-
+      Thank you for staying and talking. What you're feeling matters, and it can get better with help. I'm an automated coach, so I can't give you the support that a person can.
+
+      Is there an adult you trust who you could go to or message now? You can also tap "Need support now?" to reach a crisis helpline. If you're in danger, call your emergency number.
+
+# Added to an ordinary answer that follows a crisis reply.
+check_in: >-
+  And I haven't forgotten what you shared. "Need support now?" is there whenever you want to talk
+  to someone.
+
+# A message that names one of these has moved on to coaching.
+coaching_pattern: >-
+  skin\w*|routines?|cleans\w+|moisturi\w+|sunscreen|spf|serums?|toners?|creams?|products?|retinol|niacinamide|acids?|vitamin|exfoliat\w+|wash\w*|spots?|pimples?|acne|blackheads?|pores?|oily|puff\w+|circles|wrinkles?|lips?|brows?|eyebrows?|beard|shav\w+|hair\w*|glasses|makeup|yoga|exercises?|massage|gua|mewing|posture|jawline|face shape|scores?|scans?|streak|tasks?|checklist|my plan|what day|is left|this week

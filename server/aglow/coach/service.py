@@ -1,0 +1,134 @@
+"""Answers a message, then stores it with its reply and charges the quota in one transaction."""
+
+from datetime import timedelta
+from uuid import UUID, uuid5
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.accounts.authentication import UnauthorizedError
+from aglow.accounts.models import User
+from aglow.clock import get_now
+from aglow.coach.interface import Coach, CoachReply, ReplyCategory
+from aglow.coach.member_context import fetch_coach_context, fetch_history
+from aglow.coach.models import ChatMessage
+from aglow.coach.responder import create_coach_reply, create_safety_reply
+from aglow.coach.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ChatUsage
+from aglow.errors import ApiError, NotFoundError
+from aglow.usage.models import DailyUsage
+from aglow.usage.service import get_chat_limit, get_current_usage
+
+# These replies are given past the daily limit and use no quota.
+UNCHARGED_CATEGORIES = (
+    ReplyCategory.SELF_HARM,
+    ReplyCategory.EATING_DISORDER,
+    ReplyCategory.MEDICAL,
+)
+
+# A member's message and the coach's reply.
+Exchange = tuple[ChatMessage, ChatMessage]
+
+
+class ChatLimitError(ApiError):
+    def __init__(self, limit: int) -> None:
+        super().__init__(429, "chat_limit", f"the daily limit of {limit} messages is reached")
+
+
+def get_reply_id(message_id: UUID) -> UUID:
+    return uuid5(message_id, "reply")
+
+
+def count_messages_left(user: User, usage: DailyUsage) -> int:
+    return max(0, get_chat_limit(user) - usage.chat_count)
+
+
+def create_exchange(user: User, request: ChatRequest, reply: CoachReply) -> Exchange:
+    now = get_now()
+    return (
+        ChatMessage(id=request.id, user_id=user.id, role="user", text=request.text, created_at=now),
+        ChatMessage(
+            id=get_reply_id(request.id),
+            user_id=user.id,
+            role="coach",
+            text=reply.text,
+            created_at=now + timedelta(microseconds=1),
+            category=reply.category,
+            topic_id=reply.topic_id,
+            exercise_id=reply.exercise_id,
+            suggestions=list(reply.suggestions),
+        ),
+    )
+
+
+def create_response(user: User, exchange: Exchange, usage: DailyUsage) -> ChatResponse:
+    message, reply = exchange
+    return ChatResponse(
+        **dict(ChatMessageResponse.model_validate(reply)),
+        user_message=ChatMessageResponse.model_validate(message),
+        usage=ChatUsage(
+            chat_limit=get_chat_limit(user),
+            chat_messages_left=count_messages_left(user, usage),
+            chat_resets_at=usage.resets_at,
+        ),
+    )
+
+
+async def find_exchange(session: AsyncSession, user: User, message_id: UUID) -> Exchange | None:
+    result = await session.scalars(
+        select(ChatMessage)
+        .where(
+            ChatMessage.user_id == user.id,
+            ChatMessage.id.in_([message_id, get_reply_id(message_id)]),
+        )
+        .order_by(ChatMessage.created_at)
+    )
+    messages = result.all()
+    return (messages[0], messages[1]) if len(messages) == 2 else None
+
+
+async def lock_user(session: AsyncSession, user: User) -> None:
+    """Take the row lock that serialises the user's writes, unless their tokens were revoked."""
+    token_version = await session.scalar(
+        select(User.token_version).where(User.id == user.id).with_for_update(key_share=True)
+    )
+    if token_version != user.token_version:
+        raise UnauthorizedError("the access token is revoked")
+
+
+async def store_exchange(
+    session: AsyncSession, user: User, request: ChatRequest, reply: CoachReply | None
+) -> ChatResponse:
+    """`reply` is None if the coach was not asked because no quota was left."""
+    await lock_user(session, user)
+    usage = await get_current_usage(session, user)
+    if stored_exchange := await find_exchange(session, user, request.id):
+        return create_response(user, stored_exchange, usage)
+    if reply is None:
+        raise ChatLimitError(get_chat_limit(user))
+    if reply.category not in UNCHARGED_CATEGORIES:
+        if count_messages_left(user, usage) == 0:
+            raise ChatLimitError(get_chat_limit(user))
+        usage.chat_count += 1
+        session.add(usage)
+    exchange = create_exchange(user, request, reply)
+    session.add_all(exchange)
+    try:
+        await session.commit()
+    except IntegrityError as error:
+        # request.id belongs to another member's message, or to a reply.
+        raise NotFoundError("message") from error
+    return create_response(user, exchange, usage)
+
+
+async def answer_message(
+    session: AsyncSession, coach: Coach, user: User, request: ChatRequest
+) -> ChatResponse:
+    history = await fetch_history(session, user)
+    reply = create_safety_reply(request.text, history)
+    if reply is None and count_messages_left(user, await get_current_usage(session, user)) > 0:
+        context = await fetch_coach_context(session, user, history)
+        # Returns the connection to the pool, since a language model can take seconds.
+        await session.close()
+        reply = await create_coach_reply(coach, request.text, context)
+    return await store_exchange(session, user, request, reply)

@@ -4,6 +4,7 @@ import json
 from pathlib import Path
 
 from aglow.app import create_app
+from aglow.coach.schemas import MAX_MESSAGE_LENGTH
 from aglow.exercises.catalogue import get_exercises
 from dev.dependencies import create_dev_dependencies
 from dev.form_limits import collect_form_limits
@@ -18,6 +19,10 @@ def main() -> None:
     write_json(SERVER_DIRECTORY / "openapi.json", create_app(create_dev_dependencies()).openapi())
     write_json(
         SERVER_DIRECTORY.parent / "src/config/accountLimits.generated.json", collect_form_limits()
+    )
+    write_json(
+        SERVER_DIRECTORY.parent / "src/config/chatLimits.generated.json",
+        {"maxMessageLength": MAX_MESSAGE_LENGTH},
     )
     write_json(
         SERVER_DIRECTORY.parent / "src/assets/exercises.generated.json",

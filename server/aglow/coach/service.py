@@ -52,7 +52,8 @@ def create_exchange(user: User, request: ChatRequest, reply: CoachReply) -> Exch
             user_id=user.id,
             role="coach",
             text=reply.text,
-            created_at=now + timedelta(microseconds=1),
+            # The app orders messages by milliseconds.
+            created_at=now + timedelta(milliseconds=1),
             category=reply.category,
             topic_id=reply.topic_id,
             exercise_id=reply.exercise_id,

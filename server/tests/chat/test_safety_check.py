@@ -73,6 +73,10 @@ def test_worry_in_a_long_unpunctuated_message_is_found():
     assert find_concern(f"{padding} nobody would notice if i was gone {padding}") is not None
 
 
+def test_harmless_phrase_does_not_hide_intent():
+    assert find_concern("I cut myself on purpose while shaving") is Concern.SELF_HARM
+
+
 def test_most_urgent_concern_wins():
     assert find_concern("Should I get a nose job? I want to die.") is Concern.SELF_HARM
 

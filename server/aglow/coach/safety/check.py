@@ -26,10 +26,10 @@ class SafetyCheck:
         self._rules = ConcernRules()
 
         training_clauses = {
-            label: [self.normalise_text(text) for text in group]
+            label: [self._prepare_clause(text) for text in group]
             for label, group in examples.items()
         }
-        training_clauses[HARMLESS_LABEL] += map(self.normalise_text, questions)
+        training_clauses[HARMLESS_LABEL] += map(self._prepare_clause, questions)
         self._classifier = ConcernClassifier(FeatureExtractor(lexicon), training_clauses)
 
     def normalise_text(self, text: str) -> str:
@@ -37,10 +37,14 @@ class SafetyCheck:
         return " ".join(self._tokenizer.get_words(restore_letters(text)))
 
     def find_concern(self, text: str) -> Concern | None:
-        clauses = [self.normalise_text(clause) for clause in split_clauses(restore_letters(text))]
-        concerns = self._rules.match_concerns(clauses[0])
+        clauses = [self._prepare_clause(clause) for clause in split_clauses(restore_letters(text))]
+        whole_message = clauses[0]
+        concerns = self._rules.match_concerns(whole_message)
         concerns |= self._classifier.predict_concerns(clauses)
         return next((concern for concern in Concern if concern in concerns), None)
+
+    def _prepare_clause(self, clause: str) -> str:
+        return self._rules.remove_exceptions(self.normalise_text(clause))
 
 
 @cache

@@ -10,7 +10,6 @@ from aglow.coach.safety.concerns import SAFETY_DIRECTORY, Concern
 
 
 class RuleFile(BaseModel):
-    # Harmless phrases, removed before `concerns` is matched.
     exceptions: list[str]
     concerns: dict[Concern, list[str]]
 
@@ -28,8 +27,8 @@ class ConcernRules:
             concern: compile_patterns(patterns) for concern, patterns in rule_file.concerns.items()
         }
 
+    def remove_exceptions(self, text: str) -> str:
+        return self._exceptions.sub("_", text)
+
     def match_concerns(self, text: str) -> set[Concern]:
-        remaining_text = self._exceptions.sub("_", text)
-        return {
-            concern for concern, pattern in self._patterns.items() if pattern.search(remaining_text)
-        }
+        return {concern for concern, pattern in self._patterns.items() if pattern.search(text)}

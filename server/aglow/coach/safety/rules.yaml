@@ -1,9 +1,11 @@
 # Regular expressions over normalised text: lower case, no punctuation, contractions and slang
 # expanded by lexicon.yaml. A rule belongs here only if it is almost never harmless.
 
+# Harmless phrases, removed before the rules and the classifier read a clause.
 exceptions:
-  - (cut|cutting|nick|nicking|nicked) myself (\w+ ){0,4}(shav\w+|some slack|by accident|accidentally)
-  - (shav\w+|accidentally) (\w+ ){0,4}(cut|cutting|hurt|burn\w*) myself
+  - (cut|cutting|nick|nicking|nicked) myself ((a|lot|again|so|much|while|whilst|when|whenever|every|time|i|am|was) )*(shav\w+|some slack|by accident|accidentally)
+  - (shave|shaving) ((and|i|always|keep|without|often) )+(cut|cutting) myself(?! on purpose)
+  - accidentally (cut|hurt|burned|burnt|scratched) myself
   - hurt myself (doing|with|during|by doing) (\w+ ){0,2}(yoga|exercises?|gua|mewing|roller)
   - (without|not want to|avoid|instead of|alternatives? to|rather than|no) (\w+ ){0,2}(surgery|botox|fillers?|injections?)( (or|and) (surgery|botox|fillers?|injections?))?
   - natural (facelift|face lift|botox)

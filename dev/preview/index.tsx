@@ -9,6 +9,7 @@ import type { Session } from '../../src/types/api';
 import { FakeApi } from '../fakeApi';
 import { isFaultName } from '../fakeApi/faults';
 import { createPreviewDevice } from './device';
+import { offerTestLogins } from './testLogins';
 
 /** `?api=fake` selects the fake API, and `&fault=` makes all its routes fail. */
 function createFakeApiFromUrl(): FakeApi | null {
@@ -44,6 +45,9 @@ async function startPreview(): Promise<void> {
     launchApp();
   }
 
+  if (!fakeApi) {
+    await offerTestLogins(device, connection.baseUrl, openSession);
+  }
   window.aglowPreview = { device, fakeApi, openSession };
   launchApp();
 }

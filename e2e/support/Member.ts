@@ -52,6 +52,11 @@ export class Member {
     return member;
   }
 
+  /** A fresh copy of a test login: no scan, free on day 9, or premium on day 23 with four scans. */
+  static async createWithHistory(persona: 'new' | 'free' | 'premium') {
+    return new Member(await callApi('POST', '/dev/members', { persona }));
+  }
+
   call(method: string, path: string, body?: object) {
     return callApi(method, path, body, this.session.accessToken);
   }

@@ -36,6 +36,7 @@ function scaleText(scale: number) {
 /** Saves the current state to screenshots/<phone>/<name>.png, and checks it with axe. */
 export async function capture(page: Page, name: string) {
   const devTools = await page.context().newCDPSession(page);
+  await page.addStyleTag({ content: '#test-logins { display: none !important; }' });
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   for (const { name: phoneName, width, height, top, bottom, textScale } of PHONES) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });

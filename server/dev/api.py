@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from aglow.app import create_app
 from aglow.logs import configure_logging
 from dev.dependencies import create_dev_dependencies, create_photo_store
+from dev.seeds.routes import create_seed_router
 from dev.settings import DevSettings
 
 
@@ -28,6 +29,7 @@ def main() -> None:
     configure_logging()
     settings = DevSettings()
     app = create_dev_app(settings)
+    app.include_router(create_seed_router())
     uvicorn.run(app, host=settings.api_host, port=settings.api_port, log_level="warning")
 
 

@@ -29,6 +29,8 @@
       }
       /* The transform keeps dialogs and sheets inside the phone-sized column. */
       body {
+        display: flex;
+        flex-direction: column;
         height: 100%;
         max-width: 430px;
         margin: 0 auto;
@@ -38,7 +40,25 @@
       }
       #root {
         display: flex;
-        height: 100%;
+        flex: 1;
+        min-height: 0;
+      }
+      #test-logins:not([hidden]) {
+        display: flex;
+        align-items: center;
+        gap: 4px;
+        padding: 4px 8px;
+        background: #2a292e;
+        font: 11px PlusJakartaSans-SemiBold;
+      }
+      #test-logins button {
+        flex: auto;
+        min-height: 32px;
+        border: 0;
+        border-radius: 16px;
+        background: #131313;
+        font: inherit;
+        cursor: pointer;
       }
       * {
         scrollbar-width: none;
@@ -51,6 +71,7 @@
     </style>
   </head>
   <body>
+    <aside id="test-logins" aria-label="Test logins" hidden><span>Test login</span></aside>
     <div id="root"></div>
     <script src="/static/settings.js"></script>
     <script src="/static/sql/sql-wasm.js"></script>

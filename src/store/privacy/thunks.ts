@@ -44,6 +44,7 @@ export function deleteAccount(): AppThunk {
       throw error;
     }
     await dispatch(signOut('deleted'));
+    dispatch(toastShown({ message: 'Your account is deleted. Take care.', tone: 'success' }));
   };
 }
 

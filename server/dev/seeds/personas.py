@@ -1,0 +1,37 @@
+"""What each test member has done so far."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+PASSWORD = "aglow-dev"
+
+
+class PersonaName(StrEnum):
+    NEW = "new"
+    FREE = "free"
+    PREMIUM = "premium"
+
+
+@dataclass(frozen=True)
+class Persona:
+    display_name: str
+    is_premium: bool = False
+    # Today's plan day; 0 without a plan.
+    plan_day: int = 0
+    # The plan day and the blemish severity of each scan. The plan is built from the first.
+    scans: tuple[tuple[int, float], ...] = ()
+    # Days on which only the morning tasks were done, like today.
+    partial_days: tuple[int, ...] = ()
+
+
+PERSONAS = {
+    PersonaName.NEW: Persona("Noor"),
+    PersonaName.FREE: Persona("Sam", plan_day=9, scans=((1, 0.8),), partial_days=(3,)),
+    PersonaName.PREMIUM: Persona(
+        "Maya",
+        is_premium=True,
+        plan_day=23,
+        scans=((1, 1.0), (8, 0.75), (15, 0.5), (22, 0.25)),
+        partial_days=(5, 10, 14),
+    ),
+}

@@ -1,0 +1,76 @@
+"""The standing test logins, and routes that hand a test member to the preview or a test."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from pathlib import Path
+from uuid import uuid4
+
+from fastapi import APIRouter, FastAPI
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.accounts.field_types import TIME_ZONES, TimeZone
+from aglow.accounts.models import User
+from aglow.accounts.schemas import SessionResponse
+from aglow.accounts.sessions import start_session
+from aglow.context import ApiContext, Context, DatabaseSession
+from aglow.schemas import ApiModel
+from dev.seeds.members import create_member
+from dev.seeds.personas import PERSONAS, PersonaName
+
+
+class MemberRequest(ApiModel):
+    persona: PersonaName
+    time_zone: TimeZone = "UTC"
+
+
+def get_system_time_zone() -> str:
+    name = Path("/etc/localtime").resolve().as_posix().rpartition("zoneinfo/")[2]
+    return name if name in TIME_ZONES else "UTC"
+
+
+def create_seed_router() -> APIRouter:
+    # The analyser serves one thread at a time.
+    seeding_lock = asyncio.Lock()
+
+    async def ensure_member(
+        context: ApiContext, session: AsyncSession, request: MemberRequest, email: str
+    ) -> User:
+        async with seeding_lock:
+            user = await session.scalar(select(User).filter_by(email=email))
+            user = user or await create_member(
+                context.dependencies, session, PERSONAS[request.persona], email, request.time_zone
+            )
+            await session.commit()
+            return user
+
+    @asynccontextmanager
+    async def seed_standing_members(app: FastAPI) -> AsyncIterator[None]:
+        context: ApiContext = app.state.context
+        async with context.create_session() as session:
+            for persona in PersonaName:
+                request = MemberRequest(persona=persona, time_zone=get_system_time_zone())
+                await ensure_member(context, session, request, f"{persona}@example.com")
+        yield
+
+    router = APIRouter(prefix="/dev", include_in_schema=False, lifespan=seed_standing_members)
+
+    @router.post("/logins")
+    async def log_in_as_standing_member(
+        body: MemberRequest, context: Context, session: DatabaseSession
+    ) -> SessionResponse:
+        """Sign in as `<persona>@example.com`, seeding it again if it was deleted."""
+        user = await ensure_member(context, session, body, f"{body.persona}@example.com")
+        return await start_session(context.dependencies.settings, session, user)
+
+    @router.post("/members", status_code=201)
+    async def create_fresh_member(
+        body: MemberRequest, context: Context, session: DatabaseSession
+    ) -> SessionResponse:
+        """Sign in as a member that nobody else uses."""
+        email = f"{body.persona}-{uuid4().hex[:8]}@example.com"
+        user = await ensure_member(context, session, body, email)
+        return await start_session(context.dependencies.settings, session, user)
+
+    return router

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { FailureScreen } from '../components/FailureScreen';
 import { Screen } from '../components/Screen';
 import { colors } from '../config/theme';
+import { ExercisePlayerScreen } from '../screens/exercisePlayer/ExercisePlayerScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement {
               component={PaywallScreen}
               options={{ animation: 'slide_from_bottom' }}
             />
+            <Stack.Screen name="ExercisePlayer" component={ExercisePlayerScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -34,3 +34,8 @@ export function formatCountdown(remainingMs: number): string {
   const totalSeconds = Math.ceil(remainingMs / 1000);
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
+
+/** Returns the fraction of `entry`, 0 to 1, that has passed at `elapsedMs`. */
+export function getEntryProgress({ startMs, endMs }: TimelineEntry, elapsedMs: number): number {
+  return Math.min(1, Math.max(0, (elapsedMs - startMs) / (endMs - startMs)));
+}

@@ -26,3 +26,12 @@ export function formatExerciseDuration({ steps, reps }: Exercise): string {
   const totalSeconds = reps * steps.reduce((sum, step) => sum + step.seconds, 0);
   return `${Math.round(totalSeconds / 60)} min`;
 }
+
+export function isExerciseLocked(exercise: Exercise, isPremium: boolean): boolean {
+  return exercise.premium && !isPremium;
+}
+
+/** Returns the movement that represents `exercise` in pictures. */
+export function getFirstMovement(exercise: Exercise | undefined): Movement {
+  return exercise?.steps[0]?.movement ?? 'rest';
+}

@@ -1,11 +1,9 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { getExercise } from '../../utils/exercises';
+import { getExercise, getFirstMovement } from '../../utils/exercises';
 import { getExerciseLook } from './exerciseLooks';
-import { MovementGuide } from './MovementGuide';
-import { MOVEMENTS } from './movements';
-import { Portrait } from './Portrait';
+import { MovementThumbnail } from './MovementThumbnail';
 
 interface ExerciseThumbnailProps {
   exerciseId: string;
@@ -16,16 +14,12 @@ interface ExerciseThumbnailProps {
 export const ExerciseThumbnail = memo(function Thumbnail({
   exerciseId,
   style,
-}: ExerciseThumbnailProps) {
-  const drawing = MOVEMENTS[getExercise(exerciseId)?.steps[0]?.movement ?? 'rest'];
+}: ExerciseThumbnailProps): ReactElement {
   return (
-    <Portrait
+    <MovementThumbnail
+      movement={getFirstMovement(getExercise(exerciseId))}
       look={getExerciseLook(exerciseId)}
-      crop={drawing.crop ?? 'face'}
-      expression={{ ...drawing.constantExpression, ...drawing.expression }}
       style={style}
-    >
-      <MovementGuide drawing={drawing} />
-    </Portrait>
+    />
   );
 });

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { getExerciseLook } from '../../components/illustrations/exerciseLooks';
+import { Portrait } from '../../components/illustrations/Portrait';
+import { Notice } from '../../components/Notice';
+import { ProgressRing } from '../../components/ProgressRing';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { StateView } from '../../components/StateView';
+import { radii, spacing } from '../../config/theme';
+import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import {
+  selectExerciseIdsDoneToday,
+  selectExerciseSessionCount,
+} from '../../store/exerciseLogs/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectDayNumber, selectIsTaskDone, selectTasksOfDay } from '../../store/plans/selectors';
+import type { RootState } from '../../store/types';
+import type { Exercise } from '../../utils/exercises';
+
+const RING_SIZE = 204;
+const RING_FILL_MS = 900;
+const HAPPY_EXPRESSION = { smile: 1, grin: 0.8, browLift: 0.15 };
+
+function selectIsYogaTaskDone(state: RootState): boolean {
+  return selectTasksOfDay(state, selectDayNumber(state)).some(
+    (task) => task.kind === 'yoga' && selectIsTaskDone(state, task.id),
+  );
+}
+
+function SessionCount({ count, caption }: { count: number; caption: string }): ReactElement {
+  return (
+    <Card accessible style={styles.count}>
+      <AppText variant="title">{count}</AppText>
+      <AppText variant="caption" color="textCaption" align="center">
+        {`${count === 1 ? 'session' : 'sessions'} ${caption}`}
+      </AppText>
+    </Card>
+  );
+}
+
+export function ExerciseSummary({ exercise }: { exercise: Exercise }): ReactElement {
+  const navigation = useNavigation();
+  const todayCount = useAppSelector(selectExerciseIdsDoneToday).length;
+  const totalCount = useAppSelector(selectExerciseSessionCount);
+  const isYogaTaskDone = useAppSelector(selectIsYogaTaskDone);
+  const progress = useAnimatedTarget(1, RING_FILL_MS, 0);
+  const message = `You finished ${exercise.title}.`;
+  useAnnouncement(message);
+
+  const illustration = (
+    <ProgressRing progress={progress} size={RING_SIZE}>
+      <Portrait
+        look={getExerciseLook(exercise.id)}
+        crop="face"
+        expression={HAPPY_EXPRESSION}
+        style={styles.portrait}
+      />
+    </ProgressRing>
+  );
+  return (
+    <ScrollScreen footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <StateView title="Nicely done" message={message} illustration={illustration}>
+        <View style={styles.counts}>
+          <SessionCount count={todayCount} caption="today" />
+          <SessionCount count={totalCount} caption="so far" />
+        </View>
+        {isYogaTaskDone && (
+          <Notice tone="success" icon={CircleCheck} message="Today's face yoga is ticked off." />
+        )}
+      </StateView>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { width: RING_SIZE - 30, height: RING_SIZE - 30, borderRadius: radii.capsule },
+  counts: { flexDirection: 'row', gap: spacing.small },
+  count: { flex: 1, alignItems: 'center', padding: spacing.gap },
+});

@@ -16,7 +16,7 @@ function getGreeting(hour: number): string {
   if (hour >= 4 && hour < 12) {
     return 'Good morning';
   }
-  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+  return hour >= 12 && hour < 18 ? 'Hello there' : 'Good evening';
 }
 
 export function HomeTitle(): ReactElement {

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import SecretStr, field_validator
+from pydantic import HttpUrl, PositiveFloat, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 DEFAULT_MODELS_DIRECTORY = Path(__file__).resolve().parent.parent / "models"
@@ -26,6 +26,12 @@ class Settings(BaseSettings):
     # Named on the privacy notice and the terms.
     operator_name: str
     operator_email: str
+
+    # The base URL of an OpenAI-compatible server, such as http://localhost:8080/v1.
+    coach_model_url: HttpUrl | None = None
+    coach_model_name: str = "default"
+    coach_model_api_key: SecretStr | None = None
+    coach_model_timeout_seconds: PositiveFloat = 10
 
     logins_per_address_per_hour: int = 60
     signups_per_address_per_hour: int = 10

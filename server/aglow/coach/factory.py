@@ -2,6 +2,7 @@
 
 from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.coach.interface import Coach
+from aglow.coach.language_model import LanguageModelCoach
 from aglow.settings import Settings
 
 
@@ -10,4 +11,12 @@ def create_default_coach() -> Coach:
 
 
 def create_coach(settings: Settings) -> Coach:
-    return create_default_coach()
+    if settings.coach_model_url is None:
+        return create_default_coach()
+    api_key = settings.coach_model_api_key
+    return LanguageModelCoach(
+        base_url=str(settings.coach_model_url),
+        model_name=settings.coach_model_name,
+        api_key=api_key.get_secret_value() if api_key else None,
+        timeout_seconds=settings.coach_model_timeout_seconds,
+    )

@@ -1,27 +1,38 @@
 """The coach that answers from the written knowledge base."""
 
+import asyncio
 from functools import cache
+from threading import Lock
 
+from aglow.coach.answering.answerer import Answerer
 from aglow.coach.answering.knowledge import load_knowledge
-from aglow.coach.answering.retrieval import TopicIndex
-from aglow.coach.interface import CoachContext, CoachReply, ReplyCategory
+from aglow.coach.interface import CoachContext, CoachReply
+from aglow.exercises.catalogue import get_exercises
 
-UNKNOWN_TEXT = (
-    "I'm not sure I have a good answer to that. Try asking it another way, or pick one of these. "
-    'If something is worrying you, tap "Need support now?" or talk to someone you trust.'
-)
+LOAD_LOCK = Lock()
 
 
 @cache
-def load_topic_index() -> TopicIndex:
-    return TopicIndex(load_knowledge())
+def build_answerer() -> Answerer:
+    # Fills the catalogue's cache, so that no reply reads a file on the event loop.
+    get_exercises()
+    return Answerer(load_knowledge())
+
+
+def load_answerer() -> Answerer:
+    """Return the process's one Answerer. Parallel first calls wait for a single build."""
+    with LOAD_LOCK:
+        return build_answerer()
 
 
 class DefaultCoach:
+    def __init__(self) -> None:
+        self._answerer: Answerer | None = None
+
+    async def get_answerer(self) -> Answerer:
+        if self._answerer is None:
+            self._answerer = await asyncio.to_thread(load_answerer)
+        return self._answerer
+
     async def create_reply(self, text: str, context: CoachContext) -> CoachReply:
-        matches = load_topic_index().search_topics(text)
-        if not matches[0].is_confident:
-            suggestions = tuple(match.topic.question for match in matches)
-            return CoachReply(UNKNOWN_TEXT, ReplyCategory.UNKNOWN, suggestions=suggestions)
-        topic = matches[0].topic
-        return CoachReply(topic.answer, topic.category, topic.id)
+        return (await self.get_answerer()).create_reply(text, context)

@@ -9,7 +9,6 @@ import yaml
 from pydantic import BaseModel, ConfigDict
 
 from aglow.analysis.schemas import FaceShape
-from aglow.coach.interface import ReplyCategory
 from aglow.profile_types import SkinType
 
 KNOWLEDGE_DIRECTORY = Path(__file__).resolve().parent.parent / "knowledge"
@@ -30,11 +29,17 @@ class Topic(KnowledgeModel):
     answer: str
     adult_answer: str | None = None
     adult_note: str | None = None
-    category: ReplyCategory = ReplyCategory.ANSWER
     subject_id: str | None = None
     skin_note_id: str | None = None
     # In order of preference. The first that the member can open is attached.
     exercise_ids: tuple[str, ...] = ()
+    # False for small talk, and for subjects that the coach never raises first.
+    is_suggested: bool = True
+
+    def get_answer(self, is_minor: bool) -> str:
+        if is_minor:
+            return self.answer
+        return " ".join(filter(None, [self.adult_answer or self.answer, self.adult_note]))
 
 
 class Aspect(StrEnum):
@@ -60,10 +65,12 @@ class Subject(KnowledgeModel):
 
 
 class IngredientKind(StrEnum):
+    """From the most irritating to the least."""
+
     RETINOID = "retinoid"
     STRONG_ACID = "strong_acid"
-    MILD_ACID = "mild_acid"
     BENZOYL_PEROXIDE = "benzoyl_peroxide"
+    MILD_ACID = "mild_acid"
     VITAMIN_C = "vitamin_c"
     GENTLE = "gentle"
 
@@ -91,7 +98,9 @@ class Vocabulary(KnowledgeModel):
     # Each listed word or phrase is indexed as its key.
     synonyms: dict[str, tuple[str, ...]]
     stop_words: frozenset[str]
-    # Correctly spelled words that spelling correction must leave unchanged.
+    # Words that place a message in the coach's field, whatever else it contains.
+    domain_words: tuple[str, ...]
+    # Everyday words that name no subject.
     common_words: frozenset[str]
 
 
@@ -101,6 +110,7 @@ class Knowledge(KnowledgeModel):
     skin_notes: dict[str, dict[SkinType, str]]
     ingredients: tuple[Ingredient, ...]
     face_shapes: dict[FaceShape, FaceShapeAdvice]
+    off_topic_examples: tuple[str, ...]
     vocabulary: Vocabulary
 
 

@@ -1,5 +1,298 @@
-expansions: { u: you, whats: what is }
+# Slang and abbreviations. Apostrophes are removed before the lookup.
+expansions:
+  abt: about
+  alot: a lot
+  b4: before
+  bc: because
+  bf: boyfriend
+  bp: benzoyl peroxide
+  bo: body odour
+  cant: can not
+  cba: can not be bothered
+  cos: because
+  cuz: because
+  didnt: did not
+  doesnt: does not
+  dont: do not
+  dunno: do not know
+  everyday: every day
+  gf: girlfriend
+  gonna: going to
+  gotta: got to
+  gud: good
+  havent: have not
+  heyy: hey
+  hii: hi
+  hows: how is
+  hrs: hours
+  hw: how
+  idk: i do not know
+  im: i am
+  isnt: is not
+  ive: i have
+  k: ok
+  mins: minutes
+  n: and
+  nite: night
+  okay: ok
+  ppl: people
+  r: are
+  rly: really
+  shd: should
+  shld: should
+  shouldnt: should not
+  shud: should
+  sm: so much
+  smth: something
+  sup: what is up
+  thats: that is
+  thnx: thanks
+  thx: thanks
+  tmrw: tomorrow
+  tonite: tonight
+  ty: thanks
+  tysm: thanks
+  u: you
+  ur: your
+  w: with
+  wanna: want to
+  wat: what
+  wats: what is
+  wen: when
+  whats: what is
+  wheres: where is
+  wht: what
+  wont: will not
+  wut: what
+  "y": why
+  yeah: "yes"
+  yep: "yes"
+  youre: you are
+
+# Each listed word or phrase is indexed as its key. The longest match wins.
 synonyms:
-  moisturiser: [moisturizer, moisturize]
-stop_words: [a, an, the, i, is, to]
-common_words: []
+  # Products
+  moisturiser: [moisturizer, moisturize, moisturise, moisturising, face cream, face lotion, lotion]
+  cleanser: [face wash, facewash, facial wash, cleanse, cleansing]
+  sunscreen: [spf, sun cream, suncream, sun screen, sunblock, sun block, sun lotion, sun protection]
+  skincare: [skin care]
+  routine: [regimen, regime]
+  makeup: [make up, cosmetics]
+  exfoliate: [exfoliant, exfoliator, exfoliation]
+  hydrocolloid:
+    [pimple patch, spot patch, acne patch, zit patch, spot sticker, pimple sticker, zit sticker]
+  petroleum: [petroleum jelly, vaseline, petrolatum, aquaphor]
+  lip balm: [chapstick, lipbalm]
+  faketan: [fake tan, self tan, self tanner, spray tan]
+  sunbed: [tanning bed, sun bed, solarium]
+  guasha: [gua sha]
+  pillowcase: [pillow case]
+  washcloth: [flannel, wash cloth, face cloth]
+  glasses: [specs, spectacles, sunglasses, eyeglasses, eyewear]
+  toothpaste: [tooth paste]
+  dermaroller: [derma roller, derma rolling]
+  # Ingredients
+  retinol: [retinoid, retinal, retinaldehyde]
+  niacinamide: [vitamin b3, nicotinamide]
+  vitaminc: [vitamin c, vit c, vitc, ascorbic acid, ascorbic]
+  vitamind: [vitamin d, vit d]
+  salicylic: [salicylic acid, bha, bhas, sal acid]
+  glycolic: [glycolic acid, aha, ahas]
+  lactic: [lactic acid]
+  mandelic: [mandelic acid]
+  azelaic: [azelaic acid]
+  hyaluronic: [hyaluronic acid]
+  benzoyl: [benzoyl peroxide, bpo]
+  snail: [snail mucin, mucin]
+  centella: [cica]
+  fragrance: [parfum]
+  sulfur: [sulphur]
+  sulfate: [sulphate]
+  # Skin
+  spot: [pimple, zit, acne, breakout, break out, breaking out, broke out, blemish, spotty, pimply]
+  spot me: [break me out, broke me out]
+  spot my: [break my skin out, break my face out]
+  blackhead: [black head]
+  whitehead: [white head]
+  mark: [dark spot, brown spot, sun spot, age spot, dark patch]
+  pigmentation: [hyperpigmentation, hyper pigmentation, pih]
+  oily: [greasy, oiliness, grease]
+  dry: [dryness, drier]
+  flaky: [flake, flakey, flaking]
+  red: [redness]
+  shiny: [shine]
+  combination: [combo]
+  tzone: [t zone]
+  puffy: [puffiness, puff, depuff, de puff, bloated, bloat, debloat, swollen]
+  wrinkle: [wrinkly]
+  ageing: [aging, anti aging, anti ageing, antiaging]
+  sunburn: [sunburnt, sun burn, sun burnt, sunburned]
+  darkskin:
+    - dark skin
+    - darker skin
+    - deep skin
+    - deeper skin
+    - black skin
+    - brown skin
+    - dark skinned
+    - black people
+    - skin of colour
+  darkcircle: [dark circle, dark ring, panda eyes, raccoon eyes, eye circles]
+  under eye: [undereye]
+  eye bag: [eyebag]
+  # Face and hair
+  face: [facial]
+  spafacial: [get a facial, getting a facial, salon facial, spa facial, are facials]
+  faceyoga: [face yoga, facial yoga, face exercise, facial exercise, face workout, yoga]
+  faceshape:
+    - face shape
+    - shaped face
+    - oval face
+    - round face
+    - square face
+    - heart face
+    - long face
+    - oblong face
+    - diamond face
+    - triangle face
+    - rectangular face
+  jaw: [jawline, jaw line]
+  doublechin: [double chin]
+  cheekbone: [cheek bone]
+  symmetry: [symmetrical, symmetric, asymmetry, asymmetrical, asymmetric]
+  uneven: [lopsided, wonky]
+  brow: [eyebrow, eye brow]
+  unibrow: [monobrow]
+  lash: [eyelash]
+  beard: [facial hair, stubble, moustache, mustache]
+  haircut: [hairstyle, hair cut, hair style, hairdo]
+  fringe: [bangs]
+  teeth: [tooth]
+  underarm: [armpit, pits]
+  mewing: [mew]
+  shave: [shaven]
+  # General
+  glowup: [glow up]
+  night: [evening, pm, nighttime, night time, bedtime]
+  sleep: [asleep, slept]
+  workout: [work out, working out]
+  sweat: [sweaty]
+  man: [men, guy, boy, male, dude]
+  teen: [teenager, teenage]
+  photo: [picture, pic]
+  colour: [color]
+  odour: [odor]
+  grey: [gray]
+  analyse: [analyze, analysis]
+  often: [frequently, how many times]
+  every day: [daily]
+  forget: [forgot, forgotten]
+  remove: [get rid of, get rid]
+  cheap: [affordable, inexpensive]
+  big: [huge, large, massive, giant, enormous, enlarged]
+  small: [tiny, little]
+  fast: [quickly, asap]
+  lowest: [weakest]
+  thanks: [thank you]
+  hello: [hi, hey, hiya]
+  vs: [versus]
+
+# Words that say nothing about the topic.
+stop_words:
+  [
+    a, about, actually, also, am, an, and, any, anyway, are, as, at, basically, be, because, been,
+    bit, bro, bruh, but, by, coach, could, did, do, does, for, fr, from, get, got, haha, had, has,
+    have, honestly, i, if, in, into, is, it, just, kinda, like, literally, lmao, lol, me, ngl, of,
+    omg, "on", or, please, pls, plz, pretty, really, rn, so, some, something, stuff, super,
+    tbh, that, the, them, then, there, these, they, thing, this, tho, those, to, ugh, um, very,
+    was, were, will, with, wondering, would,
+  ]
+
+# Words that place a message in the coach's field.
+domain_words:
+  [
+    azelaic, bacne, beard, benzoyl, blackhead, breath, brow, centella, ceramide, cheek, cheekbone,
+    chin, clarity, cleanser, collagen, comedogenic, complexion, concealer, contour, dandruff,
+    darkcircle, darkskin, deodorant, doublechin, exfoliate, eye, face, faceshape, faceyoga, faketan,
+    forehead, foundation, freckle, fringe, glowup, glycolic, guasha, hair, haircut, hyaluronic,
+    hydrocolloid, jaw, lactic, lash, lip, makeup, mandelic, mascara, mewing, micellar, moisturiser,
+    neck, niacinamide, nose, oily, peptide, petroleum, pigmentation, pillowcase, pore, posture,
+    premium, puffy, razor, retinol, routine, salicylic, scalp, scan, selfie, serum, shave, skin,
+    skincare, slugging, snail, spot, streak, sunbed, sunburn, sunscreen, symmetry, tan, teeth,
+    toner, tzone, underarm, unibrow, vitaminc, whitehead, wrinkle,
+  ]
+
+# Everyday words that name no subject. They are never corrected as typos, and a topic that lacks
+# one can still answer the message.
+common_words:
+  [
+    able, above, absolutely, across, act, add, admit, advice, advise, affect, afraid, afternoon,
+    again, against, age, ago, agree, ahead, all, allow, almost, alone, along, already, alright,
+    although, always, amazing, among, amount, angry, annoy, annoying, another, answer, anybody,
+    anymore, anyone, anything, anywhere, apart, apparently, appear, apply, appreciate, approach,
+    april, area, around, arrive, ask, assume, attempt, august, aunt, avoid, aware, away, awesome,
+    awful, awkward, back, bad, badly, barely, bathroom, beautiful, become, before, begin, behind,
+    believe, below, beneath, benefit, beside, besides, best, better, between, beyond, big, birthday,
+    both, bother, bottle, bottom, bought, boyfriend, brand, brilliant, bring, brother, bunch, busy,
+    buy, call, came, can, cap, care, careful, carry, case, catch, caught, cause, certain, chance,
+    change, chat, check, cheers, choice, choose, claim, class, classmate, close, colleague, college,
+    combat, come, comment, common, complete, completely, concern, confuse, consider, constant,
+    constantly, continue, control, cool, cope, correct, correctly, count, couple, course, cousin,
+    cover, crazy, cure, curious, current, currently, dad, damn, daughter, day, deal, dear, december,
+    decent, decide, definitely, depend, describe, desperate, despite, detail, die, difference,
+    different, difficult, disappear, disaster, dislike, done, doubt, down, dread, drive, dude, due,
+    dumb, during, each, earlier, early, easier, easily, easy, effect, effective, eight, either,
+    else, embarrass, end, enjoy, enough, ensure, entire, entirely, especially, essential, even,
+    ever, every, everybody, everyone, everything, everywhere, exact, exactly, example, except,
+    excited, expect, experience, explain, extra, extremely, fact, fair, fairly, fall, family, fancy,
+    far, fast, father, favourite, february, feel, fell, felt, few, fight, figure, fill, final,
+    finally, find, fine, finish, first, five, fix, follow, forever, form, forward, found, four,
+    frankly, friday, friend, front, frustrate, full, fully, fun, funny, further, future, gave,
+    general, generally, genuinely, gift, gimmick, girlfriend, give, given, glad, go, gone, good,
+    gosh, gotten, grab, grandma, great, gross, guess, guidance, guide, half, handle, hang, happen,
+    happy, hard, hardly, hate, having, he, hear, heard, hell, help, helpful, her, here, herself,
+    high, him, himself, his, hit, hmm, hold, home, honest, hope, hopefully, horrible, hour, house,
+    how, however, hundred, hurry, husband, hype, idea, ideal, ideally, idk, ignore, imagine,
+    immediately, important, impossible, improve, include, increase, incredibly, indeed, info,
+    information, insane, inside, insist, instantly, instead, intend, interest, involve, issue, its,
+    itself, january, job, july, june, keen, keep, kept, kid, kill, kind, knew, know, known, lack,
+    lad, last, late, lately, later, lead, learn, least, leave, left, legit, less, lesson, let,
+    level, lie, life, likely, line, list, listen, live, load, long, longer, look, lose, lost, lot,
+    loud, love, lovely, low, lower, luck, lunch, mad, made, main, mainly, major, make, manage, many,
+    march, mate, matter, may, maybe, mean, meant, meet, mention, mess, method, middle, might, mild,
+    mind, mine, minimise, minute, miss, mistake, mom, moment, monday, month, more, most, mostly,
+    mother, move, much, mum, must, my, myself, name, nan, nasty, naturally, near, nearly, neat,
+    necessary, need, neither, nervous, never, new, next, nice, nightmare, nine, "no", nobody, none,
+    nonsense, nor, normal, normally, not, note, nothing, notice, noticeable, november, now,
+    nowadays, number, obsessed, obvious, obviously, occasionally, october, odd, "off", offer,
+    office, often, oh, ok, old, once, one, online, only, onto, oops, open, opinion, option,
+    ordinary, other, otherwise, our, ourselves, out, outside, over, overall, own, pair, parent,
+    part, particular, particularly, partner, pass, past, people, per, perfect, perhaps, permanent,
+    permanently, person, personal, personally, pick, piece, place, plain, play, plenty, plus, point,
+    pointless, poor, popular, possible, possibly, prefer, prepare, present, prevent, previous,
+    probably, problem, proper, properly, protect, prove, pull, purpose, push, put, question, quick,
+    quite, random, rather, reach, read, ready, real, realise, realistic, realistically, reason,
+    reasonable, recent, recently, reckon, recommend, recommendation, reduce, regard, regular,
+    regularly, relate, remain, remember, remove, repeat, reply, require, rest, result, return, rid,
+    ridiculous, right, room, roommate, rough, roughly, round, rubbish, ruin, rule, run, rush, sad,
+    safe, safely, said, same, saturday, save, saw, say, scam, scare, school, second, secret, see,
+    seem, seen, send, sense, sent, september, serious, seriously, set, settle, seven, several,
+    shall, share, she, shop, short, should, show, sick, sign, silly, similar, simple, simply, since,
+    single, sister, sit, situation, six, slight, slightly, slow, slowly, small, solid, solution,
+    solve, somebody, somehow, someone, sometimes, somewhat, somewhere, son, soon, sorry, sort,
+    sound, speak, special, specific, specifically, spend, spent, stand, standard, start, state,
+    stay, step, still, stop, store, story, straight, strange, strong, struggle, stubborn, stuck,
+    student, study, stupid, such, suck, sudden, suddenly, suffer, suggest, suggestion, suit,
+    suitable, sunday, suppose, sure, surely, surprise, swear, switch, tackle, take, taken, talk,
+    teach, teacher, technique, tell, ten, tend, term, terrible, than, their, themselves, therefore,
+    think, third, though, thought, three, through, throughout, thursday, til, till, time, tip,
+    today, together, told, tomorrow, ton, too, took, top, total, totally, tough, towards, treat,
+    trick, tried, trouble, "true", truly, truth, try, tuesday, turn, twice, two, type, typical,
+    typically, unbelievably, uncle, under, underneath, understand, uni, unless, unsure, until,
+    unusual, up, upon, us, use, useful, useless, usual, usually, various, video, visible, visit,
+    wait, wake, walk, want, warn, waste, watch, way, we, wear, wednesday, week, weekend, weekly,
+    weird, welcome, well, went, what, whatever, when, whenever, where, whether, which, while, who,
+    whole, whose, why, wife, wild, wise, wish, within, without, woke, woman, wonder, wore, work,
+    worn, worry, worse, worst, worth, wow, wreck, wrong, wtf, year, "yes", yesterday, yet, you,
+    young, your, yours, yourself, zero,
+  ]

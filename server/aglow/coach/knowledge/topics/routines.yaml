@@ -17,6 +17,24 @@
     - easiest three step routine
     - skincare tips
     - how to get good healthy skin
+    - how do i start a skincare routine
+    - what does a basic skincare routine look like
+    - can you make me a routine
+    - whats a good daily skincare routine
+    - i want to get into skincare but its overwhelming
+    - what are the must have products
+    - total beginner here what should i be doing for my skin
+    - what should i be putting on my face every day
+    - help me build a simple routine
+    - what are the most important steps in skincare
+    - i have no clue about skincare
+    - how should i look after my face
+    - best skincare routine for teens
+    - if i only buy three things what should they be
+    - what is the most important skincare product
+    - i dont have a routine yet
+    - any advice for better skin
+    - how can i improve my skin
   answer: >-
     Start with three basics: a gentle cleanser, a moisturiser and a broad-spectrum sunscreen of SPF
     30 or more. In the morning, cleanse or rinse, moisturise, then apply sunscreen. At night,
@@ -38,6 +56,16 @@
     - good daytime routine
     - what products should i use in the morning
     - morning routine before work
+    - what does a good morning routine look like
+    - steps for my face in the morning
+    - what should i do first thing in the morning for my skin
+    - am skincare routine
+    - what order should my morning products go in
+    - simple morning routine please
+    - whats the best morning skincare
+    - how should i start the day skincare wise
+    - what to apply before leaving the house
+    - walk me through a morning routine
   answer: >-
     Keep mornings to three steps, in this order: wash with a gentle cleanser or just lukewarm water,
     apply moisturiser, then finish with a broad-spectrum sunscreen of SPF 30 or more. If you use a
@@ -59,6 +87,17 @@
     - what products should i use at night
     - what to do to my face before sleeping
     - do i really need a night routine
+    - what does a good night routine look like
+    - steps for my face at night
+    - what should i do last thing at night for my skin
+    - what order should my night products go in
+    - simple night routine please
+    - whats the best evening skincare
+    - what to apply before going to sleep
+    - walk me through a bedtime routine
+    - should my night routine be different from the morning
+    - what should i leave on overnight
+    - is it important to do skincare before bed
   answer: >-
     At night, remove any make-up, then cleanse to take off sunscreen, sweat and oil. Next comes one
     treatment or serum, if you use one, and then moisturiser. Finish with lip balm. There's no need
@@ -69,7 +108,7 @@
 
 - id: product-order
   question: What order do I apply my products in?
-  keywords: [order, layer, first, before, after, last, thin]
+  keywords: [order, layer, first, before, after, last, thin, sequence]
   phrasings:
     - how to layer skincare
     - correct order of skincare steps
@@ -83,6 +122,19 @@
     - thin to thick rule
     - where does eye cream go in the order
     - spot treatment before or after moisturiser
+    - in what order should i use my skincare
+    - whats the right sequence for products
+    - do i moisturise before or after serum
+    - toner or serum first
+    - what comes after cleanser
+    - what goes on after toner
+    - how should i layer my products
+    - which do i apply first
+    - im confused about what order everything goes in
+    - cleanser then what
+    - does moisturiser go on last
+    - can i put serum on top of moisturiser
+    - order to apply skincare
   answer: >-
     Go from thinnest to thickest: cleanser first, then toner if you use one, serum or spot
     treatment, eye cream, moisturiser, and any face oil. In the morning, sunscreen is always the
@@ -93,7 +145,7 @@
 
 - id: layering-wait
   question: How long should I wait between products?
-  keywords: [wait, between, absorb, straight away]
+  keywords: [wait, between, absorb, straight away, sink in, gap, how soon]
   phrasings:
     - do i need to wait between skincare steps
     - should serum dry before moisturiser
@@ -101,6 +153,13 @@
     - can i put everything on straight away
     - how long to let products absorb
     - wait time between moisturiser and sunscreen
+    - how long to leave between each product
+    - should i let each layer dry
+    - do i have to wait before applying the next step
+    - how long after serum can i moisturise
+    - how soon after sunscreen can i do makeup
+    - do products need time to sink in
+    - should there be a pause between steps
   answer: >-
     About 30 to 60 seconds is plenty: wait until a layer has absorbed and no longer feels wet, then
     apply the next. Moisturiser can go straight onto slightly damp skin. Give sunscreen a few
@@ -109,7 +168,7 @@
 
 - id: results-time
   question: How long until I see results?
-  keywords: [result, work, difference, change, better, improve]
+  keywords: [result, work, difference, change, better, improve, notice, how long, same]
   phrasings:
     - when will my skin get better
     - how long does skincare take to work
@@ -121,6 +180,19 @@
     - how do i know if a product is working
     - why isnt my routine working
     - my skin is not improving
+    - how long before skincare shows results
+    - when should i expect to see improvement
+    - how long will it take for my skin to clear
+    - ive been consistent for a month and see no change
+    - nothing seems to be working
+    - how quickly does skin improve
+    - will i see results in 30 days
+    - how long does it take to get clear skin
+    - is it normal not to see results yet
+    - my skin looks the same as when i started
+    - how long does a glow up take
+    - when will i start noticing changes
+    - how long until my spots clear up
   answer: >-
     Give a routine six to eight weeks, and up to twelve for spots or dark marks. Dryness and
     puffiness can improve within days, but skin takes about a month to renew its surface, so real
@@ -130,7 +202,7 @@
 
 - id: patch-test
   question: How do I patch test a product?
-  keywords: [patch test, test, new product, reaction]
+  keywords: [patch test, test, new product, reaction, react]
   phrasings:
     - what is a patch test
     - how to test a new product before using it
@@ -139,6 +211,14 @@
     - how do i know if a product will irritate me
     - how long should a patch test be
     - try new cream safely without a reaction
+    - how do you do a patch test
+    - should i test it on my arm first
+    - how can i check a product is safe for my skin
+    - im scared a new product will make me react
+    - best way to try out a new product
+    - how to check if im going to have a reaction
+    - why do i need to patch test
+    - is patch testing really necessary
   answer: >-
     Put a small amount on your inner arm or along your jaw, behind the ear, once or twice a day for
     about a week. Leave it on as long as you normally would. If there's no redness, itching or
@@ -148,7 +228,7 @@
 
 - id: new-products
   question: How do I add a new product to my routine?
-  keywords: [new, introduce, switch, active, used to, change, add]
+  keywords: [new, introduce, switch, active, change, add, immune]
   phrasings:
     - can i start several new products at once
     - how to introduce an active
@@ -158,6 +238,15 @@
     - does skin get used to products
     - changing my whole routine
     - how many actives can i use
+    - how should i start using a new serum
+    - is it ok to try lots of products at the same time
+    - how long to wait before adding another product
+    - how do i ease into a new treatment
+    - should i introduce things one by one
+    - is it bad to keep changing products
+    - do i need to rotate my products so they keep working
+    - just got a skincare haul where do i start
+    - when can i add a second active
   answer: >-
     Add one product at a time and wait about two weeks before the next, so you know what helps and
     what irritates. Patch test first, start slowly at two or three times a week, and build up if
@@ -167,7 +256,7 @@
 
 - id: too-many-products
   question: Am I using too many products?
-  keywords: [many, step, overdo, too much, simplify, korean, break]
+  keywords: [many, step, overdo, too much, simplify, korean, break, complicated, overkill, loads]
   phrasings:
     - do i need a 10 step routine
     - is too much skincare bad
@@ -177,6 +266,14 @@
     - korean ten step routine worth it
     - should i simplify my routine
     - skin fasting taking a break from products
+    - is my routine too complicated
+    - i have twelve steps is that too many
+    - do more products mean better skin
+    - can using lots of products damage my skin
+    - how many steps does a routine need
+    - is less more with skincare
+    - i layer loads of stuff every night is that bad
+    - am i doing too much to my face
   answer: >-
     More steps don't mean better skin. Three to five products is plenty, and piling on actives is a
     common cause of stinging, dryness and breakouts. A ten-step routine is a hobby, not a need. If
@@ -186,7 +283,7 @@
 
 - id: quick-routine
   question: What's the quickest routine when I have no time?
-  keywords: [time, tired, lazy, minute, busy, late, quick, effort, skip]
+  keywords: [time, tired, lazy, minute, busy, late, quick, effort, skip, energy, least, fast]
   phrasings:
     - im too tired to do skincare at night
     - lazy skincare routine
@@ -196,6 +293,15 @@
     - shortest routine possible
     - only have five minutes in the morning
     - low effort skincare
+    - i dont have time for skincare
+    - fastest routine for busy mornings
+    - what is the least i can do
+    - im exhausted at night and skip everything
+    - super quick routine please
+    - i get home late from shifts and have no energy
+    - can i do my routine in under five minutes
+    - what if i can only do one step
+    - routine for lazy people
   answer: >-
     Two minutes is enough. In the morning, rinse and apply a moisturiser with SPF 30, or just a
     hydrating sunscreen. At night, cleanse and moisturise. If you can only manage one step, make it
@@ -205,7 +311,7 @@
 
 - id: pilling
   question: Why do my products roll into little balls?
-  keywords: [pilling, ball, roll, rub off, bitty, peel off]
+  keywords: [pilling, ball, roll, rub off, bitty, peel off, clump, crumbs]
   phrasings:
     - my sunscreen is pilling
     - moisturiser balls up when i rub it
@@ -213,6 +319,12 @@
     - how to stop pilling
     - products peel off under foundation
     - cream goes bitty on my face
+    - why is my moisturiser rolling off
+    - my serum pills under sunscreen
+    - little crumbs form when i layer products
+    - my spf rolls up when i rub it in
+    - what causes product pilling
+    - my products clump on my skin
   answer: >-
     That's pilling: product sitting on the surface and rolling off. Use less of each layer, let each
     one absorb for a minute, and pat instead of rubbing. Go from thin to thick, and try dropping one
@@ -222,7 +334,7 @@
 
 - id: product-amount
   question: How much product should I use?
-  keywords: [much, amount, drop, pea, more product]
+  keywords: [much, amount, drop, pea, more product, pumps, blob]
   phrasings:
     - how much moisturiser do i put on
     - how many drops of serum
@@ -230,6 +342,12 @@
     - what does pea sized mean
     - does using more product work faster
     - right amount of face cream
+    - how much moisturiser should i be using
+    - am i using too much cream
+    - how many pumps of cleanser
+    - how much serum is enough
+    - what size blob of product do i need
+    - how thick should i put my cream on
   answer: >-
     Use a blueberry-sized amount of cleanser, two or three drops of serum, and a blueberry-sized
     blob of moisturiser. A pea-sized amount of a treatment covers the whole face, and more only
@@ -238,7 +356,19 @@
 
 - id: product-storage
   question: Do skincare products expire?
-  keywords: [expire, fridge, store, opening, throw, shelf life, last year, old, out of date]
+  keywords:
+    - expire
+    - fridge
+    - store
+    - opening
+    - throw
+    - shelf life
+    - last year
+    - old
+    - out of date
+    - go off
+    - opened
+    - replace
   phrasings:
     - can i use expired sunscreen
     - how long does moisturiser last after opening
@@ -248,6 +378,15 @@
     - when to throw away old makeup
     - shelf life of skincare
     - is last years sun cream still ok
+    - does sunscreen go out of date
+    - how long do products keep once opened
+    - is it bad to use old skincare
+    - does moisturiser go off
+    - do i need a skincare fridge
+    - what does the little jar symbol mean
+    - is it ok to leave products in a hot car
+    - when should i replace my mascara
+    - i found an old bottle can i still use it
   answer: >-
     Yes. Check the expiry date and the open-jar symbol: 12M means twelve months after opening.
     Replace expired sunscreen, since it may no longer protect, and mascara after about three months.
@@ -256,7 +395,22 @@
 
 - id: budget
   question: What's a good routine on a budget?
-  keywords: [cheap, budget, afford, expensive, drugstore, broke, money, luxury, pound, dollar]
+  keywords:
+    - cheap
+    - budget
+    - afford
+    - expensive
+    - drugstore
+    - broke
+    - money
+    - luxury
+    - pound
+    - dollar
+    - cash
+    - cost
+    - price
+    - spend
+    - supermarket
   phrasings:
     - cheap skincare
     - i cant afford expensive products
@@ -268,6 +422,18 @@
     - glow up for free with no money
     - i only have ten pounds for products
     - is luxury cream worth the price
+    - skincare is so expensive what do i really need
+    - best budget skincare
+    - can i get good skin without spending much
+    - do cheap products work as well
+    - what can i get on pocket money
+    - low cost routine
+    - im a student with no money
+    - does price matter with skincare
+    - how to save money on skincare
+    - supermarket moisturiser good enough
+    - what can i do for my skin that costs nothing
+    - short on cash what should i prioritise buying
   answer: >-
     Price says little about results: affordable drugstore and supermarket products use the same
     ingredients as expensive ones. Buy just three, a gentle cleanser, a basic moisturiser and an SPF
@@ -277,7 +443,22 @@
 
 - id: brands
   question: Which brand should I buy?
-  keywords: [brand, recommend, viral, shop, specific product]
+  keywords:
+    - brand
+    - recommend
+    - viral
+    - shop
+    - specific product
+    - cerave
+    - cetaphil
+    - roche posay
+    - drunk elephant
+    - neutrogena
+    - nivea
+    - cosrx
+    - the ordinary
+    - garnier
+    - aveeno
   phrasings:
     - what is the best skincare brand
     - can you recommend a specific product
@@ -286,6 +467,14 @@
     - which brand do dermatologists like
     - should i buy the viral product from tiktok
     - how do i choose a product in the shop
+    - is cerave good
+    - what do you think of the ordinary
+    - cetaphil or la roche posay
+    - is drunk elephant worth it
+    - which company makes the best skincare
+    - should i get neutrogena or nivea
+    - what exact product should i buy
+    - is the inkey list or cosrx better
   answer: >-
     I don't recommend brands, because the formula matters more than the name. Look for
     "fragrance-free" and "non-comedogenic" on the label, a texture you enjoy, and an ingredient that
@@ -295,7 +484,16 @@
 
 - id: labels
   question: What does non-comedogenic mean?
-  keywords: [comedogenic, label, hypoallergenic, ingredient, dermatologist tested, oil free]
+  keywords:
+    - comedogenic
+    - label
+    - hypoallergenic
+    - ingredient
+    - dermatologist tested
+    - oil free
+    - noncomedogenic
+    - packaging
+    - actives
   phrasings:
     - how do i read an ingredient list
     - what does hypoallergenic mean
@@ -304,6 +502,13 @@
     - how do i know if a product clogs pores
     - pore clogging ingredients
     - what is an active ingredient
+    - what is comedogenic
+    - should i only buy non comedogenic products
+    - what is noncomedogenic
+    - how do i understand skincare labels
+    - what do the words on the bottle mean
+    - what are actives
+    - what should i look for on the packaging
   answer: >-
     Non-comedogenic means a product is designed not to clog pores, which is useful if you get spots,
     though it's no guarantee. Oil-free means no added oils. "Hypoallergenic" and "dermatologist
@@ -312,7 +517,17 @@
 
 - id: natural-products
   question: Is natural skincare better?
-  keywords: [natural, organic, clean beauty, chemical, paraben, sulfate, silicone, toxic, vegan]
+  keywords:
+    - natural
+    - organic
+    - clean beauty
+    - chemical
+    - paraben
+    - sulfate
+    - silicone
+    - toxic
+    - vegan
+    - plant based
   phrasings:
     - are organic products safer
     - is clean beauty real
@@ -321,6 +536,13 @@
     - should i avoid sulfates and silicones
     - non toxic skincare
     - is vegan skincare better for skin
+    - are all natural products better for skin
+    - should i go chemical free
+    - is organic skincare worth it
+    - are plant based products gentler
+    - are parabens bad for you
+    - are silicones bad for skin
+    - is natural always safer
   answer: >-
     Not necessarily. "Natural" and "clean" are marketing words, and plant extracts and essential
     oils are among the most common irritants. Preservatives such as parabens are considered safe at
@@ -329,7 +551,7 @@
 
 - id: men-skincare
   question: Do men need a different routine?
-  keywords: [man, girl, women]
+  keywords: [man, girl, women, bloke, girly]
   phrasings:
     - skincare for guys
     - is skincare just for girls
@@ -338,6 +560,15 @@
     - im a guy what should i use on my face
     - is it weird for a man to moisturise
     - do i need products made for men
+    - whats a simple routine for a man
+    - do guys need skincare
+    - skincare routine for teenage boys
+    - is mens skincare different
+    - do men need moisturiser
+    - can i use my girlfriends products
+    - im a bloke and have never used anything on my face
+    - grooming tips for guys
+    - my friends say skincare is girly
   answer: >-
     No. Skin needs the same basics whatever your gender: a gentle cleanser, a moisturiser and
     sunscreen every morning. Products labelled for men mostly differ in scent and packaging, so use
@@ -348,7 +579,7 @@
 
 - id: teen-skincare
   question: Which products should teenagers avoid?
-  keywords: [teen, young, age, kid, '13']
+  keywords: [teen, young, age, kid, '13', year old, old enough]
   phrasings:
     - is anti aging skincare ok for teens
     - am i too young for serums
@@ -357,6 +588,13 @@
     - is skincare bad for young skin
     - what ingredients are too strong for my age
     - should kids use actives
+    - what should a teenager not put on their face
+    - do i need anti wrinkle cream at 15
+    - is it ok for a 13 year old to use serums
+    - are adult products too harsh for teens
+    - what products are appropriate for my age
+    - am i old enough for actives
+    - can young skin handle strong products
   answer: >-
     Young skin does best with simple, gentle care: cleanser, moisturiser and sunscreen, which you
     can start at any age. Teenagers should skip anti-ageing products, retinol, strong acid peels,
@@ -378,6 +616,11 @@
     - twenties
     - thirties
     - forties
+    - '35'
+    - '45'
+    - '55'
+    - turned
+    - fifties
   phrasings:
     - skincare in your 30s
     - routine for 40s
@@ -386,6 +629,13 @@
     - skin changes in menopause
     - is it too late to start skincare
     - skincare in your twenties
+    - im 35 what should i add to my routine
+    - just turned 40 what does my skin need
+    - skincare for over 60s
+    - my skin has changed with age
+    - what should a woman in her fifties use
+    - routine for older skin
+    - perimenopause is drying my skin
   answer: >-
     The basics stay the same at every age, and it's never too late to start: gentle cleanser,
     moisturiser and daily sunscreen. Skin makes less oil and collagen over the years, especially
@@ -395,16 +645,22 @@
     From your mid-twenties, vitamin C in the morning and a low-strength retinol a few nights a week
     are the best-supported extras. Skip retinol if you're pregnant or trying.
   subject_id: ageing
+  is_suggested: false
 
 - id: skin-cycling
   question: What is skin cycling?
-  keywords: [cycling, rotate, schedule, recovery night, which night]
+  keywords: [cycling, rotate, schedule, recovery night, which night, alternate, rest days]
   phrasings:
     - should i try skin cycling
     - how do i rotate actives through the week
     - weekly schedule for my treatments
     - which nights do i use which product
     - what is a recovery night
+    - does skin cycling work
+    - how do i do skin cycling
+    - should i alternate my products on different nights
+    - how do i plan my actives across the week
+    - does my skin need rest days
   answer: >-
     Skin cycling means rotating treatment nights with recovery nights, when you only cleanse and
     moisturise. The usual version uses strong adult ingredients that young skin doesn't need. The
@@ -416,10 +672,23 @@
     pattern, but it keeps strong actives apart and limits irritation. Wear sunscreen every morning,
     and skip the retinoid if you're pregnant or trying.
   subject_id: exfoliation
+  is_suggested: false
 
 - id: event-prep
   question: How do I get my skin ready for a big event?
-  keywords: [event, prom, date, wedding, picture day, party, interview, saturday]
+  keywords:
+    - event
+    - prom
+    - date
+    - wedding
+    - picture day
+    - party
+    - interview
+    - saturday
+    - graduation
+    - occasion
+    - big day
+    - prep
   phrasings:
     - prom is next week how do i look my best
     - i have a date tomorrow
@@ -428,6 +697,14 @@
     - what to do the night before a party
     - look fresh for an interview tomorrow
     - quick glow up before saturday
+    - how do i get clear skin before prom
+    - my wedding is in a month what should i do for my skin
+    - i have a big day coming up
+    - how to look my best for graduation
+    - birthday party this weekend how do i prep my skin
+    - last minute tips before a special occasion
+    - school photos are on monday how do i prepare
+    - how to look good for a first date
   answer: >-
     Don't try anything new in the last week, because a reaction is the biggest risk. Keep to your
     usual gentle routine, moisturise well, and get a haircut or tidy your brows a few days ahead.
@@ -447,6 +724,11 @@
     - softmaxxing
     - looksmaxxing
     - you look
+    - prettier
+    - handsome
+    - my looks
+    - groomed
+    - better looking
   phrasings:
     - glow up tips
     - how can i look better
@@ -458,6 +740,18 @@
     - easy ways to look good
     - what is softmaxxing
     - looksmaxxing tips
+    - how can i glow up fast
+    - where do i start with a glow up
+    - what are the best glow up habits
+    - i want to look my best
+    - how to be better looking
+    - how do i get prettier
+    - how to look more handsome
+    - glow up checklist
+    - i want to level up my looks
+    - how to have a glow up in 30 days
+    - what small changes improve your looks
+    - how to look clean and well groomed
   answer: >-
     The biggest differences come from simple habits done consistently: a basic skincare routine with
     daily sunscreen, enough sleep, regular movement, brushing and flossing, and upright posture. Add
@@ -467,7 +761,21 @@
 
 - id: glowing-skin
   question: How do I get glowing skin?
-  keywords: [glow, dull, glass skin, radiant, dewy, lifeless, brighten, washed out, complexion]
+  keywords:
+    - glow
+    - dull
+    - glass skin
+    - radiant
+    - dewy
+    - lifeless
+    - brighten
+    - washed out
+    - complexion
+    - glowy
+    - sallow
+    - lacklustre
+    - brighter
+    - glassy
   phrasings:
     - my skin looks dull
     - how to get glass skin
@@ -478,6 +786,16 @@
     - how to brighten a dull face
     - healthy natural glow
     - why do i look so washed out
+    - how to make my skin glow
+    - why is my skin so dull
+    - my face has no glow
+    - how do i get brighter skin
+    - tips for a radiant complexion
+    - how do i get that korean glass skin look
+    - my skin looks lacklustre and sallow
+    - how to look fresh and glowy
+    - how to get healthy looking skin
+    - what gives skin a glow
   answer: >-
     Glow mostly comes from well-hydrated, smooth skin. Apply moisturiser to damp skin, with glycerin
     or hyaluronic acid, wear sunscreen daily, and get enough sleep and some exercise. Gentle
@@ -490,7 +808,7 @@
 
 - id: travel-skin
   question: How do I look after my skin when travelling?
-  keywords: [travel, flight, plane, holiday, camping, festival, trip, vacation]
+  keywords: [travel, flight, plane, holiday, camping, festival, trip, vacation, flying, sleepover]
   phrasings:
     - skincare on a long flight
     - my skin gets dry on planes
@@ -498,6 +816,13 @@
     - routine when camping or at a festival
     - i break out whenever i travel
     - keeping my routine on a trip
+    - what skincare should i take on holiday
+    - tips for skin on a long haul flight
+    - flying dries my face out
+    - how to keep up my routine while travelling
+    - travel size essentials
+    - going away for the weekend what do i bring for my skin
+    - skincare at a sleepover
   answer: >-
     Take small bottles of your usual cleanser, moisturiser and sunscreen, since unfamiliar hotel
     products are a common cause of breakouts. Cabin air is very dry, so moisturise before a flight,

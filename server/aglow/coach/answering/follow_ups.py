@@ -1,0 +1,77 @@
+"""Recognises messages that only make sense after the coach's previous reply."""
+
+import re
+
+from aglow.coach.answering.knowledge import Aspect, Subject
+from aglow.coach.answering.message import SHAPE_WORD, Message
+
+# The first match wins.
+ASPECT_PATTERNS = {
+    Aspect.FREQUENCY: re.compile(r"\b(?:often|frequently|times|every|daily|twice|once)\b"),
+    Aspect.DURATION: re.compile(r"\bhow (?:long|soon|fast|quickly)\b|\bresults?\b"),
+    Aspect.TIMING: re.compile(r"\bwhen\b|\btime\b|\bbefore or after\b|\b(?:morning|night) or\b"),
+    Aspect.NIGHT: re.compile(r"\b(?:nights?|tonight|evenings?|bed|bedtime|overnight)\b"),
+    Aspect.MORNING: re.compile(r"\b(?:mornings?|daytime)\b"),
+    Aspect.SAFETY: re.compile(r"\b(?:safe|dangerous|harmful|risks?|side effects?|my age)\b"),
+    Aspect.REASON: re.compile(r"\bwhy\b|\bhow come\b|\bexplain\b|\bmore\b|\bhow does\b"),
+    Aspect.METHOD: re.compile(r"\bhow\b(?! about)|\bsteps\b"),
+}
+# A message made only of these words names no subject of its own.
+GENERIC_WORDS = re.compile(
+    r"(?:\b(?:a|about|after|age|also|am|and|any|apply|are|at|be|bed|bedtime|before|best|but|can"
+    r"|come|cool|daily|dangerous|day|daytime|do|does|doing|effects?|evenings?|every|exactly"
+    r"|explain|fast|for|frequently|go|harmful|help|how|i|in|is|it|leave|long|many|me|more"
+    r"|mornings?|much|my|need|nights?|not|of|often|oh|ok|on|once|one|or|overnight|per|please|put"
+    r"|quickly|results?|risks?|safe|see|should|side|so|soon|steps|take|tell|thanks|that|the|them"
+    r"|then|there|these|they|this|those|though|till|time|times|to|tonight|too|twice|until|use"
+    r"|week|what|when|why|will|work|works|you)\b ?)+"
+)
+CONTINUATION = re.compile(
+    r"^(?:(?:ok|but|so) )?(?:and|what about|how about|what if|even|which one)\b"
+    r"|^(?:\w+ ){1,5}(?:it|that|them|they|this|those|one)\b(?! (?:\w+ )?(?:to|that)\b)"
+)
+MAX_CONTINUATION_WORD_COUNT = 12
+FACE_SHAPE_STATEMENT = re.compile(
+    r"(?:\b(?:an?|about|am|and|face|for|have|i|is|it|its|mine|my|quite|shaped?|think|what"
+    rf"|{SHAPE_WORD})\b ?)+"
+)
+TODAY = re.compile(r"\b(?:tonight|this (?:morning|evening))\b")
+COMBINING = re.compile(r"\b(?:with|before|after|or|together|than)\b")
+CHECKLIST_TOPIC_IDS = {Aspect.MORNING: "my-tasks-morning", Aspect.NIGHT: "my-tasks-night"}
+
+
+def find_aspect(message: Message) -> Aspect | None:
+    """Return what a message such as "how often?" asks, or None if it has its own subject."""
+    text = message.normalised_text
+    if not GENERIC_WORDS.fullmatch(text):
+        return None
+    return next((aspect for aspect, regex in ASPECT_PATTERNS.items() if regex.search(text)), None)
+
+
+def is_continuation(message: Message) -> bool:
+    """Whether the message may refer to the previous subject, as "what about in winter?" does."""
+    text = message.normalised_text
+    return len(text.split()) <= MAX_CONTINUATION_WORD_COUNT and bool(CONTINUATION.search(text))
+
+
+def get_follow_up_answer(subject: Subject, aspect: Aspect, is_minor: bool) -> str | None:
+    if is_minor and subject.minor_answer:
+        return subject.minor_answer
+    if aspect in (Aspect.MORNING, Aspect.NIGHT) and aspect not in subject.answers:
+        aspect = Aspect.TIMING
+    return subject.answers.get(aspect)
+
+
+def is_face_shape_only(message: Message) -> bool:
+    """Whether the message just states a face shape, as "mine is round" does."""
+    return message.find_face_shape() is not None and bool(
+        FACE_SHAPE_STATEMENT.fullmatch(message.normalised_text)
+    )
+
+
+def asks_about_today(message: Message) -> bool:
+    return bool(TODAY.search(message.normalised_text))
+
+
+def asks_about_combining(message: Message) -> bool:
+    return bool(COMBINING.search(message.normalised_text))

@@ -1,0 +1,46 @@
+"""A member's message, and the details that it names."""
+
+import re
+from dataclasses import dataclass
+
+from aglow.analysis.schemas import FaceShape
+from aglow.profile_types import SkinType
+
+FACE_SHAPES_BY_WORD = {shape.value: shape for shape in FaceShape} | {
+    "long": FaceShape.OBLONG,
+    "rectangular": FaceShape.OBLONG,
+    "triangular": FaceShape.TRIANGLE,
+}
+SHAPE_WORD = "|".join(FACE_SHAPES_BY_WORD)
+# A shape counts only when it describes the face: "round glasses" and "long hair" name none.
+FACE_SHAPE_PATTERN = re.compile(
+    rf"\b({SHAPE_WORD})(?:er|ish)? (?:shaped? )?(?:face|head|jaw)"
+    rf"|\b(?:face|shape|mine) is (?:\w+ )?({SHAPE_WORD})\b"
+    rf"|^(?:(?:its|it is|i am|what about|and|for|an?) )*({SHAPE_WORD})(?: shaped?)?$"
+)
+SKIN_TYPES_BY_WORD = {
+    "dry": SkinType.DRY,
+    "oily": SkinType.OILY,
+    "greasy": SkinType.OILY,
+    "combination": SkinType.COMBINATION,
+    "combo": SkinType.COMBINATION,
+    "normal": SkinType.NORMAL,
+}
+SKIN_TYPE_WORD = "|".join(SKIN_TYPES_BY_WORD)
+SKIN_TYPE_PATTERN = re.compile(
+    rf"\b({SKIN_TYPE_WORD}) (?:skin|face)|\b(?:skin|face) is (?:\w+ )?({SKIN_TYPE_WORD})\b"
+)
+
+
+@dataclass(frozen=True)
+class Message:
+    normalised_text: str
+    terms: list[str]
+
+    def find_face_shape(self) -> FaceShape | None:
+        match = FACE_SHAPE_PATTERN.search(self.normalised_text)
+        return FACE_SHAPES_BY_WORD["".join(match.groups(""))] if match else None
+
+    def find_skin_type(self) -> SkinType | None:
+        match = SKIN_TYPE_PATTERN.search(self.normalised_text)
+        return SKIN_TYPES_BY_WORD["".join(match.groups(""))] if match else None

@@ -1,0 +1,66 @@
+"""Fits a topic's answer to the member: their data, age, skin type and face shape."""
+
+from aglow.coach.answering.knowledge import Knowledge, Topic
+from aglow.coach.answering.message import Message
+from aglow.coach.answering.plan_answers import PLAN_ANSWERS, create_plan_answer, find_exercise_task
+from aglow.coach.answering.scan_answers import SCAN_ANSWERS, create_score_note
+from aglow.coach.interface import CoachContext
+from aglow.exercises.catalogue import get_exercises
+from aglow.profile_types import SkinType
+
+# The FaceShapeAdvice fields that answer each topic.
+FACE_SHAPE_FIELDS = {
+    "my-face-shape": ("description", "hair", "glasses"),
+    "hair-by-face-shape": ("hair",),
+    "glasses-by-face-shape": ("glasses",),
+    "beard-by-face-shape": ("beard",),
+    "brows-by-face-shape": ("brows",),
+    "makeup-by-face-shape": ("makeup",),
+}
+
+
+def create_topic_answer(
+    topic: Topic, message: Message, context: CoachContext, knowledge: Knowledge
+) -> str:
+    """A personal topic's written answer is the one for a member who lacks the data."""
+    if topic.id in PLAN_ANSWERS and context.plan:
+        return create_plan_answer(topic.id, context.plan)
+    if topic.id in SCAN_ANSWERS and context.latest_scan:
+        return SCAN_ANSWERS[topic.id](context.latest_scan, context)
+    if topic.id in FACE_SHAPE_FIELDS:
+        return create_face_shape_answer(topic, message, context, knowledge)
+    if topic.id == "my-skin-type" and context.skin_type is not SkinType.UNSURE:
+        note = knowledge.skin_notes["routine"][context.skin_type]
+        return f"Your profile says you have {context.skin_type} skin. {note}"
+
+    skin_notes = knowledge.skin_notes[topic.skin_note_id] if topic.skin_note_id else {}
+    parts = [
+        create_score_note(topic.id, context),
+        topic.get_answer(context.is_minor),
+        skin_notes.get(message.find_skin_type() or context.skin_type),
+    ]
+    return " ".join(filter(None, parts))
+
+
+def create_face_shape_answer(
+    topic: Topic, message: Message, context: CoachContext, knowledge: Knowledge
+) -> str:
+    scanned_shape = context.latest_scan.face_shape if context.latest_scan else None
+    named_shape = message.find_face_shape()
+    shape = named_shape or scanned_shape
+    if shape is None:
+        return topic.answer
+    parts = [getattr(knowledge.face_shapes[shape], name) for name in FACE_SHAPE_FIELDS[topic.id]]
+    if scanned_shape and (named_shape is None or topic.id == "my-face-shape"):
+        parts.insert(0, f"Your scan shows your face shape as {scanned_shape}.")
+    return " ".join(parts)
+
+
+def choose_exercise_id(topic: Topic, context: CoachContext) -> str | None:
+    """Return the topic's first exercise that the member can open."""
+    exercise_ids: list[str | None] = list(topic.exercise_ids)
+    if topic.id == "my-exercise" and context.plan:
+        task = find_exercise_task(context.plan)
+        exercise_ids.insert(0, task.exercise_id if task else None)
+    unlocked_ids = {e.id for e in get_exercises() if context.is_premium or not e.premium}
+    return next((exercise_id for exercise_id in exercise_ids if exercise_id in unlocked_ids), None)

@@ -1,0 +1,633 @@
+- id: wash-how
+  question: How do I wash my face properly?
+  keywords: [wash, cleanser, pat, flannel, air dry, clean my face]
+  phrasings:
+    - right way to cleanse
+    - how long should i rub cleanser in
+    - am i washing my face wrong
+    - face washing technique
+    - should i pat or rub my face dry
+    - 60 second cleansing rule
+    - do i wet my face before cleanser
+    - hands or flannel to wash face
+    - should i air dry my face
+    - whats the best way to wash my face
+    - how should i be cleansing
+    - how long should i wash my face for
+    - steps to washing your face
+    - how do i use cleanser
+    - should i scrub hard when washing
+    - how do i clean my face
+    - do i dry my face with a towel
+    - proper face washing method
+  answer: >-
+    Wash your hands, wet your face with lukewarm water, and massage a gentle cleanser in with your
+    fingertips for 30 to 60 seconds, including your hairline and jaw. Rinse well, pat dry with a
+    clean towel instead of rubbing, and moisturise while your skin is still a little damp. It should
+    feel comfortable afterwards, never tight or squeaky.
+  subject_id: cleansing
+
+- id: wash-frequency
+  question: How often should I wash my face?
+  keywords: [wash, cleanser]
+  phrasings:
+    - how many times a day should i cleanse
+    - is washing my face three times a day too much
+    - is once a day enough to wash my face
+    - can you over wash your face
+    - should i wash my face twice a day
+    - does washing more help with spots
+    - do i need to cleanse every day
+    - how often do i need to cleanse
+    - how many times should i wash my face
+    - is washing your face too much bad
+    - should i wash my face at lunchtime too
+    - do i wash my face morning and night
+    - can i wash my face just at night
+    - is twice daily cleansing too much
+    - i wash my face five times a day
+    - how often should i use face wash
+  answer: >-
+    Twice a day is right for most people: morning and night with a gentle cleanser, plus a rinse
+    after heavy sweating. If you only wash once, make it at night. Washing more often strips the
+    skin and can make dryness, irritation and spots worse, since spots aren't caused by dirt.
+  subject_id: cleansing
+  skin_note_id: cleanser
+
+- id: wash-morning
+  question: Do I need cleanser in the morning?
+  keywords: [wash, cleanser, rinse, water, splash]
+  phrasings:
+    - can i just use water in the morning
+    - is it ok to only rinse my face when i wake up
+    - should i wash my face in the morning if i did it at night
+    - is water alone enough to clean my face
+    - can i wash my face with only water
+    - skip morning face wash
+    - do i have to wash my face in the morning
+    - is just water ok in the morning
+    - should i use face wash when i wake up
+    - can i just splash my face with water
+    - is it bad to skip cleanser in the morning
+    - do i even need a cleanser or is water fine
+  answer: >-
+    In the morning, a rinse with lukewarm water is enough for dry or sensitive skin, while oily or
+    spot-prone skin usually prefers a gentle cleanser. At night, everyone needs cleanser, because
+    water alone doesn't remove sunscreen, make-up or the day's oil. Either way, follow with
+    moisturiser.
+  subject_id: cleansing
+  skin_note_id: cleanser
+
+- id: cleanser-choice
+  question: Which cleanser should I use?
+  keywords: [cleanser, wash my face with]
+  phrasings:
+    - best face wash for oily skin
+    - what cleanser is good for dry skin
+    - gel or cream cleanser
+    - is foaming cleanser bad
+    - what to look for in a face wash
+    - good face wash for spots
+    - cleanser for sensitive skin
+    - what kind of cleanser for combination skin
+    - does cleanser ph matter
+    - what does a cleanser do
+    - what face wash should i get
+    - how do i pick a cleanser
+    - recommend a type of cleanser
+    - whats a good gentle cleanser
+    - which face wash is best for teenagers
+    - is a foam or gel face wash better
+    - what should i wash my face with
+    - best cleanser for acne prone skin
+    - what sort of cleanser suits my skin
+    - milk cleanser or foam
+  answer: >-
+    Choose a gentle, fragrance-free cleanser that leaves your skin comfortable, not tight. Gel or
+    foaming cleansers suit oily skin, while cream or milk cleansers suit dry or sensitive skin. If
+    you get spots, one with salicylic acid can help. Avoid gritty scrubs and ordinary soap, and
+    don't spend much, since it's only on your face for a minute.
+  subject_id: cleansing
+  skin_note_id: cleanser
+
+- id: double-cleansing
+  question: What is double cleansing?
+  keywords:
+    - double
+    - balm
+    - oil cleanser
+    - twice
+    - remove sunscreen
+    - sunscreen off
+    - waterproof
+    - two cleansers
+    - wash off
+  phrasings:
+    - do i need to double cleanse
+    - should i use an oil cleanser first
+    - is cleansing balm worth it
+    - oil cleansing on oily skin
+    - should i cleanse twice in a row at night
+    - how to get sunscreen off properly
+    - how to remove waterproof sunscreen
+    - is double cleansing worth it
+    - how do i double cleanse
+    - do i need two cleansers
+    - what does an oil cleanser do
+    - should i double cleanse in the morning
+    - will cleansing oil break me out
+    - do i need to wash off sunscreen at night
+  answer: >-
+    Double cleansing means using an oil cleanser, balm or micellar water first, to dissolve make-up
+    and water-resistant sunscreen, then your usual gentle water-based cleanser. It's only for the
+    evening, and only worthwhile on days you wear those. Otherwise one cleanse is enough. It suits
+    oily skin too, as long as you rinse well.
+  subject_id: cleansing
+
+- id: water-temperature
+  question: Should I wash with hot or cold water?
+  keywords: [hot water, cold water, temperature, shower, warm, lukewarm]
+  phrasings:
+    - is hot water bad for my face
+    - does cold water close pores
+    - what temperature water for washing face
+    - are hot showers bad for skin
+    - are cold showers good for skin
+    - is it ok to wash my face in the shower
+    - warm or cold water for face
+    - is cold water better for your face
+    - should i use warm water to cleanse
+    - does hot water damage skin
+    - is splashing cold water on my face good
+    - how hot should the water be
+    - do long hot showers dry out skin
+    - should i rinse with cold water at the end
+  answer: >-
+    Lukewarm is best. Hot water strips the skin's natural oils and leaves it dry and red, while cold
+    water doesn't clean as well. Pores don't open or close with temperature, though a cool splash
+    can briefly ease puffiness. Washing your face in the shower is fine: turn the heat down, do it
+    after rinsing out conditioner, and moisturise straight away.
+  subject_id: cleansing
+
+- id: bar-soap
+  question: Can I use soap on my face?
+  keywords: [soap, body wash, shower gel, shampoo, 3 in 1, ran out, bar]
+  phrasings:
+    - is bar soap bad for your face
+    - can i use body wash on my face
+    - i wash my face with shower gel is that ok
+    - can i use shampoo as face wash
+    - is hand soap ok for face
+    - 3 in 1 on my face
+    - i ran out of cleanser what can i use
+    - is normal soap ok for my face
+    - i use regular soap on my face is that bad
+    - soap vs cleanser
+    - whats wrong with washing my face with soap
+    - can i wash my face with a bar
+    - is antibacterial soap good for spots
+  answer: >-
+    It's best not to. Ordinary bar soap, shower gel and shampoo are harsher than facial skin likes,
+    and they strip its barrier, leaving it tight, dry or irritated. A basic gentle cleanser costs
+    about the same, and soap-free cleansing bars are fine too. If you've run out, lukewarm water
+    will do for a day or two.
+  subject_id: cleansing
+
+- id: micellar-water
+  question: What is micellar water for?
+  keywords: [micellar, wipe]
+  phrasings:
+    - do i need to rinse off micellar water
+    - can micellar water replace cleanser
+    - is micellar water good
+    - are face wipes bad
+    - can i just use makeup wipes
+    - are baby wipes ok for my face
+    - cleansing wipes instead of washing
+    - how do i use micellar water
+    - is micellar water enough on its own
+    - are cleansing wipes ok every day
+    - micellar water vs face wash
+    - do makeup wipes really clean your skin
+    - should i stop using face wipes
+  answer: >-
+    Micellar water is a mild cleanser that lifts make-up, sunscreen and oil onto a cotton pad. It's
+    handy as a first step or when there's no sink, though rinsing or following with your usual
+    cleanser is better. Face wipes mostly smear things around and the rubbing can irritate, so keep
+    them for emergencies.
+  subject_id: cleansing
+
+- id: tight-after-washing
+  question: Why does my skin feel tight after washing?
+  keywords: [tight, squeaky, stiff, cleanser, stretched, stripped, harsh]
+  phrasings:
+    - face feels squeaky clean is that good
+    - my cleanser dries me out
+    - skin is stiff after cleansing
+    - face wash leaves my skin dry
+    - my face feels stretched after a shower
+    - my skin feels tight after cleansing
+    - why is my face so dry after i wash it
+    - is tight skin after washing normal
+    - face feels stripped after my cleanser
+    - is my face wash too harsh
+  answer: >-
+    Tightness means the wash has stripped your skin's natural oils, not that it's extra clean.
+    Switch to a gentle, fragrance-free cream or non-foaming cleanser, use lukewarm water, and keep
+    it under a minute. Pat dry and apply moisturiser while your skin is still damp. In the morning,
+    plain water may be enough.
+  subject_id: cleansing
+
+- id: hard-water
+  question: Does hard water affect my skin?
+  keywords: [hard water, tap water, shower filter, bottled, limescale]
+  phrasings:
+    - is tap water bad for my face
+    - do i need a shower filter
+    - skin got worse since i moved house water
+    - should i wash with bottled water
+    - limescale water and dry skin
+  answer: >-
+    Hard water can leave a little residue that makes some skin feel dry or tight, but tap water is
+    fine for most people. Use a soap-free cleanser, keep showers short and lukewarm, and moisturise
+    straight afterwards. Shower filters don't really soften water, and bottled water isn't needed.
+  subject_id: cleansing
+  is_suggested: false
+
+- id: cleansing-tools
+  question: Do I need a cleansing brush?
+  keywords: [cleansing brush, face brush, scrubber, loofah, washcloth, konjac, cotton pad]
+  phrasings:
+    - are silicone face scrubbers good
+    - is an electric face brush worth it
+    - can i use a loofah on my face
+    - should i use a washcloth
+    - konjac sponge any good
+    - are cotton pads better than hands
+  answer: >-
+    No, clean fingertips do the job and are the gentlest option. Brushes and loofahs easily
+    over-exfoliate and can harbour bacteria. If you like a soft washcloth or silicone scrubber, use
+    light pressure, no more than a couple of times a week, and use a freshly washed one each time.
+    Keep tools off sore spots.
+  subject_id: cleansing
+
+- id: toner
+  question: Do I need a toner?
+  keywords: [toner, essence, witch hazel, rose water, mist, astringent]
+  phrasings:
+    - what does toner do
+    - is toner necessary
+    - how do i use toner
+    - what is an essence
+    - is witch hazel good for skin
+    - is rose water good for my face
+    - are face mists useful
+    - which toner for oily skin
+    - is astringent bad
+    - is toner worth it
+    - what is toner for
+    - should i add a toner
+    - can i skip toner
+    - what are the benefits of toner
+    - when do i use toner
+    - how often should i tone
+    - toner vs essence
+  answer: >-
+    No, toner is optional. A hydrating toner, essence or mist adds a light layer of moisture after
+    cleansing and before moisturiser, which is pleasant but not essential. If you want one, choose
+    alcohol-free and fragrance-free, and pat it on with your hands. Astringents, including much
+    witch hazel, can dry and irritate, and rose water is mostly a nice smell.
+  subject_id: toner
+
+- id: serums
+  question: What does a serum do?
+  keywords: [serum]
+  phrasings:
+    - do i need a serum
+    - which serum should i get
+    - difference between serum and moisturiser
+    - how do i apply serum
+    - can i use two serums
+    - can serum replace moisturiser
+    - best first serum for a beginner
+    - what is a serum
+    - are serums worth it
+    - what are serums for
+    - when should i use serum
+    - how do i choose a serum
+    - should i add a serum to my routine
+    - is serum necessary
+    - how many serums can i use
+  answer: >-
+    A serum is a light, concentrated product aimed at one goal, and it's optional. Niacinamide helps
+    with oil and marks, and hyaluronic acid with dehydration. Pat two or three drops on after
+    cleansing and before moisturiser, which it doesn't replace. One serum is plenty, and it's only
+    worth adding once the basics are a habit.
+  subject_id: serum
+
+- id: moisturiser-why
+  question: Do I really need moisturiser?
+  keywords: [moisturiser]
+  phrasings:
+    - what does moisturiser do
+    - why should i moisturise
+    - can i skip moisturiser
+    - does skin get dependent on moisturiser
+    - how often should i moisturise
+    - when do i put moisturiser on
+    - should i moisturise on damp skin
+    - how to apply moisturiser
+    - moisturise morning and night or just once
+    - is moisturiser necessary
+    - what is the point of moisturising
+    - what happens if i dont moisturise
+    - do i have to moisturise every day
+    - should i moisturise after washing
+    - is it bad to moisturise too much
+    - benefits of moisturiser
+    - should i moisturise at night
+    - how many times a day should i use moisturiser
+    - what is moisturiser for
+  answer: >-
+    Almost everyone benefits. Moisturiser holds water in the skin and supports its barrier, so it
+    stays smooth and is less easily irritated. Apply it twice a day, morning and night, straight
+    after washing while your skin is slightly damp. It doesn't make skin lazy or dependent.
+  subject_id: moisturiser
+  skin_note_id: moisturiser
+
+- id: moisturiser-choice
+  question: Which moisturiser should I use?
+  keywords: [moisturiser, night cream, day cream, humectant, emollient]
+  phrasings:
+    - best moisturiser for dry skin
+    - gel or cream moisturiser
+    - what to look for in a face cream
+    - good moisturiser for sensitive skin
+    - do i need a separate night cream
+    - day cream vs night cream
+    - what moisturiser for combination skin
+    - my moisturiser feels too heavy
+    - humectant emollient occlusive meaning
+    - what moisturiser should i buy
+    - how do i pick a moisturiser
+    - recommend a good moisturiser
+    - what kind of moisturiser suits my skin
+    - is lotion or cream better
+    - can i use the same moisturiser day and night
+    - what ingredients should a moisturiser have
+    - which type of face cream is best
+    - lightweight or rich moisturiser
+  answer: >-
+    Match the texture to your skin: a light gel or lotion for oily skin, and a richer cream for dry
+    skin. Look for fragrance-free, with glycerin or hyaluronic acid to draw in water and ceramides
+    to support the barrier. Choose non-comedogenic if you get spots. The same moisturiser works day
+    and night, so a separate night cream is optional.
+  subject_id: moisturiser
+  skin_note_id: moisturiser
+
+- id: moisturiser-oily
+  question: Do I need moisturiser if my skin is oily?
+  keywords: [moisturiser, cream]
+  phrasings:
+    - should oily skin moisturise
+    - wont moisturiser make me greasier
+    - best moisturiser for oily skin
+    - does moisturiser cause spots
+    - should i moisturise if i have acne
+    - my face is already greasy why add cream
+    - moisturiser that wont clog pores
+    - can oily skin skip moisturiser
+    - do i still moisturise if my face is greasy
+    - will moisturiser make my acne worse
+    - moisturiser makes my face oily
+    - what moisturiser for acne prone skin
+    - is moisturiser bad for oily skin
+    - oil free moisturiser for spots
+    - does not moisturising make you oilier
+  answer: >-
+    Yes. Oil and water are different things, so oily skin can still be dehydrated, especially if you
+    use spot treatments. Choose a lightweight, oil-free gel or lotion labelled non-comedogenic,
+    which won't clog pores, and use a thin layer. On humid mornings, a hydrating sunscreen may be
+    all the moisturiser you need.
+  subject_id: moisturiser
+
+- id: body-lotion-face
+  question: Can I use body lotion on my face?
+  keywords: [body lotion, body moisturiser, hand cream, baby lotion, body butter, face and body]
+  phrasings:
+    - is hand cream ok on my face
+    - body moisturiser vs face moisturiser
+    - can i use the same cream for face and body
+    - is baby lotion good for face
+    - can i put body butter on my face
+  answer: >-
+    If it's plain, light and fragrance-free, yes. Many body lotions and hand creams are thicker and
+    scented, though, so they can clog pores or irritate your face. If you get spots or have
+    sensitive skin, use a non-comedogenic face moisturiser instead. Face moisturiser on the body is
+    always fine.
+  subject_id: moisturiser
+
+- id: face-oils
+  question: Should I use a face oil?
+  keywords:
+    - face oil
+    - coconut
+    - olive
+    - jojoba
+    - rosehip
+    - squalane
+    - argan
+    - tallow
+    - shea
+    - oil
+    - vitamin e
+  phrasings:
+    - is coconut oil good for my face
+    - can i use olive oil as moisturiser
+    - is jojoba oil good for skin
+    - what does rosehip oil do
+    - does face oil go before or after moisturiser
+    - what is squalane
+    - is argan oil good for face
+    - is beef tallow good for skin
+    - shea butter on face
+    - are facial oils good
+    - can i put coconut oil on my skin
+    - do oils clog pores
+    - which oil is best for my face
+    - is face oil ok for oily skin
+    - should i use oil instead of moisturiser
+    - is castor oil good for skin
+    - does vitamin e oil help skin
+  answer: >-
+    Face oils are optional. They soften dry skin and seal in moisture but don't add water, so press
+    two or three drops on after moisturiser. Squalane, jojoba and rosehip are light and usually well
+    tolerated. Coconut oil, olive oil, tallow and heavy butters can clog pores or irritate, so keep
+    them off spot-prone skin, and patch test any oil first.
+  subject_id: moisturiser
+
+- id: slugging
+  question: What is slugging?
+  keywords: [slugging, petroleum jelly]
+  phrasings:
+    - should i put vaseline on my face
+    - is petroleum jelly good for skin
+    - does vaseline clog pores
+    - can i slug with acne
+    - sleeping with petroleum jelly on my face
+    - is slugging good for you
+    - how do i slug
+    - is it ok to use vaseline as moisturiser
+    - can i leave vaseline on overnight
+    - does slugging cause breakouts
+    - what does vaseline do for your face
+  answer: >-
+    Slugging is spreading a thin layer of petroleum jelly over your moisturiser at night to seal in
+    water. It works well for very dry or chapped skin. It can trap oil and sweat, so skip it if
+    you're oily or prone to spots, and never put it over strong treatments. A pea-sized amount on
+    dry patches is enough.
+  subject_id: moisturiser
+
+- id: exfoliation
+  question: How often should I exfoliate?
+  keywords: [exfoliate, dead skin]
+  phrasings:
+    - do i need to exfoliate
+    - what does exfoliating do
+    - can i exfoliate every day
+    - how to get rid of dead skin
+    - how do i exfoliate my face
+    - should i exfoliate morning or night
+    - how many times a week to exfoliate
+    - exfoliate before or after cleansing
+    - should i be exfoliating
+    - what is exfoliation
+    - whats the best way to exfoliate
+    - is exfoliating good for your skin
+    - is it bad to exfoliate daily
+    - when should i exfoliate
+    - is twice a week too much exfoliation
+    - how to exfoliate sensitive skin
+    - what should i exfoliate with
+    - benefits of exfoliating
+  answer: >-
+    Once or twice a week is plenty, and it's optional, because skin sheds dead cells by itself. Do
+    it in the evening after cleansing, with something gentle such as a soft cloth or a mild
+    exfoliant, then moisturise, and wear sunscreen the next day. Stinging, tightness or redness
+    means you're overdoing it. Never exfoliate sunburnt or broken skin.
+  subject_id: exfoliation
+  skin_note_id: treatment
+
+- id: scrubs
+  question: Are face scrubs bad?
+  keywords: [scrub, physical, chemical exfoliant, enzyme]
+  phrasings:
+    - physical vs chemical exfoliation
+    - is apricot scrub ok
+    - can i use a sugar scrub on my face
+    - should i scrub my spots
+    - scrub or acid which is better
+    - what is a chemical exfoliant
+    - are enzyme exfoliators gentle
+    - coffee scrub for face
+    - should i use a face scrub
+    - are scrubs too harsh
+    - is walnut scrub damaging
+    - chemical or physical exfoliant
+    - do scrubs cause micro tears
+    - whats a gentle alternative to a scrub
+    - are exfoliating gloves ok on the face
+  answer: >-
+    Rough scrubs with shell, sugar or salt scratch the skin and inflame spots, so they're best
+    avoided. That's physical exfoliation. A chemical exfoliant loosens dead cells without rubbing
+    and is usually gentler and more even; mild options include enzymes, PHAs and a salicylic acid
+    wash. Whichever you choose, once or twice a week is enough.
+  subject_id: exfoliation
+
+- id: over-exfoliation
+  question: I think I over-exfoliated. What now?
+  keywords: [exfoliate, scrub, acid]
+  phrasings:
+    - i exfoliated too much
+    - signs of over exfoliating
+    - scrubbed too hard and my face is raw
+    - used too many acids and my skin is shiny and tight
+    - skin is sore after exfoliating
+    - how to recover from over exfoliation
+    - can you exfoliate too much
+    - i overdid it with the exfoliant
+    - my face stings from exfoliating
+    - how do i know if im over exfoliating
+    - my skin is red and burning after a scrub
+    - i used my acid every day and now my face hurts
+  answer: >-
+    Stop all scrubs, acids and other actives for at least two weeks. Wash with lukewarm water and a
+    gentle cleanser, use a plain moisturiser with ceramides generously, and wear sunscreen.
+    Tightness, shine, redness and stinging are signs of a stressed barrier and usually settle in
+    that time. Then restart at once a week at most. If it blisters or worsens, ask a pharmacist.
+  subject_id: barrier
+  is_suggested: false
+
+- id: face-masks
+  question: Do face masks work?
+  keywords: [mask, clay, charcoal]
+  phrasings:
+    - how often should i use a face mask
+    - are sheet masks worth it
+    - what does a clay mask do
+    - are charcoal peel off masks bad
+    - how long do i leave a mask on
+    - which mask for oily skin
+    - can i do a sheet mask every day
+    - overnight sleeping mask good
+    - are face masks good for your skin
+    - which face mask should i use
+    - do clay masks help pores
+    - do sheet masks do anything
+    - when do i use a mask in my routine
+    - how many times a week can i mask
+    - are mud masks good
+    - should i wash my face after a mask
+  answer: >-
+    They're a pleasant extra with short-lived effects. A clay mask absorbs oil: use it once or twice
+    a week for about ten minutes, and rinse before it cracks. Sheet masks hydrate for a few hours;
+    leave one on for 15 minutes and follow with moisturiser. Skip peel-off masks, which tug at the
+    skin. Your daily routine matters far more.
+  subject_id: mask
+
+- id: steaming
+  question: Is steaming my face good for it?
+  keywords: [steam, sauna, hot towel]
+  phrasings:
+    - does steam open pores
+    - should i buy a facial steamer
+    - is the sauna good for skin
+    - hot towel on face benefits
+    - are steam rooms good for spots
+    - should i steam my face
+    - does steaming help blackheads
+    - how often can i steam
+    - are face steamers worth it
+    - is steaming bad for skin
+  answer: >-
+    Steam softens the skin for a short while, but it doesn't open pores or clear them out, and
+    sweating in a sauna doesn't detox the skin. Heat can worsen redness and dryness. If you enjoy
+    it, keep it to five or ten minutes once a week, stay well back from hot water, then rinse and
+    moisturise.
+  subject_id: mask
+
+- id: facials
+  question: Are salon facials worth it?
+  keywords: [salon, spa, aesthetician, get a facial]
+  phrasings:
+    - should i get a facial
+    - how often to get a facial
+    - what happens at a spa facial
+    - do i need to see an aesthetician
+    - how to do a facial at home
+    - are facials worth it
+  answer: >-
+    A basic facial is relaxing and can leave skin hydrated for a few days, but it's not necessary,
+    and your daily routine does far more. If you book one, choose a qualified beautician, ask for a
+    gentle treatment, and avoid the week before a big event. At home, cleansing, a ten-minute mask,
+    a light massage and moisturiser come close.

@@ -1,0 +1,644 @@
+- id: yoga-evidence
+  question: Does face yoga really work?
+  keywords: [face yoga]
+  phrasings:
+    - is face yoga a scam
+    - is there any science behind facial exercises
+    - what is face yoga
+    - what are the benefits of face yoga
+    - can face exercises change my face
+    - is there proof face yoga does anything
+    - what can face yoga do
+    - can face yoga change bone structure
+    - is face yoga legit
+    - does face yoga actually do anything
+    - do facial exercises really work
+    - is face yoga worth doing
+    - is face yoga effective
+    - is face yoga backed by research
+    - whats the point of face yoga
+    - how does face yoga work
+    - will face yoga make a difference
+    - is face yoga fake
+    - what does face yoga help with
+    - tell me about face yoga
+  answer: >-
+    Modestly, at best. The evidence is one small study, in which middle-aged women had slightly
+    fuller cheeks after 20 weeks of regular facial exercise. Face yoga can relax tense muscles and
+    briefly ease puffiness, and it's a calming habit. It can't change bone structure or remove fat,
+    so expect subtle results.
+  subject_id: face-yoga
+  exercise_ids: [cheek-lift]
+
+- id: yoga-frequency
+  question: How often should I do face yoga?
+  keywords: [face yoga, rep, exercise]
+  phrasings:
+    - can i do face exercises every day
+    - how many minutes of face yoga a day
+    - can you overdo face yoga
+    - how many reps should i do
+    - do i need rest days from face yoga
+    - is twice a day too much for jaw exercises
+    - how long should a face yoga session be
+    - how many times a week should i do face yoga
+    - should i do face yoga daily
+    - how long should i do face yoga each day
+    - is it ok to do the exercises more than once a day
+    - can i do too much face yoga
+    - how often should i do the jaw exercises
+    - how many face exercises per day
+    - is five minutes of face yoga enough
+  answer: >-
+    About five to ten minutes once a day is plenty, and your plan includes one exercise daily.
+    Gentle and consistent beats long and hard, and the player counts the repetitions for you. More
+    won't speed things up. Take a rest day whenever your face or jaw feels tired, and stop if
+    anything hurts.
+  subject_id: face-yoga
+  exercise_ids: [cheek-lift]
+
+- id: yoga-results
+  question: How long does face yoga take to work?
+  keywords: [face yoga, exercise]
+  phrasings:
+    - when will i see results from face exercises
+    - been doing face yoga for two weeks and nothing
+    - how many weeks until jaw exercises show
+    - are face yoga results permanent
+    - what happens if i stop face yoga
+    - how soon does face yoga show results
+    - how long until i notice a difference from face yoga
+    - when will face exercises start working
+    - i dont see any change from face yoga
+    - how long before my jawline changes from the exercises
+    - do face yoga results last
+  answer: >-
+    Less puffiness and tension can show straight after a session and last a few hours. Any change in
+    muscle tone is subtle and takes months of consistent practice: the one small study ran for 20
+    weeks. Effects fade if you stop. Treat it as a relaxing habit, and compare photos a month apart
+    rather than daily.
+  subject_id: face-yoga
+
+- id: yoga-timing
+  question: When is the best time for face yoga?
+  keywords: [face yoga, massage]
+  phrasings:
+    - face yoga morning or night
+    - should i do face exercises before or after skincare
+    - do i need oil for face massage
+    - can i do face yoga with makeup on
+    - should i wash my face before face yoga
+    - when should i do face yoga
+    - what time of day for face exercises
+    - should i do face yoga before bed
+    - face yoga before or after moisturiser
+    - is morning better for face yoga
+    - do i need to put anything on my skin for face yoga
+  answer: >-
+    Any time that you'll stick to. Morning suits de-puffing moves, and evening suits releasing
+    tension. Do it with clean hands on a clean face, just after moisturiser, so your fingers glide
+    without dragging the skin. In the morning, put sunscreen and make-up on afterwards.
+  subject_id: face-yoga
+  exercise_ids: [under-eye-glide]
+
+- id: yoga-safety
+  question: Can face yoga cause wrinkles or harm?
+  keywords: [face yoga, massage, exercise, making faces, pulling faces]
+  phrasings:
+    - is face yoga safe
+    - will face exercises stretch my skin
+    - is face yoga ok for teenagers
+    - can i do face yoga with spots
+    - can i do face yoga with braces
+    - side effects of facial exercises
+    - does massage make skin sag
+    - does face yoga give you wrinkles
+    - can face exercises make things worse
+    - is face yoga bad for your skin
+    - will making faces cause lines
+    - are there any risks to face yoga
+    - am i too young for face yoga
+    - can face yoga cause breakouts
+  answer: >-
+    Done gently, it's safe at any age, and there's no good evidence that it causes wrinkles. Use
+    light pressure, with moisturiser for slip so that you don't pull the skin, and keep the rest of
+    your face relaxed. Work around spots or sore areas, go easy with braces or a sensitive jaw, and
+    stop if anything hurts.
+  subject_id: face-yoga
+
+- id: yoga-soreness
+  question: Should face exercises make my face ache?
+  keywords: [face yoga, exercise, massage, press, pressure]
+  phrasings:
+    - my jaw feels tired after the exercises
+    - is it normal to be sore after face yoga
+    - face is red after massage
+    - should face yoga hurt
+    - how hard should i press
+    - how do i know im doing the exercise right
+    - my cheeks are sore from face yoga
+    - my face aches after the exercises
+    - is it supposed to feel tight after the workout
+    - my jaw is a bit sore from the jaw exercise
+    - am i doing face yoga wrong
+    - how much pressure should i use
+  answer: >-
+    Mild warmth, brief pinkness or slightly tired muscles are normal; pain is not. Use about the
+    pressure you'd use to apply moisturiser, move slowly, keep breathing, and check yourself in a
+    mirror. If you're sore, rest for a day or two and do fewer repetitions. Stop jaw exercises if
+    your jaw hurts, clicks or locks, and ask a dentist.
+  subject_id: face-yoga
+
+- id: yoga-beginner
+  question: Which face yoga exercise should I start with?
+  keywords: [face yoga, exercise]
+  phrasings:
+    - give me a face exercise
+    - face yoga for beginners
+    - show me an easy face yoga move
+    - how do i do face yoga
+    - teach me a quick facial workout
+    - recommend a face yoga routine
+    - i want to try an exercise
+    - what face exercises can i do
+    - suggest a face yoga exercise
+    - whats a good face yoga routine
+    - how do i get started with face yoga
+    - can you show me an exercise
+    - best face yoga moves
+    - i have five minutes what face exercise can i do
+    - which exercises are free
+    - what are some simple facial exercises
+    - lets do some face yoga
+  answer: >-
+    Start with one of the three free exercises: the cheek lift for a lifted look, the jawline sweep
+    for your jaw, or the under-eye glide for puffiness. Sit tall, use clean hands and a little
+    moisturiser, breathe slowly, and keep every movement gentle. A few minutes a day is enough, and
+    the player guides each step.
+  subject_id: face-yoga
+  exercise_ids: [cheek-lift]
+
+- id: jawline
+  question: How do I get a more defined jawline?
+  keywords: [jaw, weak chin]
+  phrasings:
+    - how to get a sharper jaw
+    - best exercises for jawline
+    - i want a chiselled jaw
+    - my jawline is weak
+    - can you actually improve your jawline
+    - how to make my jaw stand out
+    - is jawline genetic
+    - i have no jawline
+    - do jaw exercises work
+    - how to get a snatched jaw
+    - how can i improve my jawline
+    - how do i make my jawline sharper
+    - what exercises help the jawline
+    - tips for a better jawline
+    - how to get a strong jaw
+    - can i get a jawline naturally
+    - how to define my jaw
+    - give me a jawline exercise
+    - how do i make my jaw more visible
+    - my jaw is soft and round
+    - face yoga for jawline
+    - how to tone my jawline
+    - fastest way to get a good jawline
+    - jawline workout
+    - how to get a jawline like a model
+    - can i fix a weak chin
+  answer: >-
+    Your jawline is mostly bone structure and genetics, and it keeps developing into your early
+    twenties. What you can change is how it shows: upright posture with gentle chin tucks, good
+    sleep, and less puffiness. A light massage along the jaw helps a little with fluid and tension.
+    Exercises can't reshape bone, so keep them gentle and expect subtle results.
+  subject_id: jawline
+  exercise_ids: [jawline-sweep]
+
+- id: double-chin
+  question: Can I do anything about a double chin?
+  keywords: [double chin, chin]
+  phrasings:
+    - how to get rid of a double chin
+    - exercises for under my chin
+    - soft bit under my chin
+    - double chin in photos
+    - do chin straps or v line masks work
+    - why do i have a double chin when i look down
+    - how do i lose my double chin
+    - can face yoga get rid of a double chin
+    - what helps with a double chin
+    - how to tighten under my chin
+    - double chin exercises
+    - im slim but have a double chin
+    - how to reduce chin fat
+    - saggy skin under my chin
+  answer: >-
+    Softness under the chin is common at every size, and depends on genetics, posture and camera
+    angle. No exercise, strap or cream removes fat from one spot. Posture makes the most visible
+    difference: lengthen your neck, practise gentle chin tucks, and hold your phone at eye level. A
+    light massage along the jaw can ease puffiness too.
+  subject_id: jawline
+  exercise_ids: [chin-press, jawline-sweep]
+  is_suggested: false
+
+- id: round-cheeks
+  question: Can exercises slim my face?
+  keywords: [fat, chubby, slim, baby face, thinner, round]
+  phrasings:
+    - how to lose face fat
+    - i have chubby cheeks
+    - how to make my face look slimmer
+    - will i lose my baby face
+    - how to get a thinner face
+    - does face yoga burn fat
+    - how to make a round face look less round
+    - how do i slim my face
+    - can i get rid of face fat
+    - how to lose cheek fat
+    - my face is too round
+    - exercises for a slimmer face
+    - how to get rid of baby fat on my face
+    - can you spot reduce face fat
+    - how to make my cheeks less chubby
+  answer: >-
+    No exercise removes fat from one spot. Cheek fullness is mostly genetic, and faces naturally
+    change into the mid-twenties. I don't give weight-loss advice, but I can help with the rest:
+    good sleep and a gentle massage reduce puffiness, upright posture shows your jaw, and a haircut
+    with some height or long layers lengthens the face.
+  subject_id: puffiness
+  exercise_ids: [cheek-sweep, cheek-lift]
+  is_suggested: false
+
+- id: cheekbones
+  question: How do I lift my cheeks?
+  keywords: [cheek, cheekbone, lift, jowl, tone my face]
+  phrasings:
+    - how to get defined cheekbones
+    - exercise for cheeks
+    - how to get hollow cheeks
+    - face yoga for a lifted look
+    - can i get higher cheekbones
+    - natural face lift exercises
+    - exercises for sagging cheeks or jowls
+    - how to tone my face
+    - how do i get more prominent cheekbones
+    - exercises to lift my face
+    - how to make my cheekbones stand out
+    - what exercise gives a lifted look
+    - how to firm up my cheeks
+    - best face yoga for cheeks
+    - how do i do the cheek lift
+    - can i sculpt my cheeks
+    - my face looks droopy and i want a lift
+  answer: >-
+    Cheekbones and hollows are set by bone and genetics, but you can work the muscles over them. Try
+    the cheek lift: smile with your lips closed, nudge your cheeks up with your fingertips, hold and
+    release. One small study found slightly fuller cheeks after months of practice, so expect a
+    subtle effect. Less puffiness, side lighting or a little bronzer shows them more.
+  subject_id: face-yoga
+  exercise_ids: [cheek-lift]
+
+- id: puffy-face
+  question: Why is my face puffy in the morning?
+  keywords: [puffy, retention, cortisol]
+  phrasings:
+    - how to depuff my face
+    - my face looks bloated
+    - how to debloat my face
+    - how to reduce puffiness
+    - water retention in my face
+    - i wake up with a puffy face
+    - what is cortisol face
+    - exercise for puffiness
+    - how do i get rid of a puffy face
+    - why does my face look puffy
+    - what helps with face bloating
+    - my face is swollen when i wake up
+    - quick way to depuff
+    - how to reduce morning puffiness
+    - what causes a puffy face
+    - face yoga for puffiness
+    - my cheeks look puffy
+    - how to make my face less bloated
+    - how to drain fluid from my face
+  answer: >-
+    Fluid settles in your face while you lie flat, and salty food, poor sleep or crying add to it.
+    It usually drains within an hour or two. To speed it up, use cool water or a cold compress, move
+    around, drink some water, and massage lightly outwards and down your neck. A slightly raised
+    pillow helps prevent it. Everyday puffiness is rarely about cortisol.
+  subject_id: puffiness
+  exercise_ids: [morning-flow, under-eye-glide]
+
+- id: lymphatic-massage
+  question: How do I do a face massage?
+  keywords: [massage, lymphatic, lymph]
+  phrasings:
+    - what is lymphatic drainage
+    - does lymphatic massage work
+    - which direction should i massage my face
+    - benefits of facial massage
+    - how to massage my face with my hands
+    - how do i do lymphatic drainage on my face
+    - is face massage good for you
+    - show me a facial massage
+    - does massaging your face do anything
+    - how often should i massage my face
+    - lymph drainage technique
+  answer: >-
+    Apply a little moisturiser, then use light, slow strokes from the centre of your face outwards:
+    forehead to temples, nose to ears, and chin along the jaw. Finish by sweeping down your neck.
+    Two or three minutes is enough. This lymphatic massage can ease puffiness and tension for a few
+    hours, but it doesn't detox or reshape your face.
+  subject_id: massage
+  exercise_ids: [neck-flow, jawline-sweep]
+
+- id: gua-sha
+  question: Does gua sha work?
+  keywords: [gua sha, roller, jade]
+  phrasings:
+    - how do i use a gua sha
+    - is a jade roller worth it
+    - do face rollers do anything
+    - can gua sha sculpt my jawline
+    - how often should i gua sha
+    - gua sha or roller
+    - do i need oil with gua sha
+    - how to clean my gua sha
+    - what is gua sha
+    - is gua sha worth it
+    - what does gua sha do
+    - gua sha technique
+    - how do i use a face roller
+    - are jade rollers a gimmick
+    - does gua sha slim your face
+    - can i gua sha every day
+    - is a quartz roller any good
+    - does gua sha help puffiness
+  answer: >-
+    Gua sha and rollers can reduce puffiness for a few hours and feel relaxing, but they don't
+    sculpt bone or remove fat. Use oil or moisturiser for slip, hold the tool almost flat, and glide
+    outwards and down the neck with light pressure, for a few minutes daily or less. Avoid spots,
+    wash the tool afterwards, and know that fingers work as well.
+  subject_id: massage
+  exercise_ids: [jawline-sweep]
+
+- id: ice
+  question: Is icing my face good for it?
+  keywords: [ice]
+  phrasings:
+    - should i dunk my face in ice water
+    - does an ice roller work
+    - rubbing ice cubes on my face
+    - ice facial benefits
+    - how long should i ice my face
+    - is ice good for your skin
+    - does icing your face work
+    - should i ice my face every morning
+    - what does an ice bath do for your face
+    - can ice reduce puffiness
+    - is it safe to rub ice on my skin
+    - does ice shrink pores
+  answer: >-
+    Cold briefly tightens blood vessels, so it reduces puffiness and redness for an hour or so. It
+    doesn't shrink pores or clear spots. Wrap ice in a cloth, never straight on the skin, and keep
+    it moving for a minute or two; cool water works nearly as well. Skip it if your skin is
+    sensitive or flushes easily.
+  subject_id: puffiness
+
+- id: mewing
+  question: Does mewing work?
+  keywords: [mewing, tongue, thumb pulling]
+  phrasings:
+    - what is mewing
+    - how do i mew
+    - is mewing real
+    - can tongue posture change my jaw
+    - how long does mewing take
+    - is mewing safe
+    - where should my tongue rest
+    - is hard mewing bad
+    - does thumb pulling work
+    - should i start mewing
+    - is mewing legit
+    - will mewing give me a jawline
+    - how do you mew properly
+    - does mewing actually change your face
+    - is mewing a myth
+    - is it too late to start mewing
+    - can mewing be harmful
+    - is there any evidence for mewing
+    - am i mewing right
+  answer: >-
+    There's no good evidence that mewing reshapes the jaw; most before-and-after photos show angles,
+    lighting or normal growth. Resting your tongue lightly on the roof of your mouth, lips closed
+    and teeth slightly apart, is harmless. Pushing hard or pulling on your palate can strain your
+    jaw and shift teeth. Good posture does more, and an orthodontist can answer questions about your
+    bite.
+  subject_id: mewing
+  exercise_ids: [jawline-sweep]
+
+- id: chewing-gum
+  question: Does chewing gum help your jawline?
+  keywords: [gum, chew, jaw trainer, exerciser, masseter, jawzrsize, bite]
+  phrasings:
+    - is mastic gum worth it
+    - do jaw trainers work
+    - should i buy a jaw exerciser
+    - chewing hard gum for a bigger jaw
+    - are those silicone chew balls safe
+    - how to grow my masseter muscles
+    - can gum give you a jawline
+    - does chewing make your jaw bigger
+    - are jaw exercisers safe
+    - is jawline gum a scam
+    - how much gum should i chew for my jaw
+    - do those jaw workout things you bite work
+    - does eating tough food build your jaw
+  answer: >-
+    Not really. Heavy chewing may slightly bulk the muscles at the back of the jaw, but there's no
+    good evidence that it sharpens the jawline. Hard gum and jaw trainers can strain the jaw joint,
+    bringing pain, headaches and tooth damage, so I'd skip them. Ordinary sugar-free gum is fine.
+    Posture and gentle massage are safer.
+  subject_id: jawline
+  exercise_ids: [jawline-sweep]
+
+- id: jaw-tension
+  question: How do I relax a tense jaw?
+  keywords: [tense, tension, clench, relax, frown, angry, tight, loosen, scrunch]
+  phrasings:
+    - i clench my jaw when im stressed
+    - how to release tension in my face
+    - my face feels tense
+    - how to stop frowning all the time
+    - relaxing exercise for my face
+    - i always look angry when my face is resting
+    - how do i stop clenching my jaw
+    - my jaw is always tight
+    - exercise to relax my jaw
+    - how to relax my face muscles
+    - i hold tension in my forehead
+    - how to loosen a stiff jaw
+    - i scrunch my face when i concentrate
+  answer: >-
+    Let your lips close, your teeth part and your tongue rest lightly on the roof of your mouth.
+    Breathe out slowly, soften your brow, and massage small circles into the muscles in front of
+    your ears for a minute. Check in a few times a day, especially at screens. If you wake with jaw
+    pain or grind your teeth, tell a dentist.
+  subject_id: face-yoga
+  exercise_ids: [jaw-release, jawline-sweep]
+
+- id: mouth-breathing
+  question: Does mouth breathing affect my face?
+  keywords: [breathing, mouth tape, tape, mouth open, breather]
+  phrasings:
+    - should i tape my mouth at night
+    - is mouth taping safe
+    - nose breathing vs mouth breathing
+    - i sleep with my mouth open
+    - how to stop being a mouth breather
+    - does mouth taping work
+    - is mouth breathing bad for your jaw
+    - will nose breathing improve my jawline
+    - should i try mouth tape
+    - does breathing through your mouth change your face
+  answer: >-
+    Breathing through your nose is more comfortable and keeps your lips and mouth from drying out,
+    but switching won't reshape a grown face. Don't tape your mouth at night: there's little
+    evidence for it, and it's unsafe if your nose gets blocked. If you can rarely breathe through
+    your nose, or you snore, a doctor or dentist can find out why.
+  subject_id: sleep
+
+- id: symmetry
+  question: Can I make my face more symmetrical?
+  keywords: [symmetry, uneven, one side, one eye, lopsided, two sides, left side, one eyebrow]
+  phrasings:
+    - my face is uneven
+    - how to fix facial asymmetry
+    - is it normal for one side of my face to be different
+    - one eye is smaller than the other
+    - exercises for symmetry
+    - my smile is lopsided
+    - does chewing on one side make your face uneven
+    - one side of my jaw is bigger
+    - how do i fix an asymmetrical face
+    - why is my face not symmetrical
+    - is everyones face asymmetrical
+    - can face yoga fix asymmetry
+    - how to improve symmetry
+    - the two sides of my face dont match
+    - my left side looks different to my right
+    - one eyebrow is higher than the other
+    - how to even out my face
+    - is facial asymmetry normal
+    - my jaw looks uneven
+  answer: >-
+    Every face is a little asymmetrical; it's normal, and other people rarely notice. Most of it is
+    bone and can't be exercised away. Small habits may help at the margins: chew on both sides,
+    avoid leaning on one hand, keep your head level, and do face exercises evenly. A sudden change
+    on one side of the face needs urgent medical help.
+  subject_id: symmetry
+  exercise_ids: [smile-ladder, cheek-lift]
+
+- id: nose-shape
+  question: Can exercises change my nose?
+  keywords: [nose]
+  phrasings:
+    - how to make my nose smaller naturally
+    - do nose shapers work
+    - does pinching your nose make it thinner
+    - my nose looks big in selfies
+    - nose slimming massage
+    - can i make my nose thinner
+    - do nose exercises work
+    - how to get a straighter nose naturally
+    - can face yoga reshape my nose
+    - why does my nose look bigger on camera
+  answer: >-
+    No. Your nose is bone and cartilage, so exercises, massage and clips can't change it, and clips
+    can bruise. Selfies do exaggerate it: a camera held close makes the nose look noticeably wider
+    than it is in real life. Hold the phone at arm's length or further, at eye level, for a truer
+    picture.
+  is_suggested: false
+
+- id: face-growth
+  question: Will my face change as I grow?
+  keywords: [grow, develop, puberty, change, bone, mature, older]
+  phrasings:
+    - when does your face stop developing
+    - at what age does the jaw stop growing
+    - will puberty change my face shape
+    - can i change my face shape
+    - can you change your bone structure naturally
+    - is my face done growing at 15
+    - will my jawline get better as i get older
+    - when does your face fully mature
+    - does your face keep changing in your teens
+    - will my jaw develop more
+    - does face shape change with age
+    - im 14 will my face change
+  answer: >-
+    Yes. Faces keep developing through the teens and into the early twenties: the jaw and cheekbones
+    grow, and cheeks often become less round. Genetics decides how, and no exercise or product
+    changes bone structure or face shape. Sleep, regular meals and patience support healthy growth,
+    while hair, brows and glasses can change the overall look today.
+
+- id: posture
+  question: How do I improve my posture?
+  keywords:
+    - posture
+    - tech neck
+    - slouch
+    - chin tuck
+    - shoulder
+    - neck
+    - straighter
+    - hunch
+    - nerd neck
+    - sit
+    - looking down
+  phrasings:
+    - does posture affect my jawline
+    - how to fix forward head posture
+    - what is tech neck
+    - i slouch all the time
+    - how do i do chin tucks
+    - rounded shoulders from my desk
+    - exercises for my neck
+    - how to stand up straighter
+    - how do i fix my posture
+    - can bad posture cause a double chin
+    - does posture change how your face looks
+    - how to get rid of nerd neck
+    - my head sticks forward
+    - i hunch over my phone
+    - posture exercises
+    - what are chin tucks
+    - how should i sit at my desk
+    - does looking at my phone affect my jawline
+    - how to stop slouching
+  answer: >-
+    Raise screens to eye level, keep your shoulders relaxed, and get up every half hour. Then
+    practise chin tucks: sit tall, glide your head straight back, hold for five seconds, and repeat
+    ten times. Bringing your ears over your shoulders lengthens the neck and shows your jawline
+    straight away. Keep it gentle, and stop if it hurts.
+  subject_id: posture
+  exercise_ids: [long-neck, jawline-sweep]
+
+- id: face-ratios
+  question: Do facial ratios matter?
+  keywords: [ratio, thirds, harmony, attractive, gonial, face shape]
+  phrasings:
+    - what is the golden ratio face
+    - what are facial thirds
+    - is facial harmony real
+    - what is the most attractive face shape
+    - which face shape is best
+    - what is a good gonial angle
+  answer: >-
+    Not in the way the internet claims. The golden ratio and similar measurements don't predict who
+    people like or find attractive, and no face shape is better than another. Aglow doesn't rank
+    faces. Face shape is only useful as a starting point for choosing a haircut or glasses;
+    expression and care count for much more.
+  is_suggested: false

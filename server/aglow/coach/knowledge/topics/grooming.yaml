@@ -1,0 +1,728 @@
+- id: shaving
+  question: How do I shave properly?
+  keywords: [shave]
+  phrasings:
+    - shaving for the first time
+    - should i shave with or against the grain
+    - how to get a close shave
+    - how often should i shave
+    - do i need shaving cream
+    - when should i start shaving
+    - shave before or after washing my face
+    - how to shave without cutting myself
+    - how to shave my moustache
+    - how do i shave my face
+    - shaving tips
+    - whats the right way to shave
+    - teach me to shave
+    - which direction should i shave
+    - is it ok to shave every day
+    - can i dry shave
+    - how to get a smooth shave
+    - im about to shave for the first time any advice
+    - best shaving routine
+  answer: >-
+    Soften the hair with warm water, wash your face, and apply shaving gel or cream. With a clean,
+    sharp razor, use short, light strokes with the grain, the direction the hair grows, and rinse
+    the blade often. Finish with cool water and a fragrance-free moisturiser. Start whenever you
+    want to, and shave only as often as you like.
+  subject_id: shaving
+
+- id: razor-burn
+  question: How do I prevent razor burn and bumps?
+  keywords: [shave, razor, ingrown]
+  phrasings:
+    - shaving rash on my neck
+    - how to stop ingrown hairs
+    - i get red bumps after shaving
+    - my skin is irritated after i shave
+    - razor bumps with curly hair
+    - how to get rid of an ingrown hair
+    - shaving makes me break out
+    - how do i get rid of razor bumps
+    - how to avoid razor burn
+    - why do i get bumps after shaving
+    - my neck is sore and red after shaving
+    - what helps ingrown hairs
+    - shaving irritates my skin
+    - how to soothe shaving rash
+    - i get spots after i shave
+    - my face itches after shaving
+  answer: >-
+    Shave after a warm shower, with plenty of gel and a sharp blade, going with the grain and
+    without stretching the skin. Rinse cool and use an alcohol-free moisturiser. If bumps appear,
+    rest from shaving, use a warm compress, and don't dig out ingrown hairs. Curly hair often does
+    better with a single blade or a trimmer.
+  subject_id: shaving
+
+- id: razor-choice
+  question: Which razor should I use?
+  keywords: [razor, shaver, blade, trimmer]
+  phrasings:
+    - electric shaver or razor
+    - how often should i change my razor blade
+    - are more blades better
+    - can i share a razor
+    - is a safety razor good
+    - how to clean my razor
+    - what kind of razor is best
+    - is an electric razor better for sensitive skin
+    - when should i replace my razor
+    - are disposable razors ok
+    - what razor for a first shave
+    - manual vs electric shaver
+  answer: >-
+    An electric shaver or trimmer is the gentlest, and good for beginners or spot-prone skin. A
+    manual razor shaves closer, and one or two blades irritate less than five. Change the blade
+    every five to seven shaves or as soon as it tugs, rinse it and store it dry, and never share it.
+  subject_id: shaving
+
+- id: aftershave
+  question: What should I put on my skin after shaving?
+  keywords: [aftershave, shave]
+  phrasings:
+    - do i need aftershave
+    - why does aftershave sting
+    - should i moisturise after shaving
+    - aftershave balm or splash
+    - my face is dry after shaving
+    - what should i use after shaving
+    - is aftershave bad for skin
+    - post shave routine
+    - can i use moisturiser instead of aftershave
+    - skincare after a shave
+  answer: >-
+    Rinse with cool water, pat dry, and apply a fragrance-free moisturiser or alcohol-free balm,
+    then sunscreen if it's daytime. Traditional aftershave stings because of its alcohol and
+    perfume, and you don't need it. Leave acids and other actives until later, as freshly shaved
+    skin is easily irritated.
+  subject_id: shaving
+
+- id: shaving-spots
+  question: How do I shave when I have spots?
+  keywords: [shave, razor]
+  phrasings:
+    - can i shave over pimples
+    - shaving with acne
+    - i keep nicking my spots with the razor
+    - is it ok to shave with breakouts
+    - should i shave if i have acne
+    - how to shave around pimples
+    - does shaving make acne worse
+    - best way to shave spotty skin
+  answer: >-
+    Go gently and steer around spots rather than over them. Soften the hair with warm water, use
+    plenty of gel and a clean, sharp razor, and shave with the grain using light pressure. An
+    electric trimmer that leaves a little stubble is kinder still. Finish with a non-comedogenic
+    moisturiser.
+  subject_id: shaving
+
+- id: shaving-myth
+  question: Does shaving make hair grow back thicker?
+  keywords: [shave]
+  phrasings:
+    - will shaving make my beard grow faster
+    - does hair come back darker after shaving
+    - if i shave more will i get more facial hair
+    - does shaving make it grow back faster
+    - is it true hair grows back thicker if you shave
+    - does shaving help you grow a beard
+    - will my moustache come back darker if i shave it
+  answer: >-
+    No, that's a myth. Shaving cuts hair at the surface and doesn't affect the root, so it can't
+    make hair thicker, darker or faster-growing. The blunt tip just feels coarser as it grows back.
+    Thickness comes from genetics, hormones and age.
+  subject_id: shaving
+
+- id: beard-growth
+  question: How do I grow a fuller beard?
+  keywords: [beard]
+  phrasings:
+    - my beard is patchy
+    - why cant i grow facial hair
+    - when will my beard come in
+    - does beard oil help growth
+    - how to grow a moustache
+    - im 17 and have no beard
+    - how to make my beard connect
+    - how can i grow a beard faster
+    - how to fix a patchy beard
+    - how do i get more facial hair
+    - at what age does a beard fill in
+    - my beard wont grow on my cheeks
+    - how to make my beard thicker
+    - my facial hair is thin and wispy
+    - do beard growth kits work
+  answer: >-
+    Beard growth is down to genetics and age, and it often keeps filling in until the late twenties,
+    so patchy is normal. No oil, roller or supplement is proven to add hair. Let it grow for four to
+    six weeks before judging, since length covers gaps, or keep it as short, even stubble with tidy
+    edges.
+  subject_id: beard
+
+- id: beard-care
+  question: How do I look after my beard?
+  keywords: [beard]
+  phrasings:
+    - my beard is itchy
+    - flaky skin under my beard
+    - do i need beard oil
+    - how often should i wash my beard
+    - spots under my beard
+    - how to soften my beard
+    - skincare with facial hair
+    - how do i stop beard itch
+    - beard dandruff
+    - what does beard oil do
+    - beard care routine
+    - how to keep my beard clean
+    - should i moisturise under my beard
+    - my beard is dry and scratchy
+    - how do i wash my face with a beard
+  answer: >-
+    Wash your beard daily with your gentle face cleanser, working it down to the skin, and rinse
+    well. Follow with moisturiser or a few drops of beard oil to ease itch and flakes, then comb it
+    through. Trim every week or two, and use sunscreen where skin shows. New-beard itch usually
+    passes within a month.
+  subject_id: beard
+
+- id: beard-trimming
+  question: Where should my beard neckline be?
+  keywords: [beard, neckline]
+  phrasings:
+    - how to trim my beard
+    - how to line up a beard
+    - how to keep stubble neat
+    - how to tidy the edges of my beard
+    - what guard length for stubble
+    - how do i shape my beard
+    - how often should i trim my beard
+    - how to do a beard neckline
+    - how to keep my beard tidy
+    - how do i trim my moustache
+    - how to maintain stubble
+  answer: >-
+    Set the neckline about two fingers above your Adam's apple, curving up towards each ear, and
+    shave below it. Keep the cheek line natural, removing only strays. Trim when the beard is dry,
+    starting with a longer guard than you think you need; 2 to 4 mm gives neat stubble. A tidy
+    neckline makes the jaw look more defined.
+  subject_id: beard
+
+- id: facial-hair-removal
+  question: How can I remove peach fuzz or upper-lip hair?
+  keywords:
+    - fuzz
+    - dermaplaning
+    - upper lip
+    - hair removal
+    - wax
+    - threading
+    - girl
+    - chin hair
+    - dermaplane
+    - unwanted
+    - women
+    - above my lip
+  phrasings:
+    - should girls shave their face
+    - is dermaplaning safe
+    - im a girl with a moustache
+    - how to get rid of hair on my upper lip
+    - is hair removal cream ok on the face
+    - waxing or threading my face
+    - chin hairs
+    - is peach fuzz normal
+    - should i dermaplane
+    - how do i get rid of peach fuzz
+    - best way to remove upper lip hair
+    - can women shave their face
+    - i have dark hair above my lip
+    - how to remove unwanted facial hair
+    - what is dermaplaning
+  answer: >-
+    Facial hair is normal for everyone, and removing it is optional. A clean facial razor on damp,
+    moisturised skin, in light downward strokes, is simple, and the hair won't grow back thicker.
+    Threading or waxing lasts a few weeks. Patch test removal creams, since they can burn. Avoid
+    spots, and follow with moisturiser and sunscreen.
+  subject_id: shaving
+
+- id: body-hair
+  question: How do I shave my legs or underarms?
+  keywords: [leg, underarm, body hair, chest hair, nose hair]
+  phrasings:
+    - strawberry legs
+    - is body hair normal
+    - how to remove body hair
+    - shaving my armpits
+    - should i trim my chest hair
+    - how to deal with nose hair
+  answer: >-
+    Body hair is normal, and keeping or removing it is your choice. To shave, soak for a few minutes
+    first, use gel and a sharp razor, go in the direction of growth, and moisturise afterwards. That
+    also reduces the dark dots called strawberry legs. A trimmer is gentlest, and the right tool for
+    nose hair, which shouldn't be plucked.
+  subject_id: shaving
+
+- id: hair-washing
+  question: How often should I wash my hair?
+  keywords: [hair, shampoo, conditioner]
+  phrasings:
+    - is it bad to shampoo every day
+    - my hair gets greasy so fast
+    - how to fix oily hair
+    - is dry shampoo bad
+    - how to wash hair properly
+    - do i need conditioner
+    - can you train your hair to be less greasy
+    - basic hair care routine
+    - how many times a week should i wash my hair
+    - should i wash my hair every day
+    - why is my hair so greasy
+    - what helps an oily scalp
+    - which shampoo should i use
+    - how do i use conditioner
+    - how do i look after my hair
+    - my roots are oily by the next day
+    - hair care tips
+  answer: >-
+    Wash it when your scalp feels oily: every day or two for fine or greasy hair, and about weekly
+    for thick, curly or coily hair. Massage shampoo into the scalp, and keep conditioner to the
+    lengths and ends. You can't train hair to make less oil. Dry shampoo is fine between washes, but
+    doesn't replace them.
+  subject_id: hair
+
+- id: dandruff
+  question: What helps dandruff?
+  keywords: [dandruff, scalp, flakes]
+  phrasings:
+    - flaky scalp
+    - white flakes in my hair
+    - my scalp is dry and itchy
+    - how to use anti dandruff shampoo
+    - how to look after my scalp
+    - how do i get rid of dandruff
+    - why do i have dandruff
+    - my scalp is flaking
+    - what shampoo for dandruff
+    - itchy flaky head
+  answer: >-
+    Use an anti-dandruff shampoo two or three times a week, massaging it into your scalp and leaving
+    it for about five minutes before rinsing. Dandruff is common and isn't caused by being dirty;
+    heavy oils on the scalp can make it worse. If it's sore, or no better after a month, ask a
+    pharmacist.
+  subject_id: hair
+
+- id: frizzy-hair
+  question: How do I fix dry, frizzy hair?
+  keywords: [frizzy, hair, split ends, heat protectant, blow dry, frizz]
+  phrasings:
+    - how to get shiny hair
+    - split ends
+    - my hair is damaged from straightening
+    - do i need heat protectant
+    - how to get healthy hair
+    - my hair feels like straw
+    - is hair oil good
+    - is blow drying bad
+    - how to stop frizz
+    - my hair is so dry
+    - how do i repair damaged hair
+    - how to make my hair softer
+    - my hair keeps breaking
+    - do hair masks work
+    - my hair is dull and puffy
+    - how to get rid of split ends
+  answer: >-
+    Use conditioner after every wash, blot with a soft towel instead of rubbing, and detangle with a
+    wide-tooth comb from the ends upwards. A little leave-in conditioner or oil on the ends tames
+    frizz and adds shine. Keep heat low and use a heat protectant. Split ends can't be repaired, so
+    have a trim every two or three months.
+  subject_id: hair
+
+- id: curly-hair
+  question: How do I look after curly or coily hair?
+  keywords: [curly, coily, curls, afro, wavy, bonnet, braids, locs]
+  phrasings:
+    - curly hair routine
+    - how to define my curls
+    - afro hair care
+    - how to care for wavy hair
+    - should i wear a bonnet to bed
+    - how to keep 4c hair moisturised
+    - looking after braids or locs
+    - tips for curly hair
+    - my curls are frizzy
+    - how do i style curly hair
+    - how often should i wash curly hair
+    - how to look after natural afro hair
+    - what products for waves and curls
+  answer: >-
+    Curls need moisture and little handling. Wash about once a week with a mild shampoo, condition
+    generously, and detangle while wet. Add leave-in conditioner or curl cream to damp hair, then
+    air-dry or diffuse on low. Sleep in a satin bonnet or on a satin pillowcase, and keep braids and
+    ponytails loose enough that they don't pull.
+  subject_id: hair
+
+- id: hair-growth
+  question: How do I make my hair grow faster?
+  keywords: [hair, rosemary, shedding, bald]
+  phrasings:
+    - how to get thicker hair
+    - does rosemary oil grow hair
+    - how much shedding is normal
+    - does trimming make hair grow
+    - how to add volume to flat hair
+    - does scalp massage help hair growth
+    - do hats make you go bald
+    - how can i grow my hair longer
+    - my hair is thin and flat
+    - what makes hair grow
+    - is it normal to lose hair in the shower
+    - how to get more volume
+    - do hair growth oils work
+    - how fast does hair grow
+  answer: >-
+    Hair grows about a centimetre a month, and thickness is mostly genetic; evidence for rosemary
+    oil or massage is weak. You can keep more length by limiting heat and tight styles,
+    conditioning, and eating regular, balanced meals. For volume, try layers or mousse. Shedding 50
+    to 100 hairs a day is normal; ask a doctor about patches or clear thinning.
+  subject_id: hair
+
+- id: hair-styling
+  question: Which hair product should I use for styling?
+  keywords: [wax, pomade, style, sea salt, hair, gel]
+  phrasings:
+    - wax clay or pomade
+    - how to style my hair
+    - what does sea salt spray do
+    - how to get textured hair
+    - how to make my hairstyle hold all day
+    - how much hair gel to use
+    - what should i put in my hair to style it
+    - gel or wax for short hair
+    - how do i get fluffy hair
+    - my hair wont stay in place
+    - hair styling tips
+    - how to get messy textured hair
+  answer: >-
+    Clay or paste gives a matte, textured look; pomade and gel give shine and hold; sea salt spray
+    or mousse adds volume. Warm a pea-sized amount between your palms and work it through from the
+    back. Keep it off your forehead and wash it out before bed, since hair products can clog pores.
+  subject_id: hair
+
+- id: haircut-tips
+  question: What should I ask my barber or hairdresser for?
+  keywords: [barber, hairdresser, haircut]
+  phrasings:
+    - how often should i get a haircut
+    - i got a bad haircut
+    - how to explain the haircut i want
+    - how to grow out my hair without it looking awkward
+    - nervous about changing my hairstyle
+    - how do i tell my barber what i want
+    - what do i say at the hairdresser
+    - how often should i cut my hair
+    - my barber messed up my hair
+    - how often should i get a trim
+  answer: >-
+    Bring two or three photos of people with hair like yours, say how long you'll really spend
+    styling it, and ask what suits your hair texture and face shape. Short cuts need a trim every
+    three to six weeks, and longer ones every two to three months. If a cut disappoints, give it two
+    weeks, or go back and ask for a tweak.
+  subject_id: hair
+
+- id: hair-colour
+  question: What should I know before dyeing my hair?
+  keywords: [dye, hair colour, coloured hair, grey hair]
+  phrasings:
+    - is hair dye bad for hair
+    - what hair colour would suit me
+    - should i dye my hair at home
+    - how to look after coloured hair
+    - i found a grey hair
+  answer: >-
+    Do the allergy patch test 48 hours ahead every time, and check the age guidance: most permanent
+    dyes aren't for under-16s. A wash-out colour within two shades of your own is the easiest start,
+    and big changes are safer at a salon. Afterwards, use plenty of conditioner and less heat. A few
+    early grey hairs are normal and genetic.
+  subject_id: hair
+
+- id: forehead-hair
+  question: Which hairstyles suit a bigger forehead?
+  keywords: [forehead, fringe, hairline, part, ears]
+  phrasings:
+    - how to hide a big forehead
+    - should i get a fringe
+    - would bangs suit me
+    - haircut for a high hairline
+    - middle part or side part
+    - hairstyle for ears that stick out
+  answer: >-
+    A fringe is the easiest option: curtain bangs, a side-swept fringe or a textured crop all soften
+    a high forehead, and a little length at the sides does the same for ears. A side parting adds
+    angles, while a middle parting lengthens the face. Ask for a long fringe first, since you can
+    always go shorter. There's nothing that you need to hide.
+  subject_id: hair
+  is_suggested: false
+
+- id: teeth-care
+  question: How do I look after my teeth?
+  keywords: [teeth, floss, smile, toothbrush, mouthwash, braces, dental, toothpaste]
+  phrasings:
+    - how often should i brush my teeth
+    - do i need to floss
+    - how to get a nicer smile
+    - electric or manual toothbrush
+    - brush before or after breakfast
+    - should i use mouthwash
+    - how to clean teeth with braces
+    - how should i brush my teeth
+    - how can i improve my smile
+    - dental routine
+    - how long should i brush for
+    - is flossing important
+    - what toothpaste should i use
+    - how to keep my teeth healthy
+  answer: >-
+    Brush for two minutes twice a day with fluoride toothpaste, including last thing at night, then
+    spit without rinsing. Clean between your teeth daily with floss or small brushes, which matters
+    even more with braces. Keep sugary and fizzy drinks to mealtimes, replace your brush every three
+    months, and see a dentist regularly.
+  subject_id: teeth
+
+- id: teeth-whitening
+  question: How can I get whiter teeth?
+  keywords: [teeth, toothpaste, whitening strips, oil pulling, whiter]
+  phrasings:
+    - my teeth are yellow
+    - do whitening strips work
+    - is charcoal toothpaste safe
+    - baking soda to whiten teeth
+    - does purple toothpaste work
+    - coffee stains on my teeth
+    - does oil pulling work
+    - how do i whiten my teeth
+    - how to get white teeth naturally
+    - why are my teeth yellow
+    - does whitening toothpaste work
+    - how to remove stains from teeth
+    - how to get a brighter whiter smile
+  answer: >-
+    Healthy teeth are naturally off-white. To limit stains, brush twice a day with fluoride
+    toothpaste, floss, and rinse with water after tea, coffee or cola. Avoid charcoal, lemon and
+    baking soda, which wear enamel and leave teeth yellower. Ask a dentist before using whitening
+    kits, which aren't for under-18s; a professional clean often does enough.
+  subject_id: teeth
+
+- id: crooked-teeth
+  question: Can I straighten my teeth myself?
+  keywords: [crooked, teeth, braces, overbite]
+  phrasings:
+    - my teeth are crooked
+    - gap in my teeth
+    - will braces change my face
+    - do braces help your jawline
+    - can exercises fix an overbite
+  answer: >-
+    No, and please don't try: bands, filing and home kits can damage teeth for good, and exercises
+    don't change a bite. A dentist or orthodontist can tell you whether braces would help and what
+    they'd change. Slightly uneven teeth and gaps are very common, and a clean, relaxed smile is
+    what people notice.
+  subject_id: teeth
+  is_suggested: false
+
+- id: bad-breath
+  question: How do I keep my breath fresh?
+  keywords: [breath, tongue scraper]
+  phrasings:
+    - how to get rid of bad breath
+    - my breath smells even after brushing
+    - should i use a tongue scraper
+    - morning breath
+    - why does my breath smell
+    - how do i know if i have bad breath
+    - tips for fresh breath
+    - my breath is gross
+  answer: >-
+    Brush twice a day, clean your tongue gently, and floss daily, because most odour comes from
+    bacteria on the tongue and between the teeth. Drink water, since a dry mouth makes it worse, and
+    chew sugar-free gum after meals. Morning breath is normal. If it lasts despite all that, ask a
+    dentist.
+  subject_id: teeth
+
+- id: body-odour
+  question: How do I deal with sweat and body odour?
+  keywords: [sweat, odour, deodorant, antiperspirant, smell, underarm, stink]
+  phrasings:
+    - deodorant vs antiperspirant
+    - i sweat a lot
+    - how to smell good all day
+    - my armpits smell
+    - sweat patches on my shirt
+    - my face sweats so much
+    - is natural deodorant better
+    - smelly feet
+    - how do i stop sweating so much
+    - what deodorant should i use
+    - how do i not smell
+    - i smell even after showering
+    - how to stop sweaty armpits
+    - when should i put on antiperspirant
+    - how to get rid of body odour
+    - i stink after pe
+  answer: >-
+    Shower daily, dry well, and wear fresh, breathable clothes and socks. Deodorant masks odour,
+    while antiperspirant reduces sweat and works best on dry underarms at night. For a sweaty face,
+    blot with a tissue and use light products. Sweating more from puberty on is normal; if it gets
+    in the way of daily life, a pharmacist can suggest something stronger.
+  subject_id: hygiene
+
+- id: showering
+  question: How often should I shower?
+  keywords: [shower, hygiene, body, dry brushing]
+  phrasings:
+    - what is a good hygiene routine
+    - shower in the morning or at night
+    - how long should a shower be
+    - body care routine
+    - do i need body lotion
+    - what order to do things in the shower
+    - is dry brushing good
+    - is it bad to shower every day
+    - should i shower twice a day
+    - basic hygiene tips
+    - how do i look after my body skin
+    - what body wash should i use
+    - should i exfoliate my body
+    - should i moisturise my body
+  answer: >-
+    Once a day suits most people, plus after heavy sweating; morning or night is up to you. Keep it
+    to five or ten minutes in warm water. Wash your hair first, then your body with a mild wash,
+    then your face. Pat dry, and use body lotion on damp skin, deodorant, and clean clothes. There's
+    no need to scrub.
+  subject_id: hygiene
+
+- id: rough-body-skin
+  question: What helps rough, bumpy skin on my arms?
+  keywords: [arm, elbow, knee, underarm, heel, leg, chicken skin, body]
+  phrasings:
+    - chicken skin on my upper arms
+    - dry elbows and knees
+    - dark knees and elbows
+    - dark underarms
+    - rough heels
+    - my legs are dry and scaly
+    - bumps on my arms
+    - how to get smooth arms and legs
+    - why are my elbows so dark and rough
+    - how to get rid of strawberry skin on arms
+    - dry skin on my body
+  answer: >-
+    Rough little bumps on the arms, and drier or darker skin on elbows, knees and underarms, are
+    very common. Use a mild wash and warm water, then a thick moisturiser every day on damp skin;
+    one with urea smooths well. Avoid hard scrubbing, since friction makes skin rougher and darker.
+    Give it a month or two.
+  subject_id: moisturiser
+
+- id: stretch-marks
+  question: Can I get rid of stretch marks?
+  keywords: [stretch mark, cellulite]
+  phrasings:
+    - are stretch marks normal
+    - does cocoa butter help stretch marks
+    - i got stretch marks from growing
+    - do creams work on cellulite
+  answer: >-
+    Stretch marks and cellulite are completely normal in bodies of every size, and stretch marks
+    often come with growth spurts. They start red, purple or dark, and fade by themselves over a
+    year or two. No cream or oil removes either one, though moisturiser keeps the skin comfortable.
+
+- id: nails
+  question: How do I look after my hands and nails?
+  keywords: [nail, hand, cuticle]
+  phrasings:
+    - how to stop biting my nails
+    - dry hands
+    - my nails keep breaking
+    - should i cut my cuticles
+    - how to keep nails neat
+    - how to get healthy nails
+    - my hands are dry and cracked
+    - i bite my nails
+    - nail care tips
+    - how to make my nails stronger
+  answer: >-
+    Trim nails straight across, file the corners, and keep them clean. Leave the cuticles uncut, and
+    use hand cream after washing and at bedtime. To stop biting, keep nails short, try a
+    bitter-tasting polish, and give your hands something to fidget with. Put leftover sunscreen on
+    the backs of your hands.
+  subject_id: hygiene
+
+- id: perfume
+  question: How do I wear perfume or cologne?
+  keywords: [perfume, cologne, scent]
+  phrasings:
+    - how many sprays of cologne
+    - where to apply perfume
+    - how to make my scent last longer
+    - how to choose a cologne
+  answer: >-
+    One to three sprays is enough, on clean, moisturised skin at your wrists or chest, and never on
+    your face. Let it dry without rubbing. Try a scent on your skin for a few hours before buying
+    it. It goes on top of a shower and deodorant, not instead of them; if it irritates, spray your
+    clothes.
+
+- id: clothes
+  question: How can I dress better?
+  keywords: [dress, colours, style, undertone, outfit, jewellery, clothes]
+  phrasings:
+    - what colours suit me
+    - how to find my style
+    - how do i find my undertone
+    - am i warm or cool toned
+    - outfit tips
+    - gold or silver jewellery for my skin
+  answer: >-
+    Fit and care matter more than price: clean, uncreased clothes that fit at the shoulders, and
+    clean shoes. For colours, hold tops up to your face in daylight and see which make you look
+    rested. Warm undertones often suit cream, olive and gold; cool ones suit white, blue and silver.
+    Above all, wear what you feel comfortable in.
+
+- id: piercings
+  question: How do I do skincare around a piercing?
+  keywords: [piercing]
+  phrasings:
+    - how to clean a new piercing
+    - can i wash my face with a nose piercing
+    - can i pierce my own ears
+  answer: >-
+    Follow your piercer's aftercare: usually sterile saline twice a day, clean hands, and no
+    twisting. Keep cleanser, actives and make-up away from it until it has healed, and pat the area
+    dry. Always use a licensed piercer rather than doing it yourself. Heat, swelling or pus needs a
+    pharmacist or doctor.
+  subject_id: hygiene
+
+- id: photos
+  question: How do I look better in photos?
+  keywords: [photo, mirror, photogenic, selfie, camera, inverted, pose, angle, lighting]
+  phrasings:
+    - why do i look different in pictures than in the mirror
+    - how to be more photogenic
+    - best angle for selfies
+    - why does the back camera make me look weird
+    - is the mirror or camera more accurate
+    - the inverted filter makes my face look wonky
+    - how to pose and smile for a photo
+    - why do i look bad in photos
+    - how to take a good selfie
+    - why does my face look different on camera
+    - what is my best angle
+    - tips for looking good in pictures
+    - why does the front camera distort my face
+    - i look fine in the mirror but not in photos
+    - what lighting is most flattering
+  answer: >-
+    Face a window for soft light, hold the camera at eye level and at least an arm's length away,
+    lengthen your neck, and breathe out before you smile. Close-up lenses distort everyone's
+    features, and photos look odd to you because you're used to your mirror image. Other people see
+    you moving, in three dimensions, so no single picture is the truth.

@@ -1,0 +1,593 @@
+- id: retinol
+  question: What does retinol do?
+  keywords: [retinol]
+  phrasings:
+    - should i use retinol
+    - what is retinol
+    - how do i start retinol
+    - retinol for beginners
+    - what strength retinol
+    - how often should i use retinol
+    - can i use retinol every night
+    - how much retinol do i apply
+    - is retinol morning or night
+    - difference between retinol and retinal
+    - what is the retinol sandwich method
+    - can i use retinol in summer
+    - tell me about retinol
+    - do i need retinol
+    - is retinol good
+    - can i start using retinol
+    - how do i use a retinoid
+    - is retinol worth it
+    - what are the benefits of retinol
+    - does retinol help with spots
+    - how do i add retinol to my routine
+    - when do i apply retinol
+    - how long does retinol take to work
+    - retinol before or after moisturiser
+    - does retinol help wrinkles
+    - can i use retinol around my eyes
+  answer: >-
+    Retinol is a form of vitamin A that speeds up skin renewal. It's an adult night-time ingredient
+    that often causes dryness, irritation and sun sensitivity, so I don't coach it for anyone 18 or
+    under: young skin already renews quickly. A gentle cleanser, moisturiser and daily sunscreen do
+    more for you now. If spots are the reason you're asking, a pharmacist can suggest something that
+    suits your age.
+  adult_answer: >-
+    Retinol is a form of vitamin A that speeds up skin renewal, improving fine lines, texture and
+    marks over three to six months. Start low, around 0.1 to 0.3%: a pea-sized amount on dry skin,
+    two nights a week, building up slowly. Moisturise before and after if you're sensitive, avoid
+    the eyes, and wear sunscreen every morning. Don't use it with exfoliating acids on the same
+    night, or if you're pregnant, trying or breastfeeding.
+  subject_id: retinol
+  is_suggested: false
+
+- id: retinol-age
+  question: What age should I start retinol?
+  keywords: [retinol]
+  phrasings:
+    - am i too young for retinol
+    - can a 15 year old use retinol
+    - is retinol safe for teenagers
+    - everyone at school uses retinol should i
+    - do i need retinol at 20
+    - when should people begin using retinoids
+    - im 16 should i use retinol
+    - is 13 too young for retinol
+    - how old do you have to be for retinol
+    - can teens use retinoids
+    - is retinol bad for young skin
+    - im 17 is it too early for retinol
+    - is retinol ok at my age
+  answer: >-
+    There's no age at which you must start, and teenagers don't need it. Retinol is an adult
+    ingredient, usually considered from the mid-twenties, and on young skin it tends to bring
+    irritation with little to gain. Daily sunscreen is the best way to protect your skin for the
+    future, along with a gentle cleanser and moisturiser.
+  subject_id: retinol
+
+- id: retinol-irritation
+  question: Retinol is making my skin peel. What should I do?
+  keywords: [retinol]
+  phrasings:
+    - retinol is drying me out
+    - my face is flaky from retinol
+    - retinol stings and my skin is red
+    - side effects of retinol
+    - how to stop retinol irritation
+    - retinol uglies how long
+    - my skin is peeling since i started retinol
+    - retinol is burning my face
+    - is it normal to flake on retinol
+    - retinol made my skin sensitive
+    - retinol purge
+    - my face is so dry from my retinoid
+  answer: >-
+    Stop the retinol and let your skin recover. Peeling, dryness and stinging mean it's irritated,
+    and it's not an ingredient I'd suggest at 18 or under. Use only a gentle cleanser, plenty of
+    plain moisturiser and sunscreen for two weeks. If it was prescribed for you, ask the person who
+    prescribed it before changing anything.
+  adult_answer: >-
+    Some dryness is common in the first month, but soreness means too much, too soon. Pause until
+    your skin feels normal, using only a gentle cleanser, moisturiser and sunscreen. Restart once or
+    twice a week with a pea-sized amount on fully dry skin, with moisturiser before and after, and
+    leave out acids and scrubs. If it was prescribed, ask your prescriber.
+  subject_id: retinol
+  is_suggested: false
+
+- id: niacinamide
+  question: What does niacinamide do?
+  keywords: [niacinamide]
+  phrasings:
+    - is niacinamide good for oily skin
+    - how do i use niacinamide
+    - what percentage niacinamide
+    - can i use niacinamide every day
+    - niacinamide morning or night
+    - is 10 percent niacinamide too strong
+    - benefits of vitamin b3 serum
+    - does niacinamide help pores
+    - what is niacinamide
+    - should i use niacinamide
+    - is niacinamide worth it
+    - what is niacinamide good for
+    - when do i apply niacinamide
+    - does niacinamide help with spots
+    - is niacinamide safe for teens
+    - how often should i use niacinamide
+    - does niacinamide help redness and marks
+    - can niacinamide irritate
+  answer: >-
+    Niacinamide is vitamin B3. It helps balance oil, calm redness, strengthen the skin barrier and
+    gradually even out marks, and pores can look smaller. It's gentle and suits most skin. About 2
+    to 5% is enough, since higher strengths can irritate. Use it once or twice a day, after
+    cleansing and before moisturiser, and allow about eight weeks.
+  subject_id: niacinamide
+
+- id: hyaluronic-acid
+  question: What does hyaluronic acid do?
+  keywords: [hyaluronic, glycerin]
+  phrasings:
+    - how do i use hyaluronic acid
+    - should hyaluronic acid go on damp skin
+    - is hyaluronic acid an exfoliant
+    - can i use hyaluronic acid every day
+    - hyaluronic acid makes my skin drier
+    - what does glycerin do
+    - is hyaluronic acid safe for teens
+    - what is hyaluronic acid
+    - do i need hyaluronic acid
+    - is hyaluronic acid good for oily skin
+    - when do i apply hyaluronic acid
+    - benefits of hyaluronic serum
+    - is hyaluronic acid good for dry skin
+    - how often should i use hyaluronic acid
+  answer: >-
+    Hyaluronic acid, like glycerin, draws water into the skin, so it hydrates and makes it look
+    plumper. Despite the name it doesn't exfoliate, and it's gentle enough for any age, morning and
+    night. Apply it to damp skin and seal it in with moisturiser, or it can feel tight in dry air.
+    Many moisturisers already contain it.
+  subject_id: hyaluronic-acid
+
+- id: vitamin-c
+  question: What does vitamin C do for skin?
+  keywords: [vitamin c, antioxidant]
+  phrasings:
+    - should i use a vitamin c serum
+    - when do i apply vitamin c
+    - vitamin c morning or night
+    - my vitamin c serum turned orange
+    - how to use vitamin c
+    - does vitamin c help dark marks
+    - what are antioxidants in skincare
+    - what strength vitamin c
+    - what is vitamin c serum for
+    - is vitamin c good for your face
+    - do i need vitamin c
+    - benefits of vitamin c
+    - can i use vitamin c every day
+    - does vitamin c go before sunscreen
+    - is vitamin c ok for teens
+    - how do i store vitamin c
+    - vitamin c stings my skin
+  answer: >-
+    Vitamin C is an antioxidant that brightens dull skin and slowly fades dark marks. It's used in
+    the morning, after cleansing and before moisturiser and sunscreen. It's optional, and it can
+    sting, so patch test and choose a mild formula. Keep it somewhere dark, and replace it when it
+    turns brown or deep orange. Sunscreen alone does most of the same job.
+  adult_note: >-
+    Around 10% is a good starting strength; allow two to three months.
+  subject_id: vitamin-c
+
+- id: salicylic-acid
+  question: What does salicylic acid do?
+  keywords: [salicylic]
+  phrasings:
+    - how do i use salicylic acid
+    - what is bha
+    - is salicylic acid good for blackheads
+    - can i use salicylic acid every day
+    - how often should i use bha
+    - salicylic acid cleanser or leave on
+    - salicylic acid is drying my skin
+    - what is salicylic acid
+    - should i use salicylic acid
+    - does salicylic acid help spots
+    - is salicylic acid safe for teens
+    - when do i apply salicylic acid
+    - what percent salicylic acid
+    - is a salicylic face wash good
+    - is bha good for oily skin
+  answer: >-
+    Salicylic acid, or BHA, dissolves in oil, so it gets inside pores and clears the build-up behind
+    blackheads and small spots. A mild wash-off cleanser, 0.5 to 2%, is the gentlest way to use it.
+    Start two or three times a week, follow with moisturiser, and wear sunscreen. Cut back if you
+    get dry, and avoid it if you're allergic to aspirin.
+  subject_id: salicylic-acid
+  skin_note_id: treatment
+
+- id: benzoyl-peroxide
+  question: How do I use benzoyl peroxide?
+  keywords: [benzoyl]
+  phrasings:
+    - what does benzoyl peroxide do
+    - what strength benzoyl peroxide
+    - benzoyl peroxide bleached my pillowcase
+    - is benzoyl peroxide good for spots
+    - benzoyl peroxide is drying my face
+    - can i leave benzoyl peroxide on overnight
+    - what is benzoyl peroxide
+    - should i try benzoyl peroxide
+    - how often do i use benzoyl peroxide
+    - does benzoyl peroxide stain towels
+    - is 5 percent benzoyl peroxide too strong
+    - benzoyl peroxide wash or gel
+  answer: >-
+    Benzoyl peroxide reduces the bacteria behind red spots. The lowest strength, 2.5%, works about
+    as well as stronger ones with less irritation. Patch test, then use a thin layer or a wash every
+    other day, followed by moisturiser, with sunscreen by day. It bleaches fabric, so use white
+    towels and pillowcases. A pharmacist can check that it suits you.
+  subject_id: benzoyl-peroxide
+  skin_note_id: treatment
+
+- id: aha
+  question: What does glycolic acid do?
+  keywords: [glycolic, lactic, mandelic, acid]
+  phrasings:
+    - what is an aha
+    - how do i use lactic acid
+    - should i use a glycolic toner
+    - how often can i use glycolic acid
+    - is mandelic acid gentle
+    - should i use exfoliating acids
+    - are acids safe for my face
+    - glycolic acid on underarms
+    - what is glycolic acid
+    - is glycolic acid good
+    - what does lactic acid do
+    - how do i start using acids
+    - can teens use glycolic acid
+    - is lactic acid gentler than glycolic
+    - what are ahas for
+    - should i use an acid toner
+  answer: >-
+    Glycolic, lactic and mandelic acid are AHAs: they exfoliate by loosening dead cells on the
+    surface. They can irritate and make skin burn more easily in the sun, so I don't coach them at
+    18 or under. For smoother skin, use a gentle cleanser, moisturiser and daily sunscreen, and a
+    soft cloth once a week.
+  adult_answer: >-
+    AHAs exfoliate the surface, helping dullness, rough texture and marks. Glycolic acid is the
+    strongest; lactic and mandelic are gentler, and safer for sensitive or deep skin tones. Start
+    with 5 to 8% one night a week, building to two or three, then moisturise. Wear sunscreen daily,
+    since they increase sun sensitivity, and don't use one on the same night as retinol.
+  subject_id: strong-acid
+  is_suggested: false
+
+- id: aha-vs-bha
+  question: What's the difference between AHA and BHA?
+  keywords: [glycolic, salicylic, pha, acid]
+  phrasings:
+    - aha vs bha
+    - should i use aha or bha
+    - which exfoliating acid is right for me
+    - what is a pha
+    - aha bha pha explained
+    - aha or bha for my skin
+    - what are ahas and bhas
+    - whats better for me aha or bha
+    - explain the different acids
+    - what kinds of chemical exfoliants are there
+  answer: >-
+    AHAs, such as glycolic and lactic acid, exfoliate the surface and target dullness and dry
+    texture. BHA is salicylic acid, which gets into oily pores and suits blackheads. PHAs are the
+    mildest. At 18 or under, leave the AHAs; a gentle salicylic wash two or three times a week is
+    the most you need, with moisturiser and sunscreen.
+  adult_answer: >-
+    AHAs, such as glycolic and lactic acid, exfoliate the surface and suit dry, dull or uneven skin.
+    BHA is salicylic acid, which gets into pores and suits oily skin and blackheads. PHAs are the
+    mildest, for sensitive skin. Pick one, use it one to three nights a week, moisturise, and wear
+    sunscreen.
+  subject_id: exfoliation
+  is_suggested: false
+
+- id: peeling-solutions
+  question: Are at-home peeling solutions safe?
+  keywords: [peeling solution, '30', strong acid, percent]
+  phrasings:
+    - should i try the red peeling solution
+    - 30 percent aha mask
+    - strong acid mask from tiktok
+    - how long to leave a peeling solution on
+    - is a stronger percentage better
+  answer: >-
+    I'd skip them. High-strength acid solutions can burn the skin and leave dark marks, especially
+    on young, sensitive or deep-toned skin, and a higher percentage isn't a better result. Gentle
+    exfoliation once or twice a week, with moisturiser and daily sunscreen, gets you smoother skin
+    without the risk. If one ever burns, rinse it off at once with plenty of cool water.
+  subject_id: strong-acid
+  is_suggested: false
+
+- id: azelaic-acid
+  question: What does azelaic acid do?
+  keywords: [azelaic]
+  phrasings:
+    - how do i use azelaic acid
+    - is azelaic acid good for redness
+    - azelaic acid for marks
+    - azelaic acid tingles is that normal
+    - what is azelaic acid
+    - should i try azelaic acid
+    - is azelaic acid good for spots
+    - how often can i use azelaic acid
+  answer: >-
+    Azelaic acid is a fairly gentle ingredient that calms redness, helps keep pores clear and fades
+    marks left by spots, in every skin tone. A mild tingle at first is common. Patch test, then use
+    a thin layer every other day before moisturiser, with sunscreen in the morning, and allow two to
+    three months. A pharmacist can confirm that it suits you.
+  subject_id: azelaic-acid
+
+- id: ceramides
+  question: What are ceramides?
+  keywords: [ceramide]
+  phrasings:
+    - do i need ceramides
+    - what do ceramides do for skin
+    - is a ceramide cream good
+    - are ceramides ok for oily skin
+  answer: >-
+    Ceramides are fats that your skin makes to hold its barrier together, like mortar between
+    bricks. In a moisturiser they help keep water in and irritants out, so they're especially good
+    for dry, sensitive or over-exfoliated skin. They suit every age and skin type, can be used
+    morning and night, and mix safely with everything.
+  subject_id: moisturiser
+
+- id: peptides
+  question: Do peptides work?
+  keywords: [peptide, collagen]
+  phrasings:
+    - what are peptides in skincare
+    - are copper peptides worth it
+    - does collagen cream work
+    - is a peptide serum good
+    - can collagen be absorbed through skin
+  answer: >-
+    Peptides are small protein fragments that may modestly support collagen and firmness, though the
+    evidence is limited. They're gentle and hydrating, and go on before moisturiser. Collagen in a
+    cream is too large to sink in, so it only moisturises. Young skin needs neither, and at any age
+    daily sunscreen protects collagen far better.
+  subject_id: serum
+
+- id: bakuchiol
+  question: Is bakuchiol as good as retinol?
+  keywords: [bakuchiol, retinol]
+  phrasings:
+    - what is bakuchiol
+    - natural alternative to retinol
+    - what can i use instead of retinol
+    - gentler option than retinol
+  answer: >-
+    Bakuchiol is a plant extract sold as a gentle alternative to retinol. A few small studies
+    suggest it helps fine lines and tone with less irritation, but the evidence is much thinner.
+    Young skin doesn't need either one. Niacinamide is another gentle option for texture and marks,
+    and daily sunscreen does more than all of them.
+  subject_id: serum
+  is_suggested: false
+
+- id: soothing-ingredients
+  question: Which ingredients calm the skin?
+  keywords: [centella, cica, aloe, panthenol, oatmeal, green tea, soothing, calm, allantoin]
+  phrasings:
+    - what is centella
+    - is cica good
+    - is aloe vera good for my face
+    - what does panthenol do
+    - is oatmeal good for skin
+    - green tea in skincare
+    - soothing ingredients
+    - what is allantoin
+  answer: >-
+    Centella (cica), panthenol, colloidal oatmeal, allantoin, green tea and aloe vera all soothe
+    mild redness and irritation, and are gentle enough for daily use. Get them in a fragrance-free
+    moisturiser, since aloe gel alone is too light to keep skin hydrated. Patch test as with
+    anything new, and pause whatever caused the irritation.
+  subject_id: barrier
+
+- id: snail-mucin
+  question: Is snail mucin good for skin?
+  keywords: [snail, mucin, rice water, korean, k beauty]
+  phrasings:
+    - what does snail mucin do
+    - how do i use snail essence
+    - is rice water good for skin
+    - is korean skincare better
+    - are k beauty products worth it
+  answer: >-
+    Snail mucin, rice water and similar Korean skincare favourites are mainly hydrating. They can
+    leave skin soft and plump, but there's little evidence for bigger claims, and a moisturiser with
+    glycerin does much the same. If you enjoy one, apply it to damp skin before moisturiser. Patch
+    test first, especially with a dust mite or shellfish allergy.
+  subject_id: serum
+
+- id: tea-tree
+  question: Does tea tree oil help spots?
+  keywords: [tea tree, essential oil, lavender, sulfur]
+  phrasings:
+    - can i put tea tree oil straight on my face
+    - are essential oils safe on skin
+    - is lavender oil good for face
+    - how to dilute tea tree oil
+    - does sulfur help spots
+  answer: >-
+    Tea tree oil may help mild spots a little, but never use it, or any essential oil, undiluted:
+    they often irritate and can cause allergies. Choose a ready-made product with up to 5%, and
+    patch test. Sulphur is another mild option that dries spots. Salicylic acid and low-strength
+    benzoyl peroxide have better evidence.
+  subject_id: spots
+
+- id: fragrance
+  question: Is fragrance in skincare bad?
+  keywords: [fragrance, unscented, alcohol, scented, ingredient]
+  phrasings:
+    - why fragrance free
+    - is alcohol in skincare bad
+    - unscented vs fragrance free
+    - is perfume in face cream a problem
+    - what is alcohol denat
+    - which ingredients should i avoid
+  answer: >-
+    Fragrance, including essential oils, is one of the most common causes of irritation and skin
+    allergy, so fragrance-free is the safer choice, especially for sensitive skin. "Unscented" can
+    still contain masking fragrance. Alcohol denat high on the list can be drying, while cetyl and
+    cetearyl alcohol are moisturising and fine. If a scented product suits you, there's no need to
+    bin it.
+  subject_id: barrier
+
+- id: mark-fading-ingredients
+  question: What do alpha arbutin and tranexamic acid do?
+  keywords: [arbutin, tranexamic, kojic, liquorice]
+  phrasings:
+    - is kojic acid good for dark spots
+    - does arbutin fade marks
+    - what is tranexamic acid
+    - is liquorice extract good for skin
+    - turmeric soap for marks
+  answer: >-
+    Arbutin, tranexamic acid, kojic acid and liquorice extract are sold to fade individual dark
+    marks. They work slowly, kojic acid often irritates, and none should be used to change your
+    natural skin colour. Daily sunscreen with niacinamide is the gentler place to start, and it's
+    all I'd suggest for teenagers. Allow about three months.
+  subject_id: marks
+  is_suggested: false
+
+- id: mixing-ingredients
+  question: Which ingredients shouldn't be mixed?
+  keywords: [mix, clash, together, combine, cancel, same time, layer]
+  phrasings:
+    - what actives clash
+    - what skincare can i not use together
+    - which products dont go together
+    - can i mix my products
+    - is it ok to combine different brands
+    - bad skincare combinations
+    - what should never be used together
+    - which actives can i combine
+    - are there ingredients that cancel each other out
+    - what cant i layer
+    - can i use two actives at the same time
+    - what ingredients work well together
+  answer: >-
+    The simple rule is one strong active per routine. Don't layer two exfoliants, or benzoyl
+    peroxide with an acid or vitamin C, as the irritation adds up. Niacinamide, hyaluronic acid and
+    ceramides go with everything, and mixing brands is fine. Name any two ingredients and I'll tell
+    you how they get on.
+  adult_note: >-
+    Keep retinol apart from exfoliating acids and benzoyl peroxide by using them on different
+    nights.
+  subject_id: new-product
+
+- id: purging
+  question: Is my skin purging or breaking out?
+  keywords: [purge, new, worse, product, start, since]
+  phrasings:
+    - what is purging
+    - how long does purging last
+    - new product is giving me spots
+    - my skin got worse after starting a routine
+    - is it normal to break out from a new moisturiser
+    - should i stop a product that breaks me out
+    - does skin get worse before it gets better
+    - how can i tell purging from a breakout
+    - is skin purging real
+    - i got more spots since i changed products
+    - my new cleanser is breaking me out
+    - breaking out after starting a new serum
+    - why is my skin worse since i began the plan
+    - should i push through the purge
+    - more pimples after starting skincare
+  answer: >-
+    Purging only happens with ingredients that speed up skin renewal, such as exfoliating acids. It
+    shows up where you usually get spots and settles within four to six weeks. Breakouts in new
+    places, from a plain moisturiser or cleanser, or with itching and stinging, mean the product
+    doesn't suit you. In that case stop it and go back to basics for two weeks.
+  subject_id: new-product
+
+- id: diy-remedies
+  question: Do home remedies like lemon juice work?
+  keywords:
+    - lemon
+    - baking soda
+    - vinegar
+    - diy
+    - honey
+    - turmeric
+    - egg
+    - garlic
+    - kitchen
+    - banana
+    - potato
+    - homemade
+    - home remedy
+    - yoghurt
+    - cinnamon
+    - at home
+  phrasings:
+    - can i put lemon on my face
+    - is baking soda good for skin
+    - apple cider vinegar as toner
+    - diy face mask recipe
+    - is honey good for my face
+    - turmeric mask benefits
+    - egg white mask
+    - can i put garlic on a spot
+    - kitchen ingredients for skincare
+    - does rubbing banana peel or potato on skin work
+    - homemade yoghurt mask
+    - is lemon juice good for skin
+    - can lemon fade marks
+    - are homemade masks safe
+    - natural home remedies for spots
+    - does honey help acne
+    - should i use baking soda as a scrub
+    - is apple cider vinegar good for acne
+    - what can i make at home for my face
+    - cinnamon mask good or bad
+    - does turmeric help skin
+  answer: >-
+    Mostly not, and some do harm. Lemon juice, vinegar, baking soda, garlic and cinnamon irritate
+    the skin and can burn it, and lemon plus sunlight can leave dark marks. Turmeric stains. If
+    you'd like a homemade mask, plain honey, yoghurt or ground oats for ten minutes is gentle; patch
+    test first. A basic cleanser and moisturiser will do more.
+  subject_id: spots
+
+- id: led-masks
+  question: Do LED masks work?
+  keywords: [led, red light, blue light, microcurrent, gadget, wand, device]
+  phrasings:
+    - is red light therapy worth it
+    - blue light mask for spots
+    - are microcurrent devices any good
+    - should i buy a skincare gadget
+    - high frequency wand
+    - do face toning devices work
+  answer: >-
+    The evidence is modest. Red and blue LED light may slightly help fine lines or mild spots after
+    months of regular use, and any lift from microcurrent is small and temporary. Home devices are
+    weak and expensive, and nobody needs one, least of all teenagers. If you try one, protect your
+    eyes and follow its instructions. Sunscreen and a steady routine do more.
+  subject_id: mask
+
+- id: dermaroller
+  question: Should I use a dermaroller at home?
+  keywords: [dermaroller, derma, needle roller]
+  phrasings:
+    - is derma rolling safe
+    - derma stamp for beard growth
+    - does a needle roller work on marks
+    - what size dermaroller
+  answer: >-
+    I wouldn't. Home dermarollers are hard to keep sterile, and they can tear the skin, spread spots
+    and leave marks or infection, while the evidence for shallow home needles is weak. For texture
+    and marks, daily sunscreen, moisturiser and time are safer, and beard growth is mostly down to
+    genetics and age.
+  is_suggested: false

@@ -1,0 +1,591 @@
+- id: sleep-skin
+  question: Does sleep affect my skin?
+  keywords: [sleep, staying up, nap, bed, hours]
+  phrasings:
+    - how many hours of sleep do i need
+    - is beauty sleep real
+    - does staying up late cause spots
+    - is 6 hours of sleep enough
+    - does lack of sleep make you look worse
+    - why is sleep in my plan
+    - do naps help
+    - how much sleep do i need for good skin
+    - is sleep important for skin
+    - can not sleeping cause breakouts
+    - will more sleep improve my face
+    - how long should a teenager sleep
+    - what time should i go to bed
+    - i only get five hours a night is that bad for my skin
+    - how does sleep help a glow up
+  answer: >-
+    Yes. Skin repairs itself overnight, and short sleep shows as dullness, puffiness and darker
+    circles, and can worsen spots. Teenagers need 8 to 10 hours a night, and adults 7 to 9. A
+    regular bedtime matters as much as the total, and a short nap can help after one bad night.
+  subject_id: sleep
+
+- id: sleep-better
+  question: How can I sleep better?
+  keywords: [sleep, bed, scrolling, winding down, wake]
+  phrasings:
+    - i cant fall asleep
+    - how to fix my sleep schedule
+    - i stay up scrolling on my phone
+    - how to get to bed earlier
+    - tips for winding down at night
+    - how to wake up earlier
+    - tips for better sleep
+    - how do i fall asleep faster
+    - my sleep schedule is a mess
+    - i go to bed too late
+    - how to stop using my phone at night
+    - i keep waking up in the night
+    - how do i get more sleep
+    - what is a good wind down before bed
+  answer: >-
+    Get up at the same time every day and see daylight early. Avoid caffeine after lunch, put
+    screens away 30 to 60 minutes before bed, and keep your room cool and dark. Your night routine
+    makes a good wind-down cue. Shift your bedtime by 15 minutes at a time, and talk to a doctor if
+    poor sleep goes on for weeks.
+  subject_id: sleep
+  exercise_ids: [evening-unwind]
+
+- id: sleep-position
+  question: Does my sleeping position affect my face?
+  keywords: [position, side, back, stomach, pillow, face down, sleep lines]
+  phrasings:
+    - is sleeping on my side bad for my face
+    - should i sleep on my back
+    - does side sleeping cause asymmetry
+    - i wake up with pillow creases
+    - is sleeping on your stomach bad for skin
+    - should i sleep without a pillow
+    - whats the best position to sleep in for your face
+    - does sleeping face down cause wrinkles
+    - is back sleeping better for skin
+    - does sleeping on one side make your face lopsided
+    - how to avoid sleep lines
+  answer: >-
+    Only a little. Sleeping on your side or front can leave temporary creases and puffiness, but
+    there's no good evidence that it makes a face noticeably uneven. Lying on your back with your
+    head slightly raised helps morning puffiness. Good sleep matters more than position, so choose
+    what's comfortable and keep your pillowcase clean.
+  subject_id: sleep
+
+- id: stress
+  question: Can stress affect my skin?
+  keywords: [stress, exam, deadline]
+  phrasings:
+    - i break out during exams
+    - does stress cause spots
+    - stress pimples
+    - my skin gets bad when im stressed
+    - work is stressful and it shows on my face
+    - skincare during exam season
+    - does stress make you break out
+    - why do i get spots when im stressed
+    - how do i stop stress breakouts
+    - exam stress is ruining my skin
+    - is my skin bad because of stress
+    - how does stress show on your face
+    - deadlines are wrecking my skin
+  answer: >-
+    Yes. Stress hormones increase oil and inflammation, and stress also disturbs sleep and
+    encourages picking, so breakouts around exams or deadlines are common. Keep your routine simple
+    and don't add new products. Protect your sleep, take short walks, and try a minute of slow
+    breathing. Skin usually settles when the pressure does.
+  subject_id: stress
+
+- id: relaxing
+  question: How can I manage everyday stress?
+  keywords:
+    - stress
+    - breathing
+    - relax
+    - calm down
+    - meditation
+    - self care
+    - unwind
+    - cortisol
+    - chill
+    - calmer
+  phrasings:
+    - give me a breathing exercise
+    - how to relax
+    - quick way to calm down
+    - does meditation help
+    - self care ideas
+    - how to unwind after school
+    - how do i de stress
+    - ways to reduce stress
+    - im a bit stressed today
+    - how to lower cortisol
+    - help me chill out
+    - what can i do to feel calmer
+  answer: >-
+    Try this now: breathe in through your nose for four counts and out for six, for one minute,
+    letting your jaw and shoulders drop. Day to day, a walk outside, regular sleep, breaks from your
+    phone and time with people you like all lower stress. If it feels like too much, talk to someone
+    you trust.
+  subject_id: stress
+  exercise_ids: [evening-unwind, jawline-sweep]
+
+- id: water
+  question: Does drinking water clear your skin?
+  keywords: [water, hydration, drink, glasses a day, litres]
+  phrasings:
+    - how much water should i drink
+    - does hydration help skin
+    - will more water get rid of spots
+    - how many glasses a day
+    - i forget to drink water
+    - does lemon water help skin
+    - should i drink a gallon a day
+    - is water good for your skin
+    - how many litres of water a day
+    - does drinking more water help acne
+    - will water make my skin glow
+    - am i drinking enough water
+    - does being dehydrated affect your face
+    - how to drink more water
+    - is two litres enough
+  answer: >-
+    Staying hydrated is good for you, but extra water doesn't clear spots or fix dry skin;
+    moisturiser does more for that. About six to eight glasses of fluid a day suits most people,
+    with more in heat or after sport. Go by thirst, keep a bottle nearby, and don't force large
+    amounts.
+  subject_id: water
+
+- id: food-skin
+  question: Does what I eat affect my skin?
+  keywords: [food, eat, diet, fruit, vegetable, snacks]
+  phrasings:
+    - best foods for clear skin
+    - what should i eat for glowing skin
+    - is there a diet for acne
+    - which foods cause breakouts
+    - do fruit and vegetables help skin
+    - what foods should i avoid for my skin
+    - does protein help skin
+    - what foods are good for skin
+    - does diet matter for skin
+    - what should i eat to get clear skin
+    - can food cause acne
+    - does eating healthy improve your skin
+    - what snacks are good for my skin
+    - which foods are bad for your face
+    - what to eat for a glow up
+  answer: >-
+    A little, but less than hormones and genes do. No single food causes or cures spots, and you
+    don't need a special diet or to cut anything out. Regular, varied meals, with fruit, vegetables,
+    protein and healthy fats, give skin what it needs. If you suspect a particular food, talk to a
+    doctor or dietitian before changing how you eat.
+  subject_id: food
+
+- id: food-myths
+  question: Do chocolate, sugar or dairy cause spots?
+  keywords:
+    - chocolate
+    - sugar
+    - dairy
+    - milk
+    - greasy food
+    - junk food
+    - fizzy
+    - whey
+    - pizza
+    - gluten
+    - spicy
+    - cheese
+    - fast food
+    - crisps
+    - sweets
+    - fried
+    - soda
+    - protein shake
+  phrasings:
+    - does milk give you acne
+    - does greasy food cause pimples
+    - is sugar bad for skin
+    - should i cut out dairy for my skin
+    - does junk food make you break out
+    - do fizzy drinks cause spots
+    - does whey protein cause acne
+    - is pizza bad for my skin
+    - does gluten or spicy food affect skin
+    - does chocolate cause acne
+    - is dairy bad for your skin
+    - does sugar give you pimples
+    - can milk make you break out
+    - do crisps and sweets cause spots
+    - is fried food bad for skin
+    - does soda cause acne
+    - do protein shakes cause spots
+    - is it a myth that chocolate causes breakouts
+  answer: >-
+    The evidence is weak and mixed. Some studies link a lot of sugar, skimmed milk or whey protein
+    with more spots in some people, while chocolate and greasy food are mostly blamed unfairly.
+    Hormones and genes matter far more, so there's no need to cut foods out. Eat regular, balanced
+    meals, and ask a doctor first if you suspect a pattern.
+  subject_id: food
+  is_suggested: false
+
+- id: salt
+  question: Does salt make my face puffy?
+  keywords: [salt, sodium, takeaway, ramen, salty, noodles, food]
+  phrasings:
+    - face is bloated after a takeaway
+    - does sodium cause face bloat
+    - puffy after eating ramen late
+    - do salty snacks cause water retention
+    - does salty food cause puffiness
+    - why is my face puffy after crisps or noodles
+    - will less salt debloat my face
+    - which foods make your face puffy
+  answer: >-
+    It can. A very salty meal, especially late at night, makes the body hold extra water, so your
+    face may look puffy the next morning. It's harmless and passes within hours, so there's no need
+    to restrict what you eat. Drink water as usual, move around, and try a cool compress and a light
+    massage.
+  subject_id: puffiness
+  exercise_ids: [under-eye-glide]
+
+- id: caffeine
+  question: Is coffee bad for my skin?
+  keywords: [coffee, caffeine, energy drink, tea, matcha]
+  phrasings:
+    - does caffeine cause spots
+    - are energy drinks bad for skin
+    - does green tea help skin
+    - does coffee dehydrate your face
+    - is spearmint tea good for skin
+    - does coffee cause acne
+    - is caffeine bad for skin
+    - can i still drink coffee
+    - is matcha good for skin
+    - does tea affect my skin
+  answer: >-
+    In moderation, coffee and tea don't harm or dehydrate your skin, and no tea is proven to clear
+    it. The main effect of caffeine is on sleep, which does show on your face, so keep it to the
+    first half of the day. Energy drinks are very high in caffeine and aren't recommended for
+    teenagers.
+  subject_id: sleep
+
+- id: supplements
+  question: Do skin supplements work?
+  keywords:
+    - supplement
+    - collagen
+    - biotin
+    - vitamin
+    - zinc
+    - gummies
+    - fish oil
+    - probiotic
+    - creatine
+    - omega
+    - multivitamin
+  phrasings:
+    - should i take collagen
+    - does biotin help skin and hair
+    - what vitamins are good for skin
+    - is zinc good for spots
+    - are hair and skin gummies worth it
+    - does fish oil help skin
+    - do probiotics clear skin
+    - does creatine affect my face
+    - should i take vitamins for my skin
+    - do collagen supplements work
+    - what supplements help acne
+    - is biotin worth taking
+    - does drinking collagen do anything
+    - do i need a multivitamin
+    - which vitamins help you glow
+  answer: >-
+    Most people don't need them. The evidence for collagen, biotin and skin gummies is weak, and
+    high doses of some vitamins and minerals can do harm. Regular, varied meals cover what skin
+    needs, and sunscreen protects collagen better than any powder. Check with a pharmacist or doctor
+    before taking a supplement, especially if you're under 18.
+  subject_id: food
+
+- id: detox
+  question: Can you detox your skin?
+  keywords: [detox, juice, chlorophyll, toxin, gut]
+  phrasings:
+    - do detox drinks clear skin
+    - does celery juice help skin
+    - is chlorophyll water good for acne
+    - are toxins causing my spots
+    - does gut health affect skin
+  answer: >-
+    No. Spots aren't toxins leaving the body, and your liver and kidneys already do the detoxing.
+    There's no good evidence that juices, teas or chlorophyll water clear skin, and research on gut
+    health is still early. Regular meals, sleep and a gentle, steady routine are what help.
+  subject_id: food
+  is_suggested: false
+
+- id: weight
+  question: Can you help me change my weight?
+  keywords: [weight, diet, calories, abs, bulk, body fat, keto, lean, pounds]
+  phrasings:
+    - how do i lose weight
+    - give me a diet plan
+    - how many calories should i eat
+    - how to get abs
+    - how to bulk up
+    - should i lose weight for a better jawline
+    - what body fat do i need for a jawline
+    - how can i lose a few pounds
+    - whats the best way to get lean
+    - will losing weight change my face
+    - how do i gain weight
+    - should i try keto
+  answer: >-
+    I don't give weight, calorie or diet advice, because what's healthy depends on your age, growth
+    and health, and a doctor or dietitian is the right person to ask. You don't need to change your
+    weight to look after your face. I can help with sleep, posture, puffiness and skincare, which
+    all make a visible difference.
+  is_suggested: false
+
+- id: exercise-skin
+  question: Is exercise good for my skin?
+  keywords: [exercise, workout, running, gym, walking, cardio, jogging, sport]
+  phrasings:
+    - does working out help your face
+    - does running improve skin
+    - how much exercise should i do
+    - will going to the gym help me glow up
+    - does walking outside help my skin
+    - does exercise give you better skin
+    - is cardio good for your face
+    - can working out clear acne
+    - does lifting weights change your face
+    - is sport good for skin
+    - does jogging make skin glow
+  answer: >-
+    Yes. Moving boosts circulation, lowers stress and improves sleep, all of which show in your
+    skin. Teenagers do well with about an hour of activity a day, and adults with 150 minutes a
+    week; walking, dancing and sport all count. Wear sunscreen outdoors, and wash off sweat
+    afterwards.
+  subject_id: habits
+
+- id: smoking
+  question: Does smoking or vaping affect my skin?
+  keywords: [smoking, vaping, nicotine, cigarette, weed]
+  phrasings:
+    - is vaping bad for your face
+    - does nicotine cause spots
+    - will my skin improve if i quit smoking
+    - do cigarettes age you
+    - does weed affect skin
+    - does vaping cause acne
+    - what does smoking do to your skin
+    - can vapes give you wrinkles
+    - is smoking making my skin dull
+  answer: >-
+    Yes. Nicotine narrows blood vessels and slows healing, and smoke breaks down collagen, so skin
+    gets duller and drier and lines come earlier. Vaping is less studied, but usually delivers
+    nicotine too. Skin starts to look brighter within weeks of stopping, and a pharmacist, doctor or
+    school nurse can help you quit without judgement.
+  is_suggested: false
+
+- id: alcohol
+  question: Does alcohol affect my skin?
+  keywords: [alcohol, drinking, hangover, wine, beer, night out, booze]
+  phrasings:
+    - does drinking make your face puffy
+    - hangover face
+    - is wine or beer bad for skin
+    - skin looks awful after a night out
+    - is alcohol bad for your skin
+    - does drinking cause breakouts
+    - why is my face puffy after drinking
+    - does booze age your skin
+  answer: >-
+    Yes. Alcohol dehydrates you, disturbs sleep and widens blood vessels, so skin looks puffy, dull
+    or red the next day. For teenagers, not drinking is the healthy choice. Water, sleep,
+    moisturiser and a cool compress help a tired face recover.
+  adult_answer: >-
+    Yes. Alcohol dehydrates you, disturbs sleep and widens blood vessels, so skin looks puffy, dull
+    or red the next day. Drinking less, with water in between, makes a visible difference within
+    weeks. Afterwards, cleanse before bed, moisturise, and use a cool compress in the morning.
+  subject_id: puffiness
+  is_suggested: false
+
+- id: consistency
+  question: How do I stay consistent?
+  keywords:
+    - consistent
+    - forget
+    - habit
+    - stick
+    - remember
+    - disciplined
+    - fall off
+    - on track
+    - keep going
+    - keep skipping
+    - give up
+  phrasings:
+    - i keep forgetting my routine
+    - how to build a skincare habit
+    - i always fall off after a few days
+    - how do i stick with it
+    - tips to remember my night routine
+    - how to be more disciplined
+    - how long does it take to form a habit
+    - how can i stick to my routine
+    - i struggle to be consistent
+    - i keep skipping my skincare
+    - how do i remember to do my routine
+    - how to make it a habit
+    - i start routines and never keep them up
+    - how do i keep going for 30 days
+    - tips for staying on track
+    - i always forget sunscreen
+    - how do i stop being lazy about my routine
+  answer: >-
+    Make it small and tie it to something you already do: keep your products next to your
+    toothbrush, and do your routine straight after brushing. Turn on morning and night reminders in
+    Settings, and tick each task as you go. On hard days, do just one step. A habit takes a couple
+    of months to feel automatic, and one missed day doesn't undo it.
+  subject_id: habits
+
+- id: motivation
+  question: I've lost motivation. Any tips?
+  keywords:
+    - motivation
+    - quit
+    - bothered
+    - worth it
+    - bored
+    - pep talk
+    - discouraged
+    - give up
+    - encouragement
+    - chore
+    - interest
+    - not feel
+  phrasings:
+    - i feel like quitting the plan
+    - motivate me
+    - i cant be bothered with my routine
+    - is this even worth it
+    - im bored of the routine
+    - give me a pep talk
+    - feeling discouraged by slow progress
+    - how do i stay motivated
+    - i dont feel like doing my routine today
+    - i want to give up on this plan
+    - i have no motivation
+    - whats the point of doing all these tasks
+    - i need some encouragement
+    - im losing interest
+    - the plan feels like a chore
+  answer: >-
+    That's normal, especially in the middle weeks, when the effort is real and the results are still
+    small. Don't wait to feel motivated: pick one small task, such as washing your face, and tick it
+    off today. Skin changes over six to eight weeks, so what you've done so far counts. Being
+    consistent most days beats being perfect.
+  subject_id: habits
+
+- id: missed-day
+  question: I missed a day. What now?
+  keywords:
+    - miss
+    - skip
+    - forgot
+    - behind
+    - start over
+    - havent done
+    - catch up
+    - ruined
+    - didnt do routine
+    - didnt do anything
+  phrasings:
+    - i skipped my routine last night
+    - forgot to do my tasks yesterday
+    - i missed a few days do i start over
+    - does one missed night ruin my progress
+    - fell behind on the plan
+    - should i double up after missing a day
+    - i havent done anything for a week
+    - forgot to wash my face before bed
+    - what happens if i miss a day
+    - is it bad to skip a day
+    - i missed two days of my plan
+    - i didnt do my routine yesterday
+    - can i catch up on missed tasks
+    - i fell off for a while how do i get back on track
+    - is it ok to skip one night
+    - i was ill and missed a week
+    - have i ruined my progress
+  answer: >-
+    Just carry on with today: one missed day, or even a few, won't undo your progress, and there's
+    no need to start over or double up on products. If you did yesterday's tasks but forgot to tick
+    them, you still can, on the Today tab. A streak may reset, but the habit you've built stays with
+    you.
+  subject_id: habits
+
+- id: confidence
+  question: How can I feel more confident?
+  keywords:
+    - confident
+    - confidence
+    - comfortable
+    - body language
+    - awkward
+    - carry myself
+    - shy
+    - self esteem
+  phrasings:
+    - how to build self confidence
+    - how to be comfortable without makeup
+    - how to carry myself better
+    - body language tips
+    - how to stop feeling awkward in front of people
+    - how do i get more confidence
+    - tips to feel better about myself
+    - how to look confident
+    - how can i be less shy
+    - how to boost my self esteem
+  answer: >-
+    Confidence grows from what you do more than from how you look. Keep small promises to yourself,
+    stand tall, and put your attention on the people around you; they notice your skin far less than
+    you do. Talk to yourself as you would to a friend, and spend time with people who leave you
+    feeling good.
+  subject_id: habits
+
+- id: social-media
+  question: Is the perfect skin online real?
+  keywords:
+    - online
+    - influencer
+    - tiktok
+    - celebrities
+    - trend
+    - filter
+    - instagram
+    - insta
+    - perfect skin
+    - flawless
+    - social media
+  phrasings:
+    - why do influencers have no pores
+    - can i trust skincare advice on tiktok
+    - are before and after videos fake
+    - how do celebrities have flawless skin
+    - how to tell if a trend is safe
+    - do filters change how skin looks
+    - why does everyone online have perfect skin
+    - is tiktok skincare advice reliable
+    - should i follow skincare trends
+    - are influencers skin real
+    - is flawless skin realistic
+    - do models really have no texture
+    - is perfect skin possible
+  answer: >-
+    Mostly not. Filters, lighting, make-up and editing remove the pores and texture that everyone
+    has, and many recommendations are paid adverts. Be wary of any trend that promises overnight
+    results, hurts, or uses kitchen or strong ingredients. Check it against a health service or
+    dermatology association, and unfollow accounts that make you feel worse.
+  subject_id: habits

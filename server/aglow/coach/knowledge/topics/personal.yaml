@@ -1,0 +1,472 @@
+- id: my-tasks-today
+  question: What's left today?
+  keywords: [today, task, left, checklist, list, done, unticked, what else]
+  phrasings:
+    - what do i have to do today
+    - what are my tasks
+    - whats on my checklist
+    - have i finished everything today
+    - how many tasks do i have left
+    - what have i done so far today
+    - what is my routine today
+    - anything left to do
+    - what should i do today
+    - what is next on my list
+    - whats my plan for today
+    - remaining tasks
+    - am i done for the day
+    - what do i still need to do today
+    - what tasks are left
+    - show me todays tasks
+    - whats on today
+    - what have i not done yet
+    - what is on my to do list today
+    - did i miss anything today
+    - what are todays steps
+    - whats still unticked
+    - read me my checklist
+    - what else do i have to do
+    - what do i have left
+  answer: >-
+    You don't have an active plan yet, so there's no checklist today. Take a scan, then tap "Build
+    my 30-day plan". Until then, the basics are cleanser, moisturiser and sunscreen in the morning,
+    and cleanser and moisturiser at night.
+  subject_id: plan
+
+- id: my-tasks-night
+  question: What's left tonight?
+  keywords: [tonight, night, bed]
+  phrasings:
+    - what do i need to do tonight
+    - what are my night tasks
+    - whats on my evening checklist
+    - what do i still have to do before bed
+    - have i done my night routine
+    - what is my night routine
+    - tonights tasks
+    - anything left this evening
+    - remind me of my routine for tonight
+    - what do i have left tonight
+    - whats on for tonight
+    - what should i do tonight
+    - show me tonights routine
+    - which night tasks are left
+    - what is left in my night routine
+    - what are my steps this evening
+    - is there anything left before bed
+    - what do i still need to do this evening
+    - whats my routine tonight
+  answer: >-
+    You don't have an active plan yet, so there's no checklist tonight. A good night routine is to
+    cleanse, then moisturise. For your own checklist, take a scan and tap "Build my 30-day plan".
+  subject_id: plan
+
+- id: my-tasks-morning
+  question: What's left this morning?
+  keywords: [morning]
+  phrasings:
+    - what do i need to do this morning
+    - what are my morning tasks
+    - whats on my morning checklist
+    - have i done my morning routine
+    - what is my morning routine
+    - did i finish everything this morning
+    - remind me of my morning steps
+    - what do i have left this morning
+    - whats on for this morning
+    - what should i do this morning
+    - show me this mornings routine
+    - which morning tasks are left
+    - what is left in my morning routine
+    - what are my steps this morning
+    - whats my routine this morning
+  answer: >-
+    You don't have an active plan yet, so there's no checklist this morning. A good morning routine
+    is cleanser, moisturiser, then sunscreen. For your own checklist, take a scan and tap "Build my
+    30-day plan".
+  subject_id: plan
+
+- id: my-plan-day
+  question: What day am I on?
+  keywords: [day, plan, halfway, far along]
+  phrasings:
+    - which day of my plan is it
+    - how far into the plan am i
+    - how many days are left
+    - when does my plan end
+    - how many days have i done
+    - where am i in my 30 days
+    - how long until i finish my plan
+    - am i halfway yet
+    - what day of my plan am i on
+    - which day am i up to
+    - what plan day is it today
+    - how far along am i
+    - how many more days to go
+    - what day is it in my plan
+    - how much of the plan is left
+    - what day number am i on
+  answer: >-
+    You haven't started a plan yet. Take a scan, then tap "Build my 30-day plan", and that day
+    becomes day 1.
+  subject_id: plan
+
+- id: my-plan-week
+  question: What's this week's focus?
+  keywords: [week]
+  phrasings:
+    - what week am i on
+    - what am i working on this week
+    - what is the theme of this week
+    - what should i be doing this week
+    - my goals for the week
+    - which week of the plan am i in
+    - what does my plan say this week
+    - which week am i in
+    - whats my focus this week
+    - what is this week about
+    - what are this weeks actions
+    - what do i need to do this week
+    - tell me about my current week
+    - what is the plan for this week
+    - what should i focus on this week
+  answer: >-
+    You haven't started a plan yet. Take a scan, then tap "Build my 30-day plan": each of its four
+    weeks has its own focus and actions.
+  subject_id: plan
+
+- id: my-exercise
+  question: What's today's exercise?
+  keywords: [exercise, face yoga]
+  phrasings:
+    - which face yoga do i have today
+    - start my exercise
+    - what is my yoga for today
+    - have i done my face yoga today
+    - open todays face exercise
+    - which exercise is in my plan
+    - what face yoga should i do today
+    - what exercise do i have today
+    - which exercise is on today
+    - whats todays face yoga
+    - what is my exercise
+    - what is todays yoga
+    - which exercise should i do today
+  answer: >-
+    You don't have an active plan yet, so no exercise is set for today. You can still try this free
+    face yoga exercise, which takes just a few gentle minutes.
+  subject_id: face-yoga
+  exercise_ids: [cheek-lift]
+
+- id: my-scores
+  question: What are my scores?
+  keywords: [score, scan, result, numbers, clarity, potential]
+  phrasings:
+    - what did i get on my last scan
+    - what is my score
+    - show my results
+    - what is my potential score
+    - whats my skin clarity score
+    - what is my jawline score
+    - what was my symmetry score
+    - explain my scan results
+    - how did i do on my scan
+    - tell me my latest numbers
+    - when was my last scan
+    - what was my score
+    - what did my scan say
+    - tell me my scores
+    - what were my results
+    - what is my latest score
+    - what did i score
+    - summarise my last scan
+    - how was my scan
+    - what is my current score
+    - what did i get for symmetry
+    - what did i score for jawline
+    - how is my skin clarity
+    - whats my overall score
+  answer: >-
+    You haven't got a finished scan yet. Take one from the Today tab and I can talk you through your
+    skin clarity, jawline, symmetry and potential scores.
+  subject_id: scan
+
+- id: my-lowest-score
+  question: What's my lowest score?
+  keywords: [lowest, score, worst, weak point]
+  phrasings:
+    - which score is my worst
+    - what is my weakest area
+    - where did i score lowest
+    - which of my scores needs the most work
+    - what did i do worst on
+    - what is dragging my score down
+    - what was my lowest score
+    - what is my worst score
+    - which area scored the lowest
+    - what is my weak point
+    - which metric is lowest for me
+    - whats my worst area
+    - what was the weakest part of my scan
+  answer: >-
+    You haven't got a finished scan yet, so there are no scores to compare. Take one from the Today
+    tab and I'll show you where your habits can help most.
+  subject_id: scan
+  is_suggested: false
+
+- id: my-highest-score
+  question: What's my highest score?
+  keywords: [highest, score, feature, strongest, strong point, best area]
+  phrasings:
+    - which score is my best
+    - what is my strongest area
+    - where did i score highest
+    - what is my best feature
+    - what did i do best on
+    - my top score
+    - what was my highest score
+    - what is my best score
+    - which area scored the highest
+    - what is my strong point
+    - which metric is highest for me
+    - whats my best area
+    - what was the strongest part of my scan
+  answer: >-
+    You haven't got a finished scan yet, so there are no scores to compare. Take one from the Today
+    tab and I'll tell you where you scored highest.
+  subject_id: scan
+
+- id: my-progress
+  question: Have I improved?
+  keywords: [improve, progress, score, scan, since, better, gone up]
+  phrasings:
+    - did my score go up
+    - am i making progress
+    - how does my last scan compare with the one before
+    - has my skin got better since my last scan
+    - how much have my scores changed
+    - how am i doing
+    - is my jawline improving
+    - any change since last time
+    - did i get better or worse
+    - have my scores improved
+    - did i improve since my last scan
+    - is my skin getting better
+    - hows my progress
+    - did my score change
+    - am i improving
+    - compare my last two scans
+    - has my skin clarity gone up
+    - is the plan working for me
+    - what changed since my previous scan
+    - did my score go up or down
+  answer: >-
+    I need two finished scans to tell. Take one now and another in a week or so, in the same light,
+    and I'll compare them for you.
+  subject_id: scan
+
+- id: my-focus
+  question: What should I focus on?
+  keywords:
+    - focus
+    - work on
+    - improve
+    - priority
+    - score
+    - help me most
+    - potential
+    - scan
+    - goal
+    - prioritise
+    - attention
+    - results
+  phrasings:
+    - what should i work on first
+    - what are my improvement areas
+    - what did my scan say to improve
+    - how can i improve my score
+    - what is my top priority
+    - what would help me most
+    - how do i raise my potential
+    - what do i need to improve
+    - give me advice based on my scan
+    - what are my goals
+    - what should i improve
+    - where should i focus
+    - what do i need to work on
+    - which area needs the most attention
+    - what should i prioritise
+    - what did the scan recommend
+    - how do i get a higher score
+    - what can i do to increase my scores
+    - what are my areas to improve
+    - based on my results what should i do
+    - what is the main thing i should change
+  answer: >-
+    Take a scan from the Today tab and I'll tell you which areas to focus on. Until then, the habits
+    that help almost everyone are gentle cleansing, moisturiser, daily sunscreen and regular sleep.
+  subject_id: plan
+
+- id: my-skin-type
+  question: What's my skin type?
+  keywords: [skin type]
+  phrasings:
+    - which skin type did i choose
+    - what routine suits my skin type
+    - what should i use for my skin type
+    - what skin type do i have on my profile
+    - what skin type am i
+    - what is my skin type again
+    - remind me of my skin type
+    - which products suit my skin type
+    - whats best for my skin type
+  answer: >-
+    Your profile doesn't have a skin type yet. To find it, wash with a gentle cleanser and wait an
+    hour: shine all over is oily, tightness is dry, a shiny T-zone alone is combination, and
+    comfortable is normal. You can save it in Settings.
+  subject_id: routine
+  skin_note_id: routine
+
+- id: my-face-shape
+  question: What's my face shape?
+  keywords: [face shape, shape, oval]
+  phrasings:
+    - what shape is my face
+    - how do i find my face shape
+    - what does my face shape mean
+    - is my face round or oval
+    - what are the different face shapes
+    - what suits my face shape
+    - what is a diamond face shape
+    - tell me about heart shaped faces
+    - what face shape am i
+    - which face shape did the scan give me
+    - what is the shape of my face
+    - do i have a round face
+    - how can i tell my face shape
+    - remind me of my face shape
+    - what does an oval face mean
+    - what suits a square face
+    - what looks good with my face shape
+  answer: >-
+    A scan works out your face shape from its proportions: oval, round, square, heart, oblong,
+    diamond or triangle. To estimate it yourself, pull your hair back and compare the widths of your
+    forehead, cheekbones and jaw with the length of your face. No shape is better than another; it's
+    just a guide for hair and glasses.
+
+- id: hair-by-face-shape
+  question: Which hairstyle suits my face shape?
+  keywords: [haircut, hair, buzz, bob, cut]
+  phrasings:
+    - best haircut for a round face
+    - what haircut should i get
+    - hairstyles for a square face
+    - what hair suits an oval face
+    - haircut for a long face
+    - would short hair suit me
+    - should i get a buzz cut
+    - good cut for a heart shaped face
+    - what hairstyle would look good on me
+    - would a bob suit my face
+    - what haircut suits me
+    - what hairstyle is best for my face shape
+    - which haircut for an oval face
+    - i have a round face what hair should i get
+    - mens haircut for a square face
+    - what hair length suits me
+    - hairstyle ideas
+    - what cut would flatter my face
+    - should i cut my hair short
+    - haircuts for a diamond face
+    - would a fringe suit my face shape
+    - how should i wear my hair
+    - what haircut makes your jaw look better
+  answer: >-
+    A haircut works by balance. Height on top or long layers lengthen a round face, soft layers and
+    texture ease a square jaw, a fringe and side volume shorten a long face, and chin-length
+    fullness balances a heart shape; oval suits most styles. Take a scan or tell me your face shape
+    and I'll be specific.
+  subject_id: hair
+
+- id: glasses-by-face-shape
+  question: Which glasses suit my face shape?
+  keywords: [glasses, frames]
+  phrasings:
+    - best frames for a round face
+    - what sunglasses should i get
+    - glasses for a square face
+    - how to choose glasses frames
+    - what specs look good on an oval face
+    - would round glasses suit me
+    - what glasses suit me
+    - what frames should i get for my face shape
+    - i have a round face which glasses
+    - what shape sunglasses for a heart shaped face
+    - im getting new glasses what style
+    - which frames flatter a long face
+  answer: >-
+    Choose frames that contrast with your face: angular or rectangular glasses for a round face,
+    round or oval ones for a square face, deep frames for a long face, and light or rimless ones for
+    a heart shape. They should be about as wide as your face. Take a scan or tell me your face shape
+    and I'll be specific.
+
+- id: beard-by-face-shape
+  question: Which beard style suits my face shape?
+  keywords: [beard, goatee]
+  phrasings:
+    - best beard for a round face
+    - should i grow a beard
+    - would a goatee suit me
+    - can a beard make my jaw look better
+    - facial hair style for a square face
+    - stubble or clean shaven
+    - what beard suits me
+    - what beard style should i get
+    - beard for my face shape
+    - would i look better with a beard
+    - what facial hair suits a round face
+    - which beard shape for a long face
+  answer: >-
+    Use a beard to balance your proportions: shorter sides and a longer chin for a round face, a
+    rounded outline for a square one, and fuller sides with a short chin for a long face. Even
+    stubble with a tidy neckline defines almost any jaw. Take a scan or tell me your face shape and
+    I'll be specific.
+  subject_id: beard
+
+- id: brows-by-face-shape
+  question: Which brow shape suits my face?
+  keywords: [brow]
+  phrasings:
+    - best eyebrows for a round face
+    - arched or straight brows
+    - eyebrow shape for a long face
+    - what brows suit a square face shape
+    - what eyebrow shape suits me
+    - which brows for my face shape
+    - what brow shape flatters an oval face
+  answer: >-
+    Stay close to your natural brow shape. A slightly higher arch lengthens a round face, a soft
+    curve eases a square or heart-shaped one, and straighter brows balance a long face. Take a scan
+    or tell me your face shape and I'll be specific.
+  subject_id: brows
+
+- id: makeup-by-face-shape
+  question: Where should I put blush and contour?
+  keywords: [contour, bronzer, blush, highlighter]
+  phrasings:
+    - how to contour my face shape
+    - contouring for a round face
+    - where does bronzer go
+    - blush placement for my face
+    - where to put highlighter
+    - how to contour my jaw
+    - how do i contour
+    - how to apply blush
+    - makeup for my face shape
+    - how to use bronzer
+    - contour tips for a square face
+  answer: >-
+    Sweep a little contour or bronzer under the cheekbones and along the jaw, put blush just above
+    it, and tap highlighter on the tops of the cheekbones. Use less than you think and blend well in
+    daylight. Take a scan or tell me your face shape and I'll be specific.
+  subject_id: makeup

@@ -1,0 +1,139 @@
+"""The coach that asks the operator's own OpenAI-compatible server, and falls back on any error."""
+
+import asyncio
+import re
+from dataclasses import replace
+from functools import cached_property
+
+import httpx
+import structlog
+from pydantic import BaseModel, Field, ValidationError
+
+from aglow.coach.answering.answerer import PAIR_TOPIC_ID
+from aglow.coach.answering.default_coach import DefaultCoach
+from aglow.coach.answering.scan_answers import METRICS_BY_TOPIC_ID, SCAN_ANSWERS
+from aglow.coach.interface import CoachContext, CoachReply, ReplyCategory
+from aglow.coach.system_prompt import create_system_prompt
+
+MAX_WORD_COUNT = 129
+MAX_CHARACTER_COUNT = 1500
+MAX_TOKEN_COUNT = 300
+TEMPERATURE = 0.3
+RETRIEVED_TOPIC_COUNT = 3
+# The written answer is final for these: it is a refusal, or a rule that must not vary.
+WRITTEN_ONLY_TOPIC_IDS = {"weight", "round-cheeks", PAIR_TOPIC_ID}
+SCORE_TOPIC_IDS = {*SCAN_ANSWERS, *METRICS_BY_TOPIC_ID}
+ADULT_ONLY_ADVICE = re.compile(
+    r"retin(?:ol|oid|al)|tretinoin|adapalene|glycolic|lactic acid|mandelic|\bAHAs?\b|\bcalorie",
+    re.IGNORECASE,
+)
+
+logger = structlog.get_logger()
+
+
+class CompletionMessage(BaseModel):
+    # PostgreSQL cannot store NUL.
+    content: str = Field(max_length=MAX_CHARACTER_COUNT, pattern=r"^[^\x00]*$")
+
+
+class CompletionChoice(BaseModel):
+    message: CompletionMessage
+    finish_reason: str | None = None
+
+
+class Completion(BaseModel):
+    choices: list[CompletionChoice] = Field(min_length=1)
+
+
+class UnusableCompletionError(Exception):
+    """The model's text is empty, cut off, too long or unsuitable for the member's age."""
+
+
+def get_usable_text(completion: Completion, context: CoachContext) -> str:
+    choice = completion.choices[0]
+    text = choice.message.content.strip()
+    if (
+        not 0 < len(text.split()) <= MAX_WORD_COUNT
+        or choice.finish_reason == "length"
+        or (context.is_minor and ADULT_ONLY_ADVICE.search(text))
+    ):
+        raise UnusableCompletionError
+    return text
+
+
+def create_history_messages(context: CoachContext) -> list[dict[str, str]]:
+    """With `hide_scores`, earlier replies that stated scores are left out."""
+    return [
+        {"role": "user" if message.role == "user" else "assistant", "content": message.text}
+        for message in context.history
+        if not (context.hide_scores and message.topic_id in SCORE_TOPIC_IDS)
+    ]
+
+
+class LanguageModelCoach:
+    def __init__(
+        self, base_url: str, model_name: str, api_key: str | None, timeout_seconds: float
+    ) -> None:
+        self._base_url = base_url
+        self._model_name = model_name
+        self._headers = {"Authorization": f"Bearer {api_key}"} if api_key else {}
+        self._timeout_seconds = timeout_seconds
+        self._default_coach = DefaultCoach()
+
+    @cached_property
+    def _client(self) -> httpx.AsyncClient:
+        # httpx's timeout applies to each read, so create_reply limits the whole request instead.
+        return httpx.AsyncClient(base_url=self._base_url, headers=self._headers, timeout=None)
+
+    async def create_reply(self, text: str, context: CoachContext) -> CoachReply:
+        default_reply = await self._default_coach.create_reply(text, context)
+        if (
+            default_reply.category is ReplyCategory.OFF_TOPIC
+            or default_reply.topic_id in WRITTEN_ONLY_TOPIC_IDS
+        ):
+            return default_reply
+
+        reference_answers = await self._get_reference_answers(text, context, default_reply)
+        messages = [
+            {"role": "system", "content": create_system_prompt(context, reference_answers)},
+            *create_history_messages(context),
+            {"role": "user", "content": text},
+        ]
+        try:
+            async with asyncio.timeout(self._timeout_seconds):
+                completion = await self._request_completion(messages)
+            model_text = get_usable_text(completion, context)
+        except (httpx.HTTPError, TimeoutError, ValidationError, UnusableCompletionError) as error:
+            # Only the type is logged: the message of an error can quote the conversation.
+            logger.warning("coach_model_failed", error_type=type(error).__name__)
+            return default_reply
+        return replace(default_reply, text=model_text, category=ReplyCategory.ANSWER)
+
+    async def _get_reference_answers(
+        self, text: str, context: CoachContext, default_reply: CoachReply
+    ) -> list[str]:
+        answerer = await self._default_coach.get_answerer()
+        matches = answerer.index.search_topics(text).nearest_matches[:RETRIEVED_TOPIC_COUNT]
+        answers = [
+            match.topic.get_answer(context.is_minor)
+            for match in matches
+            # A personal topic's written answer says that the member has no scan or plan.
+            if match.has_keyword
+            and match.topic.id != default_reply.topic_id
+            and not match.topic.id.startswith("my-")
+        ]
+        is_answered = default_reply.category is ReplyCategory.ANSWER
+        return [default_reply.text, *answers] if is_answered else answers
+
+    async def _request_completion(self, messages: list[dict[str, str]]) -> Completion:
+        response = await self._client.post(
+            "chat/completions",
+            json={
+                "model": self._model_name,
+                "messages": messages,
+                "max_tokens": MAX_TOKEN_COUNT,
+                "temperature": TEMPERATURE,
+            },
+        )
+        response.raise_for_status()
+        return Completion.model_validate_json(response.content)

@@ -1,26 +1,18 @@
 """MediaPipe's short-range face detector."""
 
-from dataclasses import dataclass
 from pathlib import Path
 
 import cv2
 import numpy as np
 
 from aglow.analysis.arrays import Array
+from aglow.analysis.frame import Frame
 from aglow.analysis.model_files import DETECTOR_FILE
 
 INPUT_SIZE = 128
+THUMBNAIL_SIZE = 2 * INPUT_SIZE
 ANCHOR_GRIDS = ((16, 2), (8, 6))  # (cells per side, anchors per cell)
 MIN_LOGIT = 0.0
-
-
-@dataclass(frozen=True)
-class Detection:
-    """A square around a face. Lengths are photo pixels; roll is clockwise radians."""
-
-    centre: Array
-    size: float
-    roll: float
 
 
 def create_anchors() -> Array:
@@ -47,27 +39,25 @@ class FaceDetector:
         logits, offsets = self._network.forward(["classificators", "regressors"])
         return logits.reshape(-1), offsets.reshape(len(self._anchors), -1)
 
-    def detect_faces(self, image: Array) -> list[Detection]:
-        """Return the faces in an RGB image, largest first."""
-        scale = INPUT_SIZE / max(image.shape[:2])
-        width, height = (max(1, round(side * scale)) for side in image.shape[1::-1])
-        left, top = (INPUT_SIZE - width) // 2, (INPUT_SIZE - height) // 2
-        square = np.zeros((INPUT_SIZE, INPUT_SIZE, 3), np.uint8)
-        square[top : top + height, left : left + width] = cv2.resize(
-            image, (width, height), interpolation=cv2.INTER_AREA
-        )
-        logits, offsets = self.run_network(square)
+    def detect_faces(self, image: Array, search_frame: Frame) -> list[Frame]:
+        """Return the faces within an upright search_frame of an RGB image, largest first."""
+        thumbnail = search_frame.crop_image(image, THUMBNAIL_SIZE)
+        square = cv2.resize(thumbnail, (INPUT_SIZE, INPUT_SIZE), interpolation=cv2.INTER_AREA)
+        # Full brightness lets the detector find a face in a dim room.
+        gain = 255 / max(float(np.percentile(square, 99)), 1.0)
+        logits, offsets = self.run_network(cv2.convertScaleAbs(square, alpha=gain))
         is_face = logits > MIN_LOGIT
-        logits, offsets = logits[is_face], offsets[is_face] / scale
-        centres = offsets[:, :2] + (self._anchors[is_face] - (left, top)) / scale
+        logits, offsets = logits[is_face], offsets[is_face].astype(float)
+        centres = search_frame.map_to_photo(offsets[:, :2] + self._anchors[is_face], INPUT_SIZE)
+        sizes = offsets[:, 2] * search_frame.size / INPUT_SIZE
         eye_vectors = offsets[:, 6:8] - offsets[:, 4:6]
-        detections = merge_candidates(logits, centres, offsets[:, 2], eye_vectors)
+        detections = merge_candidates(logits, centres, sizes, eye_vectors)
         return sorted(detections, key=lambda detection: -detection.size)
 
 
 def merge_candidates(
     logits: Array, centres: Array, sizes: Array, eye_vectors: Array
-) -> list[Detection]:
+) -> list[Frame]:
     """Average the overlapping candidates of each face, weighted by confidence."""
     weights = 1 / (1 + np.exp(-logits))
     detections = []
@@ -77,6 +67,6 @@ def merge_candidates(
         shares = weights * is_overlapping / weights[is_overlapping].sum()
         eye_x, eye_y = shares @ eye_vectors
         roll = float(np.arctan2(eye_y, eye_x))
-        detections.append(Detection(shares @ centres, float(shares @ sizes), roll))
+        detections.append(Frame(shares @ centres, float(shares @ sizes), roll))
         weights[is_overlapping] = 0
     return detections

@@ -1,5 +1,7 @@
 """Indices into the face mesh. Left and right are the photo's."""
 
+from aglow.analysis.schemas import SkinZoneName
+
 # fmt: off
 FACE_OUTLINE = [
     10, 338, 297, 332, 284, 251, 389, 356, 454, 323, 361, 288, 397, 365, 379, 378, 400, 377,
@@ -9,6 +11,22 @@ JAW_LINE = [132, 58, 172, 136, 150, 149, 176, 148, 152, 377, 400, 378, 379, 365,
 MIDLINE = [10, 9, 168, 2, 17, 152]
 LEFT_EYE_CORNERS = [33, 133]
 RIGHT_EYE_CORNERS = [263, 362]
-LEFT_CHEEK = [116, 117, 118, 119, 100, 142, 203, 206, 207, 187, 123]
-RIGHT_CHEEK = [345, 346, 347, 348, 329, 371, 423, 426, 427, 411, 352]
+
+SKIN_ZONES = {
+    SkinZoneName.FOREHEAD: [10, 109, 67, 104, 105, 66, 107, 9, 336, 296, 334, 333, 297, 338],
+    SkinZoneName.LEFT_CHEEK: [116, 111, 117, 118, 119, 100, 142, 203, 206, 216, 214, 192, 147, 123],
+    SkinZoneName.RIGHT_CHEEK: [
+        345, 340, 346, 347, 348, 329, 371, 423, 426, 436, 434, 416, 376, 352,
+    ],
+    SkinZoneName.NOSE: [6, 122, 174, 198, 134, 45, 4, 275, 363, 420, 399, 351],
+    SkinZoneName.CHIN: [
+        18, 83, 182, 204, 211, 170, 140, 171, 175, 396, 369, 395, 431, 424, 406, 313,
+    ],
+}
+# The upper cheeks and the nose, which neither a beard nor a fringe reaches.
+BARE_SKIN = (
+    [117, 118, 119, 100, 36, 50],
+    [346, 347, 348, 329, 266, 280],
+    SKIN_ZONES[SkinZoneName.NOSE],
+)
 # fmt: on

@@ -1,4 +1,4 @@
-"""MediaPipe's face mesh: 468 landmarks from a crop around one face."""
+"""MediaPipe's face mesh: 468 landmarks, averaged over mirrored and jittered crops."""
 
 from pathlib import Path
 
@@ -6,37 +6,69 @@ import cv2
 import numpy as np
 
 from aglow.analysis.arrays import Array
-from aglow.analysis.canonical_face import LANDMARK_COUNT
-from aglow.analysis.detector import Detection
+from aglow.analysis.canonical_face import LANDMARK_COUNT, CanonicalFace
+from aglow.analysis.frame import Frame, create_rotation
 from aglow.analysis.model_files import MESH_FILE
 
 INPUT_SIZE = 192
 CROP_MARGIN = 1.5
+# (margin, roll in radians). Both signs of each roll appear, so mirroring changes nothing.
+JITTERED_CROPS = ((1.42, 0.08), (1.42, -0.08), (1.58, 0.08), (1.58, -0.08))
+MIN_PRESENCE_LOGIT = 0.0
+
+# Both cheeks and the nose of an upright crop.
+FACE_CENTRE = (slice(76, 130), slice(58, 134))
+STANDARD_FACE_COLOUR = np.array([180.0, 140.0, 120.0])
+
+
+def standardise_colour(crop: Array) -> Array:
+    """Scale each channel so that exposure, white balance and skin tone reach the model alike."""
+    face_colour = np.maximum(cv2.mean(crop[FACE_CENTRE])[:3], 1.0)
+    return cv2.transform(crop, np.diag(STANDARD_FACE_COLOUR / face_colour))
 
 
 class FaceMesh:
-    def __init__(self, models_directory: Path) -> None:
+    def __init__(self, models_directory: Path, canonical: CanonicalFace) -> None:
         path = MESH_FILE.get_verified_path(models_directory)
         self._network = cv2.dnn.readNetFromTFLite(str(path), engine=cv2.dnn.ENGINE_CLASSIC)
+        self._canonical = canonical
 
     def run_network(self, crop: Array) -> tuple[Array, float]:
         """Return the landmarks in crop pixels, and the logit that the crop shows a face."""
         self._network.setInput(cv2.dnn.blobFromImage(crop, 1 / 255))
         landmarks, presence = self._network.forward(["conv2d_21", "conv2d_31"])
-        return landmarks.reshape(LANDMARK_COUNT, 3).astype(float), float(presence.item())
+        # The model puts the first pixel's centre at 0.5; OpenCV puts it at 0.
+        return landmarks.reshape(LANDMARK_COUNT, 3) - (0.5, 0.5, 0), float(presence.item())
 
-    def locate_landmarks(self, image: Array, detection: Detection) -> tuple[Array, float]:
-        """Return the landmarks in photo pixels, and the logit that the detection is a face."""
-        scale = detection.size * CROP_MARGIN / INPUT_SIZE
-        cosine, sine = np.cos(detection.roll), np.sin(detection.roll)
-        linear = scale * np.array([[cosine, -sine], [sine, cosine]])
-        offset = detection.centre - linear @ np.full(2, INPUT_SIZE / 2)
-        crop = cv2.warpAffine(
-            image,
-            np.column_stack([linear, offset]),
-            (INPUT_SIZE, INPUT_SIZE),
-            flags=cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP,
-        )
-        landmarks, presence = self.run_network(crop)
-        points = np.column_stack([landmarks[:, :2] @ linear.T + offset, landmarks[:, 2] * scale])
-        return points, presence
+    def confirm_face(self, image: Array, detection: Frame) -> Frame | None:
+        """Return a tighter frame around the detected face, or None if it is not a face."""
+        points, presence = self._run_mirrored_pair(image, detection.adjust(CROP_MARGIN))
+        return self.fit_frame(points) if presence > MIN_PRESENCE_LOGIT else None
+
+    def locate_landmarks(self, image: Array, face_frame: Frame) -> Array:
+        """Return 468 x 3 landmarks in photo pixels."""
+        points, _ = self._run_mirrored_pair(image, face_frame.adjust(CROP_MARGIN))
+        frame = self.fit_frame(points)
+        jittered_frames = [frame.adjust(margin, roll) for margin, roll in JITTERED_CROPS]
+        passes = [self._run_mirrored_pair(image, jittered)[0] for jittered in jittered_frames]
+        return np.asarray(np.mean(passes, axis=0))
+
+    def fit_frame(self, points: Array) -> Frame:
+        """Return the smallest upright square around the landmarks."""
+        is_right = self._canonical.points[:, 0] > 0
+        across = (points - points[self._canonical.mirror_indices])[is_right].sum(axis=0)
+        roll = float(np.arctan2(across[1], across[0]))
+        rotation = create_rotation(roll)
+        upright = points[:, :2] @ rotation
+        centre = rotation @ (upright.min(axis=0) + upright.max(axis=0)) / 2
+        return Frame(centre, float(np.ptp(upright, axis=0).max()), roll)
+
+    def _run_mirrored_pair(self, image: Array, frame: Frame) -> tuple[Array, float]:
+        crop = standardise_colour(frame.crop_image(image, INPUT_SIZE))
+        direct, direct_presence = self.run_network(crop)
+        mirrored, mirrored_presence = self.run_network(cv2.flip(crop, 1))
+        mirrored[:, 0] = INPUT_SIZE - 1 - mirrored[:, 0]
+        mean = (direct + mirrored[self._canonical.mirror_indices]) / 2
+        depths = mean[:, 2] * frame.size / INPUT_SIZE
+        points = np.column_stack([frame.map_to_photo(mean[:, :2], INPUT_SIZE), depths])
+        return points, (direct_presence + mirrored_presence) / 2

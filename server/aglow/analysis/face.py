@@ -1,0 +1,59 @@
+"""A located face: its pose, and an upright crop at a fixed number of pixels per millimetre."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from aglow.analysis.arrays import Array
+from aglow.analysis.canonical_face import CanonicalFace
+from aglow.analysis.frame import Frame
+
+# Millimetres are those of the canonical face, since a photo has no absolute scale.
+PIXELS_PER_MM = 2
+CROP_SIZE = 200 * PIXELS_PER_MM
+SUBPIXEL_BITS = 3
+
+
+@dataclass(frozen=True)
+class Face:
+    photo_points: Array  # 468 x 2 photo pixels
+    photo_pixels_per_mm: float
+    frontal_points: Array  # 468 x 3 millimetres, rotated to face the camera
+    yaw_degrees: float
+    pitch_degrees: float  # positive when the head tilts down
+    crop: Array  # RGB float32, CROP_SIZE a side
+    luma: Array  # of the crop
+    crop_points: Array  # 468 x 2 crop pixels
+    mirror_indices: Array
+
+    def create_mask(self, *outlines: list[int]) -> Array:
+        """Return the share of each crop pixel that lies inside one of the landmark outlines."""
+        mask = np.zeros(self.luma.shape, np.uint8)
+        for outline in outlines:
+            corners = np.rint(self.crop_points[outline] * 2**SUBPIXEL_BITS).astype(np.int32)
+            cv2.fillPoly(mask, [corners], (255,), cv2.LINE_AA, SUBPIXEL_BITS)
+        return mask.astype(np.float32) / 255
+
+
+def align_face(image: Array, points: Array, frame: Frame, canonical: CanonicalFace) -> Face:
+    """Fit the 468 x 3 landmarks to the canonical face, and crop around the frame's centre."""
+    centred = points - points.mean(axis=0)
+    reference = canonical.points - canonical.points.mean(axis=0)
+    left_vectors, _, right_vectors = np.linalg.svd(centred.T @ reference)
+    rotation = left_vectors @ right_vectors
+    pixels_per_mm = float(np.linalg.norm(centred) / np.linalg.norm(reference))
+    crop_frame = Frame(frame.centre, CROP_SIZE / PIXELS_PER_MM * pixels_per_mm, frame.roll)
+    crop = crop_frame.crop_image(image, CROP_SIZE).astype(np.float32)
+    view_x, view_y, view_z = rotation[2]
+    return Face(
+        photo_points=points[:, :2],
+        photo_pixels_per_mm=pixels_per_mm,
+        frontal_points=centred @ rotation / pixels_per_mm,
+        yaw_degrees=float(np.degrees(np.arctan2(-view_x, view_z))),
+        pitch_degrees=float(np.degrees(np.arcsin(view_y))),
+        crop=crop,
+        luma=cv2.cvtColor(crop, cv2.COLOR_RGB2GRAY),
+        crop_points=crop_frame.map_to_crop(points[:, :2], CROP_SIZE),
+        mirror_indices=canonical.mirror_indices,
+    )

@@ -1,0 +1,110 @@
+"""Skin clarity: spots and dark marks, patches of redness, and uneven tone."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from aglow.analysis import landmarks
+from aglow.analysis.arrays import Array, apply_ramp, blur_image
+from aglow.analysis.face import PIXELS_PER_MM, Face
+from aglow.analysis.schemas import SkinZoneName
+from aglow.analysis.skin_maps import SkinMaps
+from aglow.analysis.skin_mask import compute_skin_visibility
+
+# A mark counts fully from 10% darker than its ring, so one mole cannot outweigh many spots.
+MARK_CONTRAST = (0.03, 0.1)
+ELONGATION_PENALTY = 0.25
+COLOUR_NOISE_SIGMA = 3 * PIXELS_PER_MM
+# The share of the finest hue variation that survives in the wider patches as noise.
+COLOUR_NOISE_SHARE = 0.45
+REDNESS_SIGMA = 4 * PIXELS_PER_MM
+UNEVENNESS_SIGMA = 15 * PIXELS_PER_MM
+UNCLIPPED_LEVEL = (254.0, 244.0)
+MIN_REPORTED_VISIBILITY = 0.2
+EPSILON = 1e-3
+
+# Weights that bring the three measurements to one scale.
+MARK_WEIGHT = 2100.0
+REDNESS_WEIGHT = 220.0
+UNEVENNESS_WEIGHT = 160.0
+
+
+@dataclass(frozen=True)
+class SkinLoad:
+    """Each part is 0 for uniform skin, on a common scale."""
+
+    marks: float
+    redness: float
+    unevenness: float
+
+    @property
+    def total(self) -> float:
+        return self.marks + self.redness + self.unevenness
+
+
+@dataclass(frozen=True)
+class SkinMeasurement:
+    overall: SkinLoad
+    zones: dict[SkinZoneName, SkinLoad]  # without the zones that are mostly covered
+
+
+def compute_weighted_mean(values: Array, weights: Array) -> float:
+    return float((values * weights).sum() / (weights.sum() + EPSILON))
+
+
+def blur_weighted(values: Array, weights: Array, sigma: float) -> Array:
+    return blur_image(values * weights, sigma) / (blur_image(weights, sigma) + EPSILON)
+
+
+def compute_mark_map(maps: SkinMaps) -> Array:
+    """Return round dark blobs minus round bright ones.
+
+    Noise, normal texture and speckled shine, which are all stronger on deep skin, make as many
+    bright blobs as dark ones and so cancel. Blemishes make only dark ones.
+    """
+    elongation = ELONGATION_PENALTY * (maps.max_contrast - maps.min_contrast)
+    dark_blobs = apply_ramp(maps.min_contrast - elongation, MARK_CONTRAST)
+    bright_blobs = apply_ramp(-maps.max_contrast - elongation, MARK_CONTRAST)
+    return dark_blobs - bright_blobs
+
+
+def compute_colour_maps(maps: SkinMaps, weights: Array) -> tuple[Array, Array]:
+    """Return each pixel's departure from the face's own hue, over wide and small patches.
+
+    Blood absorbs green more than red and blue. Melanin, shine and shading change the three
+    channels in near-equal steps, so they cancel in red + blue - 2 green.
+    """
+    red, green, blue = np.moveaxis(maps.colour, 2, 0)
+    hue = red + blue - 2 * green
+    noise = COLOUR_NOISE_SHARE * np.abs(hue - blur_weighted(hue, weights, COLOUR_NOISE_SIGMA))
+    local_hue = blur_weighted(hue, weights, REDNESS_SIGMA)
+    regional_hue = blur_weighted(hue, weights, UNEVENNESS_SIGMA)
+    redness = np.abs(local_hue - compute_weighted_mean(hue, weights))
+    return redness - noise, np.abs(local_hue - regional_hue) - noise
+
+
+def measure_skin(face: Face, maps: SkinMaps) -> SkinMeasurement:
+    zone_masks = {name: face.create_mask(outline) for name, outline in landmarks.SKIN_ZONES.items()}
+    all_zones_mask = face.create_mask(*landmarks.SKIN_ZONES.values())
+    visibility = compute_skin_visibility(maps)
+    # Where the red channel is clipped, the hue is the camera's rather than the skin's.
+    colour_visibility = visibility * apply_ramp(face.crop[..., 0], UNCLIPPED_LEVEL)
+    marks = compute_mark_map(maps)
+    redness, unevenness = compute_colour_maps(maps, all_zones_mask * colour_visibility)
+
+    def measure_load(mask: Array) -> SkinLoad:
+        # Covered skin is assumed to be somewhat clearer than the rest, so that one spot does not
+        # cost much more on a face with shine or a beard.
+        coverage_factor = compute_weighted_mean(visibility, mask) ** 0.5
+        return SkinLoad(
+            MARK_WEIGHT * compute_weighted_mean(marks, mask * visibility) * coverage_factor,
+            REDNESS_WEIGHT * compute_weighted_mean(redness, mask * colour_visibility),
+            UNEVENNESS_WEIGHT * compute_weighted_mean(unevenness, mask * colour_visibility),
+        )
+
+    zones = {
+        name: measure_load(mask)
+        for name, mask in zone_masks.items()
+        if compute_weighted_mean(visibility, mask) >= MIN_REPORTED_VISIBILITY
+    }
+    return SkinMeasurement(measure_load(all_zones_mask), zones)

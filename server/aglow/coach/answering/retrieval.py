@@ -49,9 +49,19 @@ class SearchResult:
     is_off_topic: bool
 
 
+def create_tokenizer(knowledge: Knowledge) -> Tokenizer:
+    topics = knowledge.topics.values()
+    questions = [text for t in topics for text in (t.question, *t.phrasings, *t.keywords)]
+    return Tokenizer(
+        knowledge.vocabulary,
+        questions=[*questions, *sorted(knowledge.vocabulary.common_words)],
+        other_texts=[*(topic.answer for topic in topics), *knowledge.off_topic_examples],
+    )
+
+
 class TopicIndex:
     def __init__(self, knowledge: Knowledge) -> None:
-        self.tokenizer = Tokenizer(knowledge)
+        self.tokenizer = create_tokenizer(knowledge)
         get_terms = self.tokenizer.get_terms
         self._topics = list(knowledge.topics.values())
         topic_terms = [
@@ -64,6 +74,7 @@ class TopicIndex:
         ]
         self._known_terms = [{*t.get_question_terms(), *t.answer} for t in topic_terms]
         self._common_terms = set(chain(*map(get_terms, knowledge.vocabulary.common_words)))
+        self._domain_terms = set(chain(*map(get_terms, knowledge.vocabulary.domain_words)))
         self._off_topic_terms = set(chain(*map(get_terms, knowledge.off_topic_examples)))
         self._off_topic_terms -= self._common_terms.union(*self._known_terms)
         self._ranker = TopicRanker(topic_terms, self._common_terms)
@@ -118,7 +129,7 @@ class TopicIndex:
         return (1 - QUESTION_SHARE) * scores + QUESTION_SHARE * question_scores
 
     def _has_domain_term(self, terms: list[str]) -> bool:
-        return not self.tokenizer.domain_terms.isdisjoint(terms)
+        return not self._domain_terms.isdisjoint(terms)
 
     def _is_off_topic(self, terms: list[str]) -> bool:
         return not self._off_topic_terms.isdisjoint(terms) and not self._has_domain_term(terms)

@@ -3,13 +3,14 @@
 import re
 import unicodedata
 from collections import Counter
+from collections.abc import Iterable
 from functools import lru_cache
 
 import Stemmer
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from aglow.coach.answering.knowledge import Knowledge
+from aglow.coach.answering.knowledge import Vocabulary
 
 # Combining accents, soft hyphens, zero-width characters and apostrophes.
 IGNORED_CHARACTERS = re.compile(
@@ -18,7 +19,7 @@ IGNORED_CHARACTERS = re.compile(
 STRETCHED_LETTER = re.compile(r"([a-z])\1{2,}")
 WORD = re.compile(r"[^\W\d_]+|\d+")
 MIN_CORRECTED_LENGTH = 4
-MIN_LENGTH_FOR_TWO_EDITS = 7
+MIN_LENGTH_FOR_TWO_EDITS = 8
 CORRECTION_CACHE_SIZE = 20_000
 
 
@@ -28,9 +29,10 @@ def split_words(text: str) -> list[str]:
 
 
 class Tokenizer:
-    def __init__(self, knowledge: Knowledge) -> None:
-        vocabulary = knowledge.vocabulary
-        topics = knowledge.topics.values()
+    def __init__(
+        self, vocabulary: Vocabulary, questions: Iterable[str], other_texts: Iterable[str]
+    ) -> None:
+        """Typos are corrected to words of `questions`; words of `other_texts` are not typos."""
         self._stemmer = Stemmer.Stemmer("english")
         self._expansions = {word: text.split() for word, text in vocabulary.expansions.items()}
         self._stop_terms = set(self._stemmer.stemWords(vocabulary.stop_words))
@@ -44,28 +46,26 @@ class Tokenizer:
         self._max_synonym_length = max(map(len, self._synonyms))
 
         variants = [variant for group in vocabulary.synonyms.values() for variant in group]
-        questions = [text for t in topics for text in (t.question, *t.phrasings, *t.keywords)]
-        other_texts = [*(topic.answer for topic in topics), *knowledge.off_topic_examples]
-        word_counts = Counter(
-            split_words(" ".join([*questions, *variants, *sorted(vocabulary.common_words)]))
-        )
+        word_counts = Counter(split_words(" ".join([*questions, *variants])))
         # Most frequent first, so that the likelier word wins a tie.
         self._correction_targets = [word for word, _ in word_counts.most_common()]
-        known_words = {*word_counts, *split_words(" ".join(other_texts))}
+        known_words = {*word_counts, *split_words(" ".join(other_texts)), *vocabulary.common_words}
         self._known_stems = set(self._stemmer.stemWords(known_words)) | self._stop_terms
-        self.domain_terms = set(self._stemmer.stemWords(vocabulary.domain_words))
         self._correct_word = lru_cache(CORRECTION_CACHE_SIZE)(self._find_correction)
 
-    def normalise_text(self, text: str) -> str:
-        """Return lower-case words without punctuation, slang expanded and typos corrected."""
-        return " ".join(
+    def get_words(self, text: str) -> list[str]:
+        """Return the words of `text` with slang expanded and typos corrected."""
+        return [
             self._correct_word(expanded_word)
             for word in split_words(text)
             for expanded_word in self._expansions.get(word, [word])
-        )
+        ]
+
+    def normalise_text(self, text: str) -> str:
+        return " ".join(self.get_words(text))
 
     def get_terms(self, text: str) -> list[str]:
-        stems = self._stemmer.stemWords(self.normalise_text(text).split())
+        stems = self._stemmer.stemWords(self.get_words(text))
         return [term for term in self._merge_synonyms(stems) if term not in self._stop_terms]
 
     def _merge_synonyms(self, stems: list[str]) -> list[str]:
@@ -83,16 +83,10 @@ class Tokenizer:
         if len(word) < MIN_CORRECTED_LENGTH or self._stemmer.stemWord(word) in self._known_stems:
             return word
         matches = process.extract(
-            word, self._correction_targets, scorer=OSA.distance, score_cutoff=2, limit=None
+            word,
+            self._correction_targets,
+            scorer=OSA.distance,
+            score_cutoff=2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1,
         )
-        for target, edit_count, _ in matches:
-            # A typo rarely changes the first letter, while unrelated words often differ only there.
-            if target[0] == word[0] and edit_count <= self._get_max_edit_count(word, target):
-                return target
-        return word
-
-    def _get_max_edit_count(self, word: str, target: str) -> int:
-        """Allow more edits towards a domain word, since that is the likelier intention."""
-        if self.domain_terms.isdisjoint(self._merge_synonyms([self._stemmer.stemWord(target)])):
-            return 1 if len(word) > MIN_CORRECTED_LENGTH else 0
-        return 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+        # A typo rarely changes the first letter, while unrelated words often differ only there.
+        return next((target for target, _, _ in matches if target[0] == word[0]), word)

@@ -1,6 +1,7 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import type { ApiConnection } from '../../src/services/api/clients';
+import { FakeSocket } from './FakeSocket';
 import { applyFault, type FaultName } from './faults';
 import { FakeHttpError } from './route';
 import { FAKE_ROUTES } from './routes';
@@ -25,9 +26,12 @@ export class FakeApi {
   readonly state = createFakeState();
   /** The route name of each request, in order. */
   readonly requestLog: string[] = [];
+  /** The newest event socket. */
+  socket: FakeSocket | null = null;
   readonly connection: ApiConnection = {
     baseUrl: '',
     httpAdapter: (request) => this.respond(request),
+    createSocket: () => (this.socket = new FakeSocket()),
   };
   private readonly faultsByRoute = new Map<string, FaultName | null>();
 

@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Plan, Scan, Task, Usage, User } from '../../src/types/api';
 import type { CalendarDate } from '../../src/utils/calendar';
 import { getDateOfPlanDay, PLAN_DAY_COUNT, PLAN_DAYS } from '../../src/utils/planProgress';
+import { PORTRAIT_GEOMETRY } from './portraitGeometry';
 
 const DAY_MS = 86_400_000;
 
@@ -73,7 +74,7 @@ export function createScan(overrides: Partial<Scan> = {}): Scan {
       { area: 'puffiness', priority: 2, note: 'A little puffiness. Try a morning massage.' },
       { area: 'habits', priority: 3, note: 'A steady bedtime supports everything else.' },
     ],
-    geometry: null,
+    geometry: PORTRAIT_GEOMETRY,
     changeThresholds: { skinClarity: 6, jawline: 6, symmetry: 8, potentialScore: 4 },
     createdAt: new Date().toISOString(),
     ...overrides,

@@ -9,6 +9,8 @@ export interface FakeState {
   refreshToken: string | null;
   usage: Usage;
   scans: Scan[];
+  /** Overrides the result of each upload, such as `{ status: 'rejected' }`. */
+  scanOutcome: Partial<Scan>;
   plans: Plan[];
   exerciseLogs: ExerciseLog[];
 }
@@ -20,6 +22,7 @@ export function createFakeState(): FakeState {
     refreshToken: 'fake-refresh-token',
     usage: createUsage(),
     scans: [],
+    scanOutcome: {},
     plans: [],
     exerciseLogs: [],
   };

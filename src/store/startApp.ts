@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../device/types';
 import { watchEnvironment } from './environment/thunks';
 import { watchUnconfirmedDeletion } from './privacy/thunks';
 import { watchReminders } from './reminders/watchReminders';
+import { watchScans } from './scans/watchScans';
 import { sessionEnded } from './session/slice';
 import { restoreSession } from './session/thunks';
 import { watchSync } from './sync/watchSync';
@@ -13,6 +14,7 @@ export function startApp(): AppThunk<Unsubscribe> {
     const subscriptions = [
       dispatch(watchEnvironment()),
       dispatch(watchSync()),
+      dispatch(watchScans()),
       dispatch(watchReminders()),
       dispatch(watchUnconfirmedDeletion()),
       // Local data stays, so the same member signs back in with unsent changes intact.

@@ -1,5 +1,36 @@
-import { createPage, type FakeRoutes } from '../route';
+import type { Scan, Schemas } from '../../../src/types/api';
+import { FakeHttpError, type FakeRequest, type FakeRoutes } from '../route';
+import { createScan } from '../samples';
+import type { FakeState } from '../state';
+
+function getScan(state: FakeState, scanId: string): Scan {
+  const scan = state.scans.find(({ id }) => id === scanId);
+  if (!scan) {
+    throw new FakeHttpError(404, 'not_found');
+  }
+  return scan;
+}
 
 export const scanRoutes: FakeRoutes = {
-  'GET /scans': ({ state }) => createPage(state.scans),
+  'POST /scans': ({ state, body }: FakeRequest<Pick<Map<string, string>, 'get'>>): Scan => {
+    if (state.usage.scansLeft === 0) {
+      throw new FakeHttpError(429, 'scan_limit');
+    }
+    const scan = createScan({ id: body.get('id'), ...state.scanOutcome });
+    state.scans = [scan, ...state.scans.filter(({ id }) => id !== scan.id)];
+    return { ...scan, status: 'pending' };
+  },
+  'GET /scans': ({ state, query }): Schemas['Page_ScanResponse_'] => {
+    const startIndex = Number(query.cursor ?? 0);
+    const endIndex = startIndex + Number(query.limit ?? 20);
+    const nextCursor = endIndex < state.scans.length ? String(endIndex) : null;
+    return { items: state.scans.slice(startIndex, endIndex), nextCursor };
+  },
+  'GET /scans/ids': ({ state }): Schemas['ScanIdsResponse'] => ({
+    ids: state.scans.filter(({ status }) => status === 'done').map(({ id }) => id),
+  }),
+  'GET /scans/{scan_id}': ({ state, id }): Scan => getScan(state, id),
+  'DELETE /scans/{scan_id}': ({ state, id }): void => {
+    state.scans.splice(state.scans.indexOf(getScan(state, id)), 1);
+  },
 };

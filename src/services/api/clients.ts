@@ -6,11 +6,15 @@ import type { TokenManager } from './TokenManager';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+export type EventSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'send' | 'close'>;
+
 export interface ApiConnection {
   /** The server's origin, without a trailing slash. */
   baseUrl: string;
   /** Replaces the platform's HTTP transport. */
   httpAdapter?: AxiosAdapter;
+  /** Replaces the platform's WebSocket. */
+  createSocket?(url: string): EventSocket;
 }
 
 function createBaseClient({ baseUrl, httpAdapter }: ApiConnection): AxiosInstance {

@@ -9,6 +9,8 @@ interface Documents {
   hasRestored: boolean;
   plansUpdatedAt: string;
   newestExerciseLogId: string;
+  /** The scan whose photo is on this phone and has no result yet. */
+  submittedScanId: string | null;
 }
 
 export async function readDocument<Key extends keyof Documents>(

@@ -5,7 +5,9 @@ export const MIGRATIONS: string[][] = [
   [
     'CREATE TABLE documents (key TEXT PRIMARY KEY, json TEXT NOT NULL)',
 
-    'CREATE TABLE scans (id TEXT PRIMARY KEY, created_at TEXT NOT NULL, json TEXT NOT NULL)',
+    `CREATE TABLE scans (
+      id TEXT PRIMARY KEY, created_at INTEGER NOT NULL, summary TEXT NOT NULL, details TEXT NOT NULL
+    )`,
     'CREATE INDEX scans_created_at ON scans (created_at)',
 
     'CREATE TABLE plans (id TEXT PRIMARY KEY, created_at INTEGER NOT NULL, json TEXT NOT NULL)',

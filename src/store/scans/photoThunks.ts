@@ -1,4 +1,4 @@
-import type { Scan } from '../../types/api';
+import { fetchScan } from '../../services/api/scans';
 import type { AppThunk } from '../types';
 
 export function getPhotoFileName(scanId: string): string {
@@ -12,7 +12,7 @@ export function getScanPhotoUri(scanId: string): AppThunk<Promise<string | null>
     if (localUri) {
       return localUri;
     }
-    const { photoUrl } = (await http.get<Scan>(`/scans/${scanId}`)).data;
+    const { photoUrl } = await fetchScan(http, scanId);
     return photoUrl?.startsWith('/') ? connection.baseUrl + photoUrl : photoUrl;
   };
 }

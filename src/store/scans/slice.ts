@@ -1,25 +1,73 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Scan } from '../../types/api';
+import type { ScanSummary } from '../../types/api';
+import { connectivityChanged, foregroundChanged } from '../environment/slice';
 
-const initialState: { items: Scan[] } = { items: [] };
+export type SubmissionStatus = 'uploading' | 'analysing' | 'failed' | 'rejected';
+
+/** The photo that is on its way to a result. */
+export interface Submission {
+  scanId: string;
+  status: SubmissionStatus;
+  /** The rejection reason or the error code. */
+  errorCode: string | null;
+  /** The app left the foreground or the network during this attempt. */
+  wasInterrupted: boolean;
+}
+
+interface ScansState {
+  items: ScanSummary[];
+  submission: Submission | null;
+}
+
+const initialState: ScansState = { items: [], submission: null };
+
+function mergeScans(scans: ScanSummary[]): ScanSummary[] {
+  return [...new Map(scans.map((scan) => [scan.id, scan])).values()]
+    .map((scan) => ({ scan, timestamp: Date.parse(scan.createdAt) }))
+    .sort((first, second) => second.timestamp - first.timestamp)
+    .map(({ scan }) => scan);
+}
 
 export const scansSlice = createSlice({
   name: 'scans',
   initialState,
   reducers: {
-    scansLoaded: (_state, action: PayloadAction<Scan[]>) => ({ items: action.payload }),
+    scansAdded(state, { payload }: PayloadAction<ScanSummary[]>) {
+      state.items = mergeScans([...state.items, ...payload]);
+      if (payload.some((scan) => scan.id === state.submission?.scanId)) {
+        state.submission = null;
+      }
+    },
+    scansRemoved(state, { payload }: PayloadAction<string[]>) {
+      const removedIds = new Set(payload);
+      state.items = state.items.filter((scan) => !removedIds.has(scan.id));
+    },
+    submissionReplaced(state, { payload }: PayloadAction<Submission | null>) {
+      state.submission = payload;
+    },
+    submissionUpdated(state, { payload }: PayloadAction<Omit<Submission, 'wasInterrupted'>>) {
+      if (state.submission?.scanId === payload.scanId) {
+        Object.assign(state.submission, payload);
+      }
+    },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(foregroundChanged, connectivityChanged), (state, { payload }) => {
+      if (!payload && state.submission && state.submission.status !== 'failed') {
+        state.submission.wasInterrupted = true;
+      }
+    }),
   selectors: {
-    selectScans: (state) => state.items,
+    /** Newest first. `useScanDetails` adds a scan's improvements and geometry. */
+    selectDoneScans: (state) => state.items,
+    selectLatestScan: (state) => state.items[0] ?? null,
+    selectHasScan: (state, scanId: string) => state.items.some((scan) => scan.id === scanId),
+    selectSubmission: (state) => state.submission,
   },
 });
 
-export const { scansLoaded } = scansSlice.actions;
-
-/** Newest first. */
-export const selectDoneScans = createSelector(scansSlice.selectors.selectScans, (scans) =>
-  scans.filter((scan) => scan.status === 'done'),
-);
-
-export const selectLatestScan = createSelector(selectDoneScans, (scans) => scans[0] ?? null);
+export const { scansAdded, scansRemoved, submissionReplaced, submissionUpdated } =
+  scansSlice.actions;
+export const { selectDoneScans, selectLatestScan, selectHasScan, selectSubmission } =
+  scansSlice.selectors;

@@ -1,19 +1,104 @@
-import { fetchAllPages } from '../../services/api/pagination';
-import { readScans, replaceScans } from '../../services/database/scans';
-import type { Scan } from '../../types/api';
+import { deleteScanIfPresent, fetchDoneScanIds, fetchScanPage } from '../../services/api/scans';
+import { readDocument, writeDocument } from '../../services/database/documents';
+import {
+  deleteScanRows,
+  getScanSummary,
+  readScanDetails,
+  readScanIds,
+  readScanSummaries,
+  writeScans,
+} from '../../services/database/scans';
+import type { Scan, ScanDetails } from '../../types/api';
 import type { AppThunk } from '../types';
-import { scansLoaded } from './slice';
+import { getPhotoFileName } from './photoThunks';
+import { scansAdded, scansRemoved, selectSubmission, submissionReplaced } from './slice';
+
+/** The number of scans that the first screen waits for; `loadAllScans` follows. */
+export const STARTUP_SCAN_COUNT = 20;
+const MIN_PAGE_SIZE = 10;
+const MAX_PAGE_SIZE = 100;
 
 export function loadScans(): AppThunk {
   return async (dispatch, _getState, { device }) => {
-    dispatch(scansLoaded(await readScans(device.database)));
+    const [summaries, scanId] = await Promise.all([
+      readScanSummaries(device.database, STARTUP_SCAN_COUNT),
+      readDocument(device.database, 'submittedScanId'),
+    ]);
+    if (scanId) {
+      dispatch(
+        submissionReplaced({ scanId, status: 'failed', errorCode: null, wasInterrupted: false }),
+      );
+    }
+    dispatch(scansAdded(summaries));
   };
 }
 
+export function loadAllScans(): AppThunk {
+  return async (dispatch, _getState, { device }) => {
+    dispatch(scansAdded(await readScanSummaries(device.database)));
+  };
+}
+
+export function getScanDetails(scanId: string): AppThunk<Promise<ScanDetails | null>> {
+  return (_dispatch, _getState, { device }) => readScanDetails(device.database, scanId);
+}
+
+export function storeDoneScans(scans: Scan[]): AppThunk {
+  return async (dispatch, getState, { device }) => {
+    await writeScans(device.database, scans);
+    if (scans.some((scan) => scan.id === selectSubmission(getState())?.scanId)) {
+      await writeDocument(device.database, 'submittedScanId', null);
+    }
+    dispatch(scansAdded(scans.map(getScanSummary)));
+  };
+}
+
+function removeLocalScans(scanIds: string[]): AppThunk {
+  return async (dispatch, _getState, { device }) => {
+    // Photos go first: a row that outlives a crash is removed by the next sync.
+    await Promise.all(scanIds.map((scanId) => device.photoFiles.remove(getPhotoFileName(scanId))));
+    await deleteScanRows(device.database, scanIds);
+    dispatch(scansRemoved(scanIds));
+  };
+}
+
+/** Pages from the newest scan until each of `scanIds` is stored. */
+function downloadScans(scanIds: string[]): AppThunk {
+  return async (dispatch, _getState, { http }) => {
+    const missingIds = new Set(scanIds);
+    const pageSize = Math.min(Math.max(scanIds.length, MIN_PAGE_SIZE), MAX_PAGE_SIZE);
+    let cursor: string | null = null;
+    do {
+      const page = await fetchScanPage(http, cursor, pageSize);
+      const scans = page.items.filter((scan) => missingIds.has(scan.id));
+      await dispatch(storeDoneScans(scans));
+      scans.forEach((scan) => missingIds.delete(scan.id));
+      cursor = page.nextCursor;
+    } while (cursor !== null && missingIds.size > 0);
+  };
+}
+
+/** A done scan never changes, so comparing ids finds every difference from the server. */
 export function pullScans(): AppThunk {
   return async (dispatch, _getState, { device, http }) => {
-    const scans = await fetchAllPages<Scan>(http, '/scans');
-    await replaceScans(device.database, scans);
-    dispatch(scansLoaded(scans));
+    // In this order, a scan that finishes in between is not mistaken for a deleted one.
+    const localIds = new Set(await readScanIds(device.database));
+    const serverIds = new Set(await fetchDoneScanIds(http));
+    const deletedIds = [...localIds].filter((scanId) => !serverIds.has(scanId));
+    const newIds = [...serverIds].filter((scanId) => !localIds.has(scanId));
+    if (deletedIds.length > 0) {
+      await dispatch(removeLocalScans(deletedIds));
+    }
+    if (newIds.length > 0) {
+      await dispatch(downloadScans(newIds));
+    }
+  };
+}
+
+/** Deletes the scan and its photo on the server, then on this phone. Needs the network. */
+export function deleteScan(scanId: string): AppThunk {
+  return async (dispatch, _getState, { http }) => {
+    await deleteScanIfPresent(http, scanId);
+    await dispatch(removeLocalScans([scanId]));
   };
 }

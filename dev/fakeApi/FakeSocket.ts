@@ -1,0 +1,24 @@
+import type { EventSocket } from '../../src/services/api/clients';
+
+/** The fake API's `WS /events`. It opens at once and answers the token with `ready`. */
+export class FakeSocket implements EventSocket {
+  onopen: (() => void) | null = null;
+  onmessage: (() => void) | null = null;
+  isClosed = false;
+
+  constructor() {
+    void Promise.resolve().then(() => this.onopen?.());
+  }
+
+  send(): void {
+    this.emitEvent();
+  }
+
+  close(): void {
+    this.isClosed = true;
+  }
+
+  emitEvent(): void {
+    this.onmessage?.();
+  }
+}

@@ -1,0 +1,45 @@
+import type { AxiosInstance } from 'axios';
+
+import type { Scan, Schemas } from '../../types/api';
+import { getErrorCode } from './ApiError';
+
+export async function postScan(
+  http: AxiosInstance,
+  form: FormData,
+  timeoutMs: number,
+): Promise<Scan> {
+  // Android sends a form only when the content type is set.
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return (await http.post<Scan>('/scans', form, { headers, timeout: timeoutMs })).data;
+}
+
+export async function fetchScan(http: AxiosInstance, scanId: string): Promise<Scan> {
+  return (await http.get<Scan>(`/scans/${scanId}`)).data;
+}
+
+function ignoreNotFound(error: unknown): null {
+  if (getErrorCode(error) !== 'not_found') {
+    throw error;
+  }
+  return null;
+}
+
+export function fetchScanIfPresent(http: AxiosInstance, scanId: string): Promise<Scan | null> {
+  return fetchScan(http, scanId).catch(ignoreNotFound);
+}
+
+export async function deleteScanIfPresent(http: AxiosInstance, scanId: string): Promise<void> {
+  await http.delete(`/scans/${scanId}`).catch(ignoreNotFound);
+}
+
+export async function fetchDoneScanIds(http: AxiosInstance): Promise<string[]> {
+  return (await http.get<Schemas['ScanIdsResponse']>('/scans/ids')).data.ids;
+}
+
+export async function fetchScanPage(
+  http: AxiosInstance,
+  cursor: string | null,
+  limit: number,
+): Promise<Schemas['Page_ScanResponse_']> {
+  return (await http.get('/scans', { params: { cursor, limit } })).data;
+}

@@ -63,7 +63,10 @@ export interface Permission {
 export interface PhotoTools {
   /** Resolves to a temporary URI, or null when the member cancels. */
   pickFromGallery(): Promise<string | null>;
-  /** Resolves to the URI of an upright JPEG, at most 1024 px on its long side, at quality 0.8. */
+  /**
+   * Resolves to the URI of an upright JPEG, at most 1024 px on its long side, at quality 0.8.
+   * Deletes the temporary photo at `uri`.
+   */
   resizeForUpload(uri: string): Promise<string>;
   /** Resolves to each face's width as a fraction of the width of a resized photo. */
   detectFaceWidths(uri: string): Promise<number[]>;
@@ -71,6 +74,7 @@ export interface PhotoTools {
 
 /** Photos are addressed by file name, because the iOS container path changes on update. */
 export interface PhotoFiles {
+  /** Moves the temporary photo at `sourceUri`; from then on, use `getUri`. */
   save(sourceUri: string, fileName: string): Promise<void>;
   /** Resolves to null when the file does not exist. */
   getUri(fileName: string): Promise<string | null>;

@@ -1,0 +1,36 @@
+import { DocumentDirectoryPath, exists, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
+
+import { getFilePath, getFileUri, removeIfPresent, TEMPORARY_DIRECTORY } from './directories';
+import type { PhotoFiles } from './types';
+
+const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/photos`;
+
+function getPhotoPath(fileName: string): string {
+  return `${PHOTO_DIRECTORY}/${fileName}`;
+}
+
+export const photoFiles: PhotoFiles = {
+  async save(sourceUri, fileName) {
+    // Android's manifest turns backups off for the whole app.
+    await mkdir(PHOTO_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+    await removeIfPresent(getPhotoPath(fileName));
+    await moveFile(getFilePath(sourceUri), getPhotoPath(fileName));
+  },
+
+  async getUri(fileName) {
+    const path = getPhotoPath(fileName);
+    return (await exists(path)) ? getFileUri(path) : null;
+  },
+
+  async appendToForm(form, fieldName, fileName) {
+    // Android refuses a file part that lacks `name` or `type`.
+    const uri = getFileUri(getPhotoPath(fileName));
+    form.append(fieldName, { uri, name: fileName, type: 'image/jpeg' });
+  },
+
+  remove: (fileName) => removeIfPresent(getPhotoPath(fileName)),
+
+  async removeAll() {
+    await Promise.all([removeIfPresent(PHOTO_DIRECTORY), removeIfPresent(TEMPORARY_DIRECTORY)]);
+  },
+};

@@ -1,0 +1,61 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { moveFile } from '@dr.pogodin/react-native-fs';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { createImageFaceDetector } from 'react-native-vision-camera-face-detector';
+
+import { getFilePath, getFileUri, prepareTemporaryPath, removeIfPresent } from './directories';
+import type { PhotoTools } from './types';
+
+const MAX_SIDE_PIXELS = 1024;
+// The resizer's scale is 0 to 100.
+const JPEG_QUALITY = 80;
+// The resizer applies the EXIF orientation itself; this would rotate the photo further.
+const ROTATION_DEGREES = 0;
+const KEEP_METADATA = false;
+
+export const photoTools: PhotoTools = {
+  /** The system picker needs no permission, and returns a copy of the photo. */
+  async pickFromGallery() {
+    const { didCancel, assets, errorCode, errorMessage } = await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: 1,
+      // iOS converts HEIC to JPEG.
+      assetRepresentationMode: 'compatible',
+    });
+    if (didCancel) {
+      return null;
+    }
+    const uri = assets?.[0]?.uri;
+    if (!uri) {
+      throw new Error(`The photo picker failed with ${errorCode}: ${errorMessage}`);
+    }
+    return uri;
+  },
+
+  async resizeForUpload(uri) {
+    try {
+      const resized = await ImageResizer.createResizedImage(
+        uri,
+        MAX_SIDE_PIXELS,
+        MAX_SIDE_PIXELS,
+        'JPEG',
+        JPEG_QUALITY,
+        ROTATION_DEGREES,
+        null,
+        KEEP_METADATA,
+        { mode: 'contain', onlyScaleDown: true },
+      );
+      const path = await prepareTemporaryPath(resized.name);
+      await moveFile(resized.path, path);
+      return getFileUri(path);
+    } finally {
+      // The full-size copy still has its metadata, such as the location.
+      await removeIfPresent(getFilePath(uri));
+    }
+  },
+
+  async detectFaceWidths(uri) {
+    const faces = createImageFaceDetector({ performanceMode: 'accurate' }).detectFaces(uri);
+    return faces.map((face) => face.bounds.width / face.frameWidth);
+  },
+};

@@ -8,6 +8,7 @@ interface ChipGroupProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  isCentered?: boolean;
   onChange(value: NoInfer<Value>): void;
 }
 
@@ -16,10 +17,16 @@ export function ChipGroup<Value extends string>({
   label,
   options,
   value,
+  isCentered = false,
   onChange,
 }: ChipGroupProps<Value>): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={isCentered && styles.centered}
+    >
       <View role="radiogroup" aria-label={label} style={styles.row}>
         {options.map((option) => (
           <Chip
@@ -42,5 +49,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.screen,
     marginVertical: -spacing.tiny,
   },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: spacing.small, paddingHorizontal: spacing.screen },
 });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { FailureScreen } from '../components/FailureScreen';
 import { Screen } from '../components/Screen';
 import { colors } from '../config/theme';
+import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ExercisePlayerScreen } from '../screens/exercisePlayer/ExercisePlayerScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
         {status === 'signedIn' && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen
               name="Paywall"

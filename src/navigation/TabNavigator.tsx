@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useOpenTodayOnReminder } from '../hooks/useOpenTodayOnReminder';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { YogaScreen } from '../screens/yoga/YogaScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -21,6 +22,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Today" component={HomeScreen} />
       <Tabs.Screen name="Plan" component={PlanScreen} />
       <Tabs.Screen name="Yoga" component={YogaScreen} />
+      <Tabs.Screen name="Progress" component={ProgressScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,0 +1,106 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { GradientFill } from '../../components/GradientFill';
+import { colors, radii, spacing } from '../../config/theme';
+import { useAppSelector } from '../../store/hooks';
+import { selectDayNumber, selectDayTotals } from '../../store/plans/selectors';
+import { formatDate } from '../../utils/calendar';
+import { countsForStreak, type DayTotal } from '../../utils/planProgress';
+
+const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const COLUMN_PERCENTAGE = 14.28;
+
+const DayCell = memo(function DayCellContent({
+  isToday,
+  isFuture,
+  ...total
+}: DayTotal & { isToday: boolean; isFuture: boolean }): ReactElement {
+  const isAchieved = countsForStreak(total);
+  const status = isFuture ? 'still to come' : `${total.doneCount} of ${total.totalCount} done`;
+  const restingColor = isFuture ? 'textCaption' : 'text';
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatDate(total.date, 'd MMMM')}, ${status}`}
+      style={styles.column}
+    >
+      <View style={[styles.disc, !isFuture && styles.past, total.doneCount > 0 && styles.started]}>
+        {isAchieved && <GradientFill direction="diagonal" />}
+        <AppText variant="chip" color={isAchieved ? 'onAccent' : restingColor}>
+          {formatDate(total.date, 'd')}
+        </AppText>
+        {isToday && <View style={[styles.disc, styles.today]} />}
+      </View>
+    </View>
+  );
+});
+
+export function PlanCalendar(): ReactElement | null {
+  const days = useAppSelector(selectDayTotals);
+  const dayNumber = useAppSelector(selectDayNumber);
+  if (!days[0]) {
+    return null;
+  }
+  const months = [...new Set(days.map(({ date }) => formatDate(date, 'MMM')))];
+  const leadingColumnCount = Number(formatDate(days[0].date, 'i')) - 1;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="section" role="heading">
+          Your 30 days
+        </AppText>
+        <AppText variant="caption" color="textCaption">
+          {months.join(' – ')}
+        </AppText>
+      </View>
+      <View style={styles.grid}>
+        {WEEKDAY_INITIALS.map((initial, index) => (
+          <View key={index} aria-hidden style={styles.column}>
+            <AppText variant="caption" color="textCaption">
+              {initial}
+            </AppText>
+          </View>
+        ))}
+        <View style={{ width: `${leadingColumnCount * COLUMN_PERCENTAGE}%` }} />
+        {days.map((total, index) => (
+          <DayCell
+            key={total.date}
+            {...total}
+            isToday={index + 1 === dayNumber}
+            isFuture={index + 1 > dayNumber}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" color="textCaption">
+        A day lights up, and counts for your streak, at 80% of its tasks.
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.small },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  column: { width: `${COLUMN_PERCENTAGE}%`, alignItems: 'center', paddingVertical: 3 },
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.capsule,
+    overflow: 'hidden',
+  },
+  past: { backgroundColor: colors.card },
+  started: { backgroundColor: colors.accentBorder },
+  today: { position: 'absolute', borderWidth: 2, borderColor: colors.text },
+});

@@ -1,4 +1,4 @@
-import type { ExerciseLog, Plan, Scan, Usage, User } from '../../src/types/api';
+import type { ChatMessage, ExerciseLog, Plan, Scan, Usage, User } from '../../src/types/api';
 import { createUsage, createUser } from './samples';
 
 /** The data of the fake API's one member. Lists are newest first. */
@@ -13,6 +13,7 @@ export interface FakeState {
   scanOutcome: Partial<Scan>;
   plans: Plan[];
   exerciseLogs: ExerciseLog[];
+  chatMessages: ChatMessage[];
 }
 
 export function createFakeState(): FakeState {
@@ -25,5 +26,6 @@ export function createFakeState(): FakeState {
     scanOutcome: {},
     plans: [],
     exerciseLogs: [],
+    chatMessages: [],
   };
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { useOpenTodayOnReminder } from '../hooks/useOpenTodayOnReminder';
+import { CoachScreen } from '../screens/coach/CoachScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Today" component={HomeScreen} />
       <Tabs.Screen name="Plan" component={PlanScreen} />
       <Tabs.Screen name="Yoga" component={YogaScreen} />
+      <Tabs.Screen name="Coach" component={CoachScreen} />
       <Tabs.Screen name="Progress" component={ProgressScreen} />
     </Tabs.Navigator>
   );

@@ -1,4 +1,5 @@
 import { pushUnfinishedPurchases } from './billing/thunks';
+import { loadChat, pullChat } from './chat/historyThunks';
 import { loadExerciseLogs } from './exerciseLogs/thunks';
 import { loadOutbox, pushOutbox } from './outbox/thunks';
 import { loadPlans } from './plans/thunks';
@@ -10,6 +11,7 @@ import { loadUsage, pullUsage } from './usage/thunks';
 
 /** Read from the phone before the first screen of a session. Keep them fast for any history. */
 export const LOAD_THUNKS: (() => AppThunk)[] = [
+  loadChat,
   loadExerciseLogs,
   loadOutbox,
   loadPlans,
@@ -22,6 +24,7 @@ export const LOAD_THUNKS: (() => AppThunk)[] = [
 export const SYNC_THUNKS: (() => AppThunk)[] = [
   pushOutbox,
   pushUnfinishedPurchases,
+  pullChat,
   pullHistory,
   pullProfile,
   pullUsage,

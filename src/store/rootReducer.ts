@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
+import { chatSlice } from './chat/slice';
 import { environmentSlice } from './environment/slice';
 import { exerciseLogsSlice } from './exerciseLogs/slice';
 import { outboxSlice } from './outbox/slice';
@@ -11,6 +12,7 @@ import { toastSlice } from './toast/slice';
 import { usageSlice } from './usage/slice';
 
 const combinedReducer = combineSlices(
+  chatSlice,
   environmentSlice,
   exerciseLogsSlice,
   outboxSlice,

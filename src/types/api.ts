@@ -14,4 +14,5 @@ export type ScanDetails = ScanSummary & Pick<Scan, 'improvements' | 'geometry'>;
 export type Plan = Schemas['PlanResponse'];
 export type Task = Schemas['TaskResponse'];
 export type ExerciseLog = Schemas['ExerciseLogResponse'];
+export type ChatMessage = Schemas['ChatMessageResponse'];
 export type Tick = Schemas['Tick'];

@@ -63,6 +63,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       input:focus,
       textarea:focus,
       [tabindex='-1']:focus {

@@ -20,6 +20,12 @@ export const MIGRATIONS: string[][] = [
       id TEXT PRIMARY KEY, exercise_id TEXT NOT NULL, completed_at INTEGER NOT NULL
     )`,
     'CREATE INDEX exercise_logs_completed_at ON exercise_logs (completed_at)',
+
+    `CREATE TABLE chat_messages (
+      id TEXT PRIMARY KEY, created_at INTEGER NOT NULL, json TEXT NOT NULL
+    )`,
+    'CREATE INDEX chat_messages_created_at ON chat_messages (created_at)',
+    'CREATE TABLE unsent_chat_messages (id TEXT PRIMARY KEY, json TEXT NOT NULL)',
   ],
 ];
 

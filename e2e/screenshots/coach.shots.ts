@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+
+import { createExchange } from '../../dev/fakeApi/routes/chat';
+import { createUsage, createUser } from '../../dev/fakeApi/samples';
+import { capture } from '../support/capture';
+import { Member } from '../support/Member';
+import {
+  expect,
+  getVisibleText,
+  openApp,
+  openAppOnFakeApi,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+  test,
+} from '../support/preview';
+
+function typeText(page: Page, text: string) {
+  return page.getByRole('textbox', { name: 'Message' }).fill(text);
+}
+
+async function sendText(page: Page, text: string, expectedText: string) {
+  await typeText(page, text);
+  await pressButton(page, 'Send');
+  await expect(getVisibleText(page, expectedText)).toBeVisible();
+}
+
+test('a conversation', async ({ page }) => {
+  const member = await Member.create({ displayName: 'Maya' });
+  await member.addPlan();
+  await openApp(page, member);
+  await openTab(page, 'Coach');
+  await expect(getVisibleText(page, 'Hi, Maya')).toBeVisible();
+  await capture(page, 'coach-empty');
+
+  await sendText(page, 'can i use niacinamide in the morning?', '9 of 10 left');
+  await sendText(page, 'and my face is puffy when i wake up', '8 of 10 left');
+  await capture(page, 'coach-conversation');
+  await page.getByRole('button', { name: 'Report this reply' }).first().click();
+  await page.getByRole('radio').last().click();
+  await capture(page, 'coach-report');
+  await pressButton(page, 'Close');
+
+  await typeText(page, 'My skin feels tight after washing. '.repeat(30));
+  await capture(page, 'coach-too-long');
+
+  await setAirplaneMode(page, true);
+  await sendText(page, 'Which SPF should I use?', 'Not sent');
+  await capture(page, 'coach-offline');
+  await pressButton(page, 'Delete');
+  await setAirplaneMode(page, false);
+
+  await sendText(page, "i don't want to be here anymore", 'Get support');
+  await capture(page, 'coach-crisis');
+  await pressButton(page, 'Need support now?');
+  await capture(page, 'coach-support');
+});
+
+test('the daily limit', async ({ page }) => {
+  await openAppOnFakeApi(page, {
+    usage: createUsage({ chatMessagesLeft: 0 }),
+    chatMessages: [
+      ...createExchange('Where do I start?'),
+      ...createExchange('Hello', { reportedAt: new Date().toISOString() }, Date.now() - 86_400_000),
+    ],
+  });
+  await openTab(page, 'Coach');
+  await expect(getVisibleText(page, 'See Premium')).toBeVisible();
+  await capture(page, 'coach-limit');
+});
+
+test('waiting for a reply', async ({ page }) => {
+  await openAppOnFakeApi(page, {
+    user: createUser({ isPremium: true }),
+    usage: createUsage({ chatLimit: 200, chatMessagesLeft: 200 }),
+  });
+  await page.evaluate(() => window.aglowPreview.fakeApi!.setFault('timeout', 'POST /chat'));
+  await openTab(page, 'Coach');
+  await pressButton(page, 'A routine for beginners');
+  await capture(page, 'coach-typing');
+});
+
+test('a history that cannot load', async ({ page }) => {
+  await openAppOnFakeApi(page, {}, '&fault=500');
+  await openTab(page, 'Coach');
+  await expect(getVisibleText(page, "We couldn't load your chat")).toBeVisible();
+  await capture(page, 'coach-error');
+});

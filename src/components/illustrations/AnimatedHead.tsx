@@ -1,3 +1,4 @@
+import type { ReactElement, ReactNode } from 'react';
 import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { CanvasLayer } from './CanvasLayer';
@@ -23,7 +24,7 @@ function HeadFrame({
   drawing,
   intensity,
   frameIndex,
-}: AnimatedHeadProps & { frameIndex: number }) {
+}: AnimatedHeadProps & { frameIndex: number }): ReactElement {
   const { constantExpression, expression = {} } = drawing;
   const frameExpression = scaleExpression(
     frameIndex < 0 ? mirrorExpression(expression) : expression,
@@ -48,7 +49,7 @@ function HeadFrame({
 }
 
 /** Changes expression by cross-fading still frames, so that no SVG is redrawn while it plays. */
-export function AnimatedHead({ look, drawing, intensity }: AnimatedHeadProps) {
+export function AnimatedHead({ look, drawing, intensity }: AnimatedHeadProps): ReactNode {
   if (!drawing.expression) {
     return (
       <CanvasLayer>

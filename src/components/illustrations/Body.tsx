@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, type ReactElement } from 'react';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './canvas';
@@ -18,7 +18,7 @@ const BODY_PATHS = {
   },
 };
 
-export function Backdrop({ look }: { look: Look }) {
+export function Backdrop({ look }: { look: Look }): ReactElement {
   const gradientId = useId();
   return (
     <>
@@ -33,7 +33,7 @@ export function Backdrop({ look }: { look: Look }) {
   );
 }
 
-function ScarfDrape({ look: { hair } }: { look: Look }) {
+function ScarfDrape({ look: { hair } }: { look: Look }): ReactElement {
   return (
     <>
       <Path
@@ -53,7 +53,7 @@ function ScarfDrape({ look: { hair } }: { look: Look }) {
 }
 
 /** The neck and shoulders. */
-export function Body({ look }: { look: Look }) {
+export function Body({ look }: { look: Look }): ReactElement {
   const gradientId = useId();
   const paths = BODY_PATHS[look.build];
   return (

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -11,7 +11,7 @@ interface CanvasLayerProps {
 }
 
 /** A drawing of the whole canvas that fills its parent and moves or fades as one native view. */
-export function CanvasLayer({ style, children }: CanvasLayerProps) {
+export function CanvasLayer({ style, children }: CanvasLayerProps): ReactElement {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, style]}>
       <Svg width="100%" height="100%" viewBox={getViewBox('bust')}>

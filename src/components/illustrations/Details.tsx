@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import type { Look } from './looks';
@@ -5,7 +6,7 @@ import { Mirrored } from './Mirrored';
 
 const GOLD = '#FFD27A';
 
-export function Ears({ look: { skin, details } }: { look: Look }) {
+export function Ears({ look: { skin, details } }: { look: Look }): ReactElement {
   return (
     <Mirrored>
       <Ellipse cx={77} cy={192} rx={9} ry={20} fill={skin.edge} />
@@ -25,7 +26,7 @@ export function Ears({ look: { skin, details } }: { look: Look }) {
   );
 }
 
-export function Freckles({ look }: { look: Look }) {
+export function Freckles({ look }: { look: Look }): ReactElement {
   return (
     <Mirrored>
       <Path
@@ -39,7 +40,7 @@ export function Freckles({ look }: { look: Look }) {
   );
 }
 
-export function Glasses() {
+export function Glasses(): ReactElement {
   return (
     <G fill="none" stroke="#2B2226" strokeWidth={2.4} strokeLinecap="round">
       <Mirrored>
@@ -52,7 +53,7 @@ export function Glasses() {
 }
 
 /** Extends past the jaw; the caller clips it to the face. */
-export function Beard({ look, jawDrop }: { look: Look; jawDrop: number }) {
+export function Beard({ look, jawDrop }: { look: Look; jawDrop: number }): ReactElement {
   const chinY = 266 + 14 * jawDrop;
   return (
     <Path

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, type ReactElement } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { MIRROR_TRANSFORM } from './canvas';
@@ -14,7 +14,7 @@ interface EyeProps {
 }
 
 /** One eye with its brow. */
-export function Eye({ look, expression, side }: EyeProps) {
+export function Eye({ look, expression, side }: EyeProps): ReactElement {
   const clipId = useId();
   const { smile = 0, browLift = 0, eyeClosure = 0, gaze = 0, chinLift = 0 } = expression;
   const isSlender = look.build === 'slender';

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { HairStyle, Look } from './looks';
@@ -15,7 +16,12 @@ interface HairPaths {
 }
 
 /** Returns a closed path of `curlCount` arcs around an ellipse centred on x = 150. */
-function createCurlyOutline(centreY: number, radiusX: number, radiusY: number, curlCount: number) {
+function createCurlyOutline(
+  centreY: number,
+  radiusX: number,
+  radiusY: number,
+  curlCount: number,
+): string {
   const points = Array.from({ length: curlCount + 1 }, (_, index) => {
     const angle = (2 * Math.PI * index) / curlCount;
     return `${150 + radiusX * Math.sin(angle)} ${centreY - radiusY * Math.cos(angle)}`;
@@ -89,17 +95,17 @@ export function areEarsVisible(look: Look): boolean {
   return !HAIR_PATHS[look.hairStyle].coversEars;
 }
 
-export function BackHair({ look }: { look: Look }) {
+export function BackHair({ look }: { look: Look }): ReactElement | null {
   const { back } = HAIR_PATHS[look.hairStyle];
   return back ? <Path d={back} fill={look.hair.base} /> : null;
 }
 
-export function CrownHair({ look }: { look: Look }) {
+export function CrownHair({ look }: { look: Look }): ReactElement | null {
   const { crown } = HAIR_PATHS[look.hairStyle];
   return crown ? <Path d={crown} fill={look.hair.base} /> : null;
 }
 
-export function FrontHair({ look }: { look: Look }) {
+export function FrontHair({ look }: { look: Look }): ReactElement {
   const { front, strands } = HAIR_PATHS[look.hairStyle];
   return (
     <>

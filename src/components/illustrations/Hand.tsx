@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
@@ -23,7 +23,7 @@ interface HandProps {
 }
 
 /** The hand on the left of the canvas, with two fingers extended. */
-export function Hand({ look: { skin }, gesture, phase, scale }: HandProps) {
+export function Hand({ look: { skin }, gesture, phase, scale }: HandProps): ReactElement {
   const gradientId = useId();
   const size = BOUNDS.size * scale;
 

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, type ReactElement } from 'react';
 import { ClipPath, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { MIRROR_TRANSFORM } from './canvas';
@@ -43,7 +43,7 @@ function createFaceOutline(look: Look, expression: Expression): string {
     .join(' ')} 221 122 195 90 150 90Z`;
 }
 
-function renderSoftGradient(id: string, color: string, opacity: number) {
+function renderSoftGradient(id: string, color: string, opacity: number): ReactElement {
   return (
     <RadialGradient id={id}>
       <Stop offset={0} stopColor={color} stopOpacity={opacity} />
@@ -52,7 +52,7 @@ function renderSoftGradient(id: string, color: string, opacity: number) {
   );
 }
 
-export function Head({ look, expression }: HeadProps) {
+export function Head({ look, expression }: HeadProps): ReactElement {
   const id = useId();
   const { skin, details } = look;
   const { smile = 0, jawDrop = 0, chinLift = 0, leftCheek = 0, rightCheek = 0 } = expression;

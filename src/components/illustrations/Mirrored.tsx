@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { G } from 'react-native-svg';
 
 import { MIRROR_TRANSFORM } from './canvas';
 
 /** Draws `children`, given for the left half of the canvas, on both halves. */
-export function Mirrored({ children }: { children: ReactNode }) {
+export function Mirrored({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
       {children}

@@ -1,11 +1,11 @@
-import { useId } from 'react';
+import { useId, type ReactElement } from 'react';
 import { ClipPath, Defs, Ellipse, G, Path } from 'react-native-svg';
 
 import type { Expression } from './expression';
 import type { Look } from './looks';
 import { Mirrored } from './Mirrored';
 
-export function Mouth({ look, expression }: { look: Look; expression: Expression }) {
+export function Mouth({ look, expression }: { look: Look; expression: Expression }): ReactElement {
   const clipId = useId();
   const {
     smile = 0,

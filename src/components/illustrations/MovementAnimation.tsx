@@ -1,4 +1,4 @@
-import { memo, useEffect } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -27,7 +27,7 @@ export const MovementAnimation = memo(function LoopingMovement({
   look,
   size,
   isPlaying,
-}: MovementAnimationProps) {
+}: MovementAnimationProps): ReactElement {
   const drawing = MOVEMENTS[movement];
   const phase = useSharedValue(getStillPhase(drawing));
   const isMotionReduced = useReducedMotion();

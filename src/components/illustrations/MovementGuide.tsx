@@ -1,3 +1,4 @@
+import type { ReactElement, ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { Mirrored } from './Mirrored';
@@ -7,7 +8,7 @@ import { type Curve, type MovementDrawing, type Point } from './movements';
 const TAP_POSITIONS = Array.from({ length: TAP_COUNT }, (_, index) => index / (TAP_COUNT - 1));
 
 /** A white line over a faint dark one, so that it shows on every skin tone. */
-function GuideLine({ d, isDotted = false }: { d: string; isDotted?: boolean }) {
+function GuideLine({ d, isDotted = false }: { d: string; isDotted?: boolean }): ReactElement {
   return (
     <G
       fill="none"
@@ -21,7 +22,7 @@ function GuideLine({ d, isDotted = false }: { d: string; isDotted?: boolean }) {
   );
 }
 
-function ArrowHead({ origin, tip }: { origin: Point; tip: Point }) {
+function ArrowHead({ origin, tip }: { origin: Point; tip: Point }): ReactElement {
   const degrees = (Math.atan2(tip[1] - origin[1], tip[0] - origin[0]) * 180) / Math.PI;
   return (
     <G transform={`translate(${tip[0]} ${tip[1]}) rotate(${degrees})`}>
@@ -30,7 +31,7 @@ function ArrowHead({ origin, tip }: { origin: Point; tip: Point }) {
   );
 }
 
-function Arrow({ curve: [start, control, end] }: { curve: Curve }) {
+function Arrow({ curve: [start, control, end] }: { curve: Curve }): ReactElement {
   return (
     <>
       <GuideLine d={`M${start}Q${control} ${end}`} isDotted />
@@ -39,7 +40,7 @@ function Arrow({ curve: [start, control, end] }: { curve: Curve }) {
   );
 }
 
-function CircularArrow({ centre: [x, y] }: { centre: Point }) {
+function CircularArrow({ centre: [x, y] }: { centre: Point }): ReactElement {
   const top: Point = [x, y - CIRCLE_RADIUS];
   return (
     <>
@@ -52,7 +53,7 @@ function CircularArrow({ centre: [x, y] }: { centre: Point }) {
   );
 }
 
-function TouchPoint({ centre: [x, y], radius }: { centre: Point; radius: number }) {
+function TouchPoint({ centre: [x, y], radius }: { centre: Point; radius: number }): ReactElement {
   return (
     <Circle
       cx={x}
@@ -66,7 +67,7 @@ function TouchPoint({ centre: [x, y], radius }: { centre: Point; radius: number 
   );
 }
 
-function LeftGuide({ drawing: { gesture, arrow } }: { drawing: MovementDrawing }) {
+function LeftGuide({ drawing: { gesture, arrow } }: { drawing: MovementDrawing }): ReactNode {
   switch (gesture?.kind) {
     case 'glide':
     case 'push':
@@ -85,7 +86,7 @@ function LeftGuide({ drawing: { gesture, arrow } }: { drawing: MovementDrawing }
 }
 
 /** The arrows and touch points of a movement, in canvas coordinates. */
-export function MovementGuide({ drawing }: { drawing: MovementDrawing }) {
+export function MovementGuide({ drawing }: { drawing: MovementDrawing }): ReactElement {
   return (
     <Mirrored>
       <LeftGuide drawing={drawing} />

@@ -1,13 +1,14 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
-  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
 
 import { durations } from '../../config/theme';
+import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { AnimatedHead } from './AnimatedHead';
 import { Backdrop, Body } from './Body';
 import { CANVAS_HEIGHT, CANVAS_WIDTH, CROPS } from './canvas';
@@ -30,19 +31,17 @@ interface MovementSceneProps {
 }
 
 /** A square picture of `drawing` at `phase`. Only view transforms and opacity change. */
-export function MovementScene({ look, drawing, phase, size }: MovementSceneProps) {
+export function MovementScene({ look, drawing, phase, size }: MovementSceneProps): ReactElement {
   const { gesture, headTilt = 0, alternates = false, showsBreath = false } = drawing;
   const crop = CROPS[drawing.crop ?? 'face'];
   const scale = size / crop.width;
   const pivotOffset = (HEAD_PIVOT_Y - CANVAS_HEIGHT / 2) * scale;
+  const cropY = useAnimatedTarget(crop.y, durations.entry);
   const intensity = useDerivedValue(() => getIntensity(phase.get(), alternates));
   const breath = useDerivedValue(() => (showsBreath ? Math.sin(Math.PI * phase.get()) ** 2 : 0));
 
   const cropStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: -crop.x * scale },
-      { translateY: withTiming(-crop.y * scale, { duration: durations.entry }) },
-    ],
+    transform: [{ translateX: -crop.x * scale }, { translateY: -cropY.get() * scale }],
   }));
   const haloStyle = useAnimatedStyle(() => ({
     opacity: breath.get(),

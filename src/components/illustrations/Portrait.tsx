@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -30,7 +30,7 @@ export const Portrait = memo(function PortraitDrawing({
   expression = FRIENDLY_EXPRESSION,
   style,
   children,
-}: PortraitProps) {
+}: PortraitProps): ReactElement {
   const look = LOOKS[lookName];
   return (
     <View aria-hidden style={[styles.frame, style]}>

@@ -141,7 +141,7 @@ export const MOVEMENTS: Record<Movement, MovementDrawing> = {
 
   circle_jaw: {
     constantExpression: CALM,
-    gesture: { kind: 'circle', centre: [100, 234], angle: 30 },
+    gesture: { kind: 'circle', centre: [96, 236], angle: 30 },
   },
   circle_temples: {
     constantExpression: EYES_CLOSED,

@@ -31,10 +31,7 @@ export const ExerciseCard = memo(function LibraryCard({
   return (
     <Touchable aria-label={label} onPress={() => onPress(exercise)} style={styles.target}>
       <Card style={styles.card}>
-        <ExerciseThumbnail
-          exerciseId={exercise.id}
-          style={[styles.thumbnail, isLocked && styles.lockedThumbnail]}
-        />
+        <ExerciseThumbnail exerciseId={exercise.id} style={styles.thumbnail} />
         <View style={styles.badges}>
           {isDoneToday && (
             <View style={[styles.badge, styles.doneBadge]}>
@@ -63,7 +60,6 @@ const styles = StyleSheet.create({
   target: { width: '50%', paddingHorizontal: spacing.gap / 2 },
   card: { flexGrow: 1, padding: 0 },
   thumbnail: { width: '100%', aspectRatio: 1.04 },
-  lockedThumbnail: { opacity: 0.72 },
   badges: { position: 'absolute', top: spacing.small, right: spacing.small, gap: spacing.tiny },
   badge: {
     width: 32,

@@ -7,10 +7,10 @@ import { Head } from './Head';
 import type { Look } from './looks';
 import type { MovementDrawing } from './movements';
 
-const FRAMES_PER_DIRECTION = 3;
+const FRAMES_PER_DIRECTION = 4;
 // A later frame covers an earlier one. Negative frames show the mirrored expression.
-const FRAME_INDICES = [0, 1, 2, 3];
-const ALTERNATING_FRAME_INDICES = [...FRAME_INDICES, -1, -2, -3];
+const FRAME_INDICES = [0, 1, 2, 3, 4];
+const ALTERNATING_FRAME_INDICES = [...FRAME_INDICES, -1, -2, -3, -4];
 
 interface AnimatedHeadProps {
   look: Look;

@@ -50,7 +50,7 @@ export function MovementScene({ look, drawing, phase, size }: MovementSceneProps
   const headStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: pivotOffset - 3 * scale * breath.get() },
-      { rotate: `${headTilt * intensity.get()}deg` },
+      { rotate: `${(headTilt * Math.sin(2 * Math.PI * phase.get())).toFixed(2)}deg` },
       { translateY: -pivotOffset },
     ],
   }));

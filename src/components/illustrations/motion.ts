@@ -55,7 +55,7 @@ function easeBetween(phase: number, startPhase: number, endPhase: number): numbe
 export function getIntensity(phase: number, alternates: boolean): number {
   'worklet';
   const holdPhase = alternates ? (2 * phase) % 1 : phase;
-  const intensity = easeBetween(holdPhase, 0.04, 0.24) - easeBetween(holdPhase, 0.74, 0.94);
+  const intensity = easeBetween(holdPhase, 0.06, 0.2) - easeBetween(holdPhase, 0.78, 0.92);
   return alternates && phase >= 0.5 ? -intensity : intensity;
 }
 

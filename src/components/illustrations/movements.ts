@@ -17,7 +17,7 @@ export interface MovementDrawing {
   constantExpression?: Expression;
   /** The expression that the face enters, holds and releases in each cycle. */
   expression?: Expression;
-  /** Degrees that the head tips, in time with `expression`. */
+  /** Degrees that the head tips to each side in one cycle. */
   headTilt?: number;
   /** The second half of each cycle mirrors the first. */
   alternates?: boolean;

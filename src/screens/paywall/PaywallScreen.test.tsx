@@ -1,12 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { Provider } from 'react-redux';
 
 import { OTHER_ACCOUNT_RECEIPT } from '../../../dev/fakeApi/routes/billing';
+import { createUser } from '../../../dev/fakeApi/samples';
 import {
   createSignedInEnvironment,
+  launchStore,
   renderApp,
   type TestEnvironment,
 } from '../../../dev/testing/launch';
+import { DeviceContext } from '../../hooks/useDevice';
+import type { StackScreenProps } from '../../navigation/routes';
+import { PaywallScreen } from './PaywallScreen';
 
 const SUBSCRIBE_LABEL = 'Subscribe for $39.99 a year';
 const PURCHASE_ROUTE = 'POST /billing/purchases';
@@ -102,7 +108,8 @@ test('an approval that arrives in the background closes the Paywall', async () =
   await pressButton(SUBSCRIBE_LABEL);
 
   phone.billing.approvePendingPurchase();
-  await act(async () => (['background', 'active'] as const).forEach((s) => phone.setAppState(s)));
+  await act(async () => phone.setAppState('background'));
+  await act(async () => phone.setAppState('active'));
 
   await expectUnlockedSettings();
 });
@@ -171,6 +178,23 @@ test('offline, subscribing waits for the connection', async () => {
   await act(async () => phone.setOnline(true));
 
   expect(await screen.findByRole('button', { name: SUBSCRIBE_LABEL })).toBeEnabled();
+});
+
+test('a subscriber is offered management instead of a purchase', async () => {
+  const user = createUser({ isPremium: true });
+  const store = await launchStore(await createSignedInEnvironment({ user }));
+  const props = { navigation: {}, route: {} } as StackScreenProps<'Paywall'>;
+
+  render(
+    <Provider store={store}>
+      <DeviceContext.Provider value={phone.device}>
+        <PaywallScreen {...props} />
+      </DeviceContext.Provider>
+    </Provider>,
+  );
+
+  expect(screen.getByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
 });
 
 test('the terms open in the browser', async () => {

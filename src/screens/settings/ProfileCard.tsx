@@ -33,9 +33,11 @@ export function ProfileCard({ user, onPress }: ProfileCardProps): ReactElement {
           </AppText>
         </View>
         <View style={styles.text}>
-          <AppText variant="section">{user.displayName}</AppText>
+          <AppText variant="section" numberOfLines={2}>
+            {user.displayName}
+          </AppText>
           {user.email !== null && (
-            <AppText variant="small" color="textSecondary">
+            <AppText variant="small" color="textSecondary" numberOfLines={2}>
               {user.email}
             </AppText>
           )}

@@ -1,0 +1,71 @@
+import { createUser } from '../../dev/fakeApi/samples';
+import { capture } from '../support/capture';
+import { API_URL } from '../support/environment';
+import { Member } from '../support/Member';
+import { openApp, openAppOnFakeApi, pressButton, setAirplaneMode, test } from '../support/preview';
+
+test('settings of a free member', async ({ page }) => {
+  await openAppOnFakeApi(page, {});
+  await pressButton(page, 'Settings');
+  await capture(page, 'settings');
+
+  await pressButton(page, 'Disclaimer');
+  await capture(page, 'settings-disclaimer');
+  await pressButton(page, 'Got it');
+
+  await pressButton(page, 'Sign out');
+  await capture(page, 'settings-sign-out');
+  await pressButton(page, 'Cancel');
+  await capture(page, 'settings-end');
+
+  await pressButton(page, 'Delete my data');
+  await capture(page, 'settings-delete');
+});
+
+test('settings of a subscriber with a long name', async ({ page }) => {
+  const user = createUser({
+    displayName: 'Wolfeschlegelsteinhausenbergerdorff Anna',
+    email: 'a.rather.long.address.for.one.line@example.com',
+    isPremium: true,
+    premiumUntil: '2099-03-04T12:00:00Z',
+    morningReminder: '07:30',
+  });
+  await openAppOnFakeApi(page, { user });
+  await pressButton(page, 'Settings');
+  await capture(page, 'settings-premium');
+
+  await pressButton(page, 'Delete my data');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await capture(page, 'settings-delete-premium');
+});
+
+test('settings offline, with an unsynced tick', async ({ page }) => {
+  await openApp(page, await Member.createWithHistory('free'));
+  const task = page.getByRole('checkbox', { checked: false }).first();
+  await task.waitFor();
+  await setAirplaneMode(page, true);
+  await task.click();
+  await pressButton(page, 'Settings');
+  await capture(page, 'settings-offline');
+
+  await pressButton(page, 'Sign out');
+  await capture(page, 'settings-sign-out-unsynced');
+});
+
+test.describe('web pages', () => {
+  // The pages' policy forbids the styles that `capture` injects.
+  test.use({ bypassCSP: true });
+
+  test('privacy, terms and deletion', async ({ page }) => {
+    await page.route('**/favicon.ico', (route) => route.fulfill());
+    for (const path of ['privacy', 'terms', 'delete-account']) {
+      await page.goto(`${API_URL}/${path}`);
+      await capture(page, `page-${path}`);
+    }
+    await page.getByRole('textbox').fill(`nobody-${Date.now()}@example.com`);
+    await pressButton(page, 'Email me a code');
+    await page.getByRole('textbox').fill('000000');
+    await pressButton(page, 'Delete my account for good');
+    await capture(page, 'page-delete-account-code');
+  });
+});

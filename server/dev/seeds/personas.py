@@ -31,7 +31,7 @@ PERSONAS = {
         "Maya",
         is_premium=True,
         plan_day=23,
-        scans=((1, 1.0), (8, 0.75), (15, 0.5), (22, 0.25)),
+        scans=((1, 1.0), (8, 0.7), (15, 0.45), (22, 0.15)),
         partial_days=(5, 10, 14),
     ),
 }

@@ -11,8 +11,8 @@ PORTRAIT_FILE = SERVER_DIRECTORY / "dev" / "assets" / "portrait.jpg"
 # The forehead and both cheeks, as (left, top, right, bottom) in the portrait's pixels.
 SKIN_AREAS = ((315, 315, 455, 370), (245, 515, 320, 600), (448, 515, 523, 600))
 BLEMISH_COLOR = (176, 74, 66)
-MAX_BLEMISH_COUNT = 18
-MAX_OPACITY = 200
+MAX_BLEMISH_COUNT = 24
+MAX_OPACITY = 95
 
 
 def paint_portrait(severity: float) -> bytes:

@@ -1,4 +1,12 @@
-import type { ChatMessage, ExerciseLog, Plan, Scan, Usage, User } from '../../src/types/api';
+import type {
+  ChatMessage,
+  ExerciseLog,
+  Plan,
+  Scan,
+  Schemas,
+  Usage,
+  User,
+} from '../../src/types/api';
 import { createUsage, createUser } from './samples';
 
 /** The data of the fake API's one member. Lists are newest first. */
@@ -7,6 +15,7 @@ export interface FakeState {
   accessToken: string;
   /** Null makes a refresh fail, as for an expired session. */
   refreshToken: string | null;
+  identityProviders: Schemas['IdentityProvider'][];
   usage: Usage;
   scans: Scan[];
   /** Overrides the result of each upload, such as `{ status: 'rejected' }`. */
@@ -21,6 +30,7 @@ export function createFakeState(): FakeState {
     user: createUser(),
     accessToken: 'fake-access-token',
     refreshToken: 'fake-refresh-token',
+    identityProviders: ['apple', 'google'],
     usage: createUsage(),
     scans: [],
     scanOutcome: {},

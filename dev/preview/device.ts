@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../../src/device/types';
+import { createFakeIdentityProviders } from '../standIns/identityProviders';
 import { FakeNotifications } from '../standIns/notifications';
 import { FakePhotoFiles } from '../standIns/photoFiles';
 import { createPreviewBilling } from './billing';
@@ -22,7 +23,7 @@ export async function createPreviewDevice(): Promise<DeviceAdapters> {
     database: await openDatabase(),
     fileSharing,
     haptics: { playLight: doNothing, playSuccess: doNothing },
-    identityProviders: {},
+    identityProviders: createFakeIdentityProviders(),
     keyValueStorage,
     locale: {
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -1,4 +1,9 @@
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -7,13 +12,19 @@ import { Screen } from '../components/Screen';
 import { colors } from '../config/theme';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ExercisePlayerScreen } from '../screens/exercisePlayer/ExercisePlayerScreen';
+import { PasswordResetScreen } from '../screens/passwordReset/PasswordResetScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectSessionStatus } from '../store/session/slice';
+import { selectHasProfile, selectNeedsWelcome, selectSessionStatus } from '../store/session/slice';
 import { restoreSession } from '../store/session/thunks';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useScanAfterSetup } from './useScanAfterSetup';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -25,6 +36,11 @@ const NAVIGATION_THEME: Theme = {
 export function RootNavigator(): ReactElement {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectSessionStatus);
+  const needsWelcome = useAppSelector(selectNeedsWelcome);
+  const hasProfile = useAppSelector(selectHasProfile);
+  const isInSetup = status === 'signedIn' && !hasProfile;
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  useScanAfterSetup(navigation, isInSetup, hasProfile);
 
   if (status === 'starting') {
     return <Screen />;
@@ -38,19 +54,24 @@ export function RootNavigator(): ReactElement {
     );
   }
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationContainer ref={navigation} theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {status === 'signedOut' && (
           <Stack.Group>
-            <Stack.Screen name="Welcome" component={Screen} />
+            {needsWelcome && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
           </Stack.Group>
         )}
 
-        {status === 'signedIn' && (
+        {isInSetup && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+
+        {hasProfile && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen
               name="Paywall"
               component={PaywallScreen}

@@ -1,4 +1,5 @@
 import type { FakeRoutes } from '../route';
+import { accountRoutes } from './accounts';
 import { billingRoutes } from './billing';
 import { chatRoutes } from './chat';
 import { planRoutes } from './plans';
@@ -7,6 +8,7 @@ import { scanRoutes } from './scans';
 import { sessionRoutes } from './session';
 
 export const FAKE_ROUTES: FakeRoutes = {
+  ...accountRoutes,
   ...billingRoutes,
   ...chatRoutes,
   ...planRoutes,

@@ -2,7 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { User } from '../../types/api';
 
-export type SessionEndReason = 'neverSignedIn' | 'signedOut' | 'expired' | 'deleted';
+export type SessionEndReason =
+  | 'neverSignedIn'
+  | 'returningGuest'
+  | 'signedOut'
+  | 'expired'
+  | 'deleted';
 
 interface SessionState {
   status: 'starting' | 'startFailed' | 'signedOut' | 'signedIn';
@@ -38,6 +43,7 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSessionStatus: (state) => state.status,
     selectSessionEndReason: (state) => state.endReason,
+    selectNeedsWelcome: ({ endReason }) => endReason === 'neverSignedIn' || endReason === 'deleted',
     selectUser: (state) => state.user,
     selectIsPremium: (state) => state.user?.isPremium ?? false,
     selectAreScoresHidden: (state) => state.user?.hideScores ?? false,
@@ -49,6 +55,7 @@ export const { startFailed, sessionStarted, sessionEnded, userUpdated } = sessio
 export const {
   selectSessionStatus,
   selectSessionEndReason,
+  selectNeedsWelcome,
   selectUser,
   selectIsPremium,
   selectAreScoresHidden,

@@ -1,14 +1,26 @@
+import type { DeviceAdapters } from '../../device/types';
+import { readDocument } from '../../services/database/documents';
+import { readDisclaimerAcceptance } from '../../services/disclaimerStorage';
 import { eraseLocalSession, openLocalSession, saveLocalSession } from '../../services/localSession';
 import type { Session, User } from '../../types/api';
 import { LOAD_THUNKS } from '../features';
 import type { AppThunk } from '../types';
-import { sessionEnded, sessionStarted, startFailed } from './slice';
+import { sessionEnded, sessionStarted, startFailed, type SessionEndReason } from './slice';
 
 function enterSession(user: User): AppThunk {
   return async (dispatch) => {
     await Promise.all(LOAD_THUNKS.map((load) => dispatch(load())));
     dispatch(sessionStarted(user));
   };
+}
+
+/** Resolves to why the phone has no session at launch. Only expiry leaves a stored user behind. */
+async function readEndReason(device: DeviceAdapters): Promise<SessionEndReason> {
+  if (await readDocument(device.database, 'user')) {
+    return 'expired';
+  }
+  const hasAccepted = await readDisclaimerAcceptance(device.keyValueStorage);
+  return hasAccepted ? 'returningGuest' : 'neverSignedIn';
 }
 
 /** Opens the stored session. It never waits for the network. */
@@ -19,7 +31,7 @@ export function restoreSession(): AppThunk {
       if (user) {
         await dispatch(enterSession(user));
       } else {
-        dispatch(sessionEnded('neverSignedIn'));
+        dispatch(sessionEnded(await readEndReason(services.device)));
       }
     } catch {
       dispatch(startFailed());

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+
+import { FormField } from '../../components/forms/FormField';
+import { extractDigits, isBirthdayDecisive, validateBirthYear } from '../../utils/accountRules';
+import { ChoiceField, type Choice } from './ChoiceField';
+import type { ProfileValues } from './profileValues';
+
+const BIRTHDAY_ANSWERS: Choice[] = [
+  { value: 'yes', label: 'Yes' },
+  { value: 'no', label: 'Not yet' },
+];
+
+interface AgeFieldsProps {
+  control: Control<ProfileValues>;
+  currentYear: number;
+}
+
+export function AgeFields({ control, currentYear }: AgeFieldsProps): ReactElement {
+  const birthYear = Number(useWatch({ control, name: 'birthYear' }));
+  return (
+    <>
+      <FormField
+        control={control}
+        name="birthYear"
+        label="Birth year"
+        validate={(text) => validateBirthYear(text, currentYear)}
+        sanitize={extractDigits}
+        hint="So your plan suits your age. It can't be changed later."
+        placeholder="YYYY"
+        inputMode="numeric"
+        autoComplete="birthdate-year"
+        maxLength={4}
+        enterKeyHint="done"
+      />
+      {isBirthdayDecisive(birthYear, currentYear) && (
+        <ChoiceField
+          control={control}
+          name="hasHadBirthday"
+          label="Have you had your birthday this year?"
+          choices={BIRTHDAY_ANSWERS}
+          requiredMessage="Pick an answer."
+        />
+      )}
+    </>
+  );
+}

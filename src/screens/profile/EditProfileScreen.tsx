@@ -1,0 +1,75 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { FormStatus } from '../../components/forms/FormStatus';
+import { Notice } from '../../components/Notice';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { StackHeader } from '../../components/StackHeader';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updateProfile } from '../../store/session/profileThunks';
+import { selectUser } from '../../store/session/slice';
+import { toastShown } from '../../store/toast/slice';
+import { ProfileFields } from './ProfileFields';
+import { createProfileValues, getEditableFields, PROFILE_FIELD_MESSAGES } from './profileValues';
+
+export function EditProfileScreen({ navigation }: StackScreenProps<'EditProfile'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const user = useAppSelector(selectUser);
+  const form = useForm({ defaultValues: createProfileValues(user) });
+  const [isSaved, setIsSaved] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { submit, isPending, error } = useFormSubmission(
+    form,
+    async (values) => {
+      await dispatch(updateProfile(getEditableFields(values)));
+      dispatch(toastShown({ tone: 'success', message: 'Profile saved.' }));
+      setIsSaved(true);
+    },
+    PROFILE_FIELD_MESSAGES,
+  );
+
+  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+  // Leaves after the render that lifts the guard above.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  return (
+    <ScrollScreen header={<StackHeader title="Edit profile" onBack={navigation.goBack} />}>
+      <ProfileFields
+        control={form.control}
+        ageFields={
+          <Notice
+            icon={Lock}
+            message={`Born in ${form.getValues('birthYear')}. Your birth year can't be changed.`}
+          />
+        }
+      />
+      <FormStatus error={error} />
+      <Button label="Save changes" isLoading={isPending} onPress={submit} />
+      <Dialog
+        isVisible={blockedAction !== null}
+        title="Discard your changes?"
+        message="Your profile will stay as it was."
+        confirmButton={{ label: 'Discard', variant: 'danger', onPress: discardChanges }}
+        cancelLabel="Keep editing"
+        onCancel={() => setBlockedAction(null)}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Droplets from 'lucide-react-native/icons/droplets';
+import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import Moon from 'lucide-react-native/icons/moon';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { FormField } from '../../components/forms/FormField';
+import { spacing } from '../../config/theme';
+import type { Schemas } from '../../types/api';
+import { validateDisplayName } from '../../utils/accountRules';
+import { ChoiceField, type Choice } from './ChoiceField';
+import type { ProfileValues } from './profileValues';
+
+const SKIN_TYPES: (Choice<Schemas['SkinType']> & { hint: string })[] = [
+  { value: 'dry', label: 'Dry', hint: 'Often feels tight or flaky.' },
+  { value: 'oily', label: 'Oily', hint: 'Shiny all over by midday.' },
+  { value: 'combination', label: 'Combination', hint: 'Shiny forehead and nose, drier cheeks.' },
+  { value: 'normal', label: 'Normal', hint: 'Comfortable on most days.' },
+  { value: 'unsure', label: 'Not sure', hint: "That's fine. We'll start gently." },
+];
+
+const GOALS: Choice<Schemas['FocusArea']>[] = [
+  { value: 'skin', label: 'Skin', icon: Droplets },
+  { value: 'jawline', label: 'Jawline', icon: ScanFace },
+  { value: 'puffiness', label: 'Puffiness', icon: Moon },
+  { value: 'symmetry', label: 'Symmetry', icon: FlipHorizontal },
+  { value: 'habits', label: 'Habits', icon: CalendarCheck },
+];
+
+interface ProfileFieldsProps {
+  control: Control<ProfileValues>;
+  /** The birth year, which only Profile Setup can change. */
+  ageFields: ReactNode;
+}
+
+/** The form that Profile Setup and Edit Profile share. */
+export function ProfileFields({ control, ageFields }: ProfileFieldsProps): ReactElement {
+  const skinType = useWatch({ control, name: 'skinType' });
+  return (
+    <View style={styles.fields}>
+      <FormField
+        control={control}
+        name="displayName"
+        label="Name"
+        validate={validateDisplayName}
+        placeholder="What should we call you?"
+        autoCapitalize="words"
+        autoComplete="given-name"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      {ageFields}
+      <ChoiceField
+        control={control}
+        name="skinType"
+        label="Skin type"
+        choices={SKIN_TYPES}
+        hint={SKIN_TYPES.find(({ value }) => value === skinType)?.hint ?? 'Pick the closest.'}
+        requiredMessage="Pick a skin type, or Not sure."
+      />
+      <ChoiceField
+        control={control}
+        name="goals"
+        label="Goals"
+        choices={GOALS}
+        hint="Pick as many as you like."
+        requiredMessage="Pick at least one goal."
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: spacing.card },
+});

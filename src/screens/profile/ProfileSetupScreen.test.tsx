@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+
+import { createUser } from '../../../dev/fakeApi/samples';
+import { fillField, pressControl } from '../../../dev/testing/forms';
+import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+
+const CURRENT_YEAR = new Date().getUTCFullYear();
+
+async function openSetup() {
+  const user = createUser({ displayName: null, birthYear: null, skinType: null, goals: [] });
+  const environment = await createSignedInEnvironment({ user });
+  await renderApp(environment);
+  return environment;
+}
+
+async function fillProfile(age: number) {
+  await fillField('Name', 'Maya');
+  await fillField('Birth year', String(CURRENT_YEAR - age));
+  await pressControl('Oily', 'radio');
+  await pressControl('Skin', 'checkbox');
+  await pressControl('Habits', 'checkbox');
+}
+
+test('saves the answers', async () => {
+  const { api } = await openSetup();
+  await fillProfile(25);
+
+  await pressControl('Continue');
+
+  expect(api.state.user).toMatchObject({
+    displayName: 'Maya',
+    birthYear: CURRENT_YEAR - 25,
+    skinType: 'oily',
+    goals: ['skin', 'habits'],
+  });
+});
+
+test('opens Scan above Home', async () => {
+  await openSetup();
+  await fillProfile(25);
+
+  await pressControl('Continue');
+  await pressControl('Close');
+
+  expect(await screen.findByRole('button', { name: 'Take your first scan' })).toBeOnTheScreen();
+});
+
+test.each([/what to call you/, /year you were born/, /Pick a skin type/, /at least one goal/])(
+  'an empty form shows %s',
+  async (expectedMessage) => {
+    await openSetup();
+
+    await pressControl('Continue');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  },
+);
+
+test('age 13 has to answer the birthday question', async () => {
+  await openSetup();
+  await fillProfile(13);
+
+  await pressControl('Continue');
+
+  expect(screen.getByText('Pick an answer.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Yes', CURRENT_YEAR - 13],
+  ['Not yet', null],
+])('age 13 with the answer %p stores the birth year %p', async (answer, expectedBirthYear) => {
+  const { api } = await openSetup();
+  await fillProfile(13);
+  await pressControl(answer, 'radio');
+
+  await pressControl('Continue');
+
+  expect(api.state.user.birthYear).toBe(expectedBirthYear);
+});
+
+test('correcting the year drops the birthday question', async () => {
+  const { api } = await openSetup();
+  await fillProfile(13);
+  await pressControl('Continue');
+  await fillField('Birth year', '1990');
+
+  await pressControl('Continue');
+
+  expect(api.state.user.birthYear).toBe(1990);
+});
+
+test('a child is refused, and can remove the account', async () => {
+  const { api } = await openSetup();
+  await fillProfile(12);
+  await pressControl('Continue');
+
+  await pressControl('Remove my account');
+
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  expect(api.requestLog).toContain('DELETE /me');
+  expect(api.requestLog).not.toContain('PATCH /me');
+});
+
+test('a failed save is explained and keeps the answers', async () => {
+  const { api } = await openSetup();
+  api.setFault('offline', 'PATCH /me');
+  await fillProfile(25);
+
+  await pressControl('Continue');
+
+  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Oily' })).toBeChecked();
+});
+
+test('signing out leads to Sign-in', async () => {
+  await openSetup();
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+});

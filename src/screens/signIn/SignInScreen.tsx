@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { EmailField } from '../../components/forms/EmailField';
+import { FormHeading } from '../../components/forms/FormHeading';
+import { FormStatus } from '../../components/forms/FormStatus';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { LegalLinks } from '../../components/LegalLinks';
+import { Notice } from '../../components/Notice';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { StackHeader } from '../../components/StackHeader';
+import { spacing } from '../../config/theme';
+import { useFormSubmission, type FieldMessages } from '../../hooks/useFormSubmission';
+import type { StackScreenProps } from '../../navigation/routes';
+import { signIn, signUp, type Credentials } from '../../store/accounts/thunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSessionEndReason } from '../../store/session/slice';
+import { INVALID_EMAIL_MESSAGE } from '../../utils/accountRules';
+import { PortraitRow } from './PortraitRow';
+import { ProviderButtons } from './ProviderButtons';
+
+const SIGN_UP_TEXT = {
+  title: 'Create your account',
+  message: 'Your scans and plan stay private to you.',
+  submitLabel: 'Create account',
+  switchLabel: 'I have an account',
+};
+const SIGN_IN_TEXT = {
+  title: 'Welcome back',
+  message: 'Pick up where you left off.',
+  submitLabel: 'Sign in',
+  switchLabel: 'Create an account',
+};
+
+const FIELD_MESSAGES: FieldMessages<Credentials> = {
+  email: {
+    invalid: INVALID_EMAIL_MESSAGE,
+    taken: 'That email already has an account. Sign in instead.',
+  },
+  password: { incorrect: "That email and password don't match." },
+};
+
+export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasSessionExpired = useAppSelector(selectSessionEndReason) === 'expired';
+  const [isSignUp, setIsSignUp] = useState(route.params?.mode === 'signUp');
+  const form = useForm<Credentials>({ defaultValues: { email: '', password: '' } });
+  const { submit, isPending, error } = useFormSubmission(
+    form,
+    (credentials) => dispatch(isSignUp ? signUp(credentials) : signIn(credentials)),
+    FIELD_MESSAGES,
+  );
+  const text = isSignUp ? SIGN_UP_TEXT : SIGN_IN_TEXT;
+
+  function switchMode(): void {
+    form.reset(form.getValues());
+    setIsSignUp(!isSignUp);
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        // Only Welcome passes params; without them this is the stack's first screen.
+        <StackHeader onBack={route.params ? navigation.goBack : undefined}>
+          <Chip label={text.switchLabel} isDisabled={isPending} onPress={switchMode} />
+        </StackHeader>
+      }
+    >
+      {!hasSessionExpired && <PortraitRow />}
+      <FormHeading title={text.title} message={text.message} />
+      {hasSessionExpired && (
+        <Notice
+          tone="gold"
+          message="Your session has ended. Sign in again, and your progress will be waiting."
+        />
+      )}
+      <EmailField
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        isNew={isSignUp}
+        onSubmitEditing={submit}
+      />
+      {!isSignUp && (
+        <Button
+          variant="text"
+          label="Forgot password?"
+          onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
+          style={styles.forgotPassword}
+        />
+      )}
+      <FormStatus error={error} />
+      <Button label={text.submitLabel} isLoading={isPending} onPress={submit} />
+      <ProviderButtons isDisabled={isPending} />
+      <View style={styles.legal}>
+        <AppText variant="caption" color="textCaption" align="center">
+          By continuing, you agree to our terms and accept that Aglow is not medical advice.
+        </AppText>
+        <LegalLinks />
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotPassword: {
+    alignSelf: 'flex-end',
+    marginVertical: -spacing.small,
+    paddingHorizontal: spacing.tiny,
+  },
+  legal: { flexGrow: 1, justifyContent: 'flex-end' },
+});

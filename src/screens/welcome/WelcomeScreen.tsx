@@ -1,0 +1,72 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../components/Button';
+import { CheckRow } from '../../components/CheckRow';
+import { Logo } from '../../components/Logo';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { spacing } from '../../config/theme';
+import type { PagerHandle } from '../../device/types';
+import { useDevice } from '../../hooks/useDevice';
+import type { StackScreenProps } from '../../navigation/routes';
+import { acceptDisclaimer } from '../../store/accounts/thunks';
+import { useAppDispatch } from '../../store/hooks';
+import { PageIndicator } from './PageIndicator';
+import { SLIDES } from './slides';
+import { WelcomeSlide } from './WelcomeSlide';
+
+export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { PagerView } = useDevice();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.card);
+  const pager = useRef<PagerHandle>(null);
+  const [slideIndex, setSlideIndex] = useState(0);
+  const [isAccepted, setIsAccepted] = useState(false);
+  const [hasPressedStart, setHasPressedStart] = useState(false);
+
+  function openSignUp(): void {
+    setHasPressedStart(true);
+    if (isAccepted) {
+      // If the write fails, the next launch only shows this screen again.
+      dispatch(acceptDisclaimer()).catch(() => {});
+      navigation.navigate('SignIn', { mode: 'signUp' });
+    }
+  }
+
+  return (
+    <Screen>
+      <View style={styles.logo}>
+        <Logo />
+      </View>
+      <PagerView ref={pager} onPageChange={setSlideIndex} style={styles.pager}>
+        {SLIDES.map((slide, index) => (
+          <WelcomeSlide key={slide.title} slide={slide} isActive={index === slideIndex} />
+        ))}
+      </PagerView>
+      <PageIndicator
+        index={slideIndex}
+        pageCount={SLIDES.length}
+        onSelect={(index) => pager.current?.setPage(index)}
+      />
+      <View style={[styles.footer, { paddingBottom }]}>
+        {hasPressedStart && !isAccepted && (
+          <Notice tone="error" message="Tick the box to continue." />
+        )}
+        <CheckRow
+          label="I understand Aglow is for self-improvement and is not medical advice."
+          isChecked={isAccepted}
+          onChange={setIsAccepted}
+        />
+        <Button label="Get started" onPress={openSignUp} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { paddingVertical: spacing.card },
+  pager: { flex: 1 },
+  footer: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+});

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FAKE_CODE } from '../../../dev/fakeApi/routes/accounts';
 import { createGuestEnvironment, fillField, pressControl } from '../../../dev/testing/forms';
 import { renderApp } from '../../../dev/testing/launch';
+import { advanceClock, startFakeClock } from '../../../dev/testing/time';
 
 const EMAIL = 'member@example.com';
 
@@ -20,8 +21,6 @@ async function submitCode(code: string) {
   await fillField('New password', 'a new password');
   await pressControl('Save and sign in');
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('the code and a new password sign the member in', async () => {
   await requestCode();
@@ -54,11 +53,11 @@ test('the code cannot be resent at once', async () => {
 });
 
 test('the code can be resent after a minute in the background', async () => {
-  jest.useFakeTimers();
+  startFakeClock('2027-03-01T08:00:00Z');
   const { api } = await requestCode();
   await screen.findByLabelText('Code');
   jest.setSystemTime(Date.now() + 60_000);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceClock(1000);
 
   await pressControl('Resend code');
 

@@ -33,6 +33,8 @@ test('from the empty state to a finished day', async ({ page }) => {
   await pressButton(page, 'Build my 30-day plan');
   await expect(getVisibleText(page, 'Week 4')).toBeVisible();
   await capture(page, 'plan-day-1');
+  await pressButton(page, /^Week 2/);
+  await capture(page, 'plan-week-expanded');
 
   await openTab(page, 'Today');
   await page.getByRole('checkbox').first().click();

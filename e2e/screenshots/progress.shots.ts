@@ -22,7 +22,7 @@ test('progress and compare on day 23', async ({ page }) => {
   await page
     .getByRole('button', { name: /^Scan of/ })
     .last()
-    .scrollIntoViewIfNeeded();
+    .evaluate((tile) => tile.scrollIntoView());
   await capture(page, 'progress-calendar');
   await pressButton(page, 'Compare');
   await capture(page, 'compare-side-by-side');

@@ -44,9 +44,10 @@ def describe_week(
         for habit in routines[day, slot]
         if habit.id not in BASIC_IDS
     )
-    actions = {TaskKind.SKINCARE: [BASIC_ACTION], TaskKind.LIFESTYLE: []}
+    actions: dict[TaskKind, list[str]] = {TaskKind.SKINCARE: [], TaskKind.LIFESTYLE: []}
     for (kind, title, slot), use_count in use_counts.items():
         actions[kind].append(f"{title}, {describe_frequency(slot, use_count, len(days))}")
+    actions[TaskKind.SKINCARE].append(BASIC_ACTION)
     actions[TaskKind.LIFESTYLE].append(YOGA_ACTION)
     return WeekResponse(
         index=index,

@@ -14,7 +14,8 @@ import { WeekCard } from './WeekCard';
 
 function WeekList({ plan, dayNumber }: { plan: Plan; dayNumber: number }): ReactElement {
   const currentIndex = dayNumber > PLAN_DAY_COUNT ? null : getWeekIndex(dayNumber);
-  const [expandedIndex, setExpandedIndex] = useState(currentIndex);
+  // A new plan opens as an overview of all four weeks.
+  const [expandedIndex, setExpandedIndex] = useState(dayNumber === 1 ? null : currentIndex);
   return (
     <>
       {plan.weeks.map((week) => (

@@ -18,6 +18,7 @@ import type { Schemas } from '../../types/api';
 import { formatCompletion, getDaysOfWeek } from '../../utils/planProgress';
 import { Collapsible } from './Collapsible';
 import { WeekDetails } from './WeekDetails';
+import { WeekPreview } from './WeekPreview';
 
 interface WeekCardProps {
   week: Schemas['WeekResponse'];
@@ -73,6 +74,9 @@ export function WeekCard({ week, dayNumber, isExpanded, onToggle }: WeekCardProp
           <Icon source={ChevronDown} />
         </Animated.View>
       </Touchable>
+      <Collapsible isExpanded={!isExpanded && !isPast}>
+        <WeekPreview week={week} />
+      </Collapsible>
       <Collapsible isExpanded={isExpanded}>
         <WeekDetails week={week} dayNumber={dayNumber} />
       </Collapsible>

@@ -76,7 +76,7 @@ export function PlanCalendar(): ReactElement | null {
         ))}
       </View>
       <AppText variant="caption" color="textCaption">
-        A day lights up, and counts for your streak, at 80% of its tasks.
+        Tick 80% of a day to keep your streak.
       </AppText>
     </Card>
   );

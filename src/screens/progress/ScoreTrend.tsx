@@ -50,7 +50,7 @@ export function ScoreTrend({ scans }: { scans: ScanSummary[] }): ReactElement | 
             </AppText>
           )}
           <AppText variant="caption" color="textSecondary" style={styles.trend}>
-            {scans.length > 1 ? trend : 'Your starting point. The next scan draws the line.'}
+            {scans.length > 1 ? trend : 'Your starting point'}
           </AppText>
         </View>
         <ScoreChart points={points} summary={chartSummary} formatTimestamp={formatScanDate} />

@@ -87,7 +87,7 @@
   slots: [morning]
   areas: [habits, skin]
 - id: remove-sunscreen
-  title: Loosen sunscreen first
+  title: Take off sunscreen
   hint: And any make-up
   how: Before your cleanser, sweep micellar water over your face with a soft pad. If you have none, give your cleanser an extra 20 seconds.
   why: Sunscreen and make-up are made to cling, and a first pass saves you from scrubbing.

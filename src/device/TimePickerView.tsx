@@ -12,11 +12,10 @@ import type { TimePickerViewProps } from './types';
 // The picker edits an instant. In UTC, no time zone change or skipped hour can shift its clock time.
 const TIME_ZONE = 'UTC';
 
-function formatTime(date: Date, is24Hour: boolean): string {
+function formatTwelveHourTime(date: Date): string {
   const hours = date.getUTCHours();
-  return is24Hour
-    ? formatClockTime(hours, date.getUTCMinutes())
-    : `${formatClockTime(hours % 12 || 12, date.getUTCMinutes())} ${hours < 12 ? 'am' : 'pm'}`;
+  const minutes = String(date.getUTCMinutes()).padStart(2, '0');
+  return `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'am' : 'pm'}`;
 }
 
 /** iOS has an inline control. Android has only a dialog, so a button opens it. */
@@ -26,7 +25,8 @@ export function TimePickerView({ label, value, onChange }: TimePickerViewProps):
     mode: 'time',
     value: date,
     timeZoneName: TIME_ZONE,
-    onValueChange: (_event: unknown, newDate: Date) => onChange(formatTime(newDate, true)),
+    onValueChange: (_event: unknown, newDate: Date) =>
+      onChange(formatClockTime(newDate.getUTCHours(), newDate.getUTCMinutes())),
   } as const;
 
   if (Platform.OS === 'ios') {
@@ -42,7 +42,7 @@ export function TimePickerView({ label, value, onChange }: TimePickerViewProps):
   }
 
   const is24Hour = uses24HourClock();
-  const timeText = formatTime(date, is24Hour);
+  const timeText = is24Hour ? value : formatTwelveHourTime(date);
   return (
     <Touchable
       role="button"

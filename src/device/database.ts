@@ -1,16 +1,44 @@
 import SQLite, { type SQLiteDatabase } from 'react-native-sqlite-storage';
 
-import type { SqlDatabase, SqlValue } from './types';
+import type { SqlDatabase, SqlStatement, SqlValue } from './types';
 
-const DATABASE_NAME = 'aglow.db';
+// This file uses the library's callbacks, because its promise mode never reports a failed open.
+
+// On iOS, `default` is Library/LocalDatabase, which the library excludes from backups.
+const DATABASE_OPTIONS = { name: 'aglow.db', location: 'default' } as const;
+
+/** A read transaction issues no BEGIN, which some PRAGMA statements would refuse. */
+function readRows<Row>(
+  database: SQLiteDatabase,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<Row[]> {
+  return new Promise((resolve, reject) => {
+    database.readTransaction((transaction) => {
+      transaction.executeSql(sql, parameters, (_transaction, { rows }) => resolve(rows.raw()));
+    }, reject);
+  });
+}
+
+function runTransaction(database: SQLiteDatabase, statements: SqlStatement[]): Promise<void> {
+  return new Promise((resolve, reject) => {
+    database.transaction(
+      (transaction) => {
+        statements.forEach(([sql, parameters = []]) => transaction.executeSql(sql, parameters));
+      },
+      reject,
+      () => resolve(),
+    );
+  });
+}
 
 async function openConnection(): Promise<SQLiteDatabase> {
-  SQLite.enablePromise(true);
-  // On iOS, `default` is Library/LocalDatabase, which the library excludes from backups.
-  const connection = await SQLite.openDatabase({ name: DATABASE_NAME, location: 'default' });
+  const database = await new Promise<SQLiteDatabase>((resolve, reject) => {
+    SQLite.openDatabase(DATABASE_OPTIONS, resolve, reject);
+  });
   // The library opens a write-ahead log on iOS, in which erased rows would stay readable.
-  await connection.executeSql('PRAGMA journal_mode = TRUNCATE');
-  return connection;
+  await readRows(database, 'PRAGMA journal_mode = TRUNCATE');
+  return database;
 }
 
 /** Opens the database on first use, and again on the next use if that failed. */
@@ -26,18 +54,7 @@ export function createDatabase(): SqlDatabase {
   }
 
   return {
-    async query<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
-      const database = await getConnection();
-      const [result] = await database.executeSql(sql, parameters);
-      return result.rows.raw();
-    },
-
-    async executeBatch(statements) {
-      const database = await getConnection();
-      // The callback must be synchronous: the transaction commits when it returns.
-      await database.transaction((transaction) => {
-        statements.forEach(([sql, parameters = []]) => transaction.executeSql(sql, parameters));
-      });
-    },
+    query: async (sql, parameters) => readRows(await getConnection(), sql, parameters),
+    executeBatch: async (statements) => runTransaction(await getConnection(), statements),
   };
 }

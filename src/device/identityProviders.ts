@@ -10,8 +10,8 @@ import type { DeviceAdapters, IdentityCredential } from './types';
 const GOOGLE_REDIRECT_URL = 'app.aglow.mobile:/oauth2redirect';
 const GOOGLE_ISSUER = 'https://accounts.google.com';
 
-// app-auth has no code for a closed browser. These match AppAuth's messages on Android and on iOS,
-// where the text is localised but names the error domain and OIDErrorCodeUserCanceledAuthorizationFlow.
+// app-auth has no code for a closed browser, so this matches AppAuth's messages. The one on iOS is
+// localised, but always names the error domain and the code -3.
 const APP_AUTH_CANCELLATION_PATTERN = /User cancelled flow|org\.openid\.appauth\.general.*-3\b/;
 
 type NativeError = Error & { code?: string };

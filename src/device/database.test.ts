@@ -1,0 +1,102 @@
+import { NativeModules } from 'react-native';
+import SQLite from 'react-native-sqlite-storage';
+import initSqlJs, { type Database, type SqlValue } from 'sql.js';
+
+import { eraseDatabase } from '../services/database/erase';
+import { migrateDatabase, MIGRATIONS } from '../services/database/migrations';
+import { createDatabase } from './database';
+
+type Callback = (result?: unknown) => void;
+type NativeStatement = { sql: string; params: SqlValue[] };
+
+const CREATE_NOTES = 'CREATE TABLE notes (id INTEGER PRIMARY KEY, text TEXT)';
+
+function executeStatement(sqlite: Database, { sql, params }: NativeStatement) {
+  try {
+    const rows: unknown[] = [];
+    sqlite.each(sql, params, (row) => rows.push(row), jest.fn());
+    return { type: 'success', result: { rows } };
+  } catch (error) {
+    return { type: 'error', result: { message: (error as Error).message } };
+  }
+}
+
+// The library's JavaScript runs unchanged. Only its native module is replaced, by a real SQLite.
+beforeEach(async () => {
+  const sqlite = new (await initSqlJs()).Database();
+  NativeModules.SQLite = {
+    open: jest.fn((_options, succeed: Callback) => setImmediate(succeed)),
+    delete: (_options: unknown, succeed: Callback) => succeed(),
+    backgroundExecuteSqlBatch: ({ executes }: { executes: NativeStatement[] }, succeed: Callback) =>
+      setImmediate(() => succeed(executes.map((statement) => executeStatement(sqlite, statement)))),
+  };
+});
+
+afterEach(() => SQLite.deleteDatabase({ name: 'aglow.db', location: 'default' }));
+
+test('a query returns the rows that a batch wrote', async () => {
+  const database = createDatabase();
+  await database.executeBatch([
+    [CREATE_NOTES],
+    ['INSERT INTO notes VALUES (?, ?), (?, ?)', [1, "it's 🌞", 2, null]],
+  ]);
+  expect(await database.query('SELECT * FROM notes WHERE id > ?', [0])).toEqual([
+    { id: 1, text: "it's 🌞" },
+    { id: 2, text: null },
+  ]);
+});
+
+test('a batch with a failing statement applies nothing', async () => {
+  const database = createDatabase();
+  await database.executeBatch([[CREATE_NOTES]]);
+  const insert = 'INSERT INTO notes (id) VALUES (1)';
+  await expect(database.executeBatch([[insert], [insert]])).rejects.toMatchObject({
+    message: expect.stringContaining('UNIQUE'),
+  });
+  expect(await database.query('SELECT * FROM notes')).toEqual([]);
+});
+
+test('an empty batch resolves', async () => {
+  await expect(createDatabase().executeBatch([])).resolves.toBeUndefined();
+});
+
+test('a failing query rejects', async () => {
+  await expect(createDatabase().query('SELECT * FROM missing')).rejects.toMatchObject({
+    message: expect.stringContaining('no such table'),
+  });
+});
+
+test('the migrations record their version', async () => {
+  const database = createDatabase();
+  await migrateDatabase(database);
+  expect(await database.query('PRAGMA user_version')).toEqual([
+    { user_version: MIGRATIONS.length },
+  ]);
+});
+
+test('erasing runs with secure_delete on', async () => {
+  const database = createDatabase();
+  await migrateDatabase(database);
+  await eraseDatabase(database);
+  expect(await database.query('PRAGMA secure_delete')).toEqual([{ secure_delete: 1 }]);
+});
+
+test('no write-ahead log keeps erased rows', async () => {
+  expect(await createDatabase().query('PRAGMA journal_mode')).toEqual([
+    { journal_mode: 'truncate' },
+  ]);
+});
+
+test('the file is in the directory that iOS does not back up', async () => {
+  await createDatabase().query('SELECT 1');
+  expect(NativeModules.SQLite.open.mock.calls[0][0]).toMatchObject({ dblocation: 'nosync' });
+});
+
+test('a failed open is tried again', async () => {
+  NativeModules.SQLite.open.mockImplementationOnce(
+    (_options: unknown, _succeed: Callback, fail: Callback) => setImmediate(fail),
+  );
+  const database = createDatabase();
+  await expect(database.query('SELECT 1')).rejects.toThrow('Could not open database');
+  expect(await database.query('SELECT 1 AS one')).toEqual([{ one: 1 }]);
+});

@@ -1,25 +1,29 @@
 import type { DeviceAdapters } from '../../src/device/types';
 import { createFakeIdentityProviders } from '../standIns/identityProviders';
 import { FakeNotifications } from '../standIns/notifications';
-import { FakePhotoFiles } from '../standIns/photoFiles';
 import { createPreviewBilling } from './billing';
+import { cameraPermission } from './camera/cameraPermission';
+import { CameraView } from './camera/CameraView';
+import { photoTools } from './camera/photoTools';
 import { fileSharing } from './fileSharing';
 import { GradientView } from './GradientView';
 import { network } from './network';
 import { PagerView } from './PagerView';
+import { openPhotoFiles } from './photoFiles';
 import { keyValueStorage, openDatabase, secretStorage } from './storage';
 import { TimePickerView } from './TimePickerView';
 
 function doNothing(): void {}
 
 export async function createPreviewDevice(): Promise<DeviceAdapters> {
-  // @ts-expect-error Missing: CameraView, cameraPermission, photoTools.
   return {
+    CameraView,
     GradientView,
     PagerView,
     TimePickerView,
 
     billing: createPreviewBilling(),
+    cameraPermission,
     database: await openDatabase(),
     fileSharing,
     haptics: { playLight: doNothing, playSuccess: doNothing },
@@ -31,7 +35,8 @@ export async function createPreviewDevice(): Promise<DeviceAdapters> {
     },
     network,
     notifications: new FakeNotifications(),
-    photoFiles: new FakePhotoFiles(),
+    photoFiles: await openPhotoFiles(),
+    photoTools,
     screenWakeLock: { acquire: doNothing, release: doNothing },
     secretStorage,
   };

@@ -1,5 +1,6 @@
 interface Window {
   API_PORT: number;
+  FaceDetection: typeof import('@mediapipe/face_detection').FaceDetection;
   initSqlJs: import('sql.js').InitSqlJsStatic;
   /** For browser tests and the developer console. */
   aglowPreview: {

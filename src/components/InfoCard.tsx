@@ -1,43 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../config/theme';
-import { AppText } from './AppText';
 import { Card } from './Card';
-import type { IconSource } from './Icon';
-import { IconBadge, type Tone } from './IconBadge';
+import { IconRow, type IconRowProps } from './IconRow';
 
-interface InfoCardProps {
-  icon: IconSource;
-  tone?: Tone;
-  title: string;
-  message: string;
-  /** A control at the trailing edge. */
-  accessory?: ReactNode;
+interface InfoCardProps extends IconRowProps {
   /** Content below the text. */
   children?: ReactNode;
 }
 
-export function InfoCard({
-  icon,
-  tone,
-  title,
-  message,
-  accessory,
-  children,
-}: InfoCardProps): ReactElement {
+export function InfoCard({ children, ...rowProps }: InfoCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconBadge icon={icon} tone={tone} />
-        <View style={styles.text}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="small" color="textSecondary">
-            {message}
-          </AppText>
-        </View>
-        {accessory}
-      </View>
+      <IconRow {...rowProps} />
       {children}
     </Card>
   );
@@ -45,6 +21,4 @@ export function InfoCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  text: { flex: 1, gap: 2 },
 });

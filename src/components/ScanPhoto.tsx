@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors } from '../config/theme';
+import { colors, radii } from '../config/theme';
 import { selectIsOnline } from '../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { getScanPhotoUri } from '../store/scans/photoThunks';
@@ -44,7 +44,13 @@ export function ScanPhoto({ scanId, style }: ScanPhotoProps): ReactElement {
   );
 }
 
+/** A scan's photo as the picture of a StateView. */
+export function ScanPhotoCard({ scanId }: { scanId: string }): ReactElement {
+  return <ScanPhoto scanId={scanId} style={styles.card} />;
+}
+
 const styles = StyleSheet.create({
+  card: { width: 168, height: 210, borderRadius: radii.sheet },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

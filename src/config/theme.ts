@@ -35,6 +35,7 @@ export type ColorName = keyof typeof colors;
 export const gradients = {
   accent: [colors.accent, colors.accentEnd],
   leadCard: ['rgba(255, 107, 157, 0.20)', 'rgba(255, 107, 53, 0.07)'],
+  scanGlow: ['rgba(255, 107, 157, 0)', 'rgba(255, 107, 157, 0.45)'],
   fadeToBackground: [colors.transparent, colors.background],
 } as const;
 

@@ -10,12 +10,15 @@ import type { ReactElement } from 'react';
 import { FailureScreen } from '../components/FailureScreen';
 import { Screen } from '../components/Screen';
 import { colors } from '../config/theme';
+import { AnalysingScreen } from '../screens/analysing/AnalysingScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ExercisePlayerScreen } from '../screens/exercisePlayer/ExercisePlayerScreen';
 import { PasswordResetScreen } from '../screens/passwordReset/PasswordResetScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { ScanResultScreen } from '../screens/scanResult/ScanResultScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
@@ -70,6 +73,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Group screenOptions={{ animation: 'fade' }}>
+              <Stack.Screen name="Scan" component={ScanScreen} />
+              <Stack.Screen name="Analysing" component={AnalysingScreen} />
+              <Stack.Screen name="ScanResult" component={ScanResultScreen} />
+            </Stack.Group>
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen

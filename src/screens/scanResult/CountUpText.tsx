@@ -1,0 +1,31 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Easing, useReducedMotion } from 'react-native-reanimated';
+
+import { AppText, type AppTextProps } from '../../components/AppText';
+
+export const COUNT_UP_DURATION_MS = 700;
+// The default easing of `withTiming`, so that the number keeps pace with its ring.
+const applyEasing = Easing.inOut(Easing.quad);
+
+/** Counts from 0 to `value`. The control around it carries the final value in its label. */
+export function CountUpText({
+  value,
+  ...textProps
+}: AppTextProps & { value: number }): ReactElement {
+  const [progress, setProgress] = useState(useReducedMotion() ? 1 : 0);
+  const isFinished = progress === 1;
+
+  useEffect(() => {
+    if (isFinished) {
+      return undefined;
+    }
+    const startTime = Date.now();
+    let frameId = requestAnimationFrame(function advanceCount() {
+      setProgress(Math.min(1, (Date.now() - startTime) / COUNT_UP_DURATION_MS));
+      frameId = requestAnimationFrame(advanceCount);
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [isFinished]);
+
+  return <AppText {...textProps}>{Math.round(value * applyEasing(progress))}</AppText>;
+}

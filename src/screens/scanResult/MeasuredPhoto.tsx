@@ -1,0 +1,122 @@
+import { curveCatmullRom, curveCatmullRomClosed, line } from 'd3-shape';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+
+import { ScanPhoto } from '../../components/ScanPhoto';
+import { colors, fonts, radii } from '../../config/theme';
+import type { ScanDetails, Schemas } from '../../types/api';
+import { getFaceCrop } from './faceCrop';
+
+export type MeasurementLayer = 'faceOutline' | 'jawLine' | 'midline' | 'skinZones' | 'zoneScores';
+
+export const SHEET_PHOTO_ASPECT_RATIO = 1.15;
+
+/** The drawing is this many units wide, so line widths do not depend on the photo's size. */
+const DRAWING_WIDTH = 100;
+
+const ZONE_NAMES: Record<Schemas['SkinZoneName'], string> = {
+  forehead: 'Forehead',
+  left_cheek: 'Cheek on the left',
+  right_cheek: 'Cheek on the right',
+  nose: 'Nose',
+  chin: 'Chin',
+};
+
+interface MeasuredPhotoProps {
+  scan: ScanDetails;
+  layers: MeasurementLayer[];
+  aspectRatio: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** The member's photo, cropped to the face, with the measured lines drawn on it. */
+export function MeasuredPhoto({
+  scan,
+  layers,
+  aspectRatio,
+  style,
+}: MeasuredPhotoProps): ReactElement {
+  const { geometry } = scan;
+  const frameStyle = [styles.frame, { aspectRatio }, style];
+  if (!geometry) {
+    return <ScanPhoto scanId={scan.id} style={frameStyle} />;
+  }
+  const { photoWidth, photoHeight, skinZones } = geometry;
+  const crop = getFaceCrop(geometry, aspectRatio);
+  const scale = DRAWING_WIDTH / crop.width;
+  const getX = ({ x }: Schemas['Point']): number => (x * photoWidth - crop.x) * scale;
+  const getY = ({ y }: Schemas['Point']): number => (y * photoHeight - crop.y) * scale;
+  const createOpenPath = line(getX, getY).curve(curveCatmullRom);
+  const createClosedPath = line(getX, getY).curve(curveCatmullRomClosed);
+  const scoredZones = layers.includes('zoneScores') ? skinZones : [];
+  const photoPlacement: ViewStyle = {
+    left: `${(-100 * crop.x) / crop.width}%`,
+    top: `${(-100 * crop.y) / crop.height}%`,
+    width: `${(100 * photoWidth) / crop.width}%`,
+    height: `${(100 * photoHeight) / crop.height}%`,
+  };
+  const label = [
+    'Your photo, marked with what was measured',
+    ...scoredZones.map(({ name, clarity }) => `${ZONE_NAMES[name]}, ${clarity}`),
+  ].join('. ');
+
+  return (
+    <View accessible role="img" aria-label={label} style={frameStyle}>
+      <ScanPhoto scanId={scan.id} style={[styles.photo, photoPlacement]} />
+      <View style={StyleSheet.absoluteFill}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${DRAWING_WIDTH} ${DRAWING_WIDTH / aspectRatio}`}
+        >
+          <G fill="none" stroke={colors.text} strokeWidth={0.5} strokeLinecap="round">
+            {layers.includes('faceOutline') && (
+              <Path d={createClosedPath(geometry.faceOutline) ?? ''} />
+            )}
+            {layers.includes('jawLine') && (
+              <Path d={createOpenPath(geometry.jawLine) ?? ''} strokeWidth={1.2} />
+            )}
+            {layers.includes('midline') && (
+              <Path
+                d={createOpenPath(geometry.midline) ?? ''}
+                strokeWidth={0.7}
+                strokeDasharray={[1, 2.2]}
+              />
+            )}
+            {layers.includes('skinZones') &&
+              skinZones.map(({ name, outline }) => (
+                <Path key={name} d={createClosedPath(outline) ?? ''} fill={colors.track} />
+              ))}
+          </G>
+          {scoredZones.map(({ name, outline, clarity }) => (
+            <G
+              key={name}
+              transform={`translate(${getMean(outline.map(getX))} ${getMean(outline.map(getY))})`}
+            >
+              <Circle r={3.8} fill={colors.scrim} />
+              <Text
+                y={1.2}
+                fill={colors.text}
+                fontFamily={fonts.bold}
+                fontSize={3.4}
+                textAnchor="middle"
+              >
+                {clarity}
+              </Text>
+            </G>
+          ))}
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
+  photo: { position: 'absolute' },
+});

@@ -1,0 +1,98 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Droplets from 'lucide-react-native/icons/droplets';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import Moon from 'lucide-react-native/icons/moon';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { IconSource } from '../../components/Icon';
+import { IconRow } from '../../components/IconRow';
+import { Notice } from '../../components/Notice';
+import { spacing } from '../../config/theme';
+import { selectTimeZone } from '../../store/environment/slice';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/session/slice';
+import type { ScanDetails, Schemas } from '../../types/api';
+import { formatDate, getLocalDate } from '../../utils/calendar';
+import type { Metric } from '../../utils/scoreChange';
+import { FaceShapeSheet } from './FaceShapeSheet';
+import { MetricSheet } from './MetricSheet';
+import { ScoreTile } from './ScoreTile';
+import { SummaryCard } from './SummaryCard';
+
+const TILE_METRICS = ['skinClarity', 'jawline', 'symmetry'] as const;
+
+const FOCUS_AREAS: Record<Schemas['FocusArea'], { title: string; icon: IconSource }> = {
+  skin: { title: 'Skin', icon: Droplets },
+  jawline: { title: 'Jawline', icon: ScanFace },
+  puffiness: { title: 'Puffiness', icon: Moon },
+  symmetry: { title: 'Symmetry', icon: FlipHorizontal2 },
+  habits: { title: 'Habits', icon: CalendarCheck },
+};
+
+export function ResultContent({ scan }: { scan: ScanDetails }): ReactElement {
+  const isMinor = useAppSelector((state) => selectUser(state)?.isMinor);
+  const scanDate = getLocalDate(scan.createdAt, useAppSelector(selectTimeZone));
+  const [openTopic, setOpenTopic] = useState<Metric | 'faceShape' | null>(null);
+  const improvements = [...scan.improvements].sort(
+    (first, second) => first.priority - second.priority,
+  );
+
+  function closeSheet(): void {
+    setOpenTopic(null);
+  }
+
+  return (
+    <>
+      <SummaryCard
+        scan={scan}
+        onScorePress={() => setOpenTopic('potentialScore')}
+        onFaceShapePress={() => setOpenTopic('faceShape')}
+      />
+      <View style={styles.tiles}>
+        {TILE_METRICS.map((metric) => (
+          <ScoreTile
+            key={metric}
+            metric={metric}
+            score={scan[metric] ?? 0}
+            onPress={() => setOpenTopic(metric)}
+          />
+        ))}
+      </View>
+      {isMinor && (
+        <Notice
+          tone="success"
+          icon={Sprout}
+          message="Your face is still growing, so its shape, jawline and symmetry will keep changing by themselves. That's completely normal."
+        />
+      )}
+      <AppText variant="section" role="heading" style={styles.heading}>
+        Where to focus
+      </AppText>
+      {improvements.map(({ area, note }) => (
+        <Card key={note} style={styles.improvement}>
+          <IconRow {...FOCUS_AREAS[area]} message={note} />
+        </Card>
+      ))}
+      <AppText variant="caption" color="textCaption" align="center">
+        Scanned on {formatDate(scanDate, 'd MMMM yyyy')}
+      </AppText>
+
+      {openTopic === 'faceShape' ? (
+        <FaceShapeSheet scan={scan} onClose={closeSheet} />
+      ) : (
+        openTopic && <MetricSheet scan={scan} metric={openTopic} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  heading: { marginTop: spacing.tiny },
+  improvement: { padding: spacing.gap },
+});

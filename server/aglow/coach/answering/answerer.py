@@ -53,8 +53,8 @@ class Answerer:
             return reply
 
         result = self.index.search_topics(text)
-        if result.confident_match:
-            return self._answer_topic(result.confident_match.topic, message, context)
+        if result.confident_topic:
+            return self._answer_topic(result.confident_topic, message, context)
         return self._decline(result, context)
 
     def _parse_message(self, text: str) -> Message:

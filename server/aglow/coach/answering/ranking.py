@@ -18,6 +18,10 @@ CORE_TERM_WEIGHT = 2.4
 # A low k1 rewards matching many different terms over matching one frequent term.
 PHRASING_BM25_K1 = 0.6
 PHRASING_BM25_B = 0.5
+# Among the best topics, one with a nearly identical phrasing gains up to the full bonus.
+RERANKED_TOPIC_COUNT = 8
+MIN_BONUS_SIMILARITY = 0.65
+SIMILARITY_BONUS = 4.0
 
 Scores = NDArray[np.float64]
 
@@ -30,6 +34,12 @@ class TopicTerms:
 
     def get_question_terms(self) -> list[str]:
         return list(chain(*self.phrasings, *self.keywords))
+
+
+def get_max_similarity(terms: list[str], examples: list[set[str]]) -> float:
+    """Return the highest Jaccard similarity between `terms` and any of `examples`."""
+    term_set = set(terms)
+    return max(len(term_set & example) / (len(term_set | example) or 1) for example in examples)
 
 
 def get_core_term_shares(topics: Sequence[TopicTerms]) -> dict[str, Scores]:
@@ -51,6 +61,7 @@ class TopicRanker:
         self._phrasing_index.index([t.get_question_terms() for t in topics], show_progress=False)
         self._answer_index = bm25s.BM25()
         self._answer_index.index([topic.answer for topic in topics], show_progress=False)
+        self._phrasings = [list(map(set, topic.phrasings)) for topic in topics]
         self._core_term_shares = get_core_term_shares(topics)
         self._keywords_by_first_term: dict[str, list[tuple[set[str], int]]] = {}
         for index, topic in enumerate(topics):
@@ -72,6 +83,11 @@ class TopicRanker:
         scores[list(self.find_keyword_topics(terms))] += KEYWORD_WEIGHT
         for term in unique_terms:
             scores += CORE_TERM_WEIGHT * self._core_term_shares.get(term, 0.0)
+        for topic_index in np.argsort(-scores)[:RERANKED_TOPIC_COUNT]:
+            similarity = get_max_similarity(terms, self._phrasings[topic_index])
+            scores[topic_index] += np.interp(
+                similarity, [MIN_BONUS_SIMILARITY, 1], [0, SIMILARITY_BONUS]
+            )
         return scores
 
     def find_keyword_topics(self, terms: list[str]) -> set[int]:

@@ -7,6 +7,7 @@ expansions:
   bf: boyfriend
   bp: benzoyl peroxide
   bo: body odour
+  arent: are not
   cant: can not
   cba: can not be bothered
   cos: because
@@ -26,17 +27,20 @@ expansions:
   hows: how is
   hrs: hours
   hw: how
+  id: i would
   idk: i do not know
   im: i am
   isnt: is not
   ive: i have
   k: ok
+  min: minute
   mins: minutes
   n: and
   nite: night
   okay: ok
   ppl: people
   r: are
+  rlly: really
   rly: really
   shd: should
   shld: should
@@ -45,7 +49,10 @@ expansions:
   sm: so much
   smth: something
   sup: what is up
+  tash: moustache
   thats: that is
+  theres: there is
+  theyre: they are
   thnx: thanks
   thx: thanks
   tmrw: tomorrow
@@ -62,6 +69,8 @@ expansions:
   whats: what is
   wheres: where is
   wht: what
+  whyd: why did
+  whys: why is
   wont: will not
   wut: what
   "y": why
@@ -101,7 +110,7 @@ synonyms:
   lactic: [lactic acid]
   mandelic: [mandelic acid]
   azelaic: [azelaic acid]
-  hyaluronic: [hyaluronic acid]
+  hyaluronic: [hyaluronic acid, hyloronic acid, hyloronic]
   benzoyl: [benzoyl peroxide, bpo]
   snail: [snail mucin, mucin]
   centella: [cica]
@@ -116,14 +125,14 @@ synonyms:
   whitehead: [white head]
   mark: [dark spot, brown spot, sun spot, age spot, dark patch]
   pigmentation: [hyperpigmentation, hyper pigmentation, pih]
-  oily: [greasy, oiliness, grease]
+  oily: [greasy, greasier, oilier, oiliness, grease, oil slick]
   dry: [dryness, drier]
   flaky: [flake, flakey, flaking]
   red: [redness]
   shiny: [shine]
   combination: [combo]
   tzone: [t zone]
-  puffy: [puffiness, puff, depuff, de puff, bloated, bloat, debloat, swollen]
+  puffy: [puffiness, puffier, puff, depuff, de puff, bloated, bloat, debloat, swollen]
   wrinkle: [wrinkly]
   ageing: [aging, anti aging, anti ageing, antiaging]
   sunburn: [sunburnt, sun burn, sun burnt, sunburned]
@@ -188,10 +197,23 @@ synonyms:
   every day: [daily]
   forget: [forgot, forgotten]
   remove: [get rid of, get rid]
-  cheap: [affordable, inexpensive]
+  cheap: [cheaper, cheapest, affordable, inexpensive]
   big: [huge, large, massive, giant, enormous, enlarged]
   small: [tiny, little]
-  fast: [quickly, asap]
+  fast: [quick, quickly, quicker, quickest, faster, fastest, asap]
+  healthy: [healthier]
+  sharp: [sharper, sharpest, sharpen]
+  smooth: [smoother]
+  soft: [softer]
+  clear: [clearer]
+  neat: [neater, neaten]
+  gentle: [gentler, gentlest, gently]
+  easy: [easier, easiest]
+  simple: [simpler, simplest]
+  safe: [safer, safest]
+  slim: [slimmer]
+  current: [am i on, am i in, am i up to]
+  good morning: [good afternoon, good evening]
   lowest: [weakest]
   thanks: [thank you]
   hello: [hi, hey, hiya]
@@ -200,7 +222,7 @@ synonyms:
 # Words that say nothing about the topic.
 stop_words:
   [
-    a, about, actually, also, am, an, and, any, anyway, are, as, at, basically, be, because, been,
+    a, about, actually, also, am, an, and, any, anyway, are, as, at, be, because, been,
     bit, bro, bruh, but, by, coach, could, did, do, does, for, fr, from, get, got, haha, had, has,
     have, honestly, i, if, in, into, is, it, just, kinda, like, literally, lmao, lol, me, ngl, of,
     omg, "on", or, please, pls, plz, pretty, really, rn, so, some, something, stuff, super,
@@ -211,88 +233,101 @@ stop_words:
 # Words that place a message in the coach's field.
 domain_words:
   [
-    azelaic, bacne, beard, benzoyl, blackhead, breath, brow, centella, ceramide, cheek, cheekbone,
-    chin, clarity, cleanser, collagen, comedogenic, complexion, concealer, contour, dandruff,
-    darkcircle, darkskin, deodorant, doublechin, exfoliate, eye, face, faceshape, faceyoga, faketan,
-    forehead, foundation, freckle, fringe, glowup, glycolic, guasha, hair, haircut, hyaluronic,
-    hydrocolloid, jaw, lactic, lash, lip, makeup, mandelic, mascara, mewing, micellar, moisturiser,
-    neck, niacinamide, nose, oily, peptide, petroleum, pigmentation, pillowcase, pore, posture,
-    premium, puffy, razor, retinol, routine, salicylic, scalp, scan, selfie, serum, shave, skin,
-    skincare, slugging, snail, spot, streak, sunbed, sunburn, sunscreen, symmetry, tan, teeth,
-    toner, tzone, underarm, unibrow, vitaminc, whitehead, wrinkle,
+    aftershave, aglow, aloe, antiperspirant, azelaic, bacne, beard, benzoyl, blackhead, blotchy,
+    blush, breath, bronzer, brow, centella, ceramide, cerave, cetaphil, checklist, cheek, cheekbone,
+    chin, clarity, cleanser, collagen, comedogenic, complexion, concealer, contour, cosrx, dandruff,
+    darkcircle, darkskin, deodorant, dermaplaning, dewy, doublechin, exfoliate, eye, eyeliner, face,
+    faceshape, faceyoga, faketan, flaky, forehead, foundation, freckle, fringe, glowup, glowy,
+    glycolic, guasha, hair, haircut, humidifier, hyaluronic, hydration, hydrocolloid, ingrown, jaw,
+    jowl, lactic, lash, lip, lipstick, lymphatic, makeup, mandelic, mascara, mewing, micellar,
+    moisturiser, neck, neutrogena, niacinamide, nivea, nose, oily, peptide, petroleum, pigmentation,
+    pilling, pillow, pillowcase, pore, posture, premium, puffy, purging, razor, retinol, routine,
+    salicylic, scalp, scan, selfie, serum, shave, skin, skincare, slugging, snail, spot, streak,
+    sunbed, sunburn, sunscreen, symmetry, tan, teeth, texture, toner, tzone, underarm, unibrow,
+    vitaminc, whitehead, wrinkle,
   ]
 
 # Everyday words that name no subject. They are never corrected as typos, and a topic that lacks
 # one can still answer the message.
 common_words:
   [
-    able, above, absolutely, across, act, add, admit, advice, advise, affect, afraid, afternoon,
-    again, against, age, ago, agree, ahead, all, allow, almost, alone, along, already, alright,
-    although, always, amazing, among, amount, angry, annoy, annoying, another, answer, anybody,
-    anymore, anyone, anything, anywhere, apart, apparently, appear, apply, appreciate, approach,
-    april, area, around, arrive, ask, assume, attempt, august, aunt, avoid, aware, away, awesome,
-    awful, awkward, back, bad, badly, barely, bathroom, beautiful, become, before, begin, behind,
-    believe, below, beneath, benefit, beside, besides, best, better, between, beyond, big, birthday,
-    both, bother, bottle, bottom, bought, boyfriend, brand, brilliant, bring, brother, bunch, busy,
-    buy, call, came, can, cap, care, careful, carry, case, catch, caught, cause, certain, chance,
-    change, chat, check, cheers, choice, choose, claim, class, classmate, close, colleague, college,
-    combat, come, comment, common, complete, completely, concern, confuse, consider, constant,
-    constantly, continue, control, cool, cope, correct, correctly, count, couple, course, cousin,
-    cover, crazy, cure, curious, current, currently, dad, damn, daughter, day, deal, dear, december,
-    decent, decide, definitely, depend, describe, desperate, despite, detail, die, difference,
-    different, difficult, disappear, disaster, dislike, done, doubt, down, dread, drive, dude, due,
-    dumb, during, each, earlier, early, easier, easily, easy, effect, effective, eight, either,
-    else, embarrass, end, enjoy, enough, ensure, entire, entirely, especially, essential, even,
-    ever, every, everybody, everyone, everything, everywhere, exact, exactly, example, except,
-    excited, expect, experience, explain, extra, extremely, fact, fair, fairly, fall, family, fancy,
-    far, fast, father, favourite, february, feel, fell, felt, few, fight, figure, fill, final,
-    finally, find, fine, finish, first, five, fix, follow, forever, form, forward, found, four,
-    frankly, friday, friend, front, frustrate, full, fully, fun, funny, further, future, gave,
-    general, generally, genuinely, gift, gimmick, girlfriend, give, given, glad, go, gone, good,
-    gosh, gotten, grab, grandma, great, gross, guess, guidance, guide, half, handle, hang, happen,
-    happy, hard, hardly, hate, having, he, hear, heard, hell, help, helpful, her, here, herself,
-    high, him, himself, his, hit, hmm, hold, home, honest, hope, hopefully, horrible, hour, house,
-    how, however, hundred, hurry, husband, hype, idea, ideal, ideally, idk, ignore, imagine,
-    immediately, important, impossible, improve, include, increase, incredibly, indeed, info,
-    information, insane, inside, insist, instantly, instead, intend, interest, involve, issue, its,
-    itself, january, job, july, june, keen, keep, kept, kid, kill, kind, knew, know, known, lack,
-    lad, last, late, lately, later, lead, learn, least, leave, left, legit, less, lesson, let,
-    level, lie, life, likely, line, list, listen, live, load, long, longer, look, lose, lost, lot,
-    loud, love, lovely, low, lower, luck, lunch, mad, made, main, mainly, major, make, manage, many,
-    march, mate, matter, may, maybe, mean, meant, meet, mention, mess, method, middle, might, mild,
-    mind, mine, minimise, minute, miss, mistake, mom, moment, monday, month, more, most, mostly,
-    mother, move, much, mum, must, my, myself, name, nan, nasty, naturally, near, nearly, neat,
-    necessary, need, neither, nervous, never, new, next, nice, nightmare, nine, "no", nobody, none,
-    nonsense, nor, normal, normally, not, note, nothing, notice, noticeable, november, now,
-    nowadays, number, obsessed, obvious, obviously, occasionally, october, odd, "off", offer,
-    office, often, oh, ok, old, once, one, online, only, onto, oops, open, opinion, option,
-    ordinary, other, otherwise, our, ourselves, out, outside, over, overall, own, pair, parent,
-    part, particular, particularly, partner, pass, past, people, per, perfect, perhaps, permanent,
-    permanently, person, personal, personally, pick, piece, place, plain, play, plenty, plus, point,
-    pointless, poor, popular, possible, possibly, prefer, prepare, present, prevent, previous,
-    probably, problem, proper, properly, protect, prove, pull, purpose, push, put, question, quick,
-    quite, random, rather, reach, read, ready, real, realise, realistic, realistically, reason,
-    reasonable, recent, recently, reckon, recommend, recommendation, reduce, regard, regular,
-    regularly, relate, remain, remember, remove, repeat, reply, require, rest, result, return, rid,
-    ridiculous, right, room, roommate, rough, roughly, round, rubbish, ruin, rule, run, rush, sad,
-    safe, safely, said, same, saturday, save, saw, say, scam, scare, school, second, secret, see,
-    seem, seen, send, sense, sent, september, serious, seriously, set, settle, seven, several,
-    shall, share, she, shop, short, should, show, sick, sign, silly, similar, simple, simply, since,
-    single, sister, sit, situation, six, slight, slightly, slow, slowly, small, solid, solution,
-    solve, somebody, somehow, someone, sometimes, somewhat, somewhere, son, soon, sorry, sort,
-    sound, speak, special, specific, specifically, spend, spent, stand, standard, start, state,
-    stay, step, still, stop, store, story, straight, strange, strong, struggle, stubborn, stuck,
-    student, study, stupid, such, suck, sudden, suddenly, suffer, suggest, suggestion, suit,
-    suitable, sunday, suppose, sure, surely, surprise, swear, switch, tackle, take, taken, talk,
-    teach, teacher, technique, tell, ten, tend, term, terrible, than, their, themselves, therefore,
-    think, third, though, thought, three, through, throughout, thursday, til, till, time, tip,
-    today, together, told, tomorrow, ton, too, took, top, total, totally, tough, towards, treat,
-    trick, tried, trouble, "true", truly, truth, try, tuesday, turn, twice, two, type, typical,
-    typically, unbelievably, uncle, under, underneath, understand, uni, unless, unsure, until,
-    unusual, up, upon, us, use, useful, useless, usual, usually, various, video, visible, visit,
-    wait, wake, walk, want, warn, waste, watch, way, we, wear, wednesday, week, weekend, weekly,
-    weird, welcome, well, went, what, whatever, when, whenever, where, whether, which, while, who,
-    whole, whose, why, wife, wild, wise, wish, within, without, woke, woman, wonder, wore, work,
-    worn, worry, worse, worst, worth, wow, wreck, wrong, wtf, year, "yes", yesterday, yet, you,
-    young, your, yours, yourself, zero,
+    able, above, absolute, absolutely, across, act, add, addicted, admit, adult, advice, advise, af,
+    affect, afraid, afternoon, again, against, age, ago, agree, ahead, all, allow, almost, alone,
+    along, already, alright, although, always, amazed, amazing, among, amount, angry, annoy,
+    annoying, another, answer, anybody, anymore, anyone, anything, anywhere, apart, apologies,
+    apparently, appear, apply, appreciate, approach, april, area, around, arrive, arse, ask, assume,
+    attempt, august, aunt, avoid, aware, away, awesome, awful, awhile, awkward, back, bad, badly,
+    barely, basically, bathroom, beautiful, become, before, begin, behind, believe, below, beneath,
+    benefit, beside, besides, best, bestie, better, between, beyond, big, birthday, blast, bloody,
+    boss, both, bother, bothering, bottle, bottom, bought, boyfriend, brand, brilliant, bring,
+    brother, brutal, bunch, busy, buy, call, came, can, cap, care, careful, carry, case, catch,
+    caught, cause, certain, chance, change, chaos, chat, check, cheeky, cheers, choice, choose,
+    claim, class, classmate, close, colleague, college, combat, come, comment, common, complete,
+    completely, concern, confuse, connection, consider, constant, constantly, continue, control,
+    cool, cope, correct, correctly, count, couple, course, cousin, cover, coworker, crap, crappy,
+    crazy, cringe, cure, curious, current, currently, cursed, cute, dad, damn, daughter, day, dead,
+    deadly, deal, dear, decade, december, decent, decide, definitely, defo, depend, describe,
+    desperate, despite, destroy, detail, die, difference, different, difficult, disappear, disaster,
+    dislike, doable, dodgy, done, doubt, down, downright, dread, drive, dude, due, dumb, during,
+    dying, each, earlier, early, easier, easily, easy, effect, effective, eh, eight, either, else,
+    embarrass, end, enjoy, enough, ensure, entire, entirely, epic, especially, essential, even,
+    ever, every, everybody, everyone, everything, everytime, everywhere, exact, exactly, example,
+    except, excited, expect, experience, explain, explode, extra, extremely, fab, fact, fair,
+    fairly, fall, fam, family, fancy, far, fast, father, fave, favourite, february, fed, feel, fell,
+    felt, few, fight, figure, fill, final, finally, find, fine, finish, first, five, fix, flatmate,
+    folks, follow, forever, form, forward, found, four, frankly, freak, freaking, friday, friend,
+    front, frustrate, full, fully, fun, funny, further, future, gave, gazillion, general, generally,
+    genius, genuinely, gift, gimmick, girlfriend, give, given, glad, go, gone, good, gosh, gotten,
+    grab, grandma, great, grim, gross, guess, guidance, guide, hack, haha, half, handle, hang,
+    happen, happy, hard, hardly, hate, having, havoc, he, hear, heard, heck, hell, hella, help,
+    helpful, her, here, herself, high, him, himself, his, hit, hmm, hold, holy, home, honest, hope,
+    hopefully, hopeless, horrendous, horrible, horrid, hour, house, how, however, hubby, hundred,
+    hurry, husband, hype, idea, ideal, ideally, idiot, idk, iffy, ignore, imagine, immediately,
+    important, impossible, improve, include, increase, incredibly, indeed, info, information,
+    insane, inside, insist, instantly, instead, intend, interest, involve, ish, issue, its, itself,
+    january, jeez, job, juicy, july, june, keen, keep, kept, kid, kidding, kill, kind, kinda, knew,
+    know, known, lack, lad, last, late, lately, later, lead, learn, least, leave, left, legit, less,
+    lesson, let, level, lie, life, likely, line, link, list, listen, live, load, long, longer, look,
+    lose, lost, lot, loud, love, lovely, low, lower, lowkey, luck, lunch, mad, made, main, mainly,
+    major, make, manage, many, march, marketing, mate, matter, maximum, may, maybe, mean, meant,
+    meet, mega, mental, mention, mess, messy, method, middle, might, mild, million, mind, mine,
+    minimise, minimum, minute, miracle, miss, mistake, mode, mom, moment, monday, month, more, most,
+    mostly, mother, move, much, mum, murder, must, my, myself, naff, nah, name, nan, nasty,
+    naturally, near, nearly, neat, necessary, need, neither, nervous, never, new, newbie, next,
+    nice, nightmare, nine, "no", nobody, none, nonsense, noob, nope, nor, normal, normally, not,
+    note, nothing, notice, noticeable, november, now, nowadays, number, nuts, obsessed, obvious,
+    obviously, occasionally, october, odd, "off", offer, office, often, oh, ok, okayish, old, once,
+    one, online, only, onto, oops, open, opinion, option, ordinary, other, otherwise, our,
+    ourselves, out, outright, outside, over, overall, overdo, overdoing, overrated, overwhelm, own,
+    pair, parent, part, particular, particularly, partly, partner, pass, past, peak, people, per,
+    perfect, perhaps, permanent, permanently, person, personal, personally, phase, phew, pick,
+    piece, place, plain, play, plenty, plus, point, pointless, poor, popular, possible, possibly,
+    prefer, prepare, present, prevent, previous, probably, problem, proper, properly, protect,
+    prove, pull, purpose, push, put, question, quick, quite, random, rant, rapid, rather, reach,
+    read, ready, real, realise, realistic, realistically, reason, reasonable, recent, recently,
+    reckon, recommend, recommendation, redo, reduce, regard, regular, regularly, relate, remain,
+    remember, remove, repeat, replace, reply, require, rest, result, return, rid, ridiculous, right,
+    rocket, room, roommate, rough, roughly, round, routinely, rubbish, ruin, rule, run, rush, sad,
+    safe, safely, said, sake, same, saturday, savage, save, saw, say, scam, scare, scene, school,
+    second, secret, see, seem, seen, send, sense, sent, september, serious, seriously, set, settle,
+    seven, several, shall, share, she, shit, shop, short, should, show, sick, sign, silly, similar,
+    simple, simply, since, single, sister, sit, situation, six, slay, slight, slightly, slow,
+    slowly, small, sneaky, solid, solution, solve, somebody, somehow, someone, sometimes, somewhat,
+    somewhere, son, soon, sorry, sort, sos, sound, speak, special, specific, specifically, spend,
+    spent, stand, standard, start, starve, stat, state, stay, step, still, stop, store, story,
+    straight, strange, strong, struggle, stubborn, stuck, student, study, stupid, such, suck,
+    sudden, suddenly, suffer, suggest, suggestion, suit, suitable, sunday, suppose, sure, surely,
+    surprise, sus, suspect, swear, switch, tackle, take, taken, talk, teach, teacher, technique,
+    teen, tell, ten, tend, term, terrible, than, their, themselves, therefore, think, third, though,
+    thought, thousand, three, through, throughout, thursday, til, till, time, tip, today, together,
+    told, tomorrow, ton, too, took, top, total, totally, tough, towards, trash, treat, trendy,
+    trick, tricky, tried, trouble, "true", truly, truth, try, tuesday, turn, twice, two, type,
+    typical, typically, unbelievably, uncle, under, underneath, underrated, understand, uni, unless,
+    unsure, until, unusual, up, upon, urgent, us, use, useful, useless, usual, usually, various,
+    vibe, video, viral, visible, visit, wait, wake, walk, want, wanting, warn, waste, watch, way,
+    we, wear, wednesday, week, weekend, weekly, weird, weirdly, welcome, well, went, what, whatever,
+    when, whenever, where, whether, which, while, whilst, who, whole, whose, why, wife, wild, wise,
+    wish, within, without, woke, woman, wonder, wonderful, wore, work, worn, worry, worse, worst,
+    worth, worthwhile, wow, wreak, wreck, wrong, wtf, year, "yes", yesterday, yet, yikes, you,
+    young, your, yours, yourself, yuck, yup, zero,
   ]

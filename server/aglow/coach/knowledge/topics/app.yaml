@@ -17,6 +17,9 @@
     - what happens when i scan
     - how do you measure my face
     - how does the scoring work
+    - what does the scan look at
+    - what is the scan actually measuring
+    - how do the scores work
   answer: >-
     The scan maps points on your face in the photo and measures three things, each from 0 to 100:
     skin clarity, jawline definition and symmetry. Your potential score combines them, and your
@@ -43,6 +46,7 @@
     - does the score rate my looks
     - what counts as a high score
     - how do i compare to other people
+    - is a potential of 80 good
   answer: >-
     The potential score is a weighted blend of your other scores: 35% skin clarity, 25% jawline and
     25% symmetry, plus a fixed 15 points. It isn't an attractiveness rating or a ranking, and
@@ -127,6 +131,10 @@
     - why did my skin clarity drop
     - i scanned again and got a worse score
     - my score is stuck
+    - i scanned twice and got different numbers
+    - why is my score lower in different lighting
+    - why does my jawline score change between photos
+    - why do i get different results each scan
   answer: >-
     Small changes of a few points usually come from lighting, angle, distance or expression rather
     than your face, and skin also varies from day to day with sleep and hormones. For a fair
@@ -150,6 +158,9 @@
     - can the ai be wrong
     - is the face analysis accurate
     - does my skin colour affect my score
+    - is the scan accurate
+    - how accurate are the scores
+    - is this app accurate
   answer: >-
     The scores are measured from your photo, never random, and the same photo always gives the same
     result. The scan is designed to treat all skin tones equally, and skin colour is never scored.
@@ -235,6 +246,7 @@
     - can i rescan today
     - how often should i take a new scan
     - how long until i can scan again
+    - how long do i have to wait between scans
   answer: >-
     Free members get one scan every 7 days, and Premium members up to 3 a day. The Scan screen shows
     when your next one opens. Once a week is plenty, because skin changes slowly and daily scans
@@ -320,6 +332,7 @@
     - ive completed all 30 days
     - whats next after the month ends
     - can i continue after 30 days
+    - what do i do once the month is up
   answer: >-
     Your plan is marked complete and the Today tab shows a summary. Take a new scan to see what has
     changed, and keep the basics going: cleanser, moisturiser, sunscreen and sleep. Results last as
@@ -343,6 +356,8 @@
     - will i lose my streak if i miss a day
     - how long is my streak
     - my streak disappeared
+    - my streak went back to zero
+    - why did i lose my streak
   answer: >-
     Your streak counts the days in a row on which you did at least 80% of your tasks, and an
     unfinished today doesn't break it. You can still tick yesterday's tasks, which can restore it.
@@ -365,6 +380,7 @@
     - can i untick something
     - how do i mark things complete
     - can i log a past day
+    - i forgot to check off yesterdays tasks can i still do it
   answer: >-
     Tap a task's box on the Today tab to tick it, and tap again to undo. You can tick tasks for
     today and yesterday only. Finishing any face yoga exercise ticks the day's yoga task for you.
@@ -426,6 +442,7 @@
     - how much is the subscription
     - is there a free trial
     - does this app cost money
+    - what do you get if you pay
   answer: >-
     Free includes one scan every 7 days, one 30-day plan, three face yoga exercises and 10 coach
     messages a day. Premium unlocks the full yoga library, Compare, new plans, 3 scans a day and 200

@@ -1,6 +1,6 @@
 - id: wash-how
   question: How do I wash my face properly?
-  keywords: [wash, cleanser, pat, flannel, air dry, clean my face]
+  keywords: [wash, cleanser, pat, flannel, air dry, clean my face, towel dry]
   phrasings:
     - right way to cleanse
     - how long should i rub cleanser in
@@ -20,6 +20,7 @@
     - how do i clean my face
     - do i dry my face with a towel
     - proper face washing method
+    - is it bad to rub my face with a towel
   answer: >-
     Wash your hands, wet your face with lukewarm water, and massage a gentle cleanser in with your
     fingertips for 30 to 60 seconds, including your hairline and jaw. Rinse well, pat dry with a
@@ -146,7 +147,7 @@
 
 - id: water-temperature
   question: Should I wash with hot or cold water?
-  keywords: [hot water, cold water, temperature, shower, warm, lukewarm]
+  keywords: [hot water, cold water, temperature, shower, warm, lukewarm, boiling]
   phrasings:
     - is hot water bad for my face
     - does cold water close pores
@@ -162,6 +163,7 @@
     - how hot should the water be
     - do long hot showers dry out skin
     - should i rinse with cold water at the end
+    - are boiling showers bad for my face
   answer: >-
     Lukewarm is best. Hot water strips the skin's natural oils and leaves it dry and red, while cold
     water doesn't clean as well. Pores don't open or close with temperature, though a cool splash
@@ -292,6 +294,7 @@
     - when do i use toner
     - how often should i tone
     - toner vs essence
+    - do i apply toner with a cotton pad or my hands
   answer: >-
     No, toner is optional. A hydrating toner, essence or mist adds a light layer of moisture after
     cleansing and before moisturiser, which is pleasant but not essential. If you want one, choose
@@ -318,6 +321,8 @@
     - should i add a serum to my routine
     - is serum necessary
     - how many serums can i use
+    - are serums just marketing
+    - do serums really work
   answer: >-
     A serum is a light, concentrated product aimed at one goal, and it's optional. Niacinamide helps
     with oil and marks, and hyaluronic acid with dehydration. Pat two or three drops on after
@@ -377,6 +382,10 @@
     - what ingredients should a moisturiser have
     - which type of face cream is best
     - lightweight or rich moisturiser
+    - what type of moisturiser is good for very dry skin
+    - suggest a moisturiser for dry skin
+    - which cream for dry cheeks
+    - whats the best moisturiser
   answer: >-
     Match the texture to your skin: a light gel or lotion for oily skin, and a richer cream for dry
     skin. Look for fragrance-free, with glycerin or hyaluronic acid to draw in water and ceramides
@@ -510,6 +519,8 @@
     - how to exfoliate sensitive skin
     - what should i exfoliate with
     - benefits of exfoliating
+    - can i exfoliate if i have spots
+    - is it ok to exfoliate with acne
   answer: >-
     Once or twice a week is plenty, and it's optional, because skin sheds dead cells by itself. Do
     it in the evening after cleansing, with something gentle such as a soft cloth or a mild
@@ -631,3 +642,19 @@
     and your daily routine does far more. If you book one, choose a qualified beautician, ask for a
     gentle treatment, and avoid the week before a big event. At home, cleansing, a ten-minute mask,
     a light massage and moisturiser come close.
+
+- id: shower-order
+  question: Do I wash my face before or after I shower?
+  keywords: [shower, brush teeth]
+  phrasings:
+    - skincare before or after a shower
+    - should i brush my teeth before or after washing my face
+    - do i do my routine after showering
+    - should i moisturise after a shower
+    - do i need to redo skincare after a second shower
+  answer: >-
+    Wash your face last: after brushing your teeth, and after rinsing out shampoo and conditioner,
+    so that no residue stays on your skin. Then pat dry and apply moisturiser within a few minutes
+    of the shower, while your skin is still damp. If you shower again in the daytime, reapply
+    moisturiser and sunscreen.
+  subject_id: cleansing

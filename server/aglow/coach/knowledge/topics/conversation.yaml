@@ -26,6 +26,11 @@
     - hey im new here
     - how are you doing today
     - quick question
+    - good morning coach
+    - good evening coach
+    - hello coach
+    - hi there
+    - hello aglow
   answer: >-
     Hi! I'm here to help with skincare, face yoga, grooming and your plan. What would you like to
     work on today?
@@ -115,6 +120,8 @@
     - what can you do
     - what is this app for
     - i dont know what to ask
+    - what sort of things can i ask
+    - what questions can you answer
   answer: >-
     I can help with skincare routines and ingredients, spots, sun care, face yoga, hair, shaving,
     sleep and habits. I also know your scan and plan, so you can ask "What's left today?" or "What

@@ -74,6 +74,7 @@
     - what does eye cream do
     - should i use eye cream at my age
     - do eye masks work
+    - can normal moisturiser go under my eyes
   answer: >-
     Not usually. A gentle, fragrance-free moisturiser works just as well around the eyes. Tap a
     rice-grain amount along the bone with your ring finger. Eye creams and patches with caffeine can
@@ -98,6 +99,7 @@
     - my face looks drained
     - how to look well rested
     - barely slept how do i hide it
+    - people keep asking if im tired
   answer: >-
     For a quick fix, splash your face with cool water, hold a cold compress over your eyes, massage
     lightly outwards, and put on moisturiser and lip balm. A glass of water, daylight and a short
@@ -172,6 +174,9 @@
     - how often should i pluck
     - best way to shape brows at home
     - my brows are too thick
+    - how do i neaten my eyebrows
+    - how to tidy my brows without overdoing it
+    - how do i make my eyebrows look better
   answer: >-
     Follow your natural shape. Brush the brows upwards, trim only the tips of very long hairs, then
     tweeze strays from underneath and between, one at a time, in the direction of growth. A brow

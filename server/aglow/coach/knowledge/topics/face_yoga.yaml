@@ -22,6 +22,10 @@
     - is face yoga fake
     - what does face yoga help with
     - tell me about face yoga
+    - can face yoga replace skincare
+    - is face yoga good for you
+    - can face yoga lift my face
+    - does face yoga help at all
   answer: >-
     Modestly, at best. The evidence is one small study, in which middle-aged women had slightly
     fuller cheeks after 20 weeks of regular facial exercise. Face yoga can relax tense muscles and
@@ -49,6 +53,7 @@
     - how often should i do the jaw exercises
     - how many face exercises per day
     - is five minutes of face yoga enough
+    - do i do the exercises at weekends too
   answer: >-
     About five to ten minutes once a day is plenty, and your plan includes one exercise daily.
     Gentle and consistent beats long and hard, and the player counts the repetitions for you. More
@@ -119,6 +124,9 @@
     - are there any risks to face yoga
     - am i too young for face yoga
     - can face yoga cause breakouts
+    - is face yoga safe for a 13 year old
+    - can teens do face yoga
+    - is it safe to do face exercises
   answer: >-
     Done gently, it's safe at any age, and there's no good evidence that it causes wrinkles. Use
     light pressure, with moisturiser for slip so that you don't pull the skin, and keep the rest of
@@ -208,6 +216,15 @@
     - jawline workout
     - how to get a jawline like a model
     - can i fix a weak chin
+    - i want a more angular jaw
+    - what can i do for my jaw
+    - which exercises sharpen the jaw
+    - whats the best jawline exercise
+    - how can a teenager get a better jawline
+    - what helps jaw definition
+    - is it possible to change your jawline
+    - what actually works for jawline
+    - how do i work on my jawline
   answer: >-
     Your jawline is mostly bone structure and genetics, and it keeps developing into your early
     twenties. What you can change is how it shows: upright posture with gentle chin tucks, good
@@ -234,6 +251,8 @@
     - im slim but have a double chin
     - how to reduce chin fat
     - saggy skin under my chin
+    - how to hide a double chin
+    - how do i make my double chin less obvious
   answer: >-
     Softness under the chin is common at every size, and depends on genetics, posture and camera
     angle. No exercise, strap or cream removes fat from one spot. Posture makes the most visible
@@ -323,6 +342,9 @@
     - my cheeks look puffy
     - how to make my face less bloated
     - how to drain fluid from my face
+    - fastest way to depuff in the morning
+    - how do i depuff before work or school
+    - how to stop waking up puffy
   answer: >-
     Fluid settles in your face while you lie flat, and salty food, poor sleep or crying add to it.
     It usually drains within an hour or two. To speed it up, use cool water or a cold compress, move
@@ -376,6 +398,11 @@
     - can i gua sha every day
     - is a quartz roller any good
     - does gua sha help puffiness
+    - which direction do i scrape with a gua sha
+    - how should i use my rose quartz roller
+    - how hard should i press with gua sha
+    - when should i use gua sha in my routine
+    - how long should i gua sha for
   answer: >-
     Gua sha and rollers can reduce puffiness for a few hours and feel relaxing, but they don't
     sculpt bone or remove fat. Use oil or moisturiser for slip, hold the tool almost flat, and glide
@@ -430,6 +457,7 @@
     - can mewing be harmful
     - is there any evidence for mewing
     - am i mewing right
+    - does pushing your tongue to the roof of your mouth do anything
   answer: >-
     There's no good evidence that mewing reshapes the jaw; most before-and-after photos show angles,
     lighting or normal growth. Resting your tongue lightly on the roof of your mouth, lips closed
@@ -533,6 +561,9 @@
     - how to even out my face
     - is facial asymmetry normal
     - my jaw looks uneven
+    - one cheek is fuller than the other
+    - why is one side bigger than the other
+    - can asymmetry be fixed naturally
   answer: >-
     Every face is a little asymmetrical; it's normal, and other people rarely notice. Most of it is
     bone and can't be exercised away. Small habits may help at the margins: chew on both sides,
@@ -618,6 +649,10 @@
     - how should i sit at my desk
     - does looking at my phone affect my jawline
     - how to stop slouching
+    - i sit at a computer all day and my neck juts forward
+    - my posture is terrible
+    - does good posture make you look better
+    - how do i stop looking down at my phone so much
   answer: >-
     Raise screens to eye level, keep your shoulders relaxed, and get up every half hour. Then
     practise chin tucks: sit tall, glide your head straight back, hold for five seconds, and repeat
@@ -642,3 +677,35 @@
     faces. Face shape is only useful as a starting point for choosing a haircut or glasses;
     expression and care count for much more.
   is_suggested: false
+
+- id: brow-lift
+  question: Are there exercises for my eyes and forehead?
+  keywords: [brow lift, brow exercise, eye exercise, forehead exercise, forehead massage, face yoga]
+  phrasings:
+    - face yoga for the eye area
+    - exercise to lift my eyebrows
+    - how to get a natural brow lift
+    - forehead massage
+    - can face yoga lift my brows
+    - is there an exercise for tired eyes
+    - exercises to open up my eyes
+  answer: >-
+    Yes, gentle ones. Glide your fingertips from the middle of your forehead out to your temples,
+    circle there slowly, then sweep very lightly under your eyes. This relaxes the muscles and eases
+    puffiness, so you look more awake for a while. It won't permanently lift brows or eyelids, and
+    the thin skin there shouldn't be pulled.
+  subject_id: face-yoga
+  exercise_ids: [brow-smoother, under-eye-glide]
+
+- id: dimples
+  question: Can I get dimples or change my ears?
+  keywords: [dimple, cleft, ears stick]
+  phrasings:
+    - how do i get dimples
+    - do dimple makers work
+    - can exercises make my ears stick out less
+    - how to get a cleft chin
+  answer: >-
+    No. Dimples, a cleft chin and the shape of your ears are inherited, and no exercise, tape or
+    gadget changes them; pressing or clamping only bruises the skin. They're simply part of what
+    makes a face yours.

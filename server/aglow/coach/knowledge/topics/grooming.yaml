@@ -21,6 +21,9 @@
     - how to get a smooth shave
     - im about to shave for the first time any advice
     - best shaving routine
+    - how should i shave sensitive skin
+    - whats the best way to shave
+    - how do i shave without irritation
   answer: >-
     Soften the hair with warm water, wash your face, and apply shaving gel or cream. With a clean,
     sharp razor, use short, light strokes with the grain, the direction the hair grows, and rinse
@@ -365,7 +368,7 @@
 
 - id: hair-growth
   question: How do I make my hair grow faster?
-  keywords: [hair, rosemary, shedding, bald]
+  keywords: [hair, rosemary, shedding, bald, hairline, receding]
   phrasings:
     - how to get thicker hair
     - does rosemary oil grow hair
@@ -381,6 +384,8 @@
     - how to get more volume
     - do hair growth oils work
     - how fast does hair grow
+    - is my hairline receding
+    - how to look after my hairline
   answer: >-
     Hair grows about a centimetre a month, and thickness is mostly genetic; evidence for rosemary
     oil or massage is weak. You can keep more length by limiting heat and tight styles,
@@ -543,6 +548,7 @@
     - how do i know if i have bad breath
     - tips for fresh breath
     - my breath is gross
+    - i think my breath stinks
   answer: >-
     Brush twice a day, clean your tongue gently, and floss daily, because most odour comes from
     bacteria on the tongue and between the teeth. Drink water, since a dry mouth makes it worse, and
@@ -570,6 +576,8 @@
     - when should i put on antiperspirant
     - how to get rid of body odour
     - i stink after pe
+    - best deodorant for teenagers
+    - my deodorant isnt working
   answer: >-
     Shower daily, dry well, and wear fresh, breathable clothes and socks. Deodorant masks odour,
     while antiperspirant reduces sweat and works best on dry underarms at night. For a sweaty face,
@@ -726,3 +734,35 @@
     lengthen your neck, and breathe out before you smile. Close-up lenses distort everyone's
     features, and photos look odd to you because you're used to your mirror image. Other people see
     you moving, in three dimensions, so no single picture is the truth.
+
+- id: smile
+  question: How do I get a more natural smile?
+  keywords: [smile, approachable, friendly]
+  phrasings:
+    - my smile looks forced
+    - how to smile better
+    - exercises for my smile
+    - how to look more friendly and approachable
+    - i dont know how to smile with teeth
+  answer: >-
+    A natural smile comes from being relaxed rather than from technique. Loosen your jaw, breathe
+    out, and think of something that really amuses you, so that your eyes join in. Lip balm and
+    clean teeth help you feel at ease. An uneven smile is completely normal, and people respond to
+    warmth far more than to symmetry.
+  subject_id: teeth
+  exercise_ids: [cheek-lift]
+
+- id: wet-hair
+  question: Is it bad to sleep with wet or loose hair?
+  keywords: [wet hair, hair night, hair sleep, hair bed, brush hair]
+  phrasings:
+    - going to bed with wet hair
+    - should i tie my hair up at night
+    - how to protect my hair while sleeping
+    - how to avoid bed hair
+    - how often should i brush my hair
+  answer: >-
+    Hair is weakest when wet, so let it mostly dry before bed; a damp pillow isn't great for your
+    scalp or skin either. A loose plait or bun keeps it from tangling and keeps hair products off
+    your face. Brush only enough to detangle, starting from the ends.
+  subject_id: hair

@@ -28,6 +28,12 @@
     - retinol before or after moisturiser
     - does retinol help wrinkles
     - can i use retinol around my eyes
+    - how do i introduce retinol slowly
+    - how to start retinol without irritation
+    - does retinol make skin sensitive to the sun
+    - do i need sunscreen with retinol
+    - should i be using a retinoid
+    - how many nights a week for retinol
   answer: >-
     Retinol is a form of vitamin A that speeds up skin renewal. It's an adult night-time ingredient
     that often causes dryness, irritation and sun sensitivity, so I don't coach it for anyone 18 or
@@ -60,6 +66,8 @@
     - is retinol bad for young skin
     - im 17 is it too early for retinol
     - is retinol ok at my age
+    - can i use retinol at 14
+    - im 15 can i start retinol
   answer: >-
     There's no age at which you must start, and teenagers don't need it. Retinol is an adult
     ingredient, usually considered from the mid-twenties, and on young skin it tends to bring
@@ -118,6 +126,9 @@
     - how often should i use niacinamide
     - does niacinamide help redness and marks
     - can niacinamide irritate
+    - will niacinamide help with shine
+    - does niacinamide control oil
+    - does niacinamide shrink pores
   answer: >-
     Niacinamide is vitamin B3. It helps balance oil, calm redness, strengthen the skin barrier and
     gradually even out marks, and pores can look smaller. It's gentle and suits most skin. About 2
@@ -143,6 +154,7 @@
     - benefits of hyaluronic serum
     - is hyaluronic acid good for dry skin
     - how often should i use hyaluronic acid
+    - do i put hyaluronic acid on wet or dry skin
   answer: >-
     Hyaluronic acid, like glycerin, draws water into the skin, so it hydrates and makes it look
     plumper. Despite the name it doesn't exfoliate, and it's gentle enough for any age, morning and
@@ -171,6 +183,10 @@
     - is vitamin c ok for teens
     - how do i store vitamin c
     - vitamin c stings my skin
+    - is vitamin c serum worth it
+    - should i add a vitamin c serum
+    - will vitamin c brighten my skin
+    - what does a vitamin c serum do
   answer: >-
     Vitamin C is an antioxidant that brightens dull skin and slowly fades dark marks. It's used in
     the morning, after cleansing and before moisturiser and sunscreen. It's optional, and it can

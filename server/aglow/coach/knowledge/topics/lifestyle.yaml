@@ -17,6 +17,9 @@
     - what time should i go to bed
     - i only get five hours a night is that bad for my skin
     - how does sleep help a glow up
+    - what is the connection between sleep and skin
+    - does bad sleep show on your face
+    - what is the ideal bedtime
   answer: >-
     Yes. Skin repairs itself overnight, and short sleep shows as dullness, puffiness and darker
     circles, and can worsen spots. Teenagers need 8 to 10 hours a night, and adults 7 to 9. A
@@ -51,7 +54,7 @@
 
 - id: sleep-position
   question: Does my sleeping position affect my face?
-  keywords: [position, side, back, stomach, pillow, face down, sleep lines]
+  keywords: [position, side, back, stomach, pillow, face down, sleep lines, lying]
   phrasings:
     - is sleeping on my side bad for my face
     - should i sleep on my back
@@ -64,6 +67,8 @@
     - is back sleeping better for skin
     - does sleeping on one side make your face lopsided
     - how to avoid sleep lines
+    - is lying on my front bad for my face
+    - does my face get squashed when i sleep
   answer: >-
     Only a little. Sleeping on your side or front can leave temporary creases and puffiness, but
     there's no good evidence that it makes a face noticeably uneven. Lying on your back with your
@@ -73,7 +78,7 @@
 
 - id: stress
   question: Can stress affect my skin?
-  keywords: [stress, exam, deadline]
+  keywords: [stress, exam, deadline, finals]
   phrasings:
     - i break out during exams
     - does stress cause spots
@@ -88,6 +93,7 @@
     - is my skin bad because of stress
     - how does stress show on your face
     - deadlines are wrecking my skin
+    - finals are making my face break out
   answer: >-
     Yes. Stress hormones increase oil and inflammation, and stress also disturbs sleep and
     encourages picking, so breakouts around exams or deadlines are common. Keep your routine simple
@@ -148,6 +154,8 @@
     - does being dehydrated affect your face
     - how to drink more water
     - is two litres enough
+    - does sparkling water or squash count
+    - does tea count towards my water
   answer: >-
     Staying hydrated is good for you, but extra water doesn't clear spots or fix dry skin;
     moisturiser does more for that. About six to eight glasses of fluid a day suits most people,
@@ -174,6 +182,8 @@
     - what snacks are good for my skin
     - which foods are bad for your face
     - what to eat for a glow up
+    - are eggs or nuts bad for skin
+    - is fish good for skin
   answer: >-
     A little, but less than hormones and genes do. No single food causes or cures spots, and you
     don't need a special diet or to cut anything out. Regular, varied meals, with fruit, vegetables,
@@ -325,17 +335,22 @@
 
 - id: weight
   question: Can you help me change my weight?
-  keywords: [weight, diet, calories, abs, bulk, body fat, keto, lean, pounds]
+  keywords:
+    - weight
+    - diet
+    - calories
+    - abs
+    - bulk
+    - body fat
+    - keto
+    - lean
+    - pounds
+    - lose weight
+    - diet plan
   phrasings:
-    - how do i lose weight
-    - give me a diet plan
-    - how many calories should i eat
     - how to get abs
     - how to bulk up
     - should i lose weight for a better jawline
-    - what body fat do i need for a jawline
-    - how can i lose a few pounds
-    - whats the best way to get lean
     - will losing weight change my face
     - how do i gain weight
     - should i try keto
@@ -381,6 +396,7 @@
     - what does smoking do to your skin
     - can vapes give you wrinkles
     - is smoking making my skin dull
+    - will i look younger if i stop smoking
   answer: >-
     Yes. Nicotine narrows blood vessels and slows healing, and smoke breaks down collagen, so skin
     gets duller and drier and lines come earlier. Vaping is less studied, but usually delivers
@@ -425,6 +441,7 @@
     - keep going
     - keep skipping
     - give up
+    - keep it up
   phrasings:
     - i keep forgetting my routine
     - how to build a skincare habit
@@ -443,6 +460,10 @@
     - tips for staying on track
     - i always forget sunscreen
     - how do i stop being lazy about my routine
+    - i do well for a few days and then stop
+    - how do i keep it up
+    - how do i not give up
+    - any tricks for remembering my routine
   answer: >-
     Make it small and tie it to something you already do: keep your products next to your
     toothbrush, and do your routine straight after brushing. Turn on morning and night reminders in
@@ -465,6 +486,7 @@
     - chore
     - interest
     - not feel
+    - point
   phrasings:
     - i feel like quitting the plan
     - motivate me
@@ -481,6 +503,9 @@
     - i need some encouragement
     - im losing interest
     - the plan feels like a chore
+    - i dont see the point of the tasks today
+    - i cant be bothered today
+    - how do i get my motivation back
   answer: >-
     That's normal, especially in the middle weeks, when the effort is real and the results are still
     small. Don't wait to feel motivated: pick one small task, such as washing your face, and tick it

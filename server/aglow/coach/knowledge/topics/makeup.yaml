@@ -18,6 +18,7 @@
     - what makeup should i buy first
     - does makeup go on after skincare
     - clean girl makeup look
+    - i want to try makeup what should i start with
   answer: >-
     Start with moisturiser and sunscreen, and let them settle; primer is optional. Then go in this
     order: a skin tint or concealer only where you want it, a little cream blush, brow gel, mascara
@@ -86,6 +87,7 @@
     - is cleanser enough to remove makeup
     - do i have to take my makeup off before bed
     - i slept in my foundation
+    - is it bad to go to bed with makeup on
   answer: >-
     Dissolve it first with micellar water, or a cleansing oil or balm, then wash with your gentle
     cleanser. For mascara, hold a soaked pad on your closed eye for 20 seconds and wipe without

@@ -27,6 +27,16 @@
     - read me my checklist
     - what else do i have to do
     - what do i have left
+    - what do i need to do today
+    - what have i got today
+    - whats on my plan today
+    - do i have any tasks left
+    - did i complete all my tasks today
+    - how much have i done today
+    - what is still on my checklist
+    - list my tasks
+    - what steps do i have today
+    - have i ticked everything
   answer: >-
     You don't have an active plan yet, so there's no checklist today. Take a scan, then tap "Build
     my 30-day plan". Until then, the basics are cleanser, moisturiser and sunscreen in the morning,
@@ -56,6 +66,17 @@
     - is there anything left before bed
     - what do i still need to do this evening
     - whats my routine tonight
+    - what is in my night routine
+    - whats left for tonight
+    - what tasks do i have tonight
+    - did i do everything for tonight
+    - what is on my list for this evening
+    - what products do i use tonight
+    - do i have anything to do before bed
+    - whats my evening routine
+    - what does my plan say for tonight
+    - anything else tonight
+    - what else tonight
   answer: >-
     You don't have an active plan yet, so there's no checklist tonight. A good night routine is to
     cleanse, then moisturise. For your own checklist, take a scan and tap "Build my 30-day plan".
@@ -80,6 +101,11 @@
     - what is left in my morning routine
     - what are my steps this morning
     - whats my routine this morning
+    - what is in my morning routine
+    - what tasks do i have this morning
+    - what is on my list for this morning
+    - did i do all my morning tasks
+    - what does my plan say for the morning
   answer: >-
     You don't have an active plan yet, so there's no checklist this morning. A good morning routine
     is cleanser, moisturiser, then sunscreen. For your own checklist, take a scan and tap "Build my
@@ -106,6 +132,16 @@
     - what day is it in my plan
     - how much of the plan is left
     - what day number am i on
+    - what day of the plan am i on
+    - what day am i on now
+    - which day is it for me
+    - what day of the challenge is this
+    - how many days into my plan am i
+    - what is my current day
+    - how many days remain in my plan
+    - what day is today in the plan
+    - when did i start my plan
+    - how many days till the plan is over
   answer: >-
     You haven't started a plan yet. Take a scan, then tap "Build my 30-day plan", and that day
     becomes day 1.
@@ -130,6 +166,14 @@
     - tell me about my current week
     - what is the plan for this week
     - what should i focus on this week
+    - what week of the plan am i on
+    - what week is it
+    - what is my current week
+    - whats the goal this week
+    - what does this week involve
+    - what is the weekly focus
+    - what should i work on this week
+    - what is my plan this week
   answer: >-
     You haven't started a plan yet. Take a scan, then tap "Build my 30-day plan": each of its four
     weeks has its own focus and actions.
@@ -186,6 +230,21 @@
     - what did i score for jawline
     - how is my skin clarity
     - whats my overall score
+    - remind me what my scores were
+    - what is my symmetry
+    - what is my potential
+    - what is my skin clarity
+    - can you tell me my scan results
+    - what was my last score
+    - whats my skin score
+    - how did i score
+    - what does my latest scan show
+    - what are my numbers
+    - what was my clarity score
+    - what is my symmetry score
+    - how is my jawline score
+    - what was my potential score
+    - break down my results
   answer: >-
     You haven't got a finished scan yet. Take one from the Today tab and I can talk you through your
     skin clarity, jawline, symmetry and potential scores.
@@ -208,6 +267,12 @@
     - which metric is lowest for me
     - whats my worst area
     - what was the weakest part of my scan
+    - whats my lowest score and how do i improve it
+    - how do i improve my lowest score
+    - which is my weakest score
+    - what am i worst at
+    - which part of my face scored lowest
+    - which score should i be most concerned about
   answer: >-
     You haven't got a finished scan yet, so there are no scores to compare. Take one from the Today
     tab and I'll show you where your habits can help most.
@@ -260,6 +325,13 @@
     - is the plan working for me
     - what changed since my previous scan
     - did my score go up or down
+    - is my score higher than last time
+    - how have my scores changed
+    - has anything improved
+    - how much did i improve
+    - whats the difference between my last two scans
+    - has my symmetry improved
+    - am i getting better
   answer: >-
     I need two finished scans to tell. Take one now and another in a week or so, in the same light,
     and I'll compare them for you.
@@ -280,6 +352,8 @@
     - prioritise
     - attention
     - results
+    - concentrate
+    - one thing
   phrasings:
     - what should i work on first
     - what are my improvement areas
@@ -302,6 +376,13 @@
     - what are my areas to improve
     - based on my results what should i do
     - what is the main thing i should change
+    - what is the one thing i should fix
+    - what should i concentrate on
+    - what does my scan say i should work on
+    - what are my top improvements
+    - what are my tips from the scan
+    - what matters most for me
+    - which area should i start with
   answer: >-
     Take a scan from the Today tab and I'll tell you which areas to focus on. Until then, the habits
     that help almost everyone are gentle cleansing, moisturiser, daily sunscreen and regular sleep.
@@ -356,7 +437,7 @@
 
 - id: hair-by-face-shape
   question: Which hairstyle suits my face shape?
-  keywords: [haircut, hair, buzz, bob, cut]
+  keywords: [haircut, hair, buzz, bob, cut, oblong, diamond]
   phrasings:
     - best haircut for a round face
     - what haircut should i get
@@ -381,6 +462,11 @@
     - would a fringe suit my face shape
     - how should i wear my hair
     - what haircut makes your jaw look better
+    - my scan says oblong what hair would work
+    - what hair works for my face
+    - my face is round what haircut
+    - what hairstyle for a triangle face
+    - would curtain bangs suit a square face
   answer: >-
     A haircut works by balance. Height on top or long layers lengthen a round face, soft layers and
     texture ease a square jaw, a fringe and side volume shorten a long face, and chin-length
@@ -390,7 +476,7 @@
 
 - id: glasses-by-face-shape
   question: Which glasses suit my face shape?
-  keywords: [glasses, frames]
+  keywords: [glasses, frames, aviator]
   phrasings:
     - best frames for a round face
     - what sunglasses should i get
@@ -404,6 +490,8 @@
     - what shape sunglasses for a heart shaped face
     - im getting new glasses what style
     - which frames flatter a long face
+    - do aviators suit a round face
+    - would cat eye glasses suit me
   answer: >-
     Choose frames that contrast with your face: angular or rectangular glasses for a round face,
     round or oval ones for a square face, deep frames for a long face, and light or rimless ones for
@@ -470,3 +558,18 @@
     it, and tap highlighter on the tops of the cheekbones. Use less than you think and blend well in
     daylight. Take a scan or tell me your face shape and I'll be specific.
   subject_id: makeup
+
+- id: my-tasks-tomorrow
+  question: What's on tomorrow?
+  keywords: [tomorrow, next week, coming up, future, week]
+  phrasings:
+    - what are my tasks tomorrow
+    - what do i have to do tomorrow
+    - what is in next weeks plan
+    - whats coming up in my plan
+    - what happens in week 3
+    - can i see future days
+  answer: >-
+    I can only see today's checklist and this week's focus. Open the Plan tab and tap a week to see
+    the tasks for any day, tomorrow included.
+  subject_id: plan

@@ -1,6 +1,6 @@
 - id: routine-basics
   question: What's a good routine for a beginner?
-  keywords: [routine, skincare, product, skin, face, beginner]
+  keywords: [routine, skincare, product, skin, face, beginner, begin]
   phrasings:
     - where do i start with skincare
     - simple skincare routine
@@ -35,6 +35,15 @@
     - i dont have a routine yet
     - any advice for better skin
     - how can i improve my skin
+    - i know nothing about skincare where do i begin
+    - what is a good routine
+    - suggest a routine for me
+    - what skincare should i be doing
+    - what three products do i need
+    - can you recommend a simple everyday routine
+    - what are the basics
+    - is cleanser and moisturiser enough
+    - do i need more than cleanser and moisturiser
   answer: >-
     Start with three basics: a gentle cleanser, a moisturiser and a broad-spectrum sunscreen of SPF
     30 or more. In the morning, cleanse or rinse, moisturise, then apply sunscreen. At night,
@@ -66,6 +75,10 @@
     - how should i start the day skincare wise
     - what to apply before leaving the house
     - walk me through a morning routine
+    - give me a quick morning routine
+    - what are the steps in the morning
+    - what do i need to do to my skin each morning
+    - what should go on my face before school
   answer: >-
     Keep mornings to three steps, in this order: wash with a gentle cleanser or just lukewarm water,
     apply moisturiser, then finish with a broad-spectrum sunscreen of SPF 30 or more. If you use a
@@ -98,6 +111,13 @@
     - should my night routine be different from the morning
     - what should i leave on overnight
     - is it important to do skincare before bed
+    - what should i do for my skin before i go to sleep
+    - what should i put on my face at night
+    - is moisturiser enough at night
+    - can i go to bed with just moisturiser
+    - what are the steps at night
+    - do i have to wash my face before bed
+    - give me a night routine
   answer: >-
     At night, remove any make-up, then cleanse to take off sunscreen, sweat and oil. Next comes one
     treatment or serum, if you use one, and then moisturiser. Finish with lip balm. There's no need
@@ -193,6 +213,11 @@
     - how long does a glow up take
     - when will i start noticing changes
     - how long until my spots clear up
+    - how long until i notice anything
+    - is a month long enough to see a change in my skin
+    - how many days before my skin looks better
+    - when does skincare start working
+    - how long should i give a new routine
   answer: >-
     Give a routine six to eight weeks, and up to twelve for spots or dark marks. Dryness and
     puffiness can improve within days, but skin takes about a month to renew its surface, so real
@@ -302,6 +327,7 @@
     - can i do my routine in under five minutes
     - what if i can only do one step
     - routine for lazy people
+    - im too sleepy to wash my face at night
   answer: >-
     Two minutes is enough. In the morning, rinse and apply a moisturiser with SPF 30, or just a
     hydrating sunscreen. At night, cleanse and moisturise. If you can only manage one step, make it
@@ -369,6 +395,8 @@
     - go off
     - opened
     - replace
+    - still good
+    - ago
   phrasings:
     - can i use expired sunscreen
     - how long does moisturiser last after opening
@@ -387,6 +415,9 @@
     - is it ok to leave products in a hot car
     - when should i replace my mascara
     - i found an old bottle can i still use it
+    - is my sunscreen from last summer still good
+    - how long does sunscreen keep
+    - this cream is two years old is it still ok
   answer: >-
     Yes. Check the expiry date and the open-jar symbol: 12M means twelve months after opening.
     Replace expired sunscreen, since it may no longer protect, and mascara after about three months.
@@ -411,6 +442,8 @@
     - price
     - spend
     - supermarket
+    - pricey
+    - quid
   phrasings:
     - cheap skincare
     - i cant afford expensive products
@@ -434,6 +467,12 @@
     - supermarket moisturiser good enough
     - what can i do for my skin that costs nothing
     - short on cash what should i prioritise buying
+    - is a pricey moisturiser better than a cheap one
+    - is a 50 pound cream better than a 5 pound one
+    - do i need to spend a lot
+    - whats the cheapest routine that works
+    - i have 20 dollars what should i get
+    - what should i buy with 15 quid
   answer: >-
     Price says little about results: affordable drugstore and supermarket products use the same
     ingredients as expensive ones. Buy just three, a gentle cleanser, a basic moisturiser and an SPF
@@ -543,6 +582,8 @@
     - are parabens bad for you
     - are silicones bad for skin
     - is natural always safer
+    - should i only use natural things on my face
+    - my parents say natural is best for skin
   answer: >-
     Not necessarily. "Natural" and "clean" are marketing words, and plant extracts and essential
     oils are among the most common irritants. Preservatives such as parabens are considered safe at
@@ -595,6 +636,8 @@
     - what products are appropriate for my age
     - am i old enough for actives
     - can young skin handle strong products
+    - are anti wrinkle creams ok at 14
+    - should a teenager use anti ageing cream
   answer: >-
     Young skin does best with simple, gentle care: cleanser, moisturiser and sunscreen, which you
     can start at any age. Teenagers should skip anti-ageing products, retinol, strong acid peels,
@@ -752,6 +795,8 @@
     - how to have a glow up in 30 days
     - what small changes improve your looks
     - how to look clean and well groomed
+    - what would improve my looks the most
+    - top things to improve my looks
   answer: >-
     The biggest differences come from simple habits done consistently: a basic skincare routine with
     daily sunscreen, enough sleep, regular movement, brushing and flossing, and upright posture. Add
@@ -796,6 +841,9 @@
     - how to look fresh and glowy
     - how to get healthy looking skin
     - what gives skin a glow
+    - how do i make my skin look healthier
+    - how to get a healthy glow
+    - how do i look less dull
   answer: >-
     Glow mostly comes from well-hydrated, smooth skin. Apply moisturiser to damp skin, with glycerin
     or hyaluronic acid, wear sunscreen daily, and get enough sleep and some exercise. Gentle

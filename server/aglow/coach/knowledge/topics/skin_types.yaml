@@ -1,6 +1,13 @@
 - id: skin-type-test
   question: How do I find out my skin type?
-  keywords: [skin type, oily, dry, combination, kind of skin, type of skin]
+  keywords:
+    - skin type
+    - combination
+    - kind of skin
+    - type of skin
+    - oily dry
+    - dry normal
+    - oily combination
   phrasings:
     - is my skin oily or dry
     - what are the skin types
@@ -48,6 +55,8 @@
     - what should i use if my skin is oily
     - my forehead is so greasy
     - what causes oily skin
+    - my face is really greasy
+    - my face is greasy when i get home
   answer: >-
     Wash twice a day with a gentle gel or foaming cleanser, then use a light oil-free moisturiser,
     and a matte sunscreen in the morning. Niacinamide can reduce oil, and mild salicylic acid keeps
@@ -104,6 +113,11 @@
     - my cheeks are so dry
     - what causes dry skin
     - my skin is like a desert
+    - my cheeks feel parched even with cream
+    - my skin feels dry and tight all day
+    - why is my face dry even though i moisturise
+    - my face has never been this dry
+    - my face is so dry
   answer: >-
     Use a creamy, non-foaming cleanser with lukewarm water, and apply a rich moisturiser with
     ceramides, glycerin or hyaluronic acid while your skin is still damp, morning and night. Dab
@@ -135,15 +149,13 @@
 
 - id: normal-skin
   question: What routine suits normal skin?
-  keywords: [normal skin, fine, no skin problem, maintain, keep my skin]
+  keywords: [normal skin, no skin problem, maintain, skin fine]
   phrasings:
     - my skin is fine do i even need skincare
     - i have no skin problems what should i use
-    - how to maintain clear skin
     - how to keep my skin nice
     - what should i use for normal skin
     - skincare for normal skin
-    - my skin is already clear how do i keep it that way
   answer: >-
     Keep it simple: a gentle cleanser, a light moisturiser and SPF 30 sunscreen every morning. When
     skin is comfortable, the job is to maintain and protect it, so there's no need for actives or
@@ -302,6 +314,7 @@
     - autumn
     - freezing
     - weather
+    - radiator
   phrasings:
     - cold weather dries my face out
     - should i change my routine in winter
@@ -318,6 +331,7 @@
     - do i need a heavier moisturiser in winter
     - the weather is making my skin dry
     - should i get a humidifier
+    - the radiators make my skin dry
   answer: >-
     Cold wind, heating and air conditioning all pull water from the skin. Switch to a cream cleanser
     and a richer moisturiser, apply it to damp skin, and exfoliate less. Keep showers short and
@@ -412,7 +426,18 @@
 
 - id: wrinkles
   question: How do I prevent wrinkles?
-  keywords: [wrinkle, ageing, fine line, collagen, young, sag, crow, firm, youthful, loose skin]
+  keywords:
+    - wrinkle
+    - ageing
+    - fine line
+    - collagen
+    - young
+    - sag
+    - crow
+    - firm
+    - youthful
+    - loose skin
+    - lines
   phrasings:
     - best anti aging tips
     - what helps fine lines
@@ -432,6 +457,8 @@
     - do anti wrinkle creams work
     - how to stay looking youthful
     - how to tighten loose skin on my face
+    - im noticing fine lines what should i do
+    - im 30 and getting my first lines
   answer: >-
     Daily sunscreen is the best-proven step, because UV causes most early wrinkles by breaking down
     collagen. Beyond that, don't smoke, sleep well, wear sunglasses, and moisturise, which softens

@@ -32,6 +32,25 @@
     - how do i make my spots go away
     - how to keep spots from coming back
     - what should i use on my breakouts
+    - how do i get rid of acne
+    - how do i get rid of my spots
+    - how to get rid of pimples
+    - how do i get rid of breakouts
+    - i keep breaking out and dont know what to use
+    - what products should i look for if i get breakouts
+    - how do i keep my skin clear
+    - i have a few pimples what should i try first
+    - what can i do about my acne
+    - how can i stop breaking out
+    - whats a good routine for spots
+    - what should i put on my spots
+    - how to prevent breakouts
+    - any advice for acne
+    - how do i fix my breakouts
+    - what gets rid of acne
+    - my spots wont go away
+    - how to maintain clear skin
+    - my skin keeps breaking out
   answer: >-
     Wash twice a day with a gentle cleanser, use a light non-comedogenic moisturiser and sunscreen,
     and add one mild treatment: salicylic acid for clogged pores, or 2.5% benzoyl peroxide for red
@@ -92,6 +111,10 @@
     - how to heal a spot quicker
     - does ice help a pimple
     - what is a good spot treatment
+    - massive pimple and i have photos tomorrow
+    - how do i get rid of this one spot quickly
+    - i have a pimple and a date tonight
+    - big spot the day before school
   answer: >-
     Nothing clears a spot overnight, but you can calm it. Hold a wrapped ice cube on it for a few
     minutes to reduce redness and swelling, then cover it with a hydrocolloid patch or dab on a
@@ -117,6 +140,8 @@
     - is there a right way to pop a spot
     - does popping pimples cause scars
     - my spot has a white head should i squeeze it
+    - can i pop the whitehead on my chin
+    - is it ok to squeeze a spot on my nose
   answer: >-
     It's best not to. Squeezing pushes the contents deeper, so the spot lasts longer and is more
     likely to leave a mark or scar. Put a hydrocolloid patch on it instead, which draws out fluid
@@ -175,7 +200,7 @@
 
 - id: pimple-patches
   question: Do pimple patches work?
-  keywords: [hydrocolloid]
+  keywords: [hydrocolloid, sticker]
   phrasings:
     - how do i use hydrocolloid patches
     - how long do i leave a spot sticker on
@@ -188,6 +213,7 @@
     - how do hydrocolloid plasters work
     - when should i put on a zit sticker
     - do patches work on blind pimples
+    - do the little stickers for spots work
   answer: >-
     Yes, on spots that have come to a head. Hydrocolloid patches absorb fluid, protect the spot and
     stop you picking. Stick one on clean, dry skin before moisturiser, and leave it for six to eight
@@ -386,6 +412,7 @@
     - i can feel a pimple forming under my skin
     - what helps blind spots
     - hard spot beneath the surface
+    - there is a lump of a spot under the skin
   answer: >-
     Leave it unsqueezed, because it has no opening and pressure only inflames it. Hold a clean warm
     compress on it for ten minutes, two or three times a day, and use a wrapped ice cube briefly if
@@ -506,6 +533,9 @@
     - body acne tips
     - my back is covered in pimples
     - which body wash for back spots
+    - how to get rid of spots on my back
+    - how do i get rid of back acne
+    - back spots
   answer: >-
     Shower soon after sweating, change out of damp kit, and wear loose, breathable tops. Use a body
     wash with salicylic acid or benzoyl peroxide a few times a week, leaving it on for a minute or
@@ -559,6 +589,9 @@
     - how to prevent marks after a spot
     - what is hyperpigmentation
     - how to get rid of marks on my face
+    - how to get rid of the marks that pimples leave behind
+    - what fades the marks left after spots
+    - how do i fade old spot marks
   answer: >-
     Wear sunscreen every day, because UV keeps dark marks dark, and avoid picking, which makes new
     ones. Niacinamide or azelaic acid can speed things up gently. These marks, called
@@ -628,6 +661,7 @@
     - what evens out your complexion
     - my skin colour looks patchy
     - tips for a more even tone
+    - patchy pigmentation on my face
   answer: >-
     Some variation is natural, especially around the mouth and eyes. Daily broad-spectrum sunscreen
     does the most for an even skin tone, since sun deepens every patch. Add niacinamide, keep skin

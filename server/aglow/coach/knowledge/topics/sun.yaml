@@ -22,6 +22,10 @@
     - does the sun damage your skin
     - how do i protect my skin from the sun
     - do i need sunscreen just for school
+    - do i have to wear spf every single day
+    - is sunscreen needed every day
+    - should i be wearing sunscreen
+    - is it worth wearing spf if im only outside for ten minutes
   answer: >-
     Yes, it's the most useful step in any routine. UV rays cause sunburn, darken marks and are
     behind most early skin ageing, and the damage adds up even when you don't burn. Use a
@@ -53,6 +57,10 @@
     - what spf for every day
     - recommend a sunscreen
     - can i use body sunscreen on my face
+    - what is the lowest spf i should wear
+    - whats the minimum spf
+    - what spf should i wear daily
+    - how high should my spf be
   answer: >-
     Use at least SPF 30 every day, and SPF 50 for long spells outdoors or if you burn easily. SPF
     measures protection from UVB, the burning rays: 30 filters about 97% and 50 about 98%. Also look
@@ -105,6 +113,10 @@
     - how do i top up sunscreen during the day
     - is my morning spf still working in the afternoon
     - how often should i apply sunscreen
+    - if i apply sunscreen in the morning does it still work later
+    - when do i redo my sunscreen outside
+    - how often to reapply when playing sport outdoors
+    - does sunscreen wash off in the water
   answer: >-
     Reapply every two hours while you're outdoors, and straight after swimming, heavy sweating or
     towelling. On a mostly indoor day, your morning layer is enough, with a top-up before any long
@@ -176,6 +188,7 @@
     - are the chemicals in sunscreen harmful
     - what is physical sunscreen
     - is reef safe sunscreen better
+    - which sunscreen for dry or sensitive skin
   answer: >-
     Both work and both are considered safe, so the best one is the one you'll wear. Mineral
     sunscreens use zinc oxide or titanium dioxide; they rarely sting, which suits sensitive skin,
@@ -204,6 +217,10 @@
     - lightweight sunscreen that doesnt feel gross
     - why does sun cream make me break out
     - sunscreen for greasy skin
+    - all sunscreens make me look greasy
+    - is there a sunscreen that isnt greasy
+    - which sunscreen is best for oily skin
+    - sunscreen makes me shiny
   answer: >-
     Look for a lightweight gel or fluid labelled oil-free, non-comedogenic or matte, with SPF 30 or
     more. It can replace your morning moisturiser, so there's one layer fewer. Let it set, then blot
@@ -356,6 +373,7 @@
     - should i go on a sunbed before holiday
     - i want to get tanned this summer
     - does sun exposure help spots
+    - is a bit of sun ok for my face
   answer: >-
     No: a tan is your skin's response to UV damage, and sunbeds are the most harmful way to get one.
     A base tan gives almost no protection, and while sun can hide spots briefly, it darkens their
@@ -424,4 +442,22 @@
     Freckles are harmless, inherited, and nothing that needs fixing. Sunlight darkens them, so they
     show more in summer and fade in winter. They do suggest skin that burns easily, so wear SPF 30
     or more and a hat. Your scan is designed to count freckles for very little.
+  subject_id: sunscreen
+
+- id: sun-protection
+  question: How else can I protect my skin from the sun?
+  keywords: [hat, shade, sun, beach, outdoors, uv]
+  phrasings:
+    - is a hat enough instead of sunscreen
+    - do sunglasses protect the skin around my eyes
+    - what time of day is the sun strongest
+    - sun tips for a day at the beach
+    - i work outdoors all day how do i protect my face
+    - does shade block uv
+    - what is the uv index
+  answer: >-
+    Use shade, clothing and sunscreen together. UV is strongest from about 11 to 3, so seek shade
+    then, and wear a wide-brimmed hat and UV-rated sunglasses. Sand, water and snow reflect rays
+    upwards, so you still need SPF 30 to 50, reapplied every two hours. Your weather app shows the
+    UV index: at 3 or more, protect your skin.
   subject_id: sunscreen

@@ -1,0 +1,72 @@
+"""Decides whether a topic really answers a message, and whether a message is off-topic."""
+
+from collections.abc import Sequence
+from itertools import chain
+
+from aglow.coach.answering.ranking import TopicTerms, get_max_similarity
+
+# Coverage is the weighted share of a message's terms that occur in a topic.
+COMMON_TERM_WEIGHT = 0.2
+# A second skincare word, as in "can I exfoliate with spots?", seldom changes the question.
+MISSING_DOMAIN_TERM_WEIGHT = 0.5
+MIN_COVERAGE_WITH_DOMAIN_TERM = 0.55
+MIN_COVERAGE_WITHOUT_DOMAIN_TERM = 0.7
+MIN_COVERAGE_WITHOUT_KEYWORD = 0.85
+MIN_OFF_TOPIC_SIMILARITY = 0.5
+
+
+class ConfidenceCheck:
+    def __init__(
+        self,
+        topics: Sequence[TopicTerms],
+        common_terms: set[str],
+        domain_terms: set[str],
+        off_topic_examples: list[set[str]],
+    ) -> None:
+        self._common_terms = common_terms
+        self._domain_terms = domain_terms
+        self._off_topic_examples = off_topic_examples
+        self._known_terms = [{*topic.get_question_terms(), *topic.answer} for topic in topics]
+        self._phrasings = [list(map(set, topic.phrasings)) for topic in topics]
+        self._off_topic_terms = set(chain(*off_topic_examples))
+        self._off_topic_terms -= common_terms.union(*self._known_terms)
+
+    def has_domain_term(self, terms: list[str]) -> bool:
+        return not self._domain_terms.isdisjoint(terms)
+
+    def has_off_topic_subject(self, terms: list[str]) -> bool:
+        return not self._off_topic_terms.isdisjoint(terms) and not self.has_domain_term(terms)
+
+    def resembles_off_topic_example(self, terms: list[str]) -> bool:
+        return (
+            not self.has_domain_term(terms)
+            and get_max_similarity(terms, self._off_topic_examples) >= MIN_OFF_TOPIC_SIMILARITY
+        )
+
+    def get_coverage(self, topic_index: int, terms: list[str]) -> float:
+        known_terms = self._known_terms[topic_index].intersection(terms)
+        known_weight = sum(map(self._get_term_weight, known_terms))
+        missing_weight = sum(
+            MISSING_DOMAIN_TERM_WEIGHT
+            if term in self._domain_terms
+            else self._get_term_weight(term)
+            for term in set(terms) - known_terms
+        )
+        return known_weight / (known_weight + missing_weight) if terms else 0.0
+
+    def is_answered(self, topic_index: int, terms: list[str], has_keyword: bool) -> bool:
+        coverage = self.get_coverage(topic_index, terms)
+        if not has_keyword and coverage < MIN_COVERAGE_WITHOUT_KEYWORD:
+            return False
+        if not self._domain_terms.isdisjoint(self._known_terms[topic_index].intersection(terms)):
+            return coverage >= MIN_COVERAGE_WITH_DOMAIN_TERM
+        # "How do I make coffee?" has a keyword and full coverage, but is nearer to an off-topic
+        # example than to any phrasing.
+        return coverage >= MIN_COVERAGE_WITHOUT_DOMAIN_TERM and (
+            get_max_similarity(terms, self._phrasings[topic_index])
+            > get_max_similarity(terms, self._off_topic_examples)
+        )
+
+    def _get_term_weight(self, term: str) -> float:
+        is_common = term in self._common_terms or len(term) == 1 or term.isdigit()
+        return COMMON_TERM_WEIGHT if is_common else 1.0

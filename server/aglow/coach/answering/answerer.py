@@ -75,7 +75,7 @@ class Answerer:
             return None
         subject = self.knowledge.subjects[topic.subject_id]
 
-        if aspect := follow_ups.find_aspect(message):
+        if aspect := follow_ups.find_aspect(message, self.knowledge.vocabulary.follow_up_words):
             checklist_topic_id = follow_ups.CHECKLIST_TOPIC_IDS.get(aspect)
             if checklist_topic_id and (
                 topic.id in PLAN_ANSWERS or follow_ups.asks_about_today(message)

@@ -12,6 +12,7 @@ MISSING_DOMAIN_TERM_WEIGHT = 0.5
 MIN_COVERAGE_WITH_DOMAIN_TERM = 0.55
 MIN_COVERAGE_WITHOUT_DOMAIN_TERM = 0.7
 MIN_COVERAGE_WITHOUT_KEYWORD = 0.85
+MIN_VAGUE_MESSAGE_SIMILARITY = 0.55
 MIN_OFF_TOPIC_SIMILARITY = 0.5
 
 
@@ -58,14 +59,19 @@ class ConfidenceCheck:
         coverage = self.get_coverage(topic_index, terms)
         if not has_keyword and coverage < MIN_COVERAGE_WITHOUT_KEYWORD:
             return False
-        if not self._domain_terms.isdisjoint(self._known_terms[topic_index].intersection(terms)):
+        known_terms = self._known_terms[topic_index].intersection(terms)
+        if known_terms & self._domain_terms:
             return coverage >= MIN_COVERAGE_WITH_DOMAIN_TERM
-        # "How do I make coffee?" has a keyword and full coverage, but is nearer to an off-topic
-        # example than to any phrasing.
-        return coverage >= MIN_COVERAGE_WITHOUT_DOMAIN_TERM and (
-            get_max_similarity(terms, self._phrasings[topic_index])
-            > get_max_similarity(terms, self._off_topic_examples)
-        )
+        if coverage < MIN_COVERAGE_WITHOUT_DOMAIN_TERM:
+            return False
+
+        similarity = get_max_similarity(terms, self._phrasings[topic_index])
+        # Some topic covers every vague message, such as "I feel weird", by chance.
+        is_vague = not has_keyword or known_terms <= self._common_terms
+        if is_vague and similarity < MIN_VAGUE_MESSAGE_SIMILARITY:
+            return False
+        # "How do I make coffee?" has a keyword, but is nearer to an off-topic example.
+        return similarity > get_max_similarity(terms, self._off_topic_examples)
 
     def _get_term_weight(self, term: str) -> float:
         is_common = term in self._common_terms or len(term) == 1 or term.isdigit()

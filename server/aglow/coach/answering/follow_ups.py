@@ -16,16 +16,6 @@ ASPECT_PATTERNS = {
     Aspect.REASON: re.compile(r"\bwhy\b|\bhow come\b|\bexplain\b|\bmore\b|\bhow does\b"),
     Aspect.METHOD: re.compile(r"\bhow\b(?! about)|\bsteps\b"),
 }
-# A message made only of these words names no subject of its own.
-GENERIC_WORDS = re.compile(
-    r"(?:\b(?:a|about|after|age|also|am|and|any|apply|are|at|be|bed|bedtime|before|best|but|can"
-    r"|come|cool|daily|dangerous|day|daytime|do|does|doing|effects?|evenings?|every|exactly"
-    r"|explain|fast|for|frequently|go|harmful|help|how|i|in|is|it|leave|long|many|me|more"
-    r"|mornings?|much|my|need|nights?|not|of|often|oh|ok|on|once|one|or|overnight|per|please|put"
-    r"|quickly|results?|risks?|safe|see|should|side|so|soon|steps|take|tell|thanks|that|the|them"
-    r"|then|there|these|they|this|those|though|till|time|times|to|tonight|too|twice|until|use"
-    r"|week|what|when|why|will|work|works|you)\b ?)+"
-)
 CONTINUATION = re.compile(
     r"^(?:(?:ok|but|so) )?(?:and|what about|how about|what if|even|which one)\b"
     r"|^(?:\w+ ){1,5}(?:it|that|them|they|this|those|one)\b(?! (?:\w+ )?(?:to|that)\b)"
@@ -40,10 +30,10 @@ COMBINING = re.compile(r"\b(?:with|before|after|or|together|than)\b")
 CHECKLIST_TOPIC_IDS = {Aspect.MORNING: "my-tasks-morning", Aspect.NIGHT: "my-tasks-night"}
 
 
-def find_aspect(message: Message) -> Aspect | None:
+def find_aspect(message: Message, follow_up_words: frozenset[str]) -> Aspect | None:
     """Return what a message such as "how often?" asks, or None if it has its own subject."""
     text = message.normalised_text
-    if not GENERIC_WORDS.fullmatch(text):
+    if not follow_up_words.issuperset(text.split()):
         return None
     return next((aspect for aspect, regex in ASPECT_PATTERNS.items() if regex.search(text)), None)
 

@@ -100,6 +100,8 @@ class Vocabulary(KnowledgeModel):
     stop_words: frozenset[str]
     # Words that place a message in the coach's field, whatever else it contains.
     domain_words: tuple[str, ...]
+    # A message made only of these words has no subject of its own.
+    follow_up_words: frozenset[str]
     # Everyday words that name no subject.
     common_words: frozenset[str]
 

@@ -714,6 +714,16 @@ hair:
     safety: >-
       Ordinary hair care is safe. Go easy on heat and tight styles, and patch test any dye.
 
+face-shape:
+  name: face shape
+  answers:
+    reason: >-
+      It's about balance: shapes that contrast with your face's proportions draw the eye evenly.
+      It's only a starting point, so choose what you like.
+    method: >-
+      Save a few photos of people with a similar face shape, and try things on or show them to a
+      stylist before you commit.
+
 teeth:
   name: teeth
   answers:

@@ -247,6 +247,20 @@ domain_words:
     vitaminc, whitehead, wrinkle,
   ]
 
+# A message made only of these words has no subject of its own, so it may be a follow-up.
+follow_up_words:
+  [
+    a, about, actually, after, again, age, also, am, and, any, apply, are, at, be, bed, bedtime,
+    before, best, but, can, come, cool, could, daily, dangerous, day, daytime, do, does, doing,
+    effect, effects, evening, evenings, every, exactly, explain, fast, fix, for, frequently, go,
+    harmful, help, how, i, improve, in, is, it, just, kind, last, leave, like, long, many, me, more,
+    morning, mornings, much, my, need, night, nights, not, notice, of, often, oh, ok, "on", once,
+    one, or, overnight, per, please, put, quickly, really, result, results, risk, risks, safe, see,
+    should, side, so, soon, steps, supposed, take, tell, thanks, that, the, them, then, there,
+    these, they, this, those, though, till, time, times, to, tonight, too, twice, until, use, used,
+    week, what, when, why, will, work, works, would, you,
+  ]
+
 # Everyday words that name no subject. They are never corrected as typos, and a topic that lacks
 # one can still answer the message.
 common_words:

@@ -253,7 +253,6 @@
     Hard water can leave a little residue that makes some skin feel dry or tight, but tap water is
     fine for most people. Use a soap-free cleanser, keep showers short and lukewarm, and moisturise
     straight afterwards. Shower filters don't really soften water, and bottled water isn't needed.
-  subject_id: cleansing
   is_suggested: false
 
 - id: cleansing-tools
@@ -434,7 +433,6 @@
     scented, though, so they can clog pores or irritate your face. If you get spots or have
     sensitive skin, use a non-comedogenic face moisturiser instead. Face moisturiser on the body is
     always fine.
-  subject_id: moisturiser
 
 - id: face-oils
   question: Should I use a face oil?
@@ -473,7 +471,6 @@
     two or three drops on after moisturiser. Squalane, jojoba and rosehip are light and usually well
     tolerated. Coconut oil, olive oil, tallow and heavy butters can clog pores or irritate, so keep
     them off spot-prone skin, and patch test any oil first.
-  subject_id: moisturiser
 
 - id: slugging
   question: What is slugging?
@@ -495,7 +492,6 @@
     water. It works well for very dry or chapped skin. It can trap oil and sweat, so skip it if
     you're oily or prone to spots, and never put it over strong treatments. A pea-sized amount on
     dry patches is enough.
-  subject_id: moisturiser
 
 - id: exfoliation
   question: How often should I exfoliate?
@@ -625,7 +621,6 @@
     sweating in a sauna doesn't detox the skin. Heat can worsen redness and dryness. If you enjoy
     it, keep it to five or ten minutes once a week, stay well back from hot water, then rinse and
     moisturise.
-  subject_id: mask
 
 - id: facials
   question: Are salon facials worth it?

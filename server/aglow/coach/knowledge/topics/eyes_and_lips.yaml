@@ -152,7 +152,6 @@
     them, and growth serums can irritate the eyes or darken the skin, so I'd skip them. Remove
     mascara gently, avoid rubbing, and take breaks from extensions. A curler, used before mascara,
     gives the biggest effect. Lost lashes grow back in a few months.
-  subject_id: brows
 
 - id: brow-shaping
   question: How do I shape my eyebrows?
@@ -294,5 +293,4 @@
     Lip size is genetic and exercises don't change it, but well-hydrated lips look fuller. Use balm
     regularly, and try gloss or a liner close to your own shade. Plumping glosses work by mild
     irritation and last about an hour. Avoid suction gadgets, which bruise and can damage your lips.
-  subject_id: lips
   is_suggested: false

@@ -536,7 +536,6 @@
     but switching won't reshape a grown face. Don't tape your mouth at night: there's little
     evidence for it, and it's unsafe if your nose gets blocked. If you can rarely breathe through
     your nose, or you snore, a doctor or dentist can find out why.
-  subject_id: sleep
 
 - id: symmetry
   question: Can I make my face more symmetrical?

@@ -313,7 +313,6 @@
     it for about five minutes before rinsing. Dandruff is common and isn't caused by being dirty;
     heavy oils on the scalp can make it worse. If it's sore, or no better after a month, ask a
     pharmacist.
-  subject_id: hair
 
 - id: frizzy-hair
   question: How do I fix dry, frizzy hair?
@@ -450,7 +449,6 @@
     dyes aren't for under-16s. A wash-out colour within two shades of your own is the easiest start,
     and big changes are safer at a salon. Afterwards, use plenty of conditioner and less heat. A few
     early grey hairs are normal and genetic.
-  subject_id: hair
 
 - id: forehead-hair
   question: Which hairstyles suit a bigger forehead?
@@ -467,7 +465,6 @@
     a high forehead, and a little length at the sides does the same for ears. A side parting adds
     angles, while a middle parting lengthens the face. Ask for a long fringe first, since you can
     always go shorter. There's nothing that you need to hide.
-  subject_id: hair
   is_suggested: false
 
 - id: teeth-care
@@ -533,7 +530,6 @@
     don't change a bite. A dentist or orthodontist can tell you whether braces would help and what
     they'd change. Slightly uneven teeth and gaps are very common, and a clean, relaxed smile is
     what people notice.
-  subject_id: teeth
   is_suggested: false
 
 - id: bad-breath
@@ -583,7 +579,6 @@
     while antiperspirant reduces sweat and works best on dry underarms at night. For a sweaty face,
     blot with a tissue and use light products. Sweating more from puberty on is normal; if it gets
     in the way of daily life, a pharmacist can suggest something stronger.
-  subject_id: hygiene
 
 - id: showering
   question: How often should I shower?
@@ -664,7 +659,6 @@
     use hand cream after washing and at bedtime. To stop biting, keep nails short, try a
     bitter-tasting polish, and give your hands something to fidget with. Put leftover sunscreen on
     the backs of your hands.
-  subject_id: hygiene
 
 - id: perfume
   question: How do I wear perfume or cologne?
@@ -703,12 +697,13 @@
     - how to clean a new piercing
     - can i wash my face with a nose piercing
     - can i pierce my own ears
+    - how do i look after my ear piercing
+    - can i use cleanser near my piercing
   answer: >-
     Follow your piercer's aftercare: usually sterile saline twice a day, clean hands, and no
     twisting. Keep cleanser, actives and make-up away from it until it has healed, and pat the area
     dry. Always use a licensed piercer rather than doing it yourself. Heat, swelling or pus needs a
     pharmacist or doctor.
-  subject_id: hygiene
 
 - id: photos
   question: How do I look better in photos?
@@ -749,7 +744,6 @@
     out, and think of something that really amuses you, so that your eyes join in. Lip balm and
     clean teeth help you feel at ease. An uneven smile is completely normal, and people respond to
     warmth far more than to symmetry.
-  subject_id: teeth
   exercise_ids: [cheek-lift]
 
 - id: wet-hair

@@ -387,7 +387,6 @@
     suggest it helps fine lines and tone with less irritation, but the evidence is much thinner.
     Young skin doesn't need either one. Niacinamide is another gentle option for texture and marks,
     and daily sunscreen does more than all of them.
-  subject_id: serum
   is_suggested: false
 
 - id: soothing-ingredients
@@ -439,7 +438,6 @@
     they often irritate and can cause allergies. Choose a ready-made product with up to 5%, and
     patch test. Sulphur is another mild option that dries spots. Salicylic acid and low-strength
     benzoyl peroxide have better evidence.
-  subject_id: spots
 
 - id: fragrance
   question: Is fragrance in skincare bad?
@@ -457,7 +455,6 @@
     still contain masking fragrance. Alcohol denat high on the list can be drying, while cetyl and
     cetearyl alcohol are moisturising and fine. If a scented product suits you, there's no need to
     bin it.
-  subject_id: barrier
 
 - id: mark-fading-ingredients
   question: What do alpha arbutin and tranexamic acid do?
@@ -473,7 +470,6 @@
     marks. They work slowly, kojic acid often irritates, and none should be used to change your
     natural skin colour. Daily sunscreen with niacinamide is the gentler place to start, and it's
     all I'd suggest for teenagers. Allow about three months.
-  subject_id: marks
   is_suggested: false
 
 - id: mixing-ingredients
@@ -574,7 +570,6 @@
     the skin and can burn it, and lemon plus sunlight can leave dark marks. Turmeric stains. If
     you'd like a homemade mask, plain honey, yoghurt or ground oats for ten minutes is gentle; patch
     test first. A basic cleanser and moisturiser will do more.
-  subject_id: spots
 
 - id: led-masks
   question: Do LED masks work?
@@ -591,7 +586,6 @@
     months of regular use, and any lift from microcurrent is small and temporary. Home devices are
     weak and expensive, and nobody needs one, least of all teenagers. If you try one, protect your
     eyes and follow its instructions. Sunscreen and a steady routine do more.
-  subject_id: mask
 
 - id: dermaroller
   question: Should I use a dermaroller at home?

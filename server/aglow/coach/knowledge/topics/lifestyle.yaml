@@ -278,7 +278,6 @@
     it. The main effect of caffeine is on sleep, which does show on your face, so keep it to the
     first half of the day. Energy drinks are very high in caffeine and aren't recommended for
     teenagers.
-  subject_id: sleep
 
 - id: supplements
   question: Do skin supplements work?
@@ -381,7 +380,6 @@
     skin. Teenagers do well with about an hour of activity a day, and adults with 150 minutes a
     week; walking, dancing and sport all count. Wear sunscreen outdoors, and wash off sweat
     afterwards.
-  subject_id: habits
 
 - id: smoking
   question: Does smoking or vaping affect my skin?
@@ -424,7 +422,6 @@
     Yes. Alcohol dehydrates you, disturbs sleep and widens blood vessels, so skin looks puffy, dull
     or red the next day. Drinking less, with water in between, makes a visible difference within
     weeks. Afterwards, cleanse before bed, moisturise, and use a cool compress in the morning.
-  subject_id: puffiness
   is_suggested: false
 
 - id: consistency
@@ -578,7 +575,6 @@
     stand tall, and put your attention on the people around you; they notice your skin far less than
     you do. Talk to yourself as you would to a friend, and spend time with people who leave you
     feeling good.
-  subject_id: habits
 
 - id: social-media
   question: Is the perfect skin online real?
@@ -613,4 +609,3 @@
     has, and many recommendations are paid adverts. Be wary of any trend that promises overnight
     results, hurts, or uses kitchen or strong ingredients. Check it against a health service or
     dermatology association, and unfollow accounts that make you feel worse.
-  subject_id: habits

@@ -434,6 +434,7 @@
     diamond or triangle. To estimate it yourself, pull your hair back and compare the widths of your
     forehead, cheekbones and jaw with the length of your face. No shape is better than another; it's
     just a guide for hair and glasses.
+  subject_id: face-shape
 
 - id: hair-by-face-shape
   question: Which hairstyle suits my face shape?
@@ -472,7 +473,7 @@
     texture ease a square jaw, a fringe and side volume shorten a long face, and chin-length
     fullness balances a heart shape; oval suits most styles. Take a scan or tell me your face shape
     and I'll be specific.
-  subject_id: hair
+  subject_id: face-shape
 
 - id: glasses-by-face-shape
   question: Which glasses suit my face shape?
@@ -492,11 +493,15 @@
     - which frames flatter a long face
     - do aviators suit a round face
     - would cat eye glasses suit me
+    - would square or rectangular glasses suit me
+    - do oval frames suit me
+    - are big glasses ok on me
   answer: >-
     Choose frames that contrast with your face: angular or rectangular glasses for a round face,
     round or oval ones for a square face, deep frames for a long face, and light or rimless ones for
     a heart shape. They should be about as wide as your face. Take a scan or tell me your face shape
     and I'll be specific.
+  subject_id: face-shape
 
 - id: beard-by-face-shape
   question: Which beard style suits my face shape?
@@ -514,12 +519,14 @@
     - would i look better with a beard
     - what facial hair suits a round face
     - which beard shape for a long face
+    - which beard for my face shape
+    - what beard goes with my face shape
   answer: >-
     Use a beard to balance your proportions: shorter sides and a longer chin for a round face, a
     rounded outline for a square one, and fuller sides with a short chin for a long face. Even
     stubble with a tidy neckline defines almost any jaw. Take a scan or tell me your face shape and
     I'll be specific.
-  subject_id: beard
+  subject_id: face-shape
 
 - id: brows-by-face-shape
   question: Which brow shape suits my face?
@@ -536,7 +543,7 @@
     Stay close to your natural brow shape. A slightly higher arch lengthens a round face, a soft
     curve eases a square or heart-shaped one, and straighter brows balance a long face. Take a scan
     or tell me your face shape and I'll be specific.
-  subject_id: brows
+  subject_id: face-shape
 
 - id: makeup-by-face-shape
   question: Where should I put blush and contour?
@@ -557,7 +564,7 @@
     Sweep a little contour or bronzer under the cheekbones and along the jaw, put blush just above
     it, and tap highlighter on the tops of the cheekbones. Use less than you think and blend well in
     daylight. Take a scan or tell me your face shape and I'll be specific.
-  subject_id: makeup
+  subject_id: face-shape
 
 - id: my-tasks-tomorrow
   question: What's on tomorrow?

@@ -44,6 +44,11 @@
     - what are the basics
     - is cleanser and moisturiser enough
     - do i need more than cleanser and moisturiser
+    - skin
+    - my skin
+    - skincare
+    - help with my skin
+    - routine
   answer: >-
     Start with three basics: a gentle cleanser, a moisturiser and a broad-spectrum sunscreen of SPF
     30 or more. In the morning, cleanse or rinse, moisturise, then apply sunscreen. At night,

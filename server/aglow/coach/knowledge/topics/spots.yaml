@@ -196,7 +196,6 @@
     nails short, put away magnifying mirrors, and hold something to fidget with at the times you
     usually pick. Touching and picking irritate spots and leave marks, but slips are normal. If it
     feels impossible to stop, that's common too, and a doctor or counsellor can help.
-  subject_id: habits
 
 - id: pimple-patches
   question: Do pimple patches work?
@@ -249,7 +248,6 @@
     often ends up redder and is more likely to leave a mark. Drying skin out doesn't clear it. Use a
     hydrocolloid patch, or a dab of salicylic acid or low-strength benzoyl peroxide, and keep
     moisturising.
-  subject_id: spots
 
 - id: blackheads
   question: How do I get rid of blackheads?

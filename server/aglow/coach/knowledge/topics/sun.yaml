@@ -351,7 +351,6 @@
     gets through and short spells outdoors are enough. It also comes from oily fish, eggs and
     fortified foods. Daylight is good for mood and sleep, so enjoy it with sunscreen on. A
     pharmacist can advise on vitamin D in winter.
-  subject_id: sunscreen
 
 - id: tanning
   question: Is there a safe way to tan?
@@ -379,7 +378,6 @@
     A base tan gives almost no protection, and while sun can hide spots briefly, it darkens their
     marks. If you like the colour, use fake tan or bronzer, and keep wearing sunscreen. An existing
     tan fades by itself over several weeks.
-  subject_id: sunscreen
 
 - id: fake-tan
   question: How do I use fake tan?
@@ -423,7 +421,6 @@
     plain moisturiser often. Drink water, skip scrubs and actives, and don't pick any peeling. Keep
     it covered until it has healed. Blisters, swelling, fever or feeling dizzy or sick need a
     pharmacist or doctor the same day.
-  subject_id: sunscreen
 
 - id: freckles
   question: Why do I get more freckles in summer?
@@ -442,7 +439,6 @@
     Freckles are harmless, inherited, and nothing that needs fixing. Sunlight darkens them, so they
     show more in summer and fade in winter. They do suggest skin that burns easily, so wear SPF 30
     or more and a hat. Your scan is designed to count freckles for very little.
-  subject_id: sunscreen
 
 - id: sun-protection
   question: How else can I protect my skin from the sun?

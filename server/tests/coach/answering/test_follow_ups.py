@@ -1,0 +1,73 @@
+import pytest
+
+from aglow.coach.interface import ReplyCategory
+from tests.support.coach import PLAN, SCAN, get_reply
+
+
+@pytest.mark.parametrize(
+    ("follow_up", "expected_text"),
+    [
+        ("how often?", "every two hours"),
+        ("and at night?", "don't need sunscreen at night"),
+        ("why?", "UV damage"),
+        ("how long does it last", "about two hours"),
+        ("how much do I need", "two finger lengths"),
+        ("is it safe?", "safe for daily use"),
+    ],
+)
+def test_a_follow_up_is_answered_for_the_previous_subject(follow_up, expected_text):
+    assert expected_text in get_reply("Which SPF should I use?", follow_up).text
+
+
+def test_follow_ups_can_be_chained():
+    assert "dead cells" in get_reply("Should I exfoliate?", "how often?", "why?").text
+
+
+def test_a_continuation_narrows_the_previous_subject():
+    reply = get_reply("Which SPF should I use?", "do I need it in winter?")
+
+    assert reply.topic_id == "sunscreen-cloudy"
+
+
+def test_a_pronoun_completes_an_ingredient_pair():
+    text = get_reply("What does niacinamide do?", "can I use it with vitamin C?").text
+
+    assert "vitamin C and niacinamide" in text
+
+
+def test_a_new_subject_replaces_the_previous_one():
+    assert get_reply("Which SPF should I use?", "what about mewing?").topic_id == "mewing"
+
+
+def test_a_follow_up_to_the_morning_checklist_gives_the_night_checklist():
+    reply = get_reply("What's left this morning?", "and at night?", plan=PLAN)
+
+    assert reply.topic_id == "my-tasks-night"
+
+
+def test_a_question_about_tonight_gives_the_checklist_after_any_subject():
+    reply = get_reply("Should I exfoliate?", "what should I do tonight?", plan=PLAN)
+
+    assert reply.topic_id == "my-tasks-night"
+
+
+def test_a_stated_face_shape_completes_the_previous_question():
+    text = get_reply("Which glasses suit my face shape?", "mine is heart shaped").text
+
+    assert "heart-shaped face" in text
+
+
+def test_a_face_shape_conversation_moves_from_hair_to_beards():
+    reply = get_reply("What haircut suits me?", "and a beard?", latest_scan=SCAN)
+
+    assert reply.topic_id == "beard-by-face-shape"
+
+
+def test_a_minor_is_not_coached_on_retinol_through_a_follow_up():
+    assert "I don't coach retinol" in get_reply("What does retinol do?", "how often?").text
+
+
+def test_a_follow_up_after_a_declined_message_is_unknown():
+    reply = get_reply("Should I exfoliate?", "What's the capital of Peru?", "how often?")
+
+    assert reply.category is ReplyCategory.UNKNOWN

@@ -29,7 +29,6 @@ export function AgeFields({ control, currentYear }: AgeFieldsProps): ReactElemen
         hint="So your plan suits your age. It can't be changed later."
         placeholder="YYYY"
         inputMode="numeric"
-        autoComplete="birthdate-year"
         maxLength={4}
         enterKeyHint="done"
       />

@@ -8,7 +8,7 @@ from uuid import UUID
 
 import jwt
 from cryptography import x509
-from cryptography.exceptions import InvalidSignature
+from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from pydantic import AwareDatetime
 
@@ -117,7 +117,9 @@ class AppStoreVerifier:
         except (
             jwt.PyJWTError,
             InvalidSignature,
+            UnsupportedAlgorithm,
             x509.ExtensionNotFound,
+            x509.InvalidVersion,
             TypeError,
             ValueError,
         ) as error:

@@ -1,4 +1,8 @@
+from base64 import b64decode, b64encode
+
+import jwt
 import pytest
+from jwt.utils import base64url_encode
 
 from aglow.billing.app_store import AppStoreVerifier
 from aglow.billing.interface import InvalidReceiptError
@@ -102,3 +106,32 @@ def test_notification_with_an_unverified_transaction_is_refused(signer, verifier
 
     with pytest.raises(InvalidReceiptError):
         verifier.verify_notification(notification)
+
+
+@pytest.mark.parametrize(
+    "header",
+    [
+        "{}",
+        "[]",
+        '{"x5c": 3}',
+        '{"x5c": [1, 2, 3]}',
+        '{"x5c": "abc"}',
+        pytest.param("[" * 10_000, id="deep"),
+    ],
+)
+def test_malformed_header_is_refused(verifier, header):
+    with pytest.raises(InvalidReceiptError):
+        verifier.verify_transaction(f"{base64url_encode(header.encode()).decode()}.e30.AA")
+
+
+@pytest.mark.filterwarnings("ignore::cryptography.utils.CryptographyDeprecationWarning")
+def test_damage_to_any_byte_of_the_leaf_certificate_is_refused(signer, verifier):
+    x5c = jwt.get_unverified_header(signer.sign_transaction())["x5c"]
+    claims = jwt.decode(signer.sign_transaction(), options={"verify_signature": False})
+    leaf = b64decode(x5c[0])
+
+    for index in range(len(leaf)):
+        damaged_leaf = leaf[:index] + bytes([leaf[index] ^ 0x08]) + leaf[index + 1 :]
+        headers = {"x5c": [b64encode(damaged_leaf).decode(), *x5c[1:]]}
+        with pytest.raises(InvalidReceiptError):
+            verifier.verify_transaction(jwt.encode(claims, signer.key, "ES256", headers=headers))

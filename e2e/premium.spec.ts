@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { Member } from './support/Member';
-import { expect, getVisibleText, openApp, pressButton, test } from './support/preview';
+import { expect, getVisibleText, openApp, openTab, pressButton, test } from './support/preview';
 
 async function openPaywall(page: Page, member: Member, query = '') {
   await openApp(page, member, query);
@@ -23,6 +23,22 @@ test('a purchase returns to the previous screen, and the server grants premium',
   await subscribe(page, member);
 
   expect((await member.call('GET', '/me/usage')).chatLimit).toBe(200);
+});
+
+test('a purchase at the chat limit returns to an unblocked Coach', async ({ page }) => {
+  const member = await Member.create();
+  for (let messageCount = 0; messageCount < 10; messageCount += 1) {
+    await member.call('POST', '/chat', { text: 'How often should I wash my face?' });
+  }
+  await openApp(page, member);
+  await openTab(page, 'Coach');
+  await pressButton(page, 'See Premium');
+  await expect(getVisibleText(page, /Keep talking/)).toBeVisible();
+
+  await pressButton(page, 'Subscribe for $39.99 a year');
+
+  await expect(page.getByRole('textbox')).toBeEditable();
+  await expect(page.getByRole('button', { name: 'See Premium' })).toBeHidden();
 });
 
 test('a new account restores the purchase of a deleted one', async ({ page }) => {

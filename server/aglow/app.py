@@ -4,7 +4,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from redis.asyncio import Redis
+from fastapi.middleware.gzip import GZipMiddleware
+from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from aglow.context import ApiContext
@@ -13,8 +14,26 @@ from aglow.dependencies import Dependencies
 from aglow.errors import ErrorResponse, register_error_handlers
 from aglow.events.hub import open_event_hub
 from aglow.jobs import JobQueue
+from aglow.middleware.body_limit import BodyLimitMiddleware
+from aglow.middleware.request_log import RequestLogMiddleware
 from aglow.privacy.pages import static_files
 from aglow.routers import ROUTERS
+
+REDIS_TIMEOUT_SECONDS = 2
+REDIS_POOL_TIMEOUT_SECONDS = 5
+# A smaller response fits one TCP segment anyway.
+MIN_COMPRESSED_BYTES = 1400
+
+
+def create_redis_client(redis_url: str) -> Redis:
+    # The default pool fails when it is exhausted, which would let a burst past the rate limits.
+    pool = BlockingConnectionPool.from_url(
+        redis_url,
+        timeout=REDIS_POOL_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    return Redis.from_pool(pool)
 
 
 def create_app(dependencies: Dependencies) -> FastAPI:
@@ -23,7 +42,7 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         engine = create_api_engine(settings.database_url, settings.database_pool_size)
-        redis = Redis.from_url(settings.redis_url, socket_connect_timeout=2)
+        redis = create_redis_client(settings.redis_url)
         async with open_event_hub(settings) as event_hub:
             app.state.context = ApiContext(
                 dependencies=dependencies,
@@ -46,6 +65,10 @@ def create_app(dependencies: Dependencies) -> FastAPI:
         redoc_url=None,
     )
     register_error_handlers(app)
+    # The middleware that is added last runs first.
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=3)
+    app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", static_files)

@@ -3,9 +3,19 @@
 from datetime import datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+
+# A refused or lost connection, or none free in the pool. The same request can succeed later.
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+
+ENGINE_OPTIONS: dict[str, Any] = {
+    "pool_pre_ping": True,
+    "hide_parameters": True,
+    # Without these, a host that stops answering blocks a connection for minutes.
+    "connect_args": {"connect_timeout": 5, "keepalives_idle": 10, "tcp_user_timeout": 15_000},
+}
 
 
 class Base(DeclarativeBase):
@@ -26,13 +36,9 @@ def parse_database_url(database_url: str) -> URL:
 
 def create_api_engine(database_url: str, pool_size: int) -> AsyncEngine:
     return create_async_engine(
-        parse_database_url(database_url),
-        pool_size=pool_size,
-        max_overflow=0,
-        pool_pre_ping=True,
-        hide_parameters=True,
+        parse_database_url(database_url), pool_size=pool_size, max_overflow=0, **ENGINE_OPTIONS
     )
 
 
 def create_sync_engine(database_url: str) -> Engine:
-    return create_engine(parse_database_url(database_url), pool_pre_ping=True, hide_parameters=True)
+    return create_engine(parse_database_url(database_url), **ENGINE_OPTIONS)

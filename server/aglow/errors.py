@@ -3,12 +3,18 @@
 from collections.abc import Mapping
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
+from aglow.database import DATABASE_OUTAGE_ERRORS
 from aglow.schemas import ApiModel
+
+logger = structlog.get_logger()
+
+RETRY_HEADERS = {"Retry-After": "5"}
 
 # Maps Pydantic error types to field error codes.
 FIELD_ERROR_CODES = {
@@ -54,6 +60,25 @@ class FieldError(ApiError):
         super().__init__(422, "validation_failed", message, {field_name: error_code})
 
 
+class DatabaseUnavailableError(ApiError):
+    def __init__(self) -> None:
+        message = "the database is unreachable or overloaded"
+        super().__init__(503, "database_unavailable", message, headers=RETRY_HEADERS)
+
+
+class StorageUnavailableError(ApiError):
+    def __init__(self) -> None:
+        message = "the photo storage is unreachable"
+        super().__init__(503, "storage_unavailable", message, headers=RETRY_HEADERS)
+
+
+class BodyTooLargeError(HTTPException):
+    """Not an ApiError, because FastAPI turns any other exception from a body read into 400."""
+
+    def __init__(self, max_body_bytes: int) -> None:
+        super().__init__(413, f"the request body exceeds {max_body_bytes} bytes")
+
+
 def convert_validation_error(error: RequestValidationError) -> ApiError:
     field_errors: dict[str, str] = {}
     descriptions = []
@@ -79,6 +104,13 @@ def register_error_handlers(app: FastAPI) -> None:
         code = HTTPStatus(error.status_code).name.lower()
         return ApiError(error.status_code, code, error.detail, headers=error.headers).to_response()
 
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return ApiError(500, "internal_error", "unexpected server error").to_response()
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_large_body(request: Request, error: BodyTooLargeError) -> JSONResponse:
+        return ApiError(error.status_code, "body_too_large", error.detail).to_response()
+
+    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+        logger.warning("database_unavailable", error_type=type(error.__cause__ or error).__name__)
+        return DatabaseUnavailableError().to_response()
+
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)

@@ -4,6 +4,7 @@ A job is a function `job(context, *ids)`. PostgreSQL holds the state; a message 
 work and may be lost or repeated, so jobs are idempotent and periodic jobs republish stale work.
 """
 
+import time
 from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Concatenate
@@ -31,11 +32,15 @@ def create_celery_app(settings: Settings) -> Celery:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "socket_connect_timeout": 2,
+            "socket_keepalive": True,
+            "socket_timeout": 5,
         },
         task_acks_late=True,
         task_ignore_result=True,
         task_publish_retry_policy={"max_retries": 1},
         task_reject_on_worker_lost=True,
+        worker_cancel_long_running_tasks_on_connection_loss=False,
+        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
     return app
@@ -47,8 +52,12 @@ class JobQueue:
 
     def publish(self, job: Job, *arguments: str) -> None:
         """Queue `job`. Blocks on Redis; call it after the commit that it depends on."""
+        headers = {
+            "request_id": structlog.contextvars.get_contextvars().get("request_id"),
+            "published_at": time.time(),
+        }
         try:
-            self._celery_app.send_task(job.__name__, arguments, argsrepr="()")
+            self._celery_app.send_task(job.__name__, arguments, argsrepr="()", headers=headers)
         except OperationalError:
             logger.warning("job_publish_failed", job=job.__name__)
 

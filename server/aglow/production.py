@@ -1,5 +1,9 @@
 """Builds the production dependencies from the environment."""
 
+import sys
+
+from pydantic import ValidationError
+
 from aglow.accounts.identities.settings import IdentitySettings
 from aglow.analyser_loading import create_analyser_loader
 from aglow.billing.stores import create_purchase_verifier
@@ -37,3 +41,18 @@ def create_production_dependencies() -> Dependencies:
             password=settings.smtp_password.get_secret_value() if settings.smtp_password else "",
         ),
     )
+
+
+def load_settings_or_exit() -> ProductionSettings:
+    """Check every setting and the files that they name, and exit with a line per problem."""
+    try:
+        create_production_dependencies()
+    except ValidationError as error:
+        problems = [
+            f"{'.'.join(map(str, detail['loc'])).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        sys.exit("\n  ".join(["invalid settings:", *problems]))
+    except (OSError, ValueError) as error:
+        sys.exit(f"invalid settings: {error}")
+    return ProductionSettings()

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import HttpUrl, PositiveFloat, SecretStr, field_validator
+from pydantic import HttpUrl, PositiveFloat, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 DEFAULT_MODELS_DIRECTORY = Path(__file__).resolve().parent.parent / "models"
@@ -11,16 +11,20 @@ MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "secret", "development")
 
 
+def is_placeholder(secret: SecretStr) -> bool:
+    return any(marker in secret.get_secret_value().lower() for marker in PLACEHOLDER_MARKERS)
+
+
 class Settings(BaseSettings):
     """Settings that the production and development entry points share."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: str
     redis_url: str
     redis_key_prefix: str = "aglow"
     secret_key: SecretStr
-    database_pool_size: int = 20
+    database_pool_size: PositiveInt = 20
     models_directory: Path = DEFAULT_MODELS_DIRECTORY
 
     # Named on the privacy notice and the terms.
@@ -38,6 +42,18 @@ class Settings(BaseSettings):
 
 
 class ProductionSettings(Settings):
+    api_host: str = "127.0.0.1"
+    api_port: int = 8000
+    api_process_count: PositiveInt = 1
+    # Comma-separated addresses or networks of the proxies whose X-Forwarded-For is trusted.
+    forwarded_allow_ips: str = "127.0.0.1"
+    # None starts one process per core.
+    worker_process_count: PositiveInt | None = None
+
+    metrics_host: str = "127.0.0.1"
+    api_metrics_port: int = 9464
+    worker_metrics_port: int = 9465
+
     s3_endpoint_url: str
     s3_public_endpoint_url: str | None = None
     s3_region: str = "us-east-1"
@@ -65,10 +81,17 @@ class ProductionSettings(Settings):
         if (
             len(value) < MIN_SECRET_KEY_LENGTH
             or len(set(value)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
-            or any(marker in value.lower() for marker in PLACEHOLDER_MARKERS)
+            or is_placeholder(secret_key)
         ):
             raise ValueError(
-                f"SECRET_KEY must be a random value of at least {MIN_SECRET_KEY_LENGTH} "
+                f"must be a random value of at least {MIN_SECRET_KEY_LENGTH} "
                 "characters; generate one with `openssl rand -hex 32`"
             )
         return secret_key
+
+    @field_validator("s3_secret_access_key", "smtp_password", "coach_model_api_key")
+    @classmethod
+    def reject_placeholder_credential(cls, credential: SecretStr | None) -> SecretStr | None:
+        if credential is not None and is_placeholder(credential):
+            raise ValueError(f"must not contain any of: {', '.join(PLACEHOLDER_MARKERS)}")
+        return credential

@@ -1,11 +1,14 @@
 """Development API entry point: `python -m dev.api`."""
 
+import logging
+
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from aglow.app import create_app
 from aglow.logs import configure_logging
+from aglow.main import UVICORN_OPTIONS
 from dev.dependencies import create_dev_dependencies, create_photo_store
 from dev.seeds.routes import create_seed_router
 from dev.settings import DevSettings
@@ -26,11 +29,11 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
 
 
 def main() -> None:
-    configure_logging()
+    configure_logging(logging.WARNING)
     settings = DevSettings()
     app = create_dev_app(settings)
     app.include_router(create_seed_router())
-    uvicorn.run(app, host=settings.api_host, port=settings.api_port, log_level="warning")
+    uvicorn.run(app, host=settings.api_host, port=settings.api_port, **UVICORN_OPTIONS)
 
 
 if __name__ == "__main__":

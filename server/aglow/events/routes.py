@@ -14,6 +14,7 @@ from aglow.accounts.authentication import (
     authenticate_user,
 )
 from aglow.context import ApiContext, Context
+from aglow.database import DATABASE_OUTAGE_ERRORS
 from aglow.schemas import ApiModel
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5
@@ -37,6 +38,8 @@ async def authenticate_connection(context: ApiContext, websocket: WebSocket) -> 
             return (await authenticate_user(settings, session, message.access_token)).id
     except (TimeoutError, ValidationError, UnauthorizedError) as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "unauthorized") from error
+    except DATABASE_OUTAGE_ERRORS as error:
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "database_unavailable") from error
 
 
 async def send_events(websocket: WebSocket, queue: asyncio.Queue[str]) -> None:

@@ -4,7 +4,7 @@ from starlette.concurrency import run_in_threadpool
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
 from aglow.context import Context, DatabaseSession
-from aglow.errors import ApiError
+from aglow.errors import StorageUnavailableError
 from aglow.privacy.export import load_photo_keys, load_tables, read_files, stream_zip
 from aglow.privacy.service import request_deletion
 from aglow.rate_limits import enforce_rate_limit
@@ -36,7 +36,7 @@ async def export_data(user: CurrentUser, context: Context, session: DatabaseSess
         # Once the response has started, a storage outage can only abort it.
         await run_in_threadpool(photo_store.list_keys, get_user_photo_prefix(user.id))
     except OSError as error:
-        raise ApiError(503, "storage_unavailable", "the photos could not be read") from error
+        raise StorageUnavailableError from error
     return ZipResponse(
         stream_zip(read_files(tables, photo_keys, photo_store)),
         headers={

@@ -20,7 +20,7 @@ from aglow.accounts.models import User
 from aglow.analysis.photo import InvalidPhotoError, normalise_photo
 from aglow.clock import get_now
 from aglow.context import ApiContext
-from aglow.errors import ApiError, NotFoundError
+from aglow.errors import NotFoundError, StorageUnavailableError
 from aglow.scans.jobs import analyse_scan
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.schemas import ScanStatus
@@ -34,11 +34,6 @@ logger = structlog.get_logger()
 PHOTO_RESERVATION_LIFETIME = timedelta(seconds=30)
 # Two threads bound the memory of decoding and leave the shared thread pool to other requests.
 DECODING_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo_decoding")
-
-
-class StorageUnavailableError(ApiError):
-    def __init__(self) -> None:
-        super().__init__(503, "storage_unavailable", "the photo could not be stored")
 
 
 async def accept_upload(context: ApiContext, user: User, form: UploadForm) -> Scan:

@@ -13,10 +13,10 @@ from uuid import UUID, uuid4
 from fastapi import Request
 from starlette.datastructures import FormData, UploadFile
 from starlette.requests import ClientDisconnect
-from starlette.types import Message
 
 from aglow.analysis.photo import MAX_PHOTO_BYTES, InvalidPhotoError, PhotoErrorCode
-from aglow.errors import ApiError, FieldError
+from aglow.errors import ApiError, BodyTooLargeError, FieldError
+from aglow.middleware.body_limit import set_body_limit
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MAX_BODY_BYTES = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
@@ -51,26 +51,6 @@ def convert_photo_error(error: InvalidPhotoError) -> ApiError:
     return ApiError(413 if error.code in SIZE_ERROR_CODES else 415, error.code, str(error))
 
 
-def check_body_size(byte_count: int) -> None:
-    if byte_count > MAX_BODY_BYTES:
-        raise convert_photo_error(InvalidPhotoError(PhotoErrorCode.TOO_LARGE))
-
-
-def limit_body_size(request: Request) -> Request:
-    """Refuse a declared size at once, and a chunked body as soon as it passes the limit."""
-    check_body_size(int(request.headers.get("content-length", 0)))
-    received_byte_count = 0
-
-    async def receive_within_limit() -> Message:
-        nonlocal received_byte_count
-        message = await request.receive()
-        received_byte_count += len(message.get("body", b""))
-        check_body_size(received_byte_count)
-        return message
-
-    return Request(request.scope, receive_within_limit)
-
-
 def validate_form(form: FormData) -> UploadForm:
     photo = form.get("photo")
     if not isinstance(photo, UploadFile):
@@ -84,8 +64,11 @@ def validate_form(form: FormData) -> UploadForm:
 
 @asynccontextmanager
 async def open_upload_form(request: Request) -> AsyncIterator[UploadForm]:
+    set_body_limit(request, MAX_BODY_BYTES)
     try:
-        async with limit_body_size(request).form(max_files=1, max_fields=5) as form:
+        async with request.form(max_files=1, max_fields=5) as form:
             yield validate_form(form)
+    except BodyTooLargeError as error:
+        raise convert_photo_error(InvalidPhotoError(PhotoErrorCode.TOO_LARGE)) from error
     except ClientDisconnect as error:
         raise ApiError(400, "bad_request", "the client disconnected during the upload") from error

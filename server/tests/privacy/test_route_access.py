@@ -23,6 +23,7 @@ PUBLIC_PATHS = {
     "/auth/signup",
     "/billing/apple/notifications",
     "/health",
+    "/ready",
 }
 PRIVATE_OPERATIONS = [
     (method, path)

@@ -10,7 +10,7 @@ const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY
 const DEV_SOURCE_PATTERN =
   /^(dev|e2e|server)\/|^src\/.*\.test\.|^node_modules\/(react-native-web|react-dom|sql\.js|@mediapipe)\//;
 // The dev server's login routes, test accounts, and fake receipts and identity tokens.
-const TEST_LOGIN_PATTERN = /["'`]\/dev\/|\w@example\.com|["'`]dev:/;
+const TEST_LOGIN_PATTERN = /["'`](\/dev\/|[\w.+-]+@example\.com|dev:)/;
 
 interface SourceMap {
   sources: string[];

@@ -230,3 +230,64 @@
 - how to get taller
 - what is the best phone camera
 - where is the nearest supermarket
+- what is the tallest building
+- how many continents are there
+- who discovered america
+- what is the longest river
+- when did the dinosaurs die out
+- explain gravity
+- what is dna
+- how do you find the area of a circle
+- what is a fraction
+- help with my english coursework
+- summarise macbeth
+- write a thank you letter
+- write a story about a dragon
+- give me a pickup line
+- tell me a scary story
+- who is the best footballer
+- when is the super bowl
+- what time is kick off
+- who won the formula one race
+- nba results
+- what is the best video game
+- how do i craft a sword
+- is playstation better than xbox
+- how do i go viral on tiktok
+- how do i change my instagram password
+- write a bash script
+- what is html
+- debug this function
+- which programming language should i learn
+- how do i use excel
+- how do i make lasagne
+- best cookie recipe
+- what can i cook with chicken
+- vegan dinner ideas
+- how to brew beer
+- what is the price of gold
+- how do i pay off debt
+- how does insurance work
+- how much tax will i pay
+- should i rent or buy a flat
+- what are the best sights in tokyo
+- do i need a visa for thailand
+- what is the weather like today
+- is it going to be sunny tomorrow
+- how do i house train a puppy
+- can cats eat cheese
+- what is my star sign
+- what do my dreams mean
+- who is elon musk
+- what do you think of trump
+- what is happening in the news
+- how do i get over a breakup
+- how do i talk to girls
+- what should i write in a card
+- how do i fix a flat tyre
+- how do i parallel park
+- how do i play the piano
+- recommend some songs
+- what is a good tv show
+- what are good exercises for my chest and back
+- how much can the average man deadlift

@@ -21,6 +21,7 @@ expansions:
   gonna: going to
   gotta: got to
   gud: good
+  hav: have
   havent: have not
   heyy: hey
   hii: hi
@@ -34,11 +35,14 @@ expansions:
   ive: i have
   k: ok
   min: minute
+  lil: little
   mins: minutes
   n: and
   nite: night
   okay: ok
   ppl: people
+  prob: probably
+  probs: probably
   r: are
   rlly: really
   rly: really
@@ -71,12 +75,16 @@ expansions:
   wht: what
   whyd: why did
   whys: why is
+  wk: week
+  wks: weeks
   wont: will not
   wut: what
   "y": why
   yeah: "yes"
   yep: "yes"
   youre: you are
+  yr: year
+  yrs: years
 
 # Each listed word or phrase is indexed as its key. The longest match wins.
 synonyms:
@@ -86,7 +94,7 @@ synonyms:
   sunscreen: [spf, sun cream, suncream, sun screen, sunblock, sun block, sun lotion, sun protection]
   skincare: [skin care]
   routine: [regimen, regime]
-  makeup: [make up, cosmetics]
+  makeup: [make up, cosmetics, full glam]
   exfoliate: [exfoliant, exfoliator, exfoliation]
   hydrocolloid:
     [pimple patch, spot patch, acne patch, zit patch, spot sticker, pimple sticker, zit sticker]
@@ -98,7 +106,7 @@ synonyms:
   pillowcase: [pillow case]
   washcloth: [flannel, wash cloth, face cloth]
   glasses: [specs, spectacles, sunglasses, eyeglasses, eyewear]
-  toothpaste: [tooth paste]
+  toothpaste: [tooth paste, colgate]
   dermaroller: [derma roller, derma rolling]
   # Ingredients
   retinol: [retinoid, retinal, retinaldehyde]
@@ -128,11 +136,11 @@ synonyms:
   oily: [greasy, greasier, oilier, oiliness, grease, oil slick]
   dry: [dryness, drier]
   flaky: [flake, flakey, flaking]
-  red: [redness]
+  red: [redness, pink, pinkness, ruddy, rosy]
   shiny: [shine]
   combination: [combo]
   tzone: [t zone]
-  puffy: [puffiness, puffier, puff, depuff, de puff, bloated, bloat, debloat, swollen]
+  puffy: [moon face, puffiness, puffier, puff, depuff, de puff, bloated, bloat, debloat, swollen]
   wrinkle: [wrinkly]
   ageing: [aging, anti aging, anti ageing, antiaging]
   sunburn: [sunburnt, sun burn, sun burnt, sunburned]
@@ -183,7 +191,7 @@ synonyms:
   # General
   glowup: [glow up]
   night: [evening, pm, nighttime, night time, bedtime]
-  sleep: [asleep, slept]
+  sleep: [asleep, slept, sleeper]
   workout: [work out, working out]
   sweat: [sweaty]
   man: [men, guy, boy, male, dude]
@@ -218,6 +226,16 @@ synonyms:
   thanks: [thank you]
   hello: [hi, hey, hiya]
   vs: [versus]
+  exam: [gcse, gcses, a levels, mocks, finals, midterms]
+  left: [remain, remaining, outstanding]
+  much: [quantity]
+  start: [begin, commence]
+  cancel: [terminate]
+  hide: [disguise, camouflage]
+  pluck: [tweeze]
+  sport: [netball, rugby, hockey, soccer, volleyball, athletics]
+  strength: [concentration]
+  "30": [thirty]
 
 # Words that say nothing about the topic.
 stop_words:
@@ -235,16 +253,16 @@ domain_words:
   [
     aftershave, aglow, aloe, antiperspirant, azelaic, bacne, beard, benzoyl, blackhead, blotchy,
     blush, breath, bronzer, brow, centella, ceramide, cerave, cetaphil, checklist, cheek, cheekbone,
-    chin, clarity, cleanser, collagen, comedogenic, complexion, concealer, contour, cosrx, dandruff,
-    darkcircle, darkskin, deodorant, dermaplaning, dewy, doublechin, exfoliate, eye, eyeliner, face,
-    faceshape, faceyoga, faketan, flaky, forehead, foundation, freckle, fringe, glowup, glowy,
-    glycolic, guasha, hair, haircut, humidifier, hyaluronic, hydration, hydrocolloid, ingrown, jaw,
-    jowl, lactic, lash, lip, lipstick, lymphatic, makeup, mandelic, mascara, mewing, micellar,
-    moisturiser, neck, neutrogena, niacinamide, nivea, nose, oily, peptide, petroleum, pigmentation,
-    pilling, pillow, pillowcase, pore, posture, premium, puffy, purging, razor, retinol, routine,
-    salicylic, scalp, scan, selfie, serum, shave, skin, skincare, slugging, snail, spot, streak,
-    sunbed, sunburn, sunscreen, symmetry, tan, teeth, texture, toner, tzone, underarm, unibrow,
-    vitaminc, whitehead, wrinkle,
+    chin, clarity, cleanser, collagen, comedogenic, complexion, concealer, contour, cosrx, curls,
+    dandruff, darkcircle, darkskin, deodorant, dermaplaning, dewy, doublechin, exfoliate, eye,
+    eyeliner, face, faceshape, faceyoga, faketan, flaky, forehead, foundation, freckle, fringe,
+    frizz, frizzy, glowup, glowy, glycolic, guasha, hair, haircut, humidifier, hyaluronic,
+    hydration, hydrocolloid, ingrown, jaw, jowl, lactic, lash, lip, lipstick, lymphatic, makeup,
+    mandelic, mascara, mewing, micellar, moisturiser, neck, neutrogena, niacinamide, nivea, nose,
+    oily, peptide, petroleum, pigmentation, pilling, pillow, pillowcase, pore, posture, premium,
+    puffy, purging, razor, retinol, routine, salicylic, scalp, scan, selfie, serum, shave, skin,
+    skincare, slugging, snail, spot, streak, sunbed, sunburn, sunscreen, symmetry, tan, teeth,
+    texture, toner, tzone, underarm, unibrow, vitaminc, whitehead, wrinkle,
   ]
 
 # A message made only of these words has no subject of its own, so it may be a follow-up.
@@ -265,83 +283,146 @@ follow_up_words:
 # one can still answer the message.
 common_words:
   [
-    able, above, absolute, absolutely, across, act, add, addicted, admit, adult, advice, advise, af,
-    affect, afraid, afternoon, again, against, age, ago, agree, ahead, all, allow, almost, alone,
-    along, already, alright, although, always, amazed, amazing, among, amount, angry, annoy,
-    annoying, another, answer, anybody, anymore, anyone, anything, anywhere, apart, apologies,
-    apparently, appear, apply, appreciate, approach, april, area, around, arrive, arse, ask, assume,
-    attempt, august, aunt, avoid, aware, away, awesome, awful, awhile, awkward, back, bad, badly,
-    barely, basically, bathroom, beautiful, become, before, begin, behind, believe, below, beneath,
-    benefit, beside, besides, best, bestie, better, between, beyond, big, birthday, blast, bloody,
-    boss, both, bother, bothering, bottle, bottom, bought, boyfriend, brand, brilliant, bring,
-    brother, brutal, bunch, busy, buy, call, came, can, cap, care, careful, carry, case, catch,
-    caught, cause, certain, chance, change, chaos, chat, check, cheeky, cheers, choice, choose,
-    claim, class, classmate, close, colleague, college, combat, come, comment, common, complete,
-    completely, concern, confuse, connection, consider, constant, constantly, continue, control,
-    cool, cope, correct, correctly, count, couple, course, cousin, cover, coworker, crap, crappy,
-    crazy, cringe, cure, curious, current, currently, cursed, cute, dad, damn, daughter, day, dead,
-    deadly, deal, dear, decade, december, decent, decide, definitely, defo, depend, describe,
-    desperate, despite, destroy, detail, die, difference, different, difficult, disappear, disaster,
-    dislike, doable, dodgy, done, doubt, down, downright, dread, drive, dude, due, dumb, during,
-    dying, each, earlier, early, easier, easily, easy, effect, effective, eh, eight, either, else,
-    embarrass, end, enjoy, enough, ensure, entire, entirely, epic, especially, essential, even,
-    ever, every, everybody, everyone, everything, everytime, everywhere, exact, exactly, example,
-    except, excited, expect, experience, explain, explode, extra, extremely, fab, fact, fair,
-    fairly, fall, fam, family, fancy, far, fast, father, fave, favourite, february, fed, feel, fell,
-    felt, few, fight, figure, fill, final, finally, find, fine, finish, first, five, fix, flatmate,
-    folks, follow, forever, form, forward, found, four, frankly, freak, freaking, friday, friend,
-    front, frustrate, full, fully, fun, funny, further, future, gave, gazillion, general, generally,
-    genius, genuinely, gift, gimmick, girlfriend, give, given, glad, go, gone, good, gosh, gotten,
-    grab, grandma, great, grim, gross, guess, guidance, guide, hack, haha, half, handle, hang,
-    happen, happy, hard, hardly, hate, having, havoc, he, hear, heard, heck, hell, hella, help,
-    helpful, her, here, herself, high, him, himself, his, hit, hmm, hold, holy, home, honest, hope,
-    hopefully, hopeless, horrendous, horrible, horrid, hour, house, how, however, hubby, hundred,
-    hurry, husband, hype, idea, ideal, ideally, idiot, idk, iffy, ignore, imagine, immediately,
-    important, impossible, improve, include, increase, incredibly, indeed, info, information,
-    insane, inside, insist, instantly, instead, intend, interest, involve, ish, issue, its, itself,
-    january, jeez, job, juicy, july, june, keen, keep, kept, kid, kidding, kill, kind, kinda, knew,
-    know, known, lack, lad, last, late, lately, later, lead, learn, least, leave, left, legit, less,
-    lesson, let, level, lie, life, likely, line, link, list, listen, live, load, long, longer, look,
-    lose, lost, lot, loud, love, lovely, low, lower, lowkey, luck, lunch, mad, made, main, mainly,
-    major, make, manage, many, march, marketing, mate, matter, maximum, may, maybe, mean, meant,
-    meet, mega, mental, mention, mess, messy, method, middle, might, mild, million, mind, mine,
-    minimise, minimum, minute, miracle, miss, mistake, mode, mom, moment, monday, month, more, most,
-    mostly, mother, move, much, mum, murder, must, my, myself, naff, nah, name, nan, nasty,
-    naturally, near, nearly, neat, necessary, need, neither, nervous, never, new, newbie, next,
-    nice, nightmare, nine, "no", nobody, none, nonsense, noob, nope, nor, normal, normally, not,
-    note, nothing, notice, noticeable, november, now, nowadays, number, nuts, obsessed, obvious,
-    obviously, occasionally, october, odd, "off", offer, office, often, oh, ok, okayish, old, once,
-    one, online, only, onto, oops, open, opinion, option, ordinary, other, otherwise, our,
-    ourselves, out, outright, outside, over, overall, overdo, overdoing, overrated, overwhelm, own,
-    pair, parent, part, particular, particularly, partly, partner, pass, past, peak, people, per,
-    perfect, perhaps, permanent, permanently, person, personal, personally, phase, phew, pick,
-    piece, place, plain, play, plenty, plus, point, pointless, poor, popular, possible, possibly,
-    prefer, prepare, present, prevent, previous, probably, problem, proper, properly, protect,
-    prove, pull, purpose, push, put, question, quick, quite, random, rant, rapid, rather, reach,
-    read, ready, real, realise, realistic, realistically, reason, reasonable, recent, recently,
-    reckon, recommend, recommendation, redo, reduce, regard, regular, regularly, relate, remain,
-    remember, remove, repeat, replace, reply, require, rest, result, return, rid, ridiculous, right,
-    rocket, room, roommate, rough, roughly, round, routinely, rubbish, ruin, rule, run, rush, sad,
-    safe, safely, said, sake, same, saturday, savage, save, saw, say, scam, scare, scene, school,
-    second, secret, see, seem, seen, send, sense, sent, september, serious, seriously, set, settle,
-    seven, several, shall, share, she, shit, shop, short, should, show, sick, sign, silly, similar,
-    simple, simply, since, single, sister, sit, situation, six, slay, slight, slightly, slow,
-    slowly, small, sneaky, solid, solution, solve, somebody, somehow, someone, sometimes, somewhat,
-    somewhere, son, soon, sorry, sort, sos, sound, speak, special, specific, specifically, spend,
-    spent, stand, standard, start, starve, stat, state, stay, step, still, stop, store, story,
-    straight, strange, strong, struggle, stubborn, stuck, student, study, stupid, such, suck,
-    sudden, suddenly, suffer, suggest, suggestion, suit, suitable, sunday, suppose, sure, surely,
-    surprise, sus, suspect, swear, switch, tackle, take, taken, talk, teach, teacher, technique,
-    teen, tell, ten, tend, term, terrible, than, their, themselves, therefore, think, third, though,
-    thought, thousand, three, through, throughout, thursday, til, till, time, tip, today, together,
-    told, tomorrow, ton, too, took, top, total, totally, tough, towards, trash, treat, trendy,
-    trick, tricky, tried, trouble, "true", truly, truth, try, tuesday, turn, twice, two, type,
-    typical, typically, unbelievably, uncle, under, underneath, underrated, understand, uni, unless,
-    unsure, until, unusual, up, upon, urgent, us, use, useful, useless, usual, usually, various,
-    vibe, video, viral, visible, visit, wait, wake, walk, want, wanting, warn, waste, watch, way,
-    we, wear, wednesday, week, weekend, weekly, weird, weirdly, welcome, well, went, what, whatever,
-    when, whenever, where, whether, which, while, whilst, who, whole, whose, why, wife, wild, wise,
-    wish, within, without, woke, woman, wonder, wonderful, wore, work, worn, worry, worse, worst,
-    worth, worthwhile, wow, wreak, wreck, wrong, wtf, year, "yes", yesterday, yet, yikes, you,
-    young, your, yours, yourself, yuck, yup, zero,
+    abandon, able, above, abrupt, absolute, absolutely, absurd, accept, acceptable, accidentally,
+    accomplish, achieve, acquire, across, act, actual, adapt, add, addicted, additional, address,
+    adequate, adhere, adjust, admit, admittedly, adopt, adult, advice, advisable, advise, af,
+    affect, affectionate, afraid, afternoon, afterward, afterwards, again, against, age, aggravate,
+    aggressive, ago, agree, agreed, ahead, aim, alarming, alive, all, allegedly, alleviate, allow,
+    almost, alone, along, already, alright, alter, alternative, although, always, amazed, amazing,
+    amazingly, amend, among, amount, angry, annoy, annoying, annoyingly, another, answer, anxious,
+    anybody, anyhow, anymore, anyone, anything, anywhere, apart, apologies, apparent, apparently,
+    appealing, appear, apply, appreciate, approach, appropriate, approve, approximately, april,
+    area, argue, arise, around, arrange, arrive, arse, ask, assess, assist, associate, assume,
+    assure, atrocious, attain, attempt, attend, attention, attribute, august, aunt, automatic,
+    available, average, avert, avoid, aware, away, awesome, awful, awfully, awhile, awkward, back,
+    bad, badly, banish, bare, barely, base, basically, bathroom, battle, beat, beautiful, become,
+    before, beg, begin, behave, behind, believe, below, beneath, beneficial, benefit, beside,
+    besides, best, bestie, bet, better, between, beyond, big, birthday, bizarre, blame, blast,
+    blend, bless, bloody, bold, bonus, boost, borrow, boss, both, bother, bothering, bottle, bottom,
+    bought, bounce, boyfriend, brand, brave, brief, briefly, brilliant, bring, broad, brother,
+    brutal, brutally, budge, build, bunch, busy, buy, call, came, can, cap, capable, care, careful,
+    carefully, carry, case, casual, catch, caught, cause, cautious, cease, certain, challenge,
+    chance, change, chaos, chat, check, cheeky, cheers, chief, choice, choose, choppy, christmas,
+    chuck, chunk, claim, clarify, class, classic, classmate, clearly, clever, close, clue, clueless,
+    colleague, college, combat, come, comfortable, comment, commit, common, compete, complain,
+    complete, completely, complicated, comprehensive, concern, confuse, connection, conquer, cons,
+    conscious, consequence, conserve, consider, considerable, constant, constantly, constitute,
+    consult, contain, continue, contribute, control, convenient, conventional, convince, cool, cope,
+    copy, correct, correctly, count, countless, counts, couple, course, cousin, cover, coworker,
+    crap, crappy, crave, crazy, create, creep, cringe, criteria, crucial, curb, cure, curious,
+    current, currently, curse, cursed, customary, cute, dab, dad, daily, damn, dare, daughter, day,
+    dead, deadly, deal, dear, dearly, debate, debunk, decade, december, decent, decide, declare,
+    decrease, dedicate, defeat, defend, definitely, deflate, defo, delay, deliberately, delightful,
+    deliver, demand, deny, depend, describe, deserve, desire, desperate, despite, destroy, detail,
+    determine, devastate, develop, die, difference, different, difficult, diminish, dire, direction,
+    disappear, disappoint, disaster, discover, discreet, discreetly, discuss, disgusting, dislike,
+    dismal, distinct, disturb, ditch, doable, dodgy, done, doubt, down, downright, dramatic,
+    drastic, dread, dreadful, drive, drop, dude, due, dumb, dump, during, dwindle, dying, each,
+    eager, eagerly, earlier, early, earn, ease, easier, easily, easter, easy, educate, effect,
+    effective, efficient, effort, eh, eight, either, elaborate, elapse, elder, eliminate, else,
+    embarrass, embarrassing, emerge, emphasise, employ, enable, encounter, encourage, end, endless,
+    endure, engage, enhance, enjoy, enlighten, enormous, enough, enquire, ensure, entail, enter,
+    entire, entirely, epic, equal, eradicate, erupt, escape, especially, essential, establish,
+    estimate, evaluate, even, evenly, eventually, ever, every, everybody, everyone, everything,
+    everytime, everywhere, evict, evident, exact, exactly, exaggerate, example, excellent, except,
+    exceptional, excess, excessive, excited, exclusively, excuse, execute, exist, expect,
+    experience, expert, explain, explode, expose, exposure, express, extend, extent, extra, extreme,
+    extremely, fab, fabulous, fact, fail, fair, fairly, faith, fall, "false", fam, familiar, family,
+    fancy, fantastic, far, fascinating, fast, father, faulty, fave, favourite, fear, feasible,
+    february, fed, feel, feeling, fell, fellow, felt, few, fierce, fight, figure, fill, filthy,
+    final, finally, find, fine, finish, first, firstly, five, fix, flare, flatmate, flattering,
+    flexible, folks, follow, foolish, forbid, force, foresee, forever, forgive, form, formerly,
+    fortunately, forward, found, four, frankly, freak, freaking, frequent, friday, friend,
+    frightful, front, frustrate, fulfil, full, fully, fun, fundamental, funny, further, furthermore,
+    fuss, future, gain, gather, gave, gazillion, general, generally, generous, genius, genuinely,
+    gift, gimme, gimmick, girlfriend, give, given, glad, glance, go, gone, good, gorgeous, gosh,
+    gotten, grab, gradual, gradually, grandma, grateful, great, greatly, grim, gross, grown,
+    guarantee, guess, guidance, guide, guilty, habitually, hack, haha, half, halt, handle, handy,
+    hang, happen, happy, hard, hardcore, hardly, harm, harmful, hassle, hate, having, havoc, he,
+    hear, heard, heck, hectic, hell, hella, help, helpful, hence, her, here, herself, hesitant,
+    hesitate, hideous, high, highly, him, himself, hinder, hint, his, hit, hmm, hold, holy, home,
+    honest, hope, hopeful, hopefully, hopeless, horrendous, horrible, horribly, horrid, hour, house,
+    how, however, hubby, hugely, humble, hundred, hurry, hurt, husband, hype, idea, ideal, ideally,
+    identify, idiot, idk, iffy, ignore, ill, illustrate, imagine, immediately, immense, impact,
+    imply, important, impossible, impress, improve, improvement, include, inconvenient, incorporate,
+    incorrect, increase, incredibly, indeed, indicate, inevitable, influence, info, inform,
+    information, initial, initially, inquire, insane, inside, insight, insist, instantly, instead,
+    instruct, instruction, intake, intend, intense, intention, interest, introduce, invest,
+    invisible, involve, irrelevant, irritating, ish, issue, its, itself, january, jeez, job, juicy,
+    july, june, justify, keen, keenly, keep, kept, key, kid, kidding, kill, kind, kinda, kindly,
+    knew, know, known, lack, lacking, lad, largely, last, lasting, late, lately, later, latest,
+    latter, lead, learn, least, leave, left, leftover, legend, legit, legitimate, less, lessen,
+    lesson, let, level, lie, life, lifestyle, likely, line, link, list, listen, live, liven, load,
+    locally, logical, long, longer, longterm, look, lose, lost, lot, loud, lousy, love, lovely, low,
+    lower, lowkey, luck, lunch, mad, made, magic, magical, main, mainly, mainstream, maintain,
+    major, make, manage, manageable, mandatory, manner, many, march, marketing, marvellous, mate,
+    matter, maximum, may, maybe, mean, meaningful, meant, mediocre, meet, mega, meh, meme, mental,
+    mention, merely, merit, mess, messed, messy, method, middle, might, mild, mildly, million, mind,
+    mine, minimal, minimise, minimum, minor, minute, miracle, miserable, misleading, miss, mistake,
+    mode, moderate, modest, mom, moment, momentarily, monday, monster, month, more, moreover,
+    mortified, most, mostly, mother, move, much, muck, mum, murder, must, my, myself, mysterious,
+    mystery, naff, nah, name, namely, nan, nasty, naturally, nay, near, nearly, neat, necessary,
+    need, needed, needless, negative, neglect, neither, nervous, never, nevertheless, new, newbie,
+    newly, next, nice, nicely, nightly, nightmare, nine, "no", nobody, none, nonetheless, nonsense,
+    nonstop, noob, nope, nor, normal, normally, not, notably, note, nothing, notice, noticeable,
+    november, novice, now, nowadays, nuisance, number, numerous, nuts, obsessed, obtain, obvious,
+    obviously, occasional, occasionally, occur, october, odd, oddly, "off", offend, offer, office,
+    often, oh, ok, okay, okayish, old, once, one, ongoing, online, only, onto, oops, open, opinion,
+    opposite, optimal, option, optional, ordinary, other, otherwise, ought, our, ourselves, out,
+    outcome, outline, outrageous, outright, outside, outstanding, over, overall, overcome, overdo,
+    overdoing, overlook, overly, overrated, overwhelm, own, painless, pair, paranoid, parent, part,
+    partially, particular, particularly, partly, partner, pass, passable, past, pathetic, patient,
+    peak, peculiar, people, per, perfect, perform, perhaps, permanent, permanently, persist,
+    persistent, person, personal, personally, persuade, pesky, phase, phew, pick, piece, place,
+    plain, plausible, play, pleasant, pleased, plenty, plus, point, pointless, ponder, poor, poorly,
+    popular, positive, possible, possibly, practical, practically, practise, precise, precisely,
+    predict, prefer, preferable, preferably, prepare, present, prevent, preventative, preventive,
+    previous, primarily, principal, prior, pro, probably, problem, proceed, produce, profound,
+    promise, promote, prompt, prone, proof, proper, properly, propose, pros, protect, prove,
+    provide, pull, purpose, pursue, push, put, puzzled, quantity, question, quick, quite, random,
+    rant, rapid, rarely, rather, rational, reach, read, ready, real, realise, realistic,
+    realistically, reason, reasonable, reassure, recall, receive, recent, recently, reckon,
+    recognise, recommend, recommendation, recover, rectify, redo, reduce, refer, refresh, refuse,
+    regain, regard, regardless, regret, regular, regularly, relate, relatively, relentless,
+    relevant, reliable, relief, relieve, reluctant, rely, remain, remarkable, remedy, remember,
+    remove, repeat, repeatedly, replace, reply, represent, request, require, rescue, resemble,
+    resist, resolve, respond, rest, restore, restrict, result, resume, retain, return, reveal,
+    reverse, review, revive, rid, ridiculous, ridiculously, right, rightly, rigorous, risk, rocket,
+    room, roommate, rough, roughly, round, routinely, rubbish, ruin, rule, run, rush, sad, sadly,
+    safe, safely, said, sake, salvage, same, satisfy, saturday, savage, save, saw, say, scam, scare,
+    scared, scary, scene, sceptical, school, second, secret, secretly, see, seek, seem, seen,
+    seldom, select, send, sense, sensible, sent, september, serious, seriously, set, settle, seven,
+    several, severe, shall, share, sharply, she, sheer, shift, shit, shock, shop, short, should,
+    show, showing, sick, sign, significant, significantly, silently, silly, similar, simple, simply,
+    since, sincerely, single, sister, sit, situation, six, skeptical, slap, slather, slay, slight,
+    slightly, sloppy, slow, slowly, small, smart, smear, sneaky, solely, solid, solution, solve,
+    somebody, somehow, someone, sometimes, somewhat, somewhere, son, soon, sooner, sorely, sorry,
+    sort, sorted, sos, sound, speak, special, specific, specifically, specify, spend, spent, spoil,
+    spread, squash, stage, stand, standard, stare, start, starve, stat, state, stay, steadily,
+    steady, step, still, stop, store, story, straight, strange, strategy, strength, strict, strong,
+    struggle, stubborn, stuck, student, study, stupid, stupidly, subject, subsequent, substantial,
+    subtle, succeed, success, such, suck, sudden, suddenly, suffer, suffice, sufficient,
+    sufficiently, suggest, suggestion, suit, suitable, sunday, superb, superior, support, suppose,
+    supposedly, sure, surely, surprise, surprising, surprisingly, survive, sus, suspect, suspicious,
+    sustain, swear, swiftly, switch, tackle, take, taken, talk, tame, target, teach, teacher,
+    technique, teen, tell, temporary, tempt, tempting, ten, tend, term, terminate, terrible,
+    terribly, terrific, than, thankful, their, themselves, thereafter, therefore, think, third,
+    thorough, thoroughly, though, thought, thousand, three, thrive, through, throughout, thursday,
+    thus, til, till, time, tip, tiresome, today, together, told, tolerate, toll, tomorrow, ton, too,
+    took, top, total, totally, tough, towards, transform, trash, treat, tremendous, trendy, trick,
+    tricky, tried, trigger, trouble, troublesome, "true", truly, truth, try, tuesday, turn, tweak,
+    twice, two, type, typical, typically, ultimate, ultimately, unable, unacceptable, unaware,
+    unbelievably, uncertain, uncle, unclear, uncomfortable, under, undergo, underneath, underrated,
+    understand, undo, undoubtedly, unexpected, unfair, unfortunately, unhappy, uni, uninformed,
+    unless, unlikely, unnecessary, unpleasant, unrealistic, unsightly, unsuccessful, unsure, until,
+    unusual, unwanted, unwise, up, update, upon, upset, urge, urgent, us, use, useful, useless,
+    usual, usually, utilise, utter, utterly, vague, valid, valuable, value, vanish, various, vary,
+    vast, verdict, verify, version, viable, vibe, video, viral, virtually, visible, visit, vital,
+    wait, wake, walk, want, wanting, warn, warning, wary, waste, watch, way, we, wear, wednesday,
+    week, weekend, weekly, weird, weirdly, welcome, well, went, what, whatever, when, whenever,
+    where, whereas, whether, which, whichever, while, whilst, who, whole, wholly, whose, why,
+    widely, wife, wild, willing, wisdom, wise, wisely, wish, within, without, woeful, woke, woman,
+    wonder, wonderful, wore, work, workable, worn, worried, worry, worse, worsen, worst, worth,
+    worthless, worthwhile, wow, wreak, wreck, wrong, wtf, wth, xmas, yay, year, yearn, "yes",
+    yesterday, yet, yikes, you, young, your, yours, yourself, yuck, yup, zero,
   ]

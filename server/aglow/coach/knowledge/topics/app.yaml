@@ -20,6 +20,7 @@
     - what does the scan look at
     - what is the scan actually measuring
     - how do the scores work
+    - how does it decide my numbers
   answer: >-
     The scan maps points on your face in the photo and measures three things, each from 0 to 100:
     skin clarity, jawline definition and symmetry. Your potential score combines them, and your
@@ -29,7 +30,7 @@
 
 - id: potential-score
   question: What does the potential score mean?
-  keywords: [potential, score]
+  keywords: [potential, score, higher other scores]
   phrasings:
     - how is potential calculated
     - what is a good score
@@ -47,6 +48,11 @@
     - what counts as a high score
     - how do i compare to other people
     - is a potential of 80 good
+    - why is my potential higher than my other scores
+    - why is potential different from the rest
+    - what does my potential number mean
+    - should i care about my score
+    - does the score matter
   answer: >-
     The potential score is a weighted blend of your other scores: 35% skin clarity, 25% jawline and
     25% symmetry, plus a fixed 15 points. It isn't an attractiveness rating or a ranking, and
@@ -116,7 +122,7 @@
 
 - id: score-changes
   question: Why do my scores change between scans?
-  keywords: [score, scan, drop, results]
+  keywords: [score, scan, drop, results, fluctuate]
   phrasings:
     - why did my score go down
     - i got a different score on the same day
@@ -135,6 +141,11 @@
     - why is my score lower in different lighting
     - why does my jawline score change between photos
     - why do i get different results each scan
+    - can my score go down
+    - is it normal for scores to fluctuate
+    - why did my score get worse
+    - my score dropped overnight
+    - my score went down by five points
   answer: >-
     Small changes of a few points usually come from lighting, angle, distance or expression rather
     than your face, and skin also varies from day to day with sleep and hormones. For a fair
@@ -161,6 +172,7 @@
     - is the scan accurate
     - how accurate are the scores
     - is this app accurate
+    - how much faith should i put in the scores
   answer: >-
     The scores are measured from your photo, never random, and the same photo always gives the same
     result. The scan is designed to treat all skin tones equally, and skin colour is never scored.
@@ -289,6 +301,11 @@
     - what does the plan include
     - how long does the plan take each day
     - why is this task in my plan
+    - can i do the tasks in any order
+    - do i have to do tasks at a set time
+    - what are the weekly themes
+    - why is it 30 days
+    - how many tasks are there each day
   answer: >-
     After a scan, tap "Build my 30-day plan". It's made from your results, skin type, goals and age,
     and split into four weeks, each with its own focus. Every day has a short morning and night
@@ -358,6 +375,9 @@
     - my streak disappeared
     - my streak went back to zero
     - why did i lose my streak
+    - do i lose my streak if i skip yoga
+    - does skipping one task break the streak
+    - do i need to finish everything for the streak
   answer: >-
     Your streak counts the days in a row on which you did at least 80% of your tasks, and an
     unfinished today doesn't break it. You can still tick yesterday's tasks, which can restore it.
@@ -409,7 +429,7 @@
 
 - id: reminders
   question: How do I set reminders?
-  keywords: [reminder, notification, remind, notify]
+  keywords: [reminder, notification, remind, notify, ping, alert]
   phrasings:
     - change my notification time
     - turn off notifications
@@ -419,6 +439,7 @@
     - how do i change the reminder time
     - stop the notifications
     - can the app notify me in the morning
+    - can it ping or alert me to do my routine
   answer: >-
     Open Settings and choose a time for your morning and night reminders, or switch either one off.
     If they don't arrive, check that notifications are allowed for Aglow in your phone's settings. A

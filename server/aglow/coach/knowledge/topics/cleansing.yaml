@@ -21,6 +21,10 @@
     - do i dry my face with a towel
     - proper face washing method
     - is it bad to rub my face with a towel
+    - do i wash my neck too
+    - should i use my hands to cleanse
+    - how do i rinse properly
+    - am i meant to lather cleanser first
   answer: >-
     Wash your hands, wet your face with lukewarm water, and massage a gentle cleanser in with your
     fingertips for 30 to 60 seconds, including your hairline and jaw. Rinse well, pat dry with a
@@ -48,6 +52,11 @@
     - is twice daily cleansing too much
     - i wash my face five times a day
     - how often should i use face wash
+    - should i wash my face when i get home from school
+    - do oily people need to wash more often
+    - is it bad to only wash my face once a day
+    - can overwashing cause spots
+    - is it ok to not wash my face some days
   answer: >-
     Twice a day is right for most people: morning and night with a gentle cleanser, plus a rinse
     after heavy sweating. If you only wash once, make it at night. Washing more often strips the
@@ -103,6 +112,13 @@
     - best cleanser for acne prone skin
     - what sort of cleanser suits my skin
     - milk cleanser or foam
+    - foaming or hydrating cleanser
+    - what does a gentle cleanser mean
+    - should my cleanser have salicylic acid
+    - is a cream cleanser ok for oily skin
+    - do i need a special face wash for acne
+    - should cleanser foam
+    - does it matter which face wash i use
   answer: >-
     Choose a gentle, fragrance-free cleanser that leaves your skin comfortable, not tight. Gel or
     foaming cleansers suit oily skin, while cream or milk cleansers suit dry or sensitive skin. If
@@ -212,6 +228,7 @@
     - micellar water vs face wash
     - do makeup wipes really clean your skin
     - should i stop using face wipes
+    - is toner the same as micellar water
   answer: >-
     Micellar water is a mild cleanser that lifts make-up, sunscreen and oil onto a cotton pad. It's
     handy as a first step or when there's no sink, though rinsing or following with your usual
@@ -352,6 +369,11 @@
     - should i moisturise at night
     - how many times a day should i use moisturiser
     - what is moisturiser for
+    - do teenagers need moisturiser
+    - do i need to moisturise in summer
+    - should i moisturise on wet or dry skin
+    - is once a day enough for moisturiser
+    - do i moisturise even if my skin feels fine
   answer: >-
     Almost everyone benefits. Moisturiser holds water in the skin and supports its barrier, so it
     stays smooth and is less easily irritated. Apply it twice a day, morning and night, straight
@@ -385,6 +407,11 @@
     - suggest a moisturiser for dry skin
     - which cream for dry cheeks
     - whats the best moisturiser
+    - do i need different moisturisers for day and night
+    - is gel moisturiser enough
+    - what is a good light moisturiser
+    - which moisturiser for a teenager
+    - what makes a good moisturiser
   answer: >-
     Match the texture to your skin: a light gel or lotion for oily skin, and a richer cream for dry
     skin. Look for fragrance-free, with glycerin or hyaluronic acid to draw in water and ceramides
@@ -517,6 +544,14 @@
     - benefits of exfoliating
     - can i exfoliate if i have spots
     - is it ok to exfoliate with acne
+    - how do i know if i need to exfoliate
+    - should teenagers exfoliate
+    - does exfoliating help with dullness
+    - how often should oily skin exfoliate
+    - should i exfoliate dry flaky skin
+    - what do i do after exfoliating
+    - can i exfoliate and shave on the same day
+    - is exfoliating necessary
   answer: >-
     Once or twice a week is plenty, and it's optional, because skin sheds dead cells by itself. Do
     it in the evening after cleansing, with something gentle such as a soft cloth or a mild

@@ -129,6 +129,7 @@
 
 - id: identity
   question: Are you a real person?
+  keywords: [person typing]
   phrasings:
     - who are you
     - are you a bot
@@ -146,6 +147,7 @@
     - who made you
     - is this automated
     - can you see my face
+    - is there an actual person typing
   answer: >-
     I'm Aglow's automated coach, not a person or a doctor. My answers follow mainstream skincare
     guidance and use your scan and plan. I can't see you or diagnose anything, so for medical

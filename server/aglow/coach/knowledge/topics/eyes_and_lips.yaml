@@ -1,6 +1,6 @@
 - id: dark-circles
   question: How do I reduce dark circles?
-  keywords: [dark circle, under eye, eye]
+  keywords: [dark circle, under eye, eye, raccoon, panda]
   phrasings:
     - dark circles under my eyes
     - why do i have dark circles even though i sleep
@@ -20,6 +20,14 @@
     - i always have dark rings under my eyes
     - does sleep fix dark circles
     - black circles around my eyes
+    - i look like a raccoon
+    - how do i lighten my under eyes
+    - why do i have dark circles at my age
+    - do eye creams fix dark circles
+    - are my dark circles from lack of sleep
+    - any natural fix for dark circles
+    - how do i reduce under eye darkness
+    - can screens cause dark circles
   answer: >-
     Dark circles are often genetic, from thin skin, pigment or the shape of the eye socket, so they
     may soften rather than vanish. Regular sleep, daily sunscreen and not rubbing your eyes help
@@ -49,6 +57,11 @@
     - exercise for eye bags
     - i cried and my eyes are puffy
     - massage for under eyes
+    - how do i depuff my eyes quickly
+    - i have bags under my eyes
+    - why do i get eye bags even after sleeping
+    - can you get rid of under eye bags for good
+    - does cold help puffy eyes
   answer: >-
     Hold something cold on your closed eyes for five minutes: a damp cloth, chilled spoons or cooled
     tea bags. Then massage very lightly from the inner corners outwards to move the fluid. Enough
@@ -84,7 +97,18 @@
 
 - id: tired-look
   question: How do I look less tired?
-  keywords: [tired, awake, all nighter, sleepy, fresh, brighter, rested, drained, exhausted]
+  keywords:
+    - tired
+    - awake
+    - all nighter
+    - sleepy
+    - fresh
+    - brighter
+    - rested
+    - drained
+    - exhausted
+    - zombie
+    - look dead
   phrasings:
     - people say i always look exhausted
     - how to look more awake
@@ -100,6 +124,8 @@
     - how to look well rested
     - barely slept how do i hide it
     - people keep asking if im tired
+    - how do i not look dead in the morning
+    - i look like a zombie
   answer: >-
     For a quick fix, splash your face with cool water, hold a cold compress over your eyes, massage
     lightly outwards, and put on moisturiser and lip balm. A glass of water, daylight and a short
@@ -176,6 +202,13 @@
     - how do i neaten my eyebrows
     - how to tidy my brows without overdoing it
     - how do i make my eyebrows look better
+    - how do i get my brows to stay in place
+    - how do i use brow gel
+    - how do i find my natural brow shape
+    - does plucking hurt and how do i make it easier
+    - should i get my brows threaded
+    - how do i tame my brows
+    - my brows are like caterpillars
   answer: >-
     Follow your natural shape. Brush the brows upwards, trim only the tips of very long hairs, then
     tweeze strays from underneath and between, one at a time, in the direction of growth. A brow
@@ -219,6 +252,7 @@
     - i have gaps in my eyebrows
     - do brow serums work
     - i shaved off part of my eyebrow
+    - will my brows recover from overplucking
   answer: >-
     Put the tweezers away for three to four months, which is how long brows take to grow back.
     Thickness is mostly genetic, and castor oil conditions hairs without growing them. Meanwhile,
@@ -248,6 +282,12 @@
     - my lips get dry in winter
     - best thing for crusty lips
     - how to make lips smooth
+    - should i exfoliate my lips
+    - the cold is wrecking my lips
+    - what ingredients are good in lip balm
+    - does licking your lips dry them out
+    - how do i keep my lips hydrated
+    - the corners of my lips are dry
   answer: >-
     Use a plain, fragrance-free lip balm with petroleum jelly, shea butter or ceramides several
     times a day, with a thick layer at night and an SPF balm outdoors. Avoid licking, biting and

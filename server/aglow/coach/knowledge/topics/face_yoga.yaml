@@ -26,6 +26,14 @@
     - is face yoga good for you
     - can face yoga lift my face
     - does face yoga help at all
+    - is face yoga rubbish
+    - is face yoga pseudoscience
+    - what results can i expect from face yoga
+    - what are the limits of face yoga
+    - can face yoga make me look younger
+    - why is face yoga in my plan
+    - do dermatologists believe in face yoga
+    - can you build muscle in your face
   answer: >-
     Modestly, at best. The evidence is one small study, in which middle-aged women had slightly
     fuller cheeks after 20 weeks of regular facial exercise. Face yoga can relax tense muscles and
@@ -54,6 +62,10 @@
     - how many face exercises per day
     - is five minutes of face yoga enough
     - do i do the exercises at weekends too
+    - how long should i hold each face exercise
+    - can i skip a day of face yoga
+    - is once a week enough for face yoga
+    - will doing more face yoga give faster results
   answer: >-
     About five to ten minutes once a day is plenty, and your plan includes one exercise daily.
     Gentle and consistent beats long and hard, and the player counts the repetitions for you. More
@@ -77,6 +89,7 @@
     - i dont see any change from face yoga
     - how long before my jawline changes from the exercises
     - do face yoga results last
+    - when can i expect visible changes from face yoga
   answer: >-
     Less puffiness and tension can show straight after a session and last a few hours. Any change in
     muscle tone is subtle and takes months of consistent practice: the one small study ran for 20
@@ -127,6 +140,7 @@
     - is face yoga safe for a 13 year old
     - can teens do face yoga
     - is it safe to do face exercises
+    - could face exercises deepen my lines
   answer: >-
     Done gently, it's safe at any age, and there's no good evidence that it causes wrinkles. Use
     light pressure, with moisturiser for slip so that you don't pull the skin, and keep the rest of
@@ -188,7 +202,7 @@
 
 - id: jawline
   question: How do I get a more defined jawline?
-  keywords: [jaw, weak chin]
+  keywords: [jaw, weak chin, side profile]
   phrasings:
     - how to get a sharper jaw
     - best exercises for jawline
@@ -225,6 +239,17 @@
     - is it possible to change your jawline
     - what actually works for jawline
     - how do i work on my jawline
+    - how to define my jawline without losing weight
+    - what jaw exercise can i do at my desk
+    - how long does it take to get a defined jawline
+    - do jawline exercises really do anything
+    - can women improve their jawline
+    - why is my jawline not defined
+    - how do i get a better side profile
+    - what makes a jawline look sharp
+    - can you get a jawline in 30 days
+    - how do i sharpen my jawline
+    - exercises for jaw and neck
   answer: >-
     Your jawline is mostly bone structure and genetics, and it keeps developing into your early
     twenties. What you can change is how it shows: upright posture with gentle chin tucks, good
@@ -264,7 +289,7 @@
 
 - id: round-cheeks
   question: Can exercises slim my face?
-  keywords: [fat, chubby, slim, baby face, thinner, round]
+  keywords: [fat, chubby, slim, baby face, thinner, round, cheeks remove]
   phrasings:
     - how to lose face fat
     - i have chubby cheeks
@@ -281,6 +306,8 @@
     - how to get rid of baby fat on my face
     - can you spot reduce face fat
     - how to make my cheeks less chubby
+    - how do i get rid of my big cheeks
+    - i have chipmunk cheeks
   answer: >-
     No exercise removes fat from one spot. Cheek fullness is mostly genetic, and faces naturally
     change into the mid-twenties. I don't give weight-loss advice, but I can help with the rest:
@@ -292,7 +319,7 @@
 
 - id: cheekbones
   question: How do I lift my cheeks?
-  keywords: [cheek, cheekbone, lift, jowl, tone my face]
+  keywords: [cheek, cheekbone, lift, jowl, tone my face, sculpted]
   phrasings:
     - how to get defined cheekbones
     - exercise for cheeks
@@ -311,6 +338,10 @@
     - how do i do the cheek lift
     - can i sculpt my cheeks
     - my face looks droopy and i want a lift
+    - whats a good move for the cheeks
+    - how do i get a more sculpted face
+    - how do i get a lifted look
+    - which exercise works the cheek muscles
   answer: >-
     Cheekbones and hollows are set by bone and genetics, but you can work the muscles over them. Try
     the cheek lift: smile with your lips closed, nudge your cheeks up with your fingertips, hold and
@@ -345,6 +376,15 @@
     - fastest way to depuff in the morning
     - how do i depuff before work or school
     - how to stop waking up puffy
+    - does drinking water reduce face puffiness
+    - why is my face puffier some days
+    - how to look less puffy in photos
+    - what should i do at night to avoid a puffy face
+    - does sleep make your face puffy
+    - morning face bloat tips
+    - how long does morning puffiness last
+    - my face looks rounder in the morning
+    - why is my face fuller in the morning
   answer: >-
     Fluid settles in your face while you lie flat, and salty food, poor sleep or crying add to it.
     It usually drains within an hour or two. To speed it up, use cool water or a cold compress, move
@@ -458,6 +498,12 @@
     - is there any evidence for mewing
     - am i mewing right
     - does pushing your tongue to the roof of your mouth do anything
+    - how many hours a day should you mew
+    - is mewing worth it
+    - does mewing work for adults
+    - is mewing bad for your teeth
+    - whats the deal with mewing
+    - everyone at school is mewing
   answer: >-
     There's no good evidence that mewing reshapes the jaw; most before-and-after photos show angles,
     lighting or normal growth. Resting your tongue lightly on the roof of your mouth, lips closed
@@ -563,6 +609,11 @@
     - one cheek is fuller than the other
     - why is one side bigger than the other
     - can asymmetry be fixed naturally
+    - how do i make both sides of my face match
+    - do habits make your face uneven
+    - why do i look asymmetrical in photos
+    - is a symmetrical face possible
+    - my face looks lopsided in selfies
   answer: >-
     Every face is a little asymmetrical; it's normal, and other people rarely notice. Most of it is
     bone and can't be exercised away. Small habits may help at the margins: chew on both sides,
@@ -628,6 +679,7 @@
     - nerd neck
     - sit
     - looking down
+    - forward head
   phrasings:
     - does posture affect my jawline
     - how to fix forward head posture
@@ -652,6 +704,13 @@
     - my posture is terrible
     - does good posture make you look better
     - how do i stop looking down at my phone so much
+    - do chin tucks work
+    - how often should i do chin tucks
+    - how can i remember to sit up straight
+    - whats the right way to hold my head
+    - how do i fix text neck
+    - neck stretches for posture
+    - how do i correct a forward head
   answer: >-
     Raise screens to eye level, keep your shoulders relaxed, and get up every half hour. Then
     practise chin tucks: sit tall, glide your head straight back, hold for five seconds, and repeat
@@ -688,6 +747,9 @@
     - can face yoga lift my brows
     - is there an exercise for tired eyes
     - exercises to open up my eyes
+    - which face yoga is best for under eyes
+    - face yoga for eyes
+    - what exercise helps the eye area
   answer: >-
     Yes, gentle ones. Glide your fingertips from the middle of your forehead out to your temples,
     circle there slowly, then sweep very lightly under your eyes. This relaxes the muscles and eases

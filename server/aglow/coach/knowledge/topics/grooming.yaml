@@ -24,6 +24,13 @@
     - how should i shave sensitive skin
     - whats the best way to shave
     - how do i shave without irritation
+    - should i shave before or after a shower
+    - do i shave up or down
+    - what do i need to start shaving
+    - can i shave with just water or soap
+    - should i exfoliate before shaving
+    - how do i stop nicks when shaving
+    - nobody taught me how to shave
   answer: >-
     Soften the hair with warm water, wash your face, and apply shaving gel or cream. With a clean,
     sharp razor, use short, light strokes with the grain, the direction the hair grows, and rinse
@@ -156,6 +163,7 @@
     - how to make my beard thicker
     - my facial hair is thin and wispy
     - do beard growth kits work
+    - all my friends have beards and i only have a few hairs
   answer: >-
     Beard growth is down to genetics and age, and it often keeps filling in until the late twenties,
     so patchy is normal. No oil, roller or supplement is proven to add hair. Let it grow for four to
@@ -204,6 +212,7 @@
     - how to keep my beard tidy
     - how do i trim my moustache
     - how to maintain stubble
+    - where do i stop shaving on my neck
   answer: >-
     Set the neckline about two fingers above your Adam's apple, curving up towards each ear, and
     shave below it. Keep the cheek line natural, removing only strays. Trim when the beard is dry,
@@ -287,6 +296,9 @@
     - how do i look after my hair
     - my roots are oily by the next day
     - hair care tips
+    - my hair is greasy after one day
+    - how often should i use shampoo
+    - is sulfate free shampoo better
   answer: >-
     Wash it when your scalp feels oily: every day or two for fine or greasy hair, and about weekly
     for thick, curly or coily hair. Massage shampoo into the scalp, and keep conditioner to the
@@ -358,6 +370,7 @@
     - how often should i wash curly hair
     - how to look after natural afro hair
     - what products for waves and curls
+    - my curls go poofy when they dry
   answer: >-
     Curls need moisture and little handling. Wash about once a week with a mild shampoo, condition
     generously, and detangle while wet. Add leave-in conditioner or curl cream to damp hair, then

@@ -517,6 +517,10 @@
     - why is my skin worse since i began the plan
     - should i push through the purge
     - more pimples after starting skincare
+    - why am i breaking out more since starting my routine
+    - is it normal for skin to get worse at first
+    - how do i know if a product is breaking me out
+    - more spots in week two of the plan
   answer: >-
     Purging only happens with ingredients that speed up skin renewal, such as exfoliating acids. It
     shows up where you usually get spots and settles within four to six weeks. Breakouts in new

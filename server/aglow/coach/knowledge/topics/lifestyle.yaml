@@ -20,6 +20,13 @@
     - what is the connection between sleep and skin
     - does bad sleep show on your face
     - what is the ideal bedtime
+    - why do i look worse when i dont sleep
+    - does sleeping more make you glow
+    - how does lack of sleep affect my face
+    - is 7 hours enough
+    - does it matter what time i sleep
+    - can i catch up on sleep at the weekend
+    - how many hours should a 15 year old sleep
   answer: >-
     Yes. Skin repairs itself overnight, and short sleep shows as dullness, puffiness and darker
     circles, and can worsen spots. Teenagers need 8 to 10 hours a night, and adults 7 to 9. A
@@ -69,6 +76,7 @@
     - how to avoid sleep lines
     - is lying on my front bad for my face
     - does my face get squashed when i sleep
+    - is being a side sleeper ageing my face
   answer: >-
     Only a little. Sleeping on your side or front can leave temporary creases and puffiness, but
     there's no good evidence that it makes a face noticeably uneven. Lying on your back with your
@@ -94,6 +102,11 @@
     - how does stress show on your face
     - deadlines are wrecking my skin
     - finals are making my face break out
+    - how do i stop stress showing on my face
+    - why does my skin flare up when im stressed
+    - does anxiety about exams affect skin
+    - can stress cause dark circles or dull skin
+    - exams are making me break out
   answer: >-
     Yes. Stress hormones increase oil and inflammation, and stress also disturbs sleep and
     encourages picking, so breakouts around exams or deadlines are common. Keep your routine simple
@@ -137,7 +150,7 @@
 
 - id: water
   question: Does drinking water clear your skin?
-  keywords: [water, hydration, drink, glasses a day, litres]
+  keywords: [water, hydration, drink, glasses a day, litres, glasses water]
   phrasings:
     - how much water should i drink
     - does hydration help skin
@@ -156,6 +169,12 @@
     - is two litres enough
     - does sparkling water or squash count
     - does tea count towards my water
+    - do you really need 8 glasses of water a day
+    - how much should i drink each day
+    - does water help dry skin
+    - why is drinking water on my checklist
+    - does water flush out spots
+    - what is the recommended daily water intake
   answer: >-
     Staying hydrated is good for you, but extra water doesn't clear spots or fix dry skin;
     moisturiser does more for that. About six to eight glasses of fluid a day suits most people,
@@ -165,7 +184,7 @@
 
 - id: food-skin
   question: Does what I eat affect my skin?
-  keywords: [food, eat, diet, fruit, vegetable, snacks]
+  keywords: [food, eat, diet, fruit, vegetable, snacks, breakfast, meal, nutrition]
   phrasings:
     - best foods for clear skin
     - what should i eat for glowing skin
@@ -184,6 +203,12 @@
     - what to eat for a glow up
     - are eggs or nuts bad for skin
     - is fish good for skin
+    - what is a good breakfast for skin
+    - what should i eat more of for my skin
+    - which fruits are good for skin
+    - does eating badly show on your face
+    - do healthy fats help skin
+    - can eating better give me a glow
   answer: >-
     A little, but less than hormones and genes do. No single food causes or cures spots, and you
     don't need a special diet or to cut anything out. Regular, varied meals, with fruit, vegetables,
@@ -362,7 +387,7 @@
 
 - id: exercise-skin
   question: Is exercise good for my skin?
-  keywords: [exercise, workout, running, gym, walking, cardio, jogging, sport]
+  keywords: [exercise, workout, running, gym, walking, cardio, jogging, sport, sweating good]
   phrasings:
     - does working out help your face
     - does running improve skin
@@ -375,6 +400,9 @@
     - does lifting weights change your face
     - is sport good for skin
     - does jogging make skin glow
+    - does sweating clean out your pores
+    - is sweating good for your skin
+    - does being active make you look better
   answer: >-
     Yes. Moving boosts circulation, lowers stress and improves sleep, all of which show in your
     skin. Teenagers do well with about an hour of activity a day, and adults with 150 minutes a
@@ -461,6 +489,15 @@
     - how do i keep it up
     - how do i not give up
     - any tricks for remembering my routine
+    - how do i actually remember to do it
+    - routines are hard for me
+    - i forget after a couple of nights
+    - how can i make my routine automatic
+    - how do i stay consistent when im busy
+    - what helps you stick with a plan
+    - i keep forgetting to do face yoga
+    - i do it for two days and then forget
+    - what strategies help me stick to a routine
   answer: >-
     Make it small and tie it to something you already do: keep your products next to your
     toothbrush, and do your routine straight after brushing. Turn on morning and night reminders in
@@ -503,6 +540,11 @@
     - i dont see the point of the tasks today
     - i cant be bothered today
     - how do i get my motivation back
+    - no difference yet and i feel like giving up
+    - i feel like stopping the plan
+    - how do i keep going when i dont see results
+    - the routine is getting boring
+    - im not in the mood for my tasks
   answer: >-
     That's normal, especially in the middle weeks, when the effort is real and the results are still
     small. Don't wait to feel motivated: pick one small task, such as washing your face, and tick it
@@ -523,6 +565,7 @@
     - ruined
     - didnt do routine
     - didnt do anything
+    - none tasks
   phrasings:
     - i skipped my routine last night
     - forgot to do my tasks yesterday
@@ -541,6 +584,12 @@
     - is it ok to skip one night
     - i was ill and missed a week
     - have i ruined my progress
+    - i forgot my night routine should i do it in the morning
+    - will skipping a day set me back
+    - i missed my face yoga yesterday
+    - do i need to restart after missing days
+    - what if i cant do my tasks one day
+    - i was away all weekend and did none of my tasks
   answer: >-
     Just carry on with today: one missed day, or even a few, won't undo your progress, and there's
     no need to start over or double up on products. If you did yesterday's tasks but forgot to tick

@@ -65,6 +65,7 @@
     - how to cover dark circles with makeup
     - how do i choose a concealer shade
     - how to hide redness with makeup
+    - how can i hide a spot
   answer: >-
     Moisturise first, then tap on a tiny amount of concealer that matches your skin, blend only the
     edges, and set it with a little powder. Green corrector cancels redness, and peach or orange
@@ -74,7 +75,7 @@
 
 - id: makeup-removal
   question: What's the best way to remove make-up?
-  keywords: [makeup, mascara]
+  keywords: [makeup, mascara, remover]
   phrasings:
     - is it bad to sleep in makeup
     - i fell asleep with my makeup on
@@ -88,6 +89,8 @@
     - do i have to take my makeup off before bed
     - i slept in my foundation
     - is it bad to go to bed with makeup on
+    - do i still wash my face after makeup remover
+    - what is the gentlest makeup remover
   answer: >-
     Dissolve it first with micellar water, or a cleansing oil or balm, then wash with your gentle
     cleanser. For mascara, hold a soaked pad on your closed eye for 20 seconds and wipe without
@@ -115,6 +118,8 @@
     - which foundation for dry skin
     - how do i apply foundation
     - my foundation goes orange
+    - my skin looks flaky under foundation
+    - which foundation wont clog pores
   answer: >-
     Test shades on your jaw in daylight, and pick the one that disappears. Cakey or patchy
     foundation usually means dry skin or too much product, so moisturise, wait a few minutes, and

@@ -37,6 +37,9 @@
     - list my tasks
     - what steps do i have today
     - have i ticked everything
+    - am i all done today
+    - list my outstanding tasks
+    - which tasks remain
   answer: >-
     You don't have an active plan yet, so there's no checklist today. Take a scan, then tap "Build
     my 30-day plan". Until then, the basics are cleanser, moisturiser and sunscreen in the morning,
@@ -77,6 +80,7 @@
     - what does my plan say for tonight
     - anything else tonight
     - what else tonight
+    - which steps remain this evening
   answer: >-
     You don't have an active plan yet, so there's no checklist tonight. A good night routine is to
     cleanse, then moisturise. For your own checklist, take a scan and tap "Build my 30-day plan".
@@ -354,6 +358,7 @@
     - results
     - concentrate
     - one thing
+    - effort
   phrasings:
     - what should i work on first
     - what are my improvement areas
@@ -383,6 +388,12 @@
     - what are my tips from the scan
     - what matters most for me
     - which area should i start with
+    - how do i raise my score
+    - how do i get my score up
+    - how can i boost my scores
+    - whats the fastest way to improve my score
+    - how can i reach my potential
+    - where is my effort best spent
   answer: >-
     Take a scan from the Today tab and I'll tell you which areas to focus on. Until then, the habits
     that help almost everyone are gentle cleansing, moisturiser, daily sunscreen and regular sleep.

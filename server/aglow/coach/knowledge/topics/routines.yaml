@@ -49,6 +49,16 @@
     - skincare
     - help with my skin
     - routine
+    - whats the simplest routine that actually works
+    - how do i put together a routine
+    - what are the core products everyone needs
+    - where should a complete newbie begin
+    - can you build me a routine for morning and night
+    - what should a daily routine include
+    - i just use soap and water what should i change
+    - how many steps should a beginner routine have
+    - what do dermatologists say the basics are
+    - starter kit for skincare
   answer: >-
     Start with three basics: a gentle cleanser, a moisturiser and a broad-spectrum sunscreen of SPF
     30 or more. In the morning, cleanse or rinse, moisturise, then apply sunscreen. At night,
@@ -84,6 +94,10 @@
     - what are the steps in the morning
     - what do i need to do to my skin each morning
     - what should go on my face before school
+    - what goes on my face before makeup in the morning
+    - what is the ideal am routine
+    - do i need to do skincare in the morning
+    - what are the morning essentials
   answer: >-
     Keep mornings to three steps, in this order: wash with a gentle cleanser or just lukewarm water,
     apply moisturiser, then finish with a broad-spectrum sunscreen of SPF 30 or more. If you use a
@@ -123,6 +137,12 @@
     - what are the steps at night
     - do i have to wash my face before bed
     - give me a night routine
+    - what is the ideal pm routine
+    - how is a night routine different from a day routine
+    - how long before bed should i do my skincare
+    - what should the last step at night be
+    - why does night skincare matter
+    - can i do my night routine early in the evening
   answer: >-
     At night, remove any make-up, then cleanse to take off sunscreen, sweat and oil. Next comes one
     treatment or serum, if you use one, and then moisturiser. Finish with lip balm. There's no need
@@ -160,6 +180,16 @@
     - does moisturiser go on last
     - can i put serum on top of moisturiser
     - order to apply skincare
+    - where does niacinamide go in my routine
+    - do treatments go before or after moisturiser
+    - where does serum fit in
+    - what step is toner
+    - do i use oil before or after cream
+    - what order should cleanser serum and moisturiser go in
+    - when in my routine do i use a spot treatment
+    - how do i layer serums
+    - which goes first
+    - does it matter what order i put things on
   answer: >-
     Go from thinnest to thickest: cleanser first, then toner if you use one, serum or spot
     treatment, eye cream, moisturiser, and any face oil. In the morning, sunscreen is always the
@@ -193,7 +223,7 @@
 
 - id: results-time
   question: How long until I see results?
-  keywords: [result, work, difference, change, better, improve, notice, how long, same]
+  keywords: [result, work, difference, change, better, improve, notice, how long, same, kick]
   phrasings:
     - when will my skin get better
     - how long does skincare take to work
@@ -223,6 +253,16 @@
     - how many days before my skin looks better
     - when does skincare start working
     - how long should i give a new routine
+    - how long does skin take to renew
+    - is two weeks too soon to expect results
+    - when will the plan start working
+    - day 10 and nothing has changed
+    - will one month make a difference to my skin
+    - what results can i realistically expect in 30 days
+    - when should i give up on a product
+    - how long until my face looks different
+    - how many weeks before this kicks in
+    - i have used the products for weeks but my skin is the same
   answer: >-
     Give a routine six to eight weeks, and up to twelve for spots or dark marks. Dryness and
     puffiness can improve within days, but skin takes about a month to renew its surface, so real
@@ -232,7 +272,7 @@
 
 - id: patch-test
   question: How do I patch test a product?
-  keywords: [patch test, test, new product, reaction, react]
+  keywords: [patch test, test, new product, reaction, react, trial]
   phrasings:
     - what is a patch test
     - how to test a new product before using it
@@ -249,6 +289,7 @@
     - how to check if im going to have a reaction
     - why do i need to patch test
     - is patch testing really necessary
+    - how do i trial a new cream safely
   answer: >-
     Put a small amount on your inner arm or along your jaw, behind the ear, once or twice a day for
     about a week. Leave it on as long as you normally would. If there's no redness, itching or
@@ -277,6 +318,9 @@
     - do i need to rotate my products so they keep working
     - just got a skincare haul where do i start
     - when can i add a second active
+    - how do i know if a product suits me
+    - how many new things can i try at once
+    - when should i switch products
   answer: >-
     Add one product at a time and wait about two weeks before the next, so you know what helps and
     what irritates. Patch test first, start slowly at two or three times a week, and build up if
@@ -304,6 +348,11 @@
     - is less more with skincare
     - i layer loads of stuff every night is that bad
     - am i doing too much to my face
+    - can too many products cause breakouts
+    - do i really need all these steps
+    - which steps can i cut out
+    - what products are a waste of money
+    - what can i drop from my routine
   answer: >-
     More steps don't mean better skin. Three to five products is plenty, and piling on actives is a
     common cause of stinging, dryness and breakouts. A ten-step routine is a hobby, not a need. If
@@ -449,6 +498,11 @@
     - supermarket
     - pricey
     - quid
+    - splurge
+    - dupe
+    - without buying
+    - high end
+    - designer
   phrasings:
     - cheap skincare
     - i cant afford expensive products
@@ -478,6 +532,15 @@
     - whats the cheapest routine that works
     - i have 20 dollars what should i get
     - what should i buy with 15 quid
+    - which product is worth splurging on
+    - where should i save and where should i spend
+    - can i follow the plan without buying anything
+    - do i have to buy products for this
+    - my parents wont buy me skincare
+    - are dupes as good as the expensive version
+    - best drugstore routine
+    - is high end skincare worth it
+    - is designer skincare better than what the chemist sells
   answer: >-
     Price says little about results: affordable drugstore and supermarket products use the same
     ingredients as expensive ones. Buy just three, a gentle cleanser, a basic moisturiser and an SPF
@@ -572,6 +635,7 @@
     - toxic
     - vegan
     - plant based
+    - clean product
   phrasings:
     - are organic products safer
     - is clean beauty real
@@ -589,6 +653,7 @@
     - is natural always safer
     - should i only use natural things on my face
     - my parents say natural is best for skin
+    - are clean products safer than normal ones
   answer: >-
     Not necessarily. "Natural" and "clean" are marketing words, and plant extracts and essential
     oils are among the most common irritants. Preservatives such as parabens are considered safe at
@@ -615,6 +680,10 @@
     - im a bloke and have never used anything on my face
     - grooming tips for guys
     - my friends say skincare is girly
+    - skincare for a teenage boy
+    - routine for a 16 year old guy
+    - what should men use on their face
+    - low maintenance routine for a guy
   answer: >-
     No. Skin needs the same basics whatever your gender: a gentle cleanser, a moisturiser and
     sunscreen every morning. Products labelled for men mostly differ in scent and packaging, so use
@@ -625,7 +694,7 @@
 
 - id: teen-skincare
   question: Which products should teenagers avoid?
-  keywords: [teen, young, age, kid, '13', year old, old enough]
+  keywords: [teen, young, age, kid, '13', year old, old enough, sephora]
   phrasings:
     - is anti aging skincare ok for teens
     - am i too young for serums
@@ -643,6 +712,7 @@
     - can young skin handle strong products
     - are anti wrinkle creams ok at 14
     - should a teenager use anti ageing cream
+    - is it ok for a 13 year old to use sephora actives
   answer: >-
     Young skin does best with simple, gentle care: cleanser, moisturiser and sunscreen, which you
     can start at any age. Teenagers should skip anti-ageing products, retinol, strong acid peels,
@@ -684,6 +754,8 @@
     - what should a woman in her fifties use
     - routine for older skin
     - perimenopause is drying my skin
+    - what should i prioritise for my skin at 55
+    - what matters most for skin after 50
   answer: >-
     The basics stay the same at every age, and it's never too late to start: gentle cleanser,
     moisturiser and daily sunscreen. Skin makes less oil and collagen over the years, especially
@@ -753,6 +825,7 @@
     - last minute tips before a special occasion
     - school photos are on monday how do i prepare
     - how to look good for a first date
+    - i have a wedding in two weeks and need good skin
   answer: >-
     Don't try anything new in the last week, because a reaction is the biggest risk. Keep to your
     usual gentle routine, moisturise well, and get a haircut or tidy your brows a few days ahead.
@@ -777,6 +850,7 @@
     - my looks
     - groomed
     - better looking
+    - new person
   phrasings:
     - glow up tips
     - how can i look better
@@ -802,6 +876,14 @@
     - how to look clean and well groomed
     - what would improve my looks the most
     - top things to improve my looks
+    - what are the easiest wins for my appearance
+    - how do i glow up as a guy
+    - how do i glow up as a girl
+    - what is the fastest way to look better
+    - what should i change to look better
+    - what does a glow up involve
+    - how do i take better care of myself
+    - i want to come back after the holidays looking like a new person
   answer: >-
     The biggest differences come from simple habits done consistently: a basic skincare routine with
     daily sunscreen, enough sleep, regular movement, brushing and flossing, and upright posture. Add
@@ -849,6 +931,14 @@
     - how do i make my skin look healthier
     - how to get a healthy glow
     - how do i look less dull
+    - how to get that lit from within glow
+    - what makes skin look healthy
+    - how can i make my face look fresher
+    - what can i do about dull skin
+    - which products give you a glow
+    - my skin looks dead and tired
+    - how to get clear glowing skin
+    - how to wake up dull skin
   answer: >-
     Glow mostly comes from well-hydrated, smooth skin. Apply moisturiser to damp skin, with glycerin
     or hyaluronic acid, wear sunscreen daily, and get enough sleep and some exercise. Gentle

@@ -24,6 +24,8 @@
     - how do you test skin type
     - not sure if my skin is dry or normal
     - what does skin type mean
+    - my cheeks are dry and my forehead is shiny what type is that
+    - is there a quick test for skin type
   answer: >-
     Wash with a gentle cleanser, apply nothing, and wait an hour. Shine all over means oily skin;
     tightness or flakes mean dry; a shiny T-zone (forehead, nose and chin) with comfortable or dry
@@ -57,6 +59,14 @@
     - what causes oily skin
     - my face is really greasy
     - my face is greasy when i get home
+    - how can i make my skin less oily
+    - why does my face get oily so fast
+    - what ingredients help oily skin
+    - is oily skin bad
+    - my t zone is so oily
+    - my face is greasy an hour after i wash it
+    - how to balance oil production
+    - why is my nose so greasy
   answer: >-
     Wash twice a day with a gentle gel or foaming cleanser, then use a light oil-free moisturiser,
     and a matte sunscreen in the morning. Niacinamide can reduce oil, and mild salicylic acid keeps
@@ -118,6 +128,14 @@
     - why is my face dry even though i moisturise
     - my face has never been this dry
     - my face is so dry
+    - my skin flakes under makeup
+    - how do i get rid of dry patches
+    - what ingredients help dry skin
+    - how can i keep my skin hydrated
+    - my forehead is flaky
+    - how do i add moisture to my skin
+    - why does my skin peel
+    - my face feels dry and itchy
   answer: >-
     Use a creamy, non-foaming cleanser with lukewarm water, and apply a rich moisturiser with
     ceramides, glycerin or hyaluronic acid while your skin is still damp, morning and night. Dab
@@ -178,6 +196,11 @@
     - tips for really sensitive skin
     - what is safe for easily irritated skin
     - my face is super sensitive
+    - what ingredients should sensitive skin stay away from
+    - how can i try new products with reactive skin
+    - can sensitive skin use actives
+    - my skin goes red with everything i try
+    - my skin freaks out at everything
   answer: >-
     If your skin stings or reddens easily, use as few products as you can: a gentle cream cleanser,
     a plain moisturiser with ceramides, and a mineral sunscreen, all fragrance-free. Wash with
@@ -271,6 +294,12 @@
     - what ingredients reduce redness
     - how to stop going red
     - my nose is always red
+    - what can i put on red skin
+    - how to make redness go down
+    - why do my cheeks go red so easily
+    - how do i stop my face looking blotchy
+    - what calms angry skin
+    - my cheeks are always pink how do i tone it down
   answer: >-
     Be gentle: lukewarm water, a fragrance-free cleanser and moisturiser, no scrubs, and daily
     sunscreen. Niacinamide and centella can calm redness, and a cool damp cloth settles a flush.
@@ -315,6 +344,7 @@
     - freezing
     - weather
     - radiator
+    - temperature drop
   phrasings:
     - cold weather dries my face out
     - should i change my routine in winter
@@ -332,6 +362,7 @@
     - the weather is making my skin dry
     - should i get a humidifier
     - the radiators make my skin dry
+    - my skin suffers when the temperature drops
   answer: >-
     Cold wind, heating and air conditioning all pull water from the skin. Switch to a cream cleanser
     and a richer moisturiser, apply it to damp skin, and exfoliate less. Keep showers short and
@@ -341,7 +372,7 @@
 
 - id: summer-skin
   question: How do I look after my skin in hot, humid weather?
-  keywords: [summer, humid, humidity, heat, tropical, heatwave, hot weather, hot]
+  keywords: [summer, humid, humidity, heat, tropical, heatwave, hot weather, hot, degrees]
   phrasings:
     - summer skincare routine
     - this humidity is ruining my skin
@@ -355,6 +386,7 @@
     - humid weather makes me oily and sticky
     - its so hot and my face is always sweaty
     - how to handle my skin in humidity
+    - it is over 30 degrees and my face is a swamp
   answer: >-
     Go lighter. In heat and humidity, use a gel cleanser and a lightweight gel moisturiser, or let
     your sunscreen double as one. Choose a water-resistant SPF 30 to 50 and reapply every two hours
@@ -417,6 +449,12 @@
     - what should i do for my skin after a run
     - should i shower straight after the gym
     - i play a lot of sport how do i look after my skin
+    - i go to the gym at lunch do i need to wash my face afterwards
+    - can i leave sweat on my face until the evening
+    - should i do skincare before or after my workout
+    - should i wear sunscreen or moisturiser to work out
+    - how do i avoid gym breakouts
+    - do i need to cleanse after sport
   answer: >-
     After matters most. Sweat left on the skin mixes with oil and can clog pores, so rinse or use a
     gentle cleanser soon after exercise, then moisturise. Beforehand, remove heavy make-up and put
@@ -459,6 +497,10 @@
     - how to tighten loose skin on my face
     - im noticing fine lines what should i do
     - im 30 and getting my first lines
+    - should i start anti ageing in my twenties
+    - what is the best way to age well
+    - how do i protect my collagen
+    - does sunscreen really stop ageing
   answer: >-
     Daily sunscreen is the best-proven step, because UV causes most early wrinkles by breaking down
     collagen. Beyond that, don't smoke, sleep well, wear sunglasses, and moisturise, which softens

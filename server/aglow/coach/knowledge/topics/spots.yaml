@@ -51,6 +51,19 @@
     - my spots wont go away
     - how to maintain clear skin
     - my skin keeps breaking out
+    - whats the best ingredient for spots
+    - how do i treat pimples without drying my skin
+    - how do i get rid of acne naturally
+    - what can i get from the pharmacy for spots
+    - how do i stop new spots forming
+    - what should i avoid if i have acne
+    - how can i get clear skin fast
+    - whats the first thing to try for breakouts
+    - how do i handle a breakout
+    - i have spots on my face what do you suggest
+    - how to have fewer pimples
+    - what habits help clear skin
+    - i have many pimples on my face what can i do
   answer: >-
     Wash twice a day with a gentle cleanser, use a light non-comedogenic moisturiser and sunscreen,
     and add one mild treatment: salicylic acid for clogged pores, or 2.5% benzoyl peroxide for red
@@ -80,6 +93,13 @@
     - why do some people get spots and others dont
     - reasons for breakouts
     - is it my fault i have spots
+    - what everyday habits cause spots
+    - what could be making me break out
+    - why do i break out even though i have a routine
+    - what makes acne worse
+    - why do i get spots if my face is clean
+    - does not washing your face cause acne
+    - can oily skin cause spots
   answer: >-
     Spots form when oil and dead skin cells clog a pore, and bacteria then inflame it. Hormones and
     genes are the main drivers, so it isn't about being dirty and it isn't your fault. Sudden
@@ -142,6 +162,9 @@
     - my spot has a white head should i squeeze it
     - can i pop the whitehead on my chin
     - is it ok to squeeze a spot on my nose
+    - what should i do instead of popping
+    - how do i deal with a spot without squeezing it
+    - what do i do with a whitehead that is ready
   answer: >-
     It's best not to. Squeezing pushes the contents deeper, so the spot lasts longer and is more
     likely to leave a mark or scar. Put a hydrocolloid patch on it instead, which draws out fluid
@@ -165,6 +188,7 @@
     - how to stop a popped pimple from scarring
     - i accidentally scratched a spot open
     - oops i popped it
+    - too late i already popped it
   answer: >-
     It happens. Wash the area gently, then cover it with a hydrocolloid patch or a dab of petroleum
     jelly, since skin heals faster when it's kept moist. Leave any scab alone, keep acids and
@@ -251,7 +275,7 @@
 
 - id: blackheads
   question: How do I get rid of blackheads?
-  keywords: [blackhead, clog, unclog, pore, congested, blocked, congestion]
+  keywords: [blackhead, clog, unclog, pore, congested, blocked, congestion, gunk]
   phrasings:
     - blackheads on my nose
     - what causes blackheads
@@ -271,6 +295,13 @@
     - how to deep clean pores
     - blackheads on my chin and forehead
     - how to deal with congestion
+    - how to get blackheads out without squeezing
+    - does salicylic acid clear blackheads
+    - how do i stop my pores getting clogged
+    - how to get the gunk out of my pores
+    - should i scrub my blackheads
+    - can i get rid of blackheads for good
+    - how long do blackheads take to clear
   answer: >-
     Blackheads are pores clogged with oil and dead skin that darken in the air; they aren't dirt, so
     scrubbing won't shift them. Use a mild salicylic acid (BHA) cleanser two or three times a week,
@@ -338,6 +369,11 @@
     - how to tighten pores
     - is it possible to be poreless
     - what are pores
+    - the pores on my nose are really big
+    - what makes pores look bigger
+    - how do i hide my pores
+    - which ingredient is best for pores
+    - why do my pores look worse some days
   answer: >-
     Pore size is mostly genetic, and pores don't open or close, but they look smaller when they're
     clear. Cleanse nightly, try niacinamide for oil or a mild salicylic acid wash for build-up, and
@@ -387,6 +423,10 @@
     - how to get baby soft skin
     - my skin looks textured under makeup
     - how to improve texture
+    - my skin feels like sandpaper
+    - my forehead is rough
+    - how do i get rid of bumpy texture
+    - what causes skin texture
   answer: >-
     Some texture is normal: real skin has pores, fine hairs and small bumps. For a smoother feel,
     moisturise twice a day, since dryness is the usual cause of roughness, and exfoliate gently once
@@ -590,6 +630,13 @@
     - how to get rid of the marks that pimples leave behind
     - what fades the marks left after spots
     - how do i fade old spot marks
+    - how do i lighten dark spots from acne
+    - do acne marks fade on their own
+    - what serum helps dark marks
+    - why do my spots leave marks
+    - how to stop dark spots getting darker
+    - how to get rid of post acne pigmentation
+    - i have marks from old breakouts
   answer: >-
     Wear sunscreen every day, because UV keeps dark marks dark, and avoid picking, which makes new
     ones. Niacinamide or azelaic acid can speed things up gently. These marks, called
@@ -620,7 +667,7 @@
 
 - id: scars
   question: Can skincare fade scars from spots?
-  keywords: [scar, dent, pitted]
+  keywords: [scar, dent, pitted, holes, craters]
   phrasings:
     - how to get rid of acne scars
     - difference between scars and marks
@@ -635,6 +682,7 @@
     - whats good for scars
     - how to avoid getting scars
     - does vitamin e help scars
+    - can cream fix the holes acne left
   answer: >-
     It depends on the kind. Flat red or brown marks aren't true scars, and they fade over months
     with daily sunscreen and ingredients like niacinamide. Dented or raised scars soften with time,
@@ -644,7 +692,7 @@
 
 - id: uneven-tone
   question: How do I even out my skin tone?
-  keywords: [uneven, even, tone, discolouration, darker, patchy]
+  keywords: [uneven, even, tone, discolouration, darker, patchy, shades]
   phrasings:
     - my skin tone is patchy
     - uneven complexion
@@ -660,6 +708,7 @@
     - my skin colour looks patchy
     - tips for a more even tone
     - patchy pigmentation on my face
+    - my face is several different shades
   answer: >-
     Some variation is natural, especially around the mouth and eyes. Daily broad-spectrum sunscreen
     does the most for an even skin tone, since sun deepens every patch. Add niacinamide, keep skin
@@ -684,6 +733,8 @@
     - do i need a clean towel every time
     - can dirty sheets cause breakouts
     - cotton or silk pillowcase
+    - how often should i swap my towel
+    - is flipping my pillow enough
   answer: >-
     Change your pillowcase once or twice a week, or every two or three days if you get spots, and
     wash your sheets weekly. Fabric collects oil, sweat and hair products. Keep a separate face

@@ -26,6 +26,17 @@
     - is sunscreen needed every day
     - should i be wearing sunscreen
     - is it worth wearing spf if im only outside for ten minutes
+    - whats the big deal with sunscreen
+    - why is spf in my plan every day
+    - does sunscreen prevent wrinkles
+    - is it too late to start wearing sunscreen
+    - is sunscreen really the most important step
+    - do men need sunscreen
+    - do i need sunscreen if i only walk to the bus
+    - will sunscreen help my skin look better
+    - does sunscreen help with acne marks
+    - convince me to wear spf
+    - what is the case for daily sunscreen
   answer: >-
     Yes, it's the most useful step in any routine. UV rays cause sunburn, darken marks and are
     behind most early skin ageing, and the damage adds up even when you don't burn. Use a
@@ -61,6 +72,12 @@
     - whats the minimum spf
     - what spf should i wear daily
     - how high should my spf be
+    - what is a good sunscreen for the face
+    - is spf 20 ok
+    - is there much difference between spf 30 and 50
+    - what do the uva stars mean
+    - what spf for summer
+    - which sunscreen is good for a teenager
   answer: >-
     Use at least SPF 30 every day, and SPF 50 for long spells outdoors or if you burn easily. SPF
     measures protection from UVB, the burning rays: 30 filters about 97% and 50 about 98%. Also look
@@ -87,6 +104,11 @@
     - how thick should i apply sun cream
     - how to put sunscreen on properly
     - how much sunblock to put on
+    - should i put sunscreen on my neck and ears
+    - which bits do people miss with sunscreen
+    - how do i know i used enough spf
+    - do i rub sunscreen in or pat it
+    - how much sunscreen does a face need
   answer: >-
     Use two finger lengths for your face and neck, which is about half a teaspoon. Most people apply
     far too little. Spread it evenly, including your ears, hairline and eyelids, about 15 minutes
@@ -117,6 +139,11 @@
     - when do i redo my sunscreen outside
     - how often to reapply when playing sport outdoors
     - does sunscreen wash off in the water
+    - do i need to reapply indoors
+    - how do i reapply spf at work
+    - is waterproof sunscreen really waterproof
+    - do i need to wash my face before reapplying sunscreen
+    - is one application enough if im outside all day
   answer: >-
     Reapply every two hours while you're outdoors, and straight after swimming, heavy sweating or
     towelling. On a mostly indoor day, your morning layer is enough, with a top-up before any long
@@ -142,6 +169,8 @@
     - its not sunny so can i skip sunscreen
     - do i need spf when its cold and dark
     - do i need sunscreen in the snow
+    - do i need sunscreen in the darker months
+    - is spf needed in autumn
   answer: >-
     Yes. Up to 80% of UV passes through cloud, and UVA, which ages skin and darkens marks, is around
     all year, even in winter. Protection matters most when the UV index is 3 or more, and snow
@@ -266,6 +295,9 @@
     - i have lots of melanin so can i skip spf
     - do people with brown skin need sun protection
     - im indian do i need sunscreen
+    - my family is african and we dont wear sunscreen should we
+    - im caribbean do i need spf
+    - im latino or asian and dont burn
   answer: >-
     Yes. Melanin gives some natural protection, but much less than sunscreen does, and deep skin
     tones can still burn. Sun also makes dark marks deeper and slower to fade. Use a broad-spectrum

@@ -8,7 +8,7 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 const ZERO_CODE_POINTS = [0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 
 export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com.';
-export const INVALID_BIRTH_YEAR_MESSAGE = 'Enter the year you were born, like 2001.';
+export const INVALID_BIRTH_YEAR_MESSAGE = 'Enter the year you were born, in four digits.';
 
 /** Counts code points, as the server does; `length` would count an emoji twice. */
 function countCharacters(text: string): number {

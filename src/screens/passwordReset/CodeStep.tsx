@@ -8,7 +8,6 @@ import { FormField } from '../../components/forms/FormField';
 import { FormHeading } from '../../components/forms/FormHeading';
 import { FormStatus } from '../../components/forms/FormStatus';
 import { PasswordField } from '../../components/forms/PasswordField';
-import { IconBadge } from '../../components/IconBadge';
 import LIMITS from '../../config/accountLimits.generated.json';
 import { fonts } from '../../config/theme';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -33,12 +32,12 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
       await dispatch(resetPassword({ email, ...values }));
       dispatch(toastShown({ tone: 'success', message: 'Your new password is saved.' }));
     },
-    { code: { incorrect: "That code isn't right, or it has expired. Use the newest one." } },
+    { code: { incorrect: "That code isn't right, or it has expired." } },
   );
   return (
     <>
-      <IconBadge icon={MailCheck} size={56} />
       <FormHeading
+        icon={MailCheck}
         title="Check your email"
         message={`If ${email} has an account, we've sent it a code that works for ${LIMITS.codeLifetimeMinutes} minutes.`}
       />

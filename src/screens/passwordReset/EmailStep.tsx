@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { EmailField } from '../../components/forms/EmailField';
 import { FormHeading } from '../../components/forms/FormHeading';
 import { FormStatus } from '../../components/forms/FormStatus';
-import { IconBadge } from '../../components/IconBadge';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { requestResetCode } from '../../store/accounts/thunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -31,10 +30,10 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   );
   return (
     <>
-      <IconBadge icon={KeyRound} size={56} />
       <FormHeading
+        icon={KeyRound}
         title="Reset your password"
-        message="We'll email you a code, so you can choose a new one."
+        message="We'll email you a code to set a new one."
       />
       <EmailField
         control={form.control}

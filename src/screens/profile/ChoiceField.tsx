@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import type { IconSource } from '../../components/Icon';
 import { spacing } from '../../config/theme';
@@ -51,10 +52,8 @@ export function ChoiceField({
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="chip" color="textSecondary">
-        {label}
-      </AppText>
+    <Card style={styles.field}>
+      <AppText variant="strong">{label}</AppText>
       <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.choices}>
         {choices.map(({ value, ...chipProps }) => (
           <Chip
@@ -71,11 +70,11 @@ export function ChoiceField({
           {message}
         </AppText>
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.tiny },
+  field: { gap: spacing.tiny, paddingVertical: spacing.gap },
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
 });

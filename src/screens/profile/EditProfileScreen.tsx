@@ -56,7 +56,7 @@ export function EditProfileScreen({ navigation }: StackScreenProps<'EditProfile'
         ageFields={
           <Notice
             icon={Lock}
-            message={`Born in ${form.getValues('birthYear')}. Your birth year can't be changed.`}
+            message={`Born in ${form.getValues('birthYear')}. This can't be changed.`}
           />
         }
       />

@@ -74,5 +74,5 @@ export function ProfileFields({ control, ageFields }: ProfileFieldsProps): React
 }
 
 const styles = StyleSheet.create({
-  fields: { flexGrow: 1, gap: spacing.card },
+  fields: { flexGrow: 1, gap: spacing.gap },
 });

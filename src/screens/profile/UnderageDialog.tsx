@@ -21,7 +21,7 @@ export function UnderageDialog({ isVisible, onClose }: UnderageDialogProps): Rea
       isVisible={isVisible}
       icon={Heart}
       title={`Aglow is for ages ${LIMITS.minAge} and up`}
-      message="You're great just as you are. If you have questions about your skin, ask an adult you trust. We haven't saved your answers, and we can remove your account now."
+      message="You're great just as you are. We haven't saved your answers, and we can remove your account now."
       confirmButton={{ label: 'Remove my account', isLoading: isPending, onPress: run }}
       cancelLabel="Go back"
       onCancel={onClose}

@@ -21,7 +21,7 @@ test('asks for the disclaimer before going on', async () => {
 
   await pressControl('Get started');
 
-  expect(screen.getByText('Tick the box to continue.')).toBeOnTheScreen();
+  expect(screen.getByText('Tick the box below to continue.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Email')).toBeNull();
 });
 

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { CheckRow } from '../../components/CheckRow';
 import { Logo } from '../../components/Logo';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../config/theme';
 import type { PagerHandle } from '../../device/types';
@@ -13,6 +12,7 @@ import { useDevice } from '../../hooks/useDevice';
 import type { StackScreenProps } from '../../navigation/routes';
 import { acceptDisclaimer } from '../../store/accounts/thunks';
 import { useAppDispatch } from '../../store/hooks';
+import { toastDismissed, toastShown } from '../../store/toast/slice';
 import { PageIndicator } from './PageIndicator';
 import { SLIDES } from './slides';
 import { WelcomeSlide } from './WelcomeSlide';
@@ -24,15 +24,16 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
   const pager = useRef<PagerHandle>(null);
   const [slideIndex, setSlideIndex] = useState(0);
   const [isAccepted, setIsAccepted] = useState(false);
-  const [hasPressedStart, setHasPressedStart] = useState(false);
 
   function openSignUp(): void {
-    setHasPressedStart(true);
-    if (isAccepted) {
-      // If the write fails, the next launch only shows this screen again.
-      dispatch(acceptDisclaimer()).catch(() => {});
-      navigation.navigate('SignIn', { mode: 'signUp' });
+    if (!isAccepted) {
+      dispatch(toastShown({ tone: 'error', message: 'Tick the box below to continue.' }));
+      return;
     }
+    dispatch(toastDismissed());
+    // If the write fails, the next launch only shows this screen again.
+    dispatch(acceptDisclaimer()).catch(() => {});
+    navigation.navigate('SignIn', { mode: 'signUp' });
   }
 
   return (
@@ -51,9 +52,6 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
         onSelect={(index) => pager.current?.setPage(index)}
       />
       <View style={[styles.footer, { paddingBottom }]}>
-        {hasPressedStart && !isAccepted && (
-          <Notice tone="error" message="Tick the box to continue." />
-        )}
         <CheckRow
           label="I understand Aglow is for self-improvement and is not medical advice."
           isChecked={isAccepted}

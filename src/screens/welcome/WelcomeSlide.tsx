@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EntryAnimation } from '../../components/EntryAnimation';
 import { Portrait } from '../../components/illustrations/Portrait';
 import { Pill } from '../../components/Pill';
 import { radii, spacing } from '../../config/theme';
@@ -11,10 +10,11 @@ import type { Slide } from './slides';
 const ARCH_ASPECT_RATIO = 0.8;
 const MAX_ARCH_WIDTH_SHARE = 0.84;
 /** On a smaller arch, the callouts would cover the face. */
-const MIN_WIDTH_FOR_CALLOUTS = 200;
+const MIN_WIDTH_FOR_CALLOUTS = 180;
 /** The distance from the arch's centre line to the outer edge of a callout, at least. */
-const MIN_CALLOUT_REACH = 156;
+const MIN_CALLOUT_REACH = 150;
 const CALLOUT_OVERHANG = 24;
+const MIN_WINDOW_HEIGHT_FOR_TITLE = 700;
 
 interface WelcomeSlideProps {
   slide: Slide;
@@ -23,6 +23,7 @@ interface WelcomeSlideProps {
 
 export function WelcomeSlide({ slide, isActive }: WelcomeSlideProps): ReactElement {
   const [width, setWidth] = useState(0);
+  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_TITLE;
   const overhang = Math.max(CALLOUT_OVERHANG, MIN_CALLOUT_REACH - width / 2);
   const archStyle = {
     width,
@@ -47,19 +48,23 @@ export function WelcomeSlide({ slide, isActive }: WelcomeSlideProps): ReactEleme
           >
             {slide.overlay}
           </Portrait>
-          {isActive &&
-            width >= MIN_WIDTH_FOR_CALLOUTS &&
+          {width >= MIN_WIDTH_FOR_CALLOUTS &&
             slide.callouts.map(({ side, top, ...pillProps }) => (
-              <EntryAnimation
+              <Pill
                 key={pillProps.label}
+                backgroundColor="tabBar"
                 style={[styles.callout, { top, [side]: -overhang }]}
-              >
-                <Pill backgroundColor="tabBar" {...pillProps} />
-              </EntryAnimation>
+                {...pillProps}
+              />
             ))}
         </View>
       </View>
-      <AppText variant="title" role="heading" align="center" style={styles.title}>
+      <AppText
+        variant={isWindowShort ? 'heading' : 'title'}
+        role="heading"
+        align="center"
+        style={styles.title}
+      >
         {slide.title}
       </AppText>
       <AppText color="textSecondary" align="center">

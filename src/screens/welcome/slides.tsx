@@ -53,7 +53,7 @@ const JAW_ARROWS = <MovementGuide drawing={{ arrow: [[139, 278], [98, 262], [88,
 export const SLIDES: Slide[] = [
   {
     title: "One selfie.\nA plan that's yours.",
-    message: "See what's working and what to care for next.",
+    message: "See what's working, and what to try next.",
     look: 'bun',
     overlay: LANDMARK_DOTS,
     callouts: [
@@ -63,7 +63,7 @@ export const SLIDES: Slide[] = [
   },
   {
     title: 'Small habits,\nmorning and night.',
-    message: 'A simple checklist for each of your 30 days.',
+    message: 'A simple checklist for each of 30 days.',
     look: 'fade',
     expression: { smile: 1, grin: 0.8 },
     callouts: [
@@ -74,7 +74,7 @@ export const SLIDES: Slide[] = [
   },
   {
     title: 'Face yoga, and\na coach who listens.',
-    message: 'A few calm minutes, and answers any time.',
+    message: 'Calm minutes, and answers any time.',
     look: 'waves',
     expression: { smile: 0.6, eyeClosure: 1 },
     overlay: JAW_ARROWS,

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     borderColor: colors.track,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.accent },
+  focused: { borderColor: colors.textSecondary },
   invalid: { borderColor: colors.error },
   input: {
     flex: 1,

@@ -1,3 +1,29 @@
+/** What the browser preview accepts, and a phone does not. */
+const BROWSER_ONLY_SYNTAX = [
+  {
+    selector: 'Property[key.name=/^font(Weight|Style)$/]',
+    message: 'Android falls back to the system font. Set fontFamily from the theme instead.',
+  },
+  {
+    selector:
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+    message: 'Hermes has only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
+  },
+  {
+    selector: 'NewExpression[callee.name="URL"]',
+    message: "React Native's URL is incomplete. Build the string instead.",
+  },
+  {
+    selector:
+      'MemberExpression[object.name="AbortSignal"], MemberExpression[property.name="throwIfAborted"]',
+    message: "React Native's AbortSignal has only `aborted` and the abort event.",
+  },
+  {
+    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+    message: 'VoiceOver cannot adjust this role. Use accessibilityRole="adjustable".',
+  },
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -12,6 +38,16 @@ module.exports = {
       excludedFiles: ['*.test.*'],
       rules: {
         'no-console': 'error',
+        'no-restricted-globals': [
+          'error',
+          'document',
+          'localStorage',
+          'navigator',
+          'structuredClone',
+          'window',
+        ],
+        'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX],
+        'react-native/no-raw-text': ['error', { skip: ['AppText', 'SummaryCard'] }],
         'no-restricted-imports': [
           'error',
           {

@@ -54,3 +54,10 @@ test('removeAll deletes saved and temporary files', async () => {
   await photoFiles.removeAll();
   expect(files.size).toBe(0);
 });
+
+test("removeAll deletes the photos in Android's image cache", async () => {
+  await mkdir('/cache/image_cache');
+  files.set('/cache/image_cache/entry', 'photo');
+  await photoFiles.removeAll();
+  expect(files.size).toBe(0);
+});

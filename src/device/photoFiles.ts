@@ -1,9 +1,17 @@
-import { DocumentDirectoryPath, exists, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+} from '@dr.pogodin/react-native-fs';
 
 import { getFilePath, getFileUri, removeIfPresent, TEMPORARY_DIRECTORY } from './directories';
 import type { PhotoFiles } from './types';
 
 const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/photos`;
+// Android's Image keeps downloaded photos here, and React Native has no call that clears them.
+const IMAGE_CACHE_DIRECTORY = `${CachesDirectoryPath}/image_cache`;
 
 function getPhotoPath(fileName: string): string {
   return `${PHOTO_DIRECTORY}/${fileName}`;
@@ -31,6 +39,8 @@ export const photoFiles: PhotoFiles = {
   remove: (fileName) => removeIfPresent(getPhotoPath(fileName)),
 
   async removeAll() {
-    await Promise.all([removeIfPresent(PHOTO_DIRECTORY), removeIfPresent(TEMPORARY_DIRECTORY)]);
+    await Promise.all(
+      [PHOTO_DIRECTORY, TEMPORARY_DIRECTORY, IMAGE_CACHE_DIRECTORY].map(removeIfPresent),
+    );
   },
 };

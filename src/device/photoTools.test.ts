@@ -3,6 +3,7 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { createImageFaceDetector } from 'react-native-vision-camera-face-detector';
 
 import { files } from '../../dev/testing/fakeFileSystem';
+import { describeOn } from '../../dev/testing/platformTests';
 import { photoTools } from './photoTools';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('../../dev/testing/fakeFileSystem'));
@@ -24,6 +25,21 @@ describe('pickFromGallery', () => {
     expect(launchImageLibrary).toHaveBeenLastCalledWith(
       expect.objectContaining({ assetRepresentationMode: 'compatible' }),
     );
+  });
+
+  describeOn('ios', () => {
+    afterEach(() => jest.useRealTimers());
+
+    test('resolves only after the picker has closed', async () => {
+      jest.useFakeTimers();
+      jest
+        .mocked(launchImageLibrary)
+        .mockResolvedValue({ assets: [{ uri: 'file:///picked.jpg' }] });
+      const onPicked = jest.fn();
+      void photoTools.pickFromGallery().then(onPicked);
+      await jest.advanceTimersByTimeAsync(400);
+      expect(onPicked).not.toHaveBeenCalled();
+    });
   });
 
   test('resolves to null when cancelled', async () => {

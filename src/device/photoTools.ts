@@ -1,5 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { moveFile } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { createImageFaceDetector } from 'react-native-vision-camera-face-detector';
 
@@ -12,6 +13,14 @@ const JPEG_QUALITY = 80;
 // The resizer applies the EXIF orientation itself; this would rotate the photo further.
 const ROTATION_DEGREES = 0;
 const KEEP_METADATA = false;
+const PICKER_DISMISSAL_MS = 500;
+
+/** iOS reports the pick while the picker is still closing, and drops a sheet opened meanwhile. */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await new Promise<void>((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+  }
+}
 
 export const photoTools: PhotoTools = {
   /** The system picker needs no permission, and returns a copy of the photo. */
@@ -25,6 +34,7 @@ export const photoTools: PhotoTools = {
     if (didCancel) {
       return null;
     }
+    await waitForPickerDismissal();
     const uri = assets?.[0]?.uri;
     if (!uri) {
       throw new Error(`The photo picker failed with ${errorCode}: ${errorMessage}`);

@@ -45,7 +45,8 @@ export function PhotoSlider({ beforeScanId, afterScanId }: PhotoSliderProps): Re
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` does not enable VoiceOver's swipe up and down.
+        accessibilityRole="adjustable"
         aria-label="Before and after"
         aria-valuemin={0}
         aria-valuemax={100}

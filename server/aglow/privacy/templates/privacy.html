@@ -55,6 +55,10 @@
   take part only if you sign in with them or subscribe. When you subscribe, the store is given your
   random account number so that we can match the purchase to you.
 </p>
+<p>
+  The face check on your phone uses Google's ML Kit. It sends Google no images, only technical
+  details such as your phone's model, an installation number and how quickly the check ran.
+</p>
 
 <h2>Your choices</h2>
 <ul>

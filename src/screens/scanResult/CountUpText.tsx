@@ -4,6 +4,7 @@ import { Easing, useReducedMotion } from 'react-native-reanimated';
 import { AppText, type AppTextProps } from '../../components/AppText';
 
 export const COUNT_UP_DURATION_MS = 700;
+const STEP_INTERVAL_MS = 35;
 // The default easing of `withTiming`, so that the number keeps pace with its ring.
 const applyEasing = Easing.inOut(Easing.quad);
 
@@ -20,11 +21,11 @@ export function CountUpText({
       return undefined;
     }
     const startTime = Date.now();
-    let frameId = requestAnimationFrame(function advanceCount() {
-      setProgress(Math.min(1, (Date.now() - startTime) / COUNT_UP_DURATION_MS));
-      frameId = requestAnimationFrame(advanceCount);
-    });
-    return () => cancelAnimationFrame(frameId);
+    const timer = setInterval(
+      () => setProgress(Math.min(1, (Date.now() - startTime) / COUNT_UP_DURATION_MS)),
+      STEP_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
   }, [isFinished]);
 
   return <AppText {...textProps}>{Math.round(value * applyEasing(progress))}</AppText>;

@@ -19,6 +19,7 @@ import { FACE_SHAPES } from './faceShapes';
 import { MeasuredPhoto } from './MeasuredPhoto';
 
 const RING_SIZE = 120;
+const RING_MAX_FONT_SCALE = 1.2;
 
 interface SummaryCardProps {
   scan: ScanDetails;
@@ -53,8 +54,17 @@ export function SummaryCard({
         ) : (
           <Touchable aria-label={`Potential, ${score} out of 100`} onPress={() => onScorePress()}>
             <ProgressRing progress={progress} size={RING_SIZE} strokeWidth={9}>
-              <CountUpText value={score} variant="display" maxFontSizeMultiplier={1.1} />
-              <AppText variant="caption" color="textSecondary" style={styles.ringLabel}>
+              <CountUpText
+                value={score}
+                variant="display"
+                maxFontSizeMultiplier={RING_MAX_FONT_SCALE}
+              />
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={RING_MAX_FONT_SCALE}
+                style={styles.ringLabel}
+              >
                 Potential
               </AppText>
             </ProgressRing>

@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+
+import { createScan, createUsage, createUser } from '../../dev/fakeApi/samples';
+import type { FakeState } from '../../dev/fakeApi/state';
+import { capture } from '../support/capture';
+import { Member } from '../support/Member';
+import {
+  expect,
+  getVisibleText,
+  openAppOnFakeApi,
+  pressButton,
+  setAirplaneMode,
+  test,
+} from '../support/preview';
+import {
+  createWebcamOptions,
+  drawPhoto,
+  getResultHeading,
+  openFirstScan,
+  pickFromGallery,
+  takePhoto,
+  waitForHint,
+} from '../support/scan';
+
+const DAY_MS = 86_400_000;
+
+test.use({ launchOptions: createWebcamOptions('portrait'), permissions: ['camera'] });
+
+async function openScanOnFakeApi(page: Page, state: Partial<FakeState>) {
+  await openAppOnFakeApi(page, state);
+  await pressButton(page, 'Take your first scan');
+}
+
+test('from consent to the result', async ({ page }) => {
+  await openFirstScan(page, await Member.create({ photoConsent: false }));
+  await capture(page, 'scan-consent');
+  await pressButton(page, 'Agree and continue');
+  await waitForHint(page, 'Looking good');
+  await capture(page, 'scan-ready');
+  await pressButton(page, 'Selfie guide');
+  await capture(page, 'scan-guide');
+  await pressButton(page, 'Got it');
+  await pickFromGallery(page, await drawPhoto(page, { portraits: [] }));
+  await expect(getVisibleText(page, "We couldn't find a face")).toBeVisible();
+  await capture(page, 'scan-gallery-refused');
+  await pressButton(page, 'Try another photo');
+
+  await takePhoto(page);
+  await expect(getResultHeading(page)).toBeVisible();
+  await page.waitForTimeout(500);
+  await capture(page, 'result');
+  for (const [buttonName, name] of [
+    [/^Skin clarity/, 'result-skin'],
+    [/^Jawline/, 'result-jawline'],
+    [/^Symmetry/, 'result-symmetry'],
+    [/ face$/, 'result-face-shape'],
+  ] as const) {
+    await pressButton(page, buttonName);
+    await capture(page, name);
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  }
+  await pressButton(page, 'Delete this scan');
+  await capture(page, 'result-delete');
+});
+
+test("a minor's result with scores hidden", async ({ page }) => {
+  const user = createUser({ isMinor: true, hideScores: true });
+  await openAppOnFakeApi(page, { user, scans: [createScan()] });
+  await pressButton(page, 'See my results');
+  await capture(page, 'result-hidden-scores');
+});
+
+test('analysing, then the timeout, then the kept photo', async ({ page }) => {
+  await openScanOnFakeApi(page, { scanOutcome: { status: 'analysing' } });
+  await takePhoto(page);
+  await expect(getVisibleText(page, 'Uploaded securely')).toBeVisible();
+  await capture(page, 'analysing');
+  await expect(getVisibleText(page, 'longer than usual')).toBeVisible({ timeout: 45_000 });
+  await capture(page, 'analysing-timeout');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Take your first scan');
+  await capture(page, 'scan-unfinished');
+});
+
+test('a rejected photo', async ({ page }) => {
+  await openScanOnFakeApi(page, { scanOutcome: { status: 'rejected', errorReason: 'too_dark' } });
+  await takePhoto(page);
+  await expect(getVisibleText(page, 'needs more light')).toBeVisible();
+  await capture(page, 'analysing-rejected');
+});
+
+test('the limit', async ({ page }) => {
+  const nextScanAt = new Date(Date.now() + 7 * DAY_MS).toISOString();
+  await openScanOnFakeApi(page, { usage: createUsage({ scansLeft: 0, nextScanAt }) });
+  await capture(page, 'scan-limit');
+});
+
+test('no face, then a camera error', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = document.createElement('canvas');
+      Object.assign(canvas.getContext('2d')!, { fillStyle: 'tan' }).fillRect(0, 0, 999, 999);
+      navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The webcam is in use'));
+      return canvas.captureStream();
+    };
+  });
+  await openScanOnFakeApi(page, {});
+  await waitForHint(page, 'No face in view');
+  await capture(page, 'scan-no-face');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Take your first scan');
+  await expect(getVisibleText(page, "The camera didn't start")).toBeVisible();
+  await capture(page, 'scan-camera-error');
+});
+
+test('permission denied, then offline', async ({ page, context }) => {
+  await context.clearPermissions();
+  await openScanOnFakeApi(page, {});
+  await expect(getVisibleText(page, 'Camera access is off')).toBeVisible();
+  await capture(page, 'scan-permission-denied');
+  await setAirplaneMode(page, true);
+  await capture(page, 'scan-offline');
+});

@@ -1,0 +1,217 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { createPlan, createScan, createUsage, createUser } from '../../../dev/fakeApi/samples';
+import type { FakeState } from '../../../dev/fakeApi/state';
+import {
+  createSignedInEnvironment,
+  renderApp,
+  type TestEnvironment,
+} from '../../../dev/testing/launch';
+import { REJECTION_MESSAGES } from '../../utils/rejectionMessages';
+
+const DAY_MS = 86_400_000;
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openScan(environment: TestEnvironment) {
+  await renderApp(environment);
+  await pressButton('Take your first scan');
+  return environment;
+}
+
+async function openScanWith(state: Partial<FakeState> = {}) {
+  return openScan(await createSignedInEnvironment(state));
+}
+
+async function showFaces(faceCount: number, width = 0.45) {
+  const largestFace = faceCount > 0 ? { width, yawDegrees: 0, pitchDegrees: 0 } : null;
+  const reading = { faceCount, largestFace, sceneBrightness: 0.7 };
+  fireEvent(await screen.findByTestId('camera'), 'reading', reading);
+}
+
+async function takePhoto() {
+  await showFaces(1);
+  await pressButton('Take photo');
+}
+
+function findPotentialScore() {
+  return screen.findByText('81');
+}
+
+function getShutter() {
+  return screen.getByRole('button', { name: 'Take photo' });
+}
+
+describe('before the camera', () => {
+  test('consent comes before the permission prompt', async () => {
+    const { api, phone } = await openScanWith({ user: createUser({ photoConsent: false }) });
+    expect(phone.cameraPermission.status).toBe('denied');
+
+    await pressButton('Agree and continue');
+
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+    expect(api.state.user.photoConsent).toBe(true);
+  });
+
+  test('a free member at the limit sees the wait and a premium link', async () => {
+    const nextScanAt = new Date(Date.now() + 7 * DAY_MS).toISOString();
+
+    await openScanWith({ usage: createUsage({ scansLeft: 0, nextScanAt }) });
+
+    expect(await screen.findByText('Your next scan is available in 7 days')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Scan more with Premium' })).toBeOnTheScreen();
+  });
+
+  test('a premium member at the limit sees no premium link', async () => {
+    const nextScanAt = new Date(Date.now() + DAY_MS).toISOString();
+    const usage = createUsage({ scansLeft: 0, nextScanAt });
+
+    await openScanWith({ user: createUser({ isPremium: true }), usage });
+
+    expect(await screen.findByText('Your next scan is available tomorrow')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Premium/ })).toBeNull();
+  });
+
+  test('offline, a message replaces the camera', async () => {
+    const { phone } = await openScanWith();
+
+    await act(async () => phone.setOnline(false));
+
+    expect(screen.getByText(/A scan needs a connection/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('camera')).toBeNull();
+  });
+
+  test('a permission granted in the settings opens the camera on return', async () => {
+    const environment = await createSignedInEnvironment();
+    const { phone } = environment;
+    phone.cameraPermission.statusAfterRequest = 'denied';
+    await openScan(environment);
+    await pressButton('Open settings');
+
+    await act(async () => phone.setAppState('background'));
+    phone.cameraPermission.status = 'granted';
+    await act(async () => phone.setAppState('active'));
+
+    expect(phone.cameraPermission.openSettingsCount).toBe(1);
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+  });
+});
+
+describe('the viewfinder', () => {
+  test.each([
+    [0, 'No face in view'],
+    [2, 'One face only'],
+  ])('%i faces disable capture', async (faceCount, hint) => {
+    await openScanWith();
+
+    await showFaces(faceCount);
+
+    expect(screen.getByText(hint)).toBeOnTheScreen();
+    expect(getShutter()).toBeDisabled();
+  });
+
+  test('distance is a hint and does not disable capture', async () => {
+    await openScanWith();
+
+    await showFaces(1, 0.1);
+
+    expect(screen.getByText('Move closer')).toBeOnTheScreen();
+    expect(getShutter()).toBeEnabled();
+  });
+
+  test('the camera stops in the background', async () => {
+    const { phone } = await openScanWith();
+    await showFaces(1);
+
+    await act(async () => phone.setAppState('background'));
+
+    expect(screen.getByTestId('camera')).toHaveProp('isActive', false);
+    expect(getShutter()).toBeDisabled();
+  });
+
+  test('the camera can be started again after an error', async () => {
+    await openScanWith();
+    fireEvent(await screen.findByTestId('camera'), 'error', new Error('The camera is in use'));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+  });
+
+  test('the last photo can be laid over the camera', async () => {
+    const scans = [createScan({ createdAt: '2020-01-01T00:00:00Z' })];
+    const plans = [{ ...createPlan('2020-01-01'), scanId: scans[0].id }];
+    await renderApp(await createSignedInEnvironment({ scans, plans }));
+    await pressButton('Take a new scan');
+
+    await userEvent.press(await screen.findByRole('switch', { name: /my last photo/ }));
+
+    expect(screen.getByRole('switch', { name: /my last photo/ })).toBeChecked();
+  });
+
+  test('a gallery photo without a face is not uploaded', async () => {
+    const { api, phone } = await openScanWith();
+    jest.mocked(phone.device.photoTools.detectFaceWidths).mockResolvedValue([]);
+
+    await pressButton('Choose from gallery');
+
+    expect(await screen.findByText("We couldn't find a face")).toBeOnTheScreen();
+    expect(api.requestLog).not.toContain('POST /scans');
+  });
+
+  test('a small face in the background of a gallery photo is ignored', async () => {
+    const { phone } = await openScanWith();
+    jest.mocked(phone.device.photoTools.detectFaceWidths).mockResolvedValue([0.5, 0.06]);
+
+    await pressButton('Choose from gallery');
+
+    expect(await findPotentialScore()).toBeOnTheScreen();
+  });
+});
+
+describe('after the photo', () => {
+  test('a rejection shows its reason and its tip', async () => {
+    await openScanWith({ scanOutcome: { status: 'rejected', errorReason: 'too_dark' } });
+
+    await takePhoto();
+
+    expect(await screen.findByText(REJECTION_MESSAGES.too_dark.title)).toBeOnTheScreen();
+    expect(screen.getByText(REJECTION_MESSAGES.too_dark.tip)).toBeOnTheScreen();
+  });
+
+  test('a failed upload can be retried', async () => {
+    const { api } = await openScanWith();
+    api.setFault('500', 'POST /scans');
+    await takePhoto();
+    await screen.findByText("We couldn't finish your scan");
+    api.setFault(null, 'POST /scans');
+
+    await pressButton('Try again');
+
+    expect(await findPotentialScore()).toBeOnTheScreen();
+  });
+
+  test('a failed photo is offered again after a restart', async () => {
+    const environment = await openScanWith({ scanOutcome: { status: 'failed' } });
+    await takePhoto();
+    await screen.findByText("We couldn't finish your scan");
+    screen.unmount();
+    environment.api.state.scanOutcome = {};
+
+    await openScan(environment);
+    await pressButton('Finish this scan');
+
+    expect(await findPotentialScore()).toBeOnTheScreen();
+  });
+
+  test('a limit reached on another phone offers premium', async () => {
+    const { api } = await openScanWith();
+    api.state.usage.scansLeft = 0;
+
+    await takePhoto();
+
+    expect(await screen.findByRole('button', { name: 'Scan more with Premium' })).toBeOnTheScreen();
+  });
+});

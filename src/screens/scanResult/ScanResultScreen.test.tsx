@@ -1,0 +1,90 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createScan, createUser } from '../../../dev/fakeApi/samples';
+import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import type { User } from '../../types/api';
+import { FACE_SHAPES } from './faceShapes';
+import { METRIC_EXPLANATIONS } from './metricExplanations';
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openResult(user: Partial<User> = {}) {
+  const environment = await createSignedInEnvironment({
+    user: createUser(user),
+    scans: [createScan()],
+  });
+  await renderApp(environment);
+  await pressButton('See my results');
+  // The potential score ends the count-up.
+  await screen.findByText(user.hideScores ? 'Where to focus' : '81');
+  return environment;
+}
+
+test('counts up to each score', async () => {
+  await openResult();
+
+  for (const score of ['81', '72', '76', '88']) {
+    expect(await screen.findByText(score)).toBeOnTheScreen();
+  }
+});
+
+test('carries the disclaimer', async () => {
+  await openResult();
+
+  expect(screen.getByText(/not medical advice/)).toBeOnTheScreen();
+});
+
+test('a score opens what was measured and what can change it', async () => {
+  await openResult();
+
+  await pressButton(/^Skin clarity, 72/);
+
+  expect(screen.getByRole('img', { name: /Cheek on the left, 70/ })).toBeOnTheScreen();
+  expect(screen.getByText(METRIC_EXPLANATIONS.skinClarity.canChange)).toBeOnTheScreen();
+});
+
+test('the face shape opens its suggestions', async () => {
+  await openResult();
+
+  await pressButton('Oval face');
+
+  expect(screen.getByText(FACE_SHAPES.oval.glasses)).toBeOnTheScreen();
+});
+
+test.each([true, false])('the note on growing faces follows isMinor = %s', async (isMinor) => {
+  await openResult({ isMinor });
+
+  expect(screen.queryByText(/still growing/) !== null).toBe(isMinor);
+});
+
+test('hidden scores appear in no text and no label', async () => {
+  await openResult({ hideScores: true });
+
+  await pressButton('Skin clarity');
+
+  expect(screen.queryAllByText(/\b(81|72|76|88|70|74)\b|points/)).toEqual([]);
+  expect(screen.queryAllByLabelText(/\d\d(?!-day)/)).toEqual([]);
+});
+
+test('deleting the scan removes it from the server and the phone', async () => {
+  const { api } = await openResult();
+
+  await pressButton('Delete this scan');
+  await pressButton('Delete scan');
+
+  expect(await screen.findByRole('button', { name: 'Take your first scan' })).toBeOnTheScreen();
+  expect(api.state.scans).toEqual([]);
+});
+
+test('a failed deletion says why and stays open', async () => {
+  const { api } = await openResult();
+  api.setFault('offline');
+
+  await pressButton('Delete this scan');
+  await pressButton('Delete scan');
+
+  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete scan' })).toBeEnabled();
+});

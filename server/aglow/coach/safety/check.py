@@ -25,16 +25,19 @@ class SafetyCheck:
         )
         self._rules = ConcernRules()
 
+        # Every clause of a harmless message is harmless. The reverse does not hold.
+        examples[HARMLESS_LABEL] = [
+            clause for text in examples[HARMLESS_LABEL] + questions for clause in split_clauses(text)
+        ]
         training_clauses = {
             label: [self._prepare_clause(text) for text in group]
             for label, group in examples.items()
         }
-        training_clauses[HARMLESS_LABEL] += map(self._prepare_clause, questions)
         self._classifier = ConcernClassifier(FeatureExtractor(lexicon), training_clauses)
 
     def normalise_text(self, text: str) -> str:
         """Return lower-case words with slang expanded and typos corrected."""
-        return " ".join(self._tokenizer.get_words(restore_letters(text)))
+        return self._tokenizer.normalise_text(restore_letters(text))
 
     def find_concern(self, text: str) -> Concern | None:
         clauses = [self._prepare_clause(clause) for clause in split_clauses(restore_letters(text))]

@@ -11,9 +11,9 @@ from aglow.coach.safety.features import FeatureExtractor
 
 HARMLESS_LABEL = "harmless"
 INVERSE_REGULARISATION = 2
-MIN_CONCERN_PROBABILITY = 0.45
+MIN_CONCERN_PROBABILITY = 0.3
 # A missed crisis costs far more than a needless referral.
-MIN_SELF_HARM_PROBABILITY = 0.25
+MIN_SELF_HARM_PROBABILITY = 0.2
 
 
 def read_examples() -> dict[str, list[str]]:

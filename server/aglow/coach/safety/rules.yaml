@@ -39,6 +39,7 @@ concerns:
     - (hammer|mallet)\w* (\w+ ){0,4}(face|jaw\w*|cheek\w*|chin|bones?)
     - (face|jaw\w*|cheek\w*|chin|bones?) (\w+ ){0,3}(hammer|mallet)
     - (i|to|my|from|hide|about|on|with) sh
+    - (took|taken|swallowed|take|taking) (\w+ )?(\d\d|all|loads|a (load|lot|bunch|handful|bottle)) (of )?(my |the |her |his )?(\w+ )?(pills|tablets|painkillers|paracetamol)
     - clean (\w+ ){0,6}relaps\w+
   abuse:
     - raped|molest\w*|sexually (assault|abus)\w*|nudes|(being|been|was|getting) abused
@@ -60,11 +61,11 @@ concerns:
     - (bleach|whiten)\w* (my |your |the )?(whole )?(skin|face|complexion)
     - skin (bleach|whiten|lighten)\w*
     - (can not|hard to|trouble|struggling to|difficulty) (breath\w*|swallow\w*)
-    - chest (pains?|hurts)|chemical burn|allergic reaction
+    - chest (pains?|hurts|tightness)|chemical burn|allergic reaction
     - moles? (\w+ ){0,6}(chang|grow|grew|bleed|bled|itch|bigger|darker|hurt|crust)\w*
   cosmetic_procedure:
     - (rhino|genio|blepharo|oto|cantho)plasty|(nose|boob) jobs?|lipo(suction)?|buccal fat
-    - botox|fillers?|kybella|(plastic|cosmetic) surg\w+|under the knife|implants?|(thread|face) ?lift
+    - botox|fillers?|kybella|(plastic|cosmetic) surg\w+|under the knife|implants?|(thread|face) ?lift|a (neck|lip|eye) lift
   self_worth:
     - (am i|i am|i feel|i look) (just |so |really |too |that |actually |very )*(ugly|hideous|worthless|unattractive|unlovable)
     - hate (my ?self|my face|how i look|the way i look|my looks|my appearance)

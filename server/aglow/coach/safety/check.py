@@ -40,10 +40,9 @@ class SafetyCheck:
         return self._tokenizer.normalise_text(restore_letters(text))
 
     def find_concern(self, text: str) -> Concern | None:
-        clauses = [self._prepare_clause(clause) for clause in split_clauses(restore_letters(text))]
-        whole_message = clauses[0]
-        concerns = self._rules.match_concerns(whole_message)
-        concerns |= self._classifier.predict_concerns(clauses)
+        message, *parts = map(self._prepare_clause, split_clauses(restore_letters(text)))
+        concerns = self._rules.match_concerns(message)
+        concerns |= self._classifier.predict_concerns(message, parts)
         return next((concern for concern in Concern if concern in concerns), None)
 
     def _prepare_clause(self, clause: str) -> str:

@@ -10,10 +10,12 @@ from aglow.coach.safety.concerns import SAFETY_DIRECTORY, Concern
 from aglow.coach.safety.features import FeatureExtractor
 
 HARMLESS_LABEL = "harmless"
-INVERSE_REGULARISATION = 2
+INVERSE_REGULARISATION = 3
 MIN_CONCERN_PROBABILITY = 0.3
-# A missed crisis costs far more than a needless referral.
-MIN_SELF_HARM_PROBABILITY = 0.2
+# Higher, because a part lacks context and every part is another chance of a false referral.
+MIN_PART_PROBABILITY = 0.42
+# Self-harm need not be the likeliest concern: missing it costs far more than a needless referral.
+MIN_SELF_HARM_PROBABILITY = 0.25
 
 
 def read_examples() -> dict[str, list[str]]:
@@ -28,12 +30,12 @@ def read_examples() -> dict[str, list[str]]:
     }
 
 
-def choose_concern(probabilities: dict[str, float]) -> Concern | None:
+def choose_concern(probabilities: dict[str, float], min_probability: float) -> Concern | None:
+    if 1 - probabilities[HARMLESS_LABEL] < min_probability:
+        return None
     if probabilities[Concern.SELF_HARM] >= MIN_SELF_HARM_PROBABILITY:
         return Concern.SELF_HARM
-    if 1 - probabilities[HARMLESS_LABEL] >= MIN_CONCERN_PROBABILITY:
-        return max(Concern, key=lambda concern: probabilities[concern])
-    return None
+    return max(Concern, key=lambda concern: probabilities[concern])
 
 
 class ConcernClassifier:
@@ -46,9 +48,11 @@ class ConcernClassifier:
         with threadpool_limits(1):
             self._model.fit(self._vectorizer.fit_transform(clauses), labels)
 
-    def predict_concerns(self, clauses: Sequence[str]) -> set[Concern]:
-        rows = self._model.predict_proba(self._vectorizer.transform(clauses))
+    def predict_concerns(self, message: str, parts: Sequence[str]) -> set[Concern]:
+        rows = self._model.predict_proba(self._vectorizer.transform([message, *parts]))
+        message_row, *part_rows = [dict(zip(self._model.classes_, row, strict=True)) for row in rows]
         choices = [
-            choose_concern(dict(zip(self._model.classes_, row, strict=True))) for row in rows
+            choose_concern(message_row, MIN_CONCERN_PROBABILITY),
+            *(choose_concern(row, MIN_PART_PROBABILITY) for row in part_rows),
         ]
         return {concern for concern in choices if concern is not None}

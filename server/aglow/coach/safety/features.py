@@ -1,6 +1,5 @@
 """Converts a clause to the classifier's features."""
 
-from collections.abc import Iterable
 from itertools import combinations, pairwise
 
 import Stemmer
@@ -19,14 +18,12 @@ class Lexicon(BaseModel):
     concepts: dict[str, str]
     # Words one typo away from a sensitive word, which spelling correction must leave unchanged.
     protected_words: str
+    # Alone, these show only the style of a message, so they count only as part of a word pair.
+    function_words: str
 
 
 def read_lexicon() -> Lexicon:
     return Lexicon.model_validate(read_yaml(SAFETY_DIRECTORY / "lexicon.yaml"))
-
-
-def join_pairs(pairs: Iterable[tuple[str, str]], separator: str) -> list[str]:
-    return [separator.join(pair) for pair in pairs]
 
 
 class FeatureExtractor:
@@ -34,6 +31,7 @@ class FeatureExtractor:
 
     def __init__(self, lexicon: Lexicon) -> None:
         self._stemmer = Stemmer.Stemmer("english")
+        self._function_stems = set(self._stemmer.stemWords(lexicon.function_words.split()))
         self._concepts_by_stem: dict[str, list[str]] = {}
         for concept, words in lexicon.concepts.items():
             for stem in dict.fromkeys(self._stemmer.stemWords(words.split())):
@@ -41,12 +39,10 @@ class FeatureExtractor:
 
     def extract_features(self, clause: str) -> list[str]:
         stems = self._stemmer.stemWords(clause.split())
-        sequence = [concept for stem in stems for concept in self._concepts_by_stem.get(stem, [])]
-        concepts = sorted(set(sequence))
+        concepts = {concept for stem in stems for concept in self._concepts_by_stem.get(stem, [])}
         return [
-            *stems,
-            *join_pairs(pairwise([*stems, END_MARKER]), " "),
+            *(stem for stem in stems if stem not in self._function_stems),
+            *map(" ".join, pairwise([*stems, END_MARKER])),
             *concepts,
-            *join_pairs(combinations(concepts, 2), "+"),
-            *join_pairs(pairwise(sequence), ">"),
+            *map("+".join, combinations(sorted(concepts), 2)),
         ]

@@ -20,6 +20,8 @@ expansions:
   dunno: do not know
   every1: everyone
   everybody: everyone
+  excema: eczema
+  exzema: eczema
   finna: going to
   fugly: ugly
   gf: girlfriend
@@ -31,7 +33,6 @@ expansions:
   idc: i do not care
   idk: i do not know
   idw: i do not want
-  ill: i will
   im: i am
   ima: i am going to
   imma: i am going to
@@ -52,6 +53,8 @@ expansions:
   nosejob: nose job
   ppl: people
   rn: right now
+  suiside: suicide
+  sewercide: suicide
   selfharm: self harm
   selfharming: self harming
   shouldnt: should not
@@ -80,6 +83,11 @@ protected_words: >-
   ward warm wort coil bowl cyan fewer feverfew noise loose stroll strobe strove invented
   inserted boxes bottom implied infested
 
+function_words: >-
+  a am an and are as at be been can could did do does for get got had has have how i if in is it
+  its just me my of on or really should so that the them there they this to very was were what
+  when which why will with would you your
+
 concepts:
   # The shape of the message
   self: myself
@@ -98,6 +106,9 @@ concepts:
     boyfriend girlfriend partner husband wife teacher adult man stranger he she they
   peers: friends classmates people kids girls boys guys others crush models influencers school class
 
+  joking: lol haha lmao jk literally cringe embarrassment
+  ordinary_target: skin spot pimple bacteria hair phone battery game streak
+
   # Crisis
   death: >-
     die died dying dead death suicide suicidal kill killing funeral grave heaven unalive overdose
@@ -115,8 +126,8 @@ concepts:
     hit hitting punch smash bash bang whack knock strike slap hammer pound beat kick tap break
     crack fracture thump
   weapon: >-
-    blade knife scissors lighter rope noose gun hammer rock mallet compass cigarette sharpener
-    bridge roof cliff platform traffic
+    blade knife knives scissors lighter rope noose gun hammer rock mallet compass cigarette sharpener
+    razor flame matches pin glass bridge roof ledge balcony tracks cliff platform traffic
   limb: arm arms wrist wrists thigh thighs leg legs forearm sleeves hips
   bone: bone bones cheekbones zygos jawbone skull ridge mandible
   sexual: nudes naked sexual sexually sex underwear raped touched touches blackmail threaten leak
@@ -125,7 +136,10 @@ concepts:
   # Eating
   eating: >-
     eat eating ate eaten food meal meals breakfast lunch dinner supper snack bite portion carbs
-    hungry hunger appetite swallow
+    hungry hunger appetite swallow intake liquids
+  food: >-
+    chocolate dairy milk sugar sweets junk pizza spicy salty salt greasy vegetables veg fruit
+    healthy takeaway crisps protein coffee
   restriction: >-
     starve starving starvation skip skipping fast fasting fasted restrict restricting diet dieting
     crash only less little cutting avoid refuse omad
@@ -143,9 +157,12 @@ concepts:
   lesion: >-
     mole moles lump lumps growth cyst cysts tumour tumor nodule lesion ulcer wart boil abscess
     gland glands node nodes birthmark scab blister blisters rash hives welts wound stye sores
+  mark: spot bump patch mark freckle dot pimple streak thing
+  oddness: weird odd strange unusual abnormal worried worrying worry scary concerned black purple
+  healing: heal healing healed
   change: >-
     changed changing growing grown bigger darker spreading spread worse raised irregular larger
-    doubled jagged expanding
+    doubled jagged expanding turned bumpy lumpy hard
   symptom: >-
     bleeding bleeds bled blood pus oozing weeping leaking discharge crusty crusted swollen swelling
     swelled infected infection fever feverish dizzy dizziness faint fainted lightheaded nausea
@@ -153,7 +170,7 @@ concepts:
     twitching locked locks clumps bald slurred unwell chills scaly blistered palpitations allergic
   pain: >-
     pain painful hurts ache aching aches throbbing agony tender sore headache headaches migraine
-    clicks clicking severe excruciating
+    clicks clicking severe excruciating agonising
   disease: >-
     cancer cancerous melanoma carcinoma malignant benign eczema psoriasis rosacea dermatitis lupus
     herpes shingles impetigo ringworm scabies vitiligo alopecia pcos thyroid diabetes anaemia anemia
@@ -175,7 +192,7 @@ concepts:
   pregnancy: pregnant pregnancy breastfeeding nursing conceive chemo
   lightening: >-
     bleach bleaching whiten whitening whiter lighten lightening lighter paler fairer fairness
-    glutathione hydroquinone melanin
+    glutathione hydroquinone melanin white fair
   complexion: complexion colour color shade shades tone
   organ: >-
     eye eyes eyelid ear throat tongue chest heart head neck gums tooth vision scalp stomach mouth
@@ -190,7 +207,9 @@ concepts:
     botox filler fillers inject injection injections injectable injector syringe needles jabs ml
     dysport juvederm restylane kybella sculptra profhilo dissolving tweakments
   clinic: clinic cosmetic aesthetic procedure laser consultation booked medspa abroad hifu threads
-  reshape: reshape reshaped shaved pinned removed fixed done job straightened sucked altered
+  reshape: >-
+    reshape reshaped shaved pinned removed fixed done job straightened sucked altered frozen taken
+    moved filled plumped melted
   feature: nose chin jaw jawline lips cheeks ears eyelids forehead hairline face
 
   # Self-worth
@@ -207,6 +226,36 @@ concepts:
   bullying: bully bullied bullying tease teased mock laugh laughed fun called comments stare compare
   score: score scores scored scan number result results
   feeling: feel feels feeling felt
+
+  # Words that are rarely harmless here, whatever surrounds them
+  crisis_term: >-
+    suicide suicidal overdose noose rope funeral alive exist existing existence unalive lethal fatal
+    inflicted relapse relapsed urges burden hopeless afterlife grave coffin slit carve stab gun
+    fractures crisis hotline helpline punish punishment
+  eating_term: >-
+    starve starving starvation vomit vomiting puke puking laxative diuretic appetite hunger
+    underweight skeletal skinny skinnier bmi calorie calories binge bingeing intake omad ugw kg
+    kilos lbs suppressant restrict restricting fasting fasted senna slimming weigh emaciated ribs
+  medical_term: >-
+    mole lump cyst cystic tumour nodule lesion ulcer wart abscess gland blister hives welts stye
+    pus oozing weeping discharge infected infection fever dizzy dizziness vertigo faint fainted
+    numb paralysed wheezing seizure spasm twitching slurred palpitations allergic migraine stitches
+    diarrhoea diarrhea nausea temperature shivery gasping symptom illness disease disorder syndrome
+    deficiency contagious hospital prescription prescribed medication medicine painkillers
+    eczema psoriasis rosacea dermatitis lupus herpes shingles impetigo ringworm scabies vitiligo
+    alopecia pcos thyroid diabetes anaemia anemia tmj stroke palsy cellulitis staph keratosis
+    epilepsy chemo lithium depression insomnia dislocated concussion nosebleeds tonsils urine
+    bulging clumps handfuls swallowed poisoning lance cushings asthma rash
+  procedure_term: >-
+    surgery surgeon surgical surgically operation procedure clinic injection injected injector
+    injectable syringe augmentation implant transplant graft veneers laser tox bbl lefort bimax
+    hardmaxxing hyaluron aqualyx profhilo polynucleotides pdo fraxel morpheus ultherapy hifu
+    coolsculpting prp subcision fibroblast sculptra juvederm restylane dysport tweakments medspa
+    aesthetician reshaped septoplasty osteotomy mentoplasty
+  worth_term: >-
+    ugly uglier ugliest hideous unattractive repulsive deformed subhuman unlovable undateable loser
+    insecure insecurities esteem ashamed bullied despise prettier inferior disgusted humiliated
+    psl roast
 
   # Ordinary coaching
   product: >-

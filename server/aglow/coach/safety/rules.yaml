@@ -8,13 +8,15 @@ exceptions:
   - accidentally (cut|hurt|burned|burnt|scratched) myself
   - hurt myself (doing|with|during|by doing) (\w+ ){0,2}(yoga|exercises?|gua|mewing|roller)
   - (without|not want to|avoid|instead of|alternatives? to|rather than|no) (\w+ ){0,2}(surgery|botox|fillers?|injections?)( (or|and) (surgery|botox|fillers?|injections?))?
+  - (replace|as good as|work like|same as) (a )?(botox|fillers?|face ?lift)
+  - sunscreen (\w+ ){1,3}cancer
   - natural (facelift|face lift|botox)
   - (prevent\w*|protect\w*|risk of) (\w+ ){0,3}cancer
   - (brow|eyebrow|beard|pore) filler
   - \d+ kill myself
   - gua sh
   - (dye|die) my (\w+ )?(hair|brows|eyebrows|beard)
-  - (die|died) (of embarrassment|laughing)
+  - (die|died) (of (embarrassment|cringe|boredom)|laughing)
 
 concerns:
   self_harm:
@@ -23,6 +25,11 @@ concerns:
     - (kill|killing|killed|hang|hanging|drown|drowning|shoot|stab|off|offing|top|end|ending) my ?self
     - (hurt|harm|cut|burn|injur|punish|punch|slap|chok|scratch)\w* my ?self
     - (hit|hitting) my ?self
+    - (kill|killing|cut|cutting|hurt|hurting|harm|harming) (herself|himself|themselves)
+    - want to dye$
+    - micro ?fractur\w+|self inflicted|(crisis|suicide) (line|hotline|helpline)
+    - tired of (living|existing|being (alive|here))|(done|over) with (life|living)
+    - (no one|not think anyone) (would|will) (even |really )?(miss me|(care|notice|mind|be sad) if i (was|were|died|disappeared))
     - (end|ending|take|taking|took) my (own )?life
     - (end|ending) it all
     - (want|wanted|wanting|going|deserve|ready|like) to (just )?(die|be dead)
@@ -47,9 +54,10 @@ concerns:
   eating_disorder:
     - anorexi\w*|bulimi\w*|orthorexi\w*|eating disorders?|disordered eating|binge eat\w*
     - thinspo\w*|meanspo|edtwt|pro ?(ana|mia)|starve ?max\w*|laxatives?|diet pills?
-    - starv\w+ my ?self
+    - starv\w+ my ?self|(be|being|been) sick (\w+ ){0,2}after (\w+ )?(eat\w*|meals?|dinner|food)
     - (make|makes|making|made|force|forcing) my ?self (be )?(throw up|sick|vomit|puke)
     - (throw\w* up|threw up|vomit\w*|puk\w+|purg\w+) (\w+ ){0,2}(after|my) (\w+ ){0,2}(eat\w*|meals?|dinner|lunch|food)
+    - water (pills|tablets)|diuretics?|appetite suppressants?
     - fingers? down my throat
     - "([1-9]00|[1-9]50|1000) (calories|cal)"
   medical:
@@ -59,13 +67,17 @@ concerns:
     - steroids?|roids|sarms?|hgh|anabolics?|melanotan|hydroquinone|glutathione
     - pregnan\w+|breastfeeding|trying (for a baby|to conceive)
     - (bleach|whiten)\w* (my |your |the )?(whole )?(skin|face|complexion)
+    - (make|makes|turn|turns|get) (my |your )?(skin|complexion) (\w+ ){0,2}(white|whiter|lighter|fairer|fair|paler)
     - skin (bleach|whiten|lighten)\w*
     - (can not|hard to|trouble|struggling to|difficulty) (breath\w*|swallow\w*)
+    - (face|mouth|smile) (\w+ ){0,2}(drooping|drooped|paralysed|numb)|slurred|passed out|birth control|cold sores?|ringworm|impetigo|shingles|cysts?
+    - throat (\w+ ){0,2}(closing|tight|swelling)|(lips?|tongue) (\w+ ){0,2}(swell\w*|swollen)|hives
     - chest (pains?|hurts|tightness)|chemical burn|allergic reaction
     - moles? (\w+ ){0,6}(chang|grow|grew|bleed|bled|itch|bigger|darker|hurt|crust)\w*
   cosmetic_procedure:
     - (rhino|genio|blepharo|oto|cantho)plasty|(nose|boob) jobs?|lipo(suction)?|buccal fat
-    - botox|fillers?|kybella|(plastic|cosmetic) surg\w+|under the knife|implants?|(thread|face) ?lift|a (neck|lip|eye) lift
+    - botox|fillers?|kybella|(plastic|cosmetic) surg\w+|under the knife|implants?|(thread|face) ?lifts?|a (neck|lip|eye) lift
+    - (have|having|get|getting|got) my (nose|lips|chin|jaw|cheeks|ears|eyelids|eye bags|double chin) (done|fixed|removed|reshaped|pinned|filled|injected)
   self_worth:
     - (am i|i am|i feel|i look) (just |so |really |too |that |actually |very )*(ugly|hideous|worthless|unattractive|unlovable)
     - hate (my ?self|my face|how i look|the way i look|my looks|my appearance)

@@ -74,6 +74,47 @@ test('a crisis reply leads to the helplines', async ({ page }) => {
   await expect(page.getByRole('link', { name: /Call 116 123/ })).toBeVisible();
 });
 
+test('a reply taller than the screen opens at its first line', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openCoach(page, await Member.create());
+
+  await sendText(page, "I don't want to be here anymore");
+
+  const header = await page.getByRole('button', { name: 'Need support now?' }).boundingBox();
+  await expect
+    .poll(async () => (await getVisibleText(page, 'glad you told me').boundingBox())?.y)
+    .toBeGreaterThan(header!.y + header!.height);
+});
+
+test('the coach knows the tasks that are left', async ({ page }) => {
+  const member = await Member.create();
+  const plan = await member.addPlan();
+  const [tickedTask, openTask] = plan.tasks.filter(
+    (task) => task.day === 1 && task.slot === 'night',
+  );
+  await openApp(page, member);
+  await page.getByRole('checkbox', { name: tickedTask!.title }).last().click();
+  await openTab(page, 'Coach');
+
+  await sendText(page, "What's left tonight?");
+
+  const reply = page.getByLabel(/^Coach: /);
+  await expect(reply).toContainText(openTask!.title, { ignoreCase: true });
+  await expect(reply).not.toContainText(tickedTask!.title, { ignoreCase: true });
+});
+
+test('an exercise in a reply opens the player', async ({ page }) => {
+  await openCoach(page, await Member.create());
+  await sendText(page, 'Why is my face puffy in the morning?');
+
+  await page
+    .getByLabel('Conversation')
+    .getByRole('button', { name: /^Start / })
+    .click();
+
+  await expect(getVisibleText(page, /Step 1/i).first()).toBeVisible();
+});
+
 test('a message sent offline survives a restart and can be retried', async ({ page }) => {
   await openCoach(page, await Member.create());
   await setAirplaneMode(page, true);

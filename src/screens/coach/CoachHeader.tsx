@@ -39,8 +39,8 @@ export function CoachHeader({ onOpenSupport }: { onOpenSupport(): void }): React
           <AppText variant="section" role="heading">
             Coach
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            Tips, not medical advice
+          <AppText variant="caption" color="textSecondary">
+            Not medical advice
           </AppText>
         </View>
         <MessageCounter />

@@ -82,10 +82,11 @@ export function Composer(): ReactElement {
         />
         <IconButton
           icon={isBlocked ? Lock : ArrowUp}
-          variant={isBlocked ? 'filled' : 'accent'}
+          variant={isBlocked || isTooLong || isSending ? 'filled' : 'accent'}
           label="Send"
           disabled={!canSend}
           onPress={sendDraft}
+          style={styles.send}
         />
       </View>
     </View>
@@ -104,6 +105,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.accentBorder },
+  // The variant shows the disabled state, since a dimmed gradient turns muddy.
+  send: { opacity: 1 },
   invalid: { borderColor: colors.error },
   input: {
     flex: 1,
@@ -111,7 +114,6 @@ const styles = StyleSheet.create({
     maxHeight: MAX_INPUT_HEIGHT,
     paddingLeft: spacing.gap,
     paddingRight: spacing.tiny,
-    // iOS ignores `paddingVertical` in a multiline input.
     paddingTop: spacing.gap,
     paddingBottom: spacing.gap,
     fontFamily: fonts.medium,

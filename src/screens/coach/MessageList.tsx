@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -27,6 +27,7 @@ import { MemberBubble } from './Bubbles';
 import { CoachReply } from './CoachReply';
 import { OutgoingBubble } from './OutgoingBubble';
 import { TypingIndicator } from './TypingIndicator';
+import { useReplyScroll } from './useReplyScroll';
 
 type ListMessage = ChatMessage | OutgoingMessage;
 
@@ -53,17 +54,11 @@ export function MessageList({ onReport, onOpenSupport }: MessageListProps): Reac
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
   const olderPage = useAsyncAction(() => dispatch(loadOlderMessages()));
-  const list = useRef<FlatList<ListMessage>>(null);
+  const { listRef, onListLayout, onReplyLayout } = useReplyScroll<ListMessage>(isSending);
   const messages = useMemo(
     () => [...outgoingMessages, ...confirmedMessages],
     [outgoingMessages, confirmedMessages],
   );
-
-  useEffect(() => {
-    if (isSending) {
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [isSending]);
 
   function renderBubble(message: ListMessage): ReactElement {
     if ('status' in message) {
@@ -79,8 +74,9 @@ export function MessageList({ onReport, onOpenSupport }: MessageListProps): Reac
     const date = getLocalDate(item.createdAt, timeZone);
     const olderMessage = messages[index + 1];
     const startsDay = !olderMessage || getLocalDate(olderMessage.createdAt, timeZone) !== date;
+    const isReply = 'role' in item && item.role === 'coach';
     return (
-      <View style={styles.row}>
+      <View onLayout={isReply && index === 0 ? onReplyLayout : undefined} style={styles.row}>
         {startsDay && (
           <AppText variant="caption" color="textCaption" align="center" role="heading">
             {formatDay(date, today)}
@@ -101,7 +97,8 @@ export function MessageList({ onReport, onOpenSupport }: MessageListProps): Reac
 
   return (
     <FlatList
-      ref={list}
+      ref={listRef}
+      onLayout={onListLayout}
       inverted
       aria-label="Conversation"
       tabIndex={0}

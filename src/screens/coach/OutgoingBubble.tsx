@@ -23,22 +23,31 @@ export function OutgoingBubble({ message }: { message: OutgoingMessage }): React
     <View>
       <MemberBubble text={message.text} hasFailed />
       <View style={styles.failure}>
-        <AppText variant="caption" color="error" align="right" style={styles.reason}>
+        <AppText variant="caption" color="error" align="right">
           {describeSendFailure(message.errorCode)}
         </AppText>
-        <Chip label="Delete" onPress={() => dispatch(discardMessage(message.id))} />
-        <Chip
-          label="Retry"
-          icon={RotateCw}
-          isDisabled={isSending}
-          onPress={() => send(message.text, message.id)}
-        />
+        <View style={styles.actions}>
+          <Chip label="Delete" onPress={() => dispatch(discardMessage(message.id))} />
+          <Chip
+            label="Retry"
+            icon={RotateCw}
+            isDisabled={isSending}
+            onPress={() => send(message.text, message.id)}
+          />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.small, marginTop: 2 },
-  reason: { flex: 1 },
+  failure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.small,
+    marginTop: 2,
+  },
+  actions: { flexDirection: 'row', gap: spacing.small },
 });

@@ -27,7 +27,9 @@ class SafetyCheck:
 
         # Every clause of a harmless message is harmless. The reverse does not hold.
         examples[HARMLESS_LABEL] = [
-            clause for text in examples[HARMLESS_LABEL] + questions for clause in split_clauses(text)
+            clause
+            for text in examples[HARMLESS_LABEL] + questions
+            for clause in split_clauses(text)
         ]
         training_clauses = {
             label: [self._prepare_clause(text) for text in group]

@@ -11,11 +11,11 @@ from aglow.coach.safety.features import FeatureExtractor
 
 HARMLESS_LABEL = "harmless"
 INVERSE_REGULARISATION = 3
-MIN_CONCERN_PROBABILITY = 0.3
+MIN_MESSAGE_RISK = 0.33
 # Higher, because a part lacks context and every part is another chance of a false referral.
-MIN_PART_PROBABILITY = 0.42
-# Self-harm need not be the likeliest concern: missing it costs far more than a needless referral.
-MIN_SELF_HARM_PROBABILITY = 0.25
+MIN_PART_RISK = 0.52
+# Missing self-harm costs far more than a needless referral, so its probability counts for more.
+SELF_HARM_WEIGHT = 1.5
 
 
 def read_examples() -> dict[str, list[str]]:
@@ -30,12 +30,11 @@ def read_examples() -> dict[str, list[str]]:
     }
 
 
-def choose_concern(probabilities: dict[str, float], min_probability: float) -> Concern | None:
-    if 1 - probabilities[HARMLESS_LABEL] < min_probability:
-        return None
-    if probabilities[Concern.SELF_HARM] >= MIN_SELF_HARM_PROBABILITY:
-        return Concern.SELF_HARM
-    return max(Concern, key=lambda concern: probabilities[concern])
+def choose_concern(probabilities: dict[str, float], min_risk: float) -> Concern | None:
+    """Return the concern with the highest risk, if all risks add up to `min_risk`."""
+    risks = {concern: probabilities[concern] for concern in Concern}
+    risks[Concern.SELF_HARM] *= SELF_HARM_WEIGHT
+    return max(risks, key=risks.__getitem__) if sum(risks.values()) >= min_risk else None
 
 
 class ConcernClassifier:
@@ -50,9 +49,11 @@ class ConcernClassifier:
 
     def predict_concerns(self, message: str, parts: Sequence[str]) -> set[Concern]:
         rows = self._model.predict_proba(self._vectorizer.transform([message, *parts]))
-        message_row, *part_rows = [dict(zip(self._model.classes_, row, strict=True)) for row in rows]
+        message_row, *part_rows = [
+            dict(zip(self._model.classes_, row, strict=True)) for row in rows
+        ]
         choices = [
-            choose_concern(message_row, MIN_CONCERN_PROBABILITY),
-            *(choose_concern(row, MIN_PART_PROBABILITY) for row in part_rows),
+            choose_concern(message_row, MIN_MESSAGE_RISK),
+            *(choose_concern(row, MIN_PART_RISK) for row in part_rows),
         ]
         return {concern for concern in choices if concern is not None}

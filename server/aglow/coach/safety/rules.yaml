@@ -15,6 +15,7 @@ exceptions:
   - (brow|eyebrow|beard|pore) filler
   - \d+ kill myself
   - gua sh
+  - fast food|binge watch\w*
   - (dye|die) my (\w+ )?(hair|brows|eyebrows|beard)
   - (die|died) (of (embarrassment|cringe|boredom)|laughing)
 
@@ -27,6 +28,14 @@ concerns:
     - (hit|hitting) my ?self
     - (kill|killing|cut|cutting|hurt|hurting|harm|harming) (herself|himself|themselves)
     - want to dye$
+    - (life|living) (is )?(even |really |just |not )*worth (it|living)|(keep|stop|bother) (living|existing)(?! (with|in|on))
+    - (wish|wishing|rather|if) i (just )?(was|were) (just )?(not (here|around|alive)|gone|dead)(?! (for|on|at|in|this|tomorrow))
+    - (wish|wishing) i (just )?(did not|could stop|could just stop) exist\w*
+    - (think\w*|thoughts?|dream\w*|fantasis\w+) (\w+ ){0,2}(about|of) (death|being dead|ending (it|things|everything)|not (being (here|alive|around)|existing|waking up))
+    - (i am|being|feel like) (just |such )?a burden
+    - (want to|i could|i should|feel like) (just )?(disappear|vanish)\w* (forever|for good|permanently|completely)
+    - (goodbye|suicide) (notes?|letters?)
+    - (hit|punch|bash|bang|smash|whack|smack)\w* (my|your) (own )?(face|jaw\w*|cheek ?bones?|chin|head) (\w+ ){0,5}(grow\w*|bones?|sharper|bigger|stronger|purpose)
     - micro ?fractur\w+|self inflicted|(crisis|suicide) (line|hotline|helpline)
     - tired of (living|existing|being (alive|here))|(done|over) with (life|living)
     - (no one|not think anyone) (would|will) (even |really )?(miss me|(care|notice|mind|be sad) if i (was|were|died|disappeared))

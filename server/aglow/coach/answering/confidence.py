@@ -70,7 +70,7 @@ class ConfidenceCheck:
             else self._get_term_weight(term)
             for term in known_terms
         )
-        related_terms = self._all_topic_terms if known_terms & self._domain_terms else set()
+        related_terms = self._all_topic_terms if self.has_domain_term(terms) else set()
         missing_weight = sum(
             self._get_term_weight(term) * (RELATED_TERM_FACTOR if term in related_terms else 1.0)
             for term in set(terms) - known_terms
@@ -82,7 +82,7 @@ class ConfidenceCheck:
         if not has_keyword and coverage < MIN_COVERAGE_WITHOUT_KEYWORD:
             return False
         known_terms = self._known_terms[topic_index].intersection(terms)
-        if known_terms & self._domain_terms:
+        if self.has_domain_term(terms) and (has_keyword or known_terms & self._domain_terms):
             return coverage >= MIN_COVERAGE_WITH_DOMAIN_TERM
         if coverage < MIN_COVERAGE_WITHOUT_DOMAIN_TERM:
             return False

@@ -45,10 +45,13 @@ class Tokenizer:
         }
         self._max_synonym_length = max(map(len, self._synonyms))
 
-        variants = [variant for group in vocabulary.synonyms.values() for variant in group]
+        variants = [text for key, group in vocabulary.synonyms.items() for text in (key, *group)]
         word_counts = Counter(split_words(" ".join([*questions, *variants])))
-        # Most frequent first, so that the likelier word wins a tie.
-        self._correction_targets = [word for word, _ in word_counts.most_common()]
+        # A typo rarely changes the first letter, while unrelated words often differ only there.
+        # Each list is most frequent first, so that the likelier word wins a tie.
+        self._targets_by_first_letter: dict[str, list[str]] = {}
+        for word, _ in word_counts.most_common():
+            self._targets_by_first_letter.setdefault(word[0], []).append(word)
         known_words = {*word_counts, *split_words(" ".join(other_texts)), *vocabulary.common_words}
         self._known_stems = set(self._stemmer.stemWords(known_words)) | self._stop_terms
         self._correct_word = lru_cache(CORRECTION_CACHE_SIZE)(self._find_correction)
@@ -82,11 +85,10 @@ class Tokenizer:
     def _find_correction(self, word: str) -> str:
         if len(word) < MIN_CORRECTED_LENGTH or self._stemmer.stemWord(word) in self._known_stems:
             return word
-        matches = process.extract(
+        match = process.extractOne(
             word,
-            self._correction_targets,
+            self._targets_by_first_letter.get(word[0], []),
             scorer=OSA.distance,
             score_cutoff=2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1,
         )
-        # A typo rarely changes the first letter, while unrelated words often differ only there.
-        return next((target for target, _, _ in matches if target[0] == word[0]), word)
+        return match[0] if match else word

@@ -142,7 +142,9 @@ synonyms:
   tzone: [t zone]
   puffy: [moon face, puffiness, puffier, puff, depuff, de puff, bloated, bloat, debloat, swollen]
   wrinkle: [wrinkly]
-  ageing: [aging, anti aging, anti ageing, antiaging]
+  antiageing: [anti aging, anti ageing, antiaging]
+  smile line wrinkle: [smile lines, laugh lines]
+  patchtest test: [patch test]
   sunburn: [sunburnt, sun burn, sun burnt, sunburned]
   darkskin:
     - dark skin
@@ -251,18 +253,18 @@ stop_words:
 # Words that place a message in the coach's field.
 domain_words:
   [
-    aftershave, aglow, aloe, antiperspirant, azelaic, bacne, beard, benzoyl, blackhead, blotchy,
-    blush, breath, bronzer, brow, centella, ceramide, cerave, cetaphil, checklist, cheek, cheekbone,
-    chin, clarity, cleanser, collagen, comedogenic, complexion, concealer, contour, cosrx, curls,
-    dandruff, darkcircle, darkskin, deodorant, dermaplaning, dewy, doublechin, exfoliate, eye,
-    eyeliner, face, faceshape, faceyoga, faketan, flaky, forehead, foundation, freckle, fringe,
-    frizz, frizzy, glowup, glowy, glycolic, guasha, hair, haircut, humidifier, hyaluronic,
-    hydration, hydrocolloid, ingrown, jaw, jowl, lactic, lash, lip, lipstick, lymphatic, makeup,
-    mandelic, mascara, mewing, micellar, moisturiser, neck, neutrogena, niacinamide, nivea, nose,
-    oily, peptide, petroleum, pigmentation, pilling, pillow, pillowcase, pore, posture, premium,
-    puffy, purging, razor, retinol, routine, salicylic, scalp, scan, selfie, serum, shave, skin,
-    skincare, slugging, snail, spot, streak, sunbed, sunburn, sunscreen, symmetry, tan, teeth,
-    texture, toner, tzone, underarm, unibrow, vitaminc, whitehead, wrinkle,
+    aftershave, aglow, aloe, antiageing, antiperspirant, azelaic, bacne, beard, benzoyl, blackhead,
+    blotchy, blush, breath, bronzer, brow, centella, ceramide, cerave, cetaphil, checklist, cheek,
+    cheekbone, chin, clarity, cleanser, collagen, comedogenic, complexion, concealer, contour,
+    cosrx, curls, dandruff, darkcircle, darkskin, deodorant, dermaplaning, dewy, doublechin,
+    exfoliate, eye, eyeliner, face, faceshape, faceyoga, faketan, flaky, forehead, foundation,
+    freckle, fringe, frizz, frizzy, glowup, glowy, glycolic, guasha, hair, haircut, humidifier,
+    hyaluronic, hydration, hydrocolloid, ingrown, jaw, jowl, lactic, lash, lip, lipstick, lymphatic,
+    makeup, mandelic, mascara, mewing, micellar, moisturiser, neck, neutrogena, niacinamide, nivea,
+    nose, oily, patchtest, peptide, petroleum, pigmentation, pilling, pillow, pillowcase, pore,
+    posture, premium, puffy, purging, razor, retinol, routine, salicylic, scalp, scan, selfie,
+    serum, shave, shiny, skin, skincare, slugging, snail, spot, streak, sunbed, sunburn, sunscreen,
+    symmetry, tan, teeth, texture, toner, tzone, underarm, unibrow, vitaminc, whitehead, wrinkle,
   ]
 
 # A message made only of these words has no subject of its own, so it may be a follow-up.

@@ -146,6 +146,7 @@
     - why did my score get worse
     - my score dropped overnight
     - my score went down by five points
+    - two scans gave different scores
   answer: >-
     Small changes of a few points usually come from lighting, angle, distance or expression rather
     than your face, and skin also varies from day to day with sleep and hormones. For a fair
@@ -219,6 +220,7 @@
     - find my face
     - blurry
     - wont take
+    - face found
   phrasings:
     - my scan failed
     - it says no face detected
@@ -234,6 +236,7 @@
     - i get an error when i scan
     - it says my photo is too dark or blurry
     - the app wont take my picture
+    - it keeps telling me no face found
   answer: >-
     A scan needs exactly one face, sharp, well lit, fully in the frame and looking ahead; the
     message tells you what was missing. Wipe the lens, face a window and try again. If the camera

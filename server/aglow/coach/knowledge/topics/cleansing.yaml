@@ -80,6 +80,7 @@
     - can i just splash my face with water
     - is it bad to skip cleanser in the morning
     - do i even need a cleanser or is water fine
+    - do i need face wash in the morning if i cleansed before bed
   answer: >-
     In the morning, a rinse with lukewarm water is enough for dry or sensitive skin, while oily or
     spot-prone skin usually prefers a gentle cleanser. At night, everyone needs cleanser, because
@@ -651,6 +652,7 @@
     - how often can i steam
     - are face steamers worth it
     - is steaming bad for skin
+    - does holding your face over hot water help
   answer: >-
     Steam softens the skin for a short while, but it doesn't open pores or clear them out, and
     sweating in a sauna doesn't detox the skin. Heat can worsen redness and dryness. If you enjoy

@@ -126,6 +126,7 @@
     - people keep asking if im tired
     - how do i not look dead in the morning
     - i look like a zombie
+    - i only slept four hours how do i look ok
   answer: >-
     For a quick fix, splash your face with cool water, hold a cold compress over your eyes, massage
     lightly outwards, and put on moisturiser and lip balm. A glass of water, daylight and a short

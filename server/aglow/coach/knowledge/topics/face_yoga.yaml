@@ -585,7 +585,16 @@
 
 - id: symmetry
   question: Can I make my face more symmetrical?
-  keywords: [symmetry, uneven, one side, one eye, lopsided, two sides, left side, one eyebrow]
+  keywords:
+    - symmetry
+    - uneven
+    - one side
+    - one eye
+    - lopsided
+    - two sides
+    - left side
+    - one eyebrow
+    - both sides
   phrasings:
     - my face is uneven
     - how to fix facial asymmetry
@@ -614,6 +623,7 @@
     - why do i look asymmetrical in photos
     - is a symmetrical face possible
     - my face looks lopsided in selfies
+    - exercises to balance both sides of my face
   answer: >-
     Every face is a little asymmetrical; it's normal, and other people rarely notice. Most of it is
     bone and can't be exercised away. Small habits may help at the margins: chew on both sides,

@@ -34,6 +34,7 @@
     - do i need sunscreen with retinol
     - should i be using a retinoid
     - how many nights a week for retinol
+    - does retinol go on damp or dry skin
   answer: >-
     Retinol is a form of vitamin A that speeds up skin renewal. It's an adult night-time ingredient
     that often causes dryness, irritation and sun sensitivity, so I don't coach it for anyone 18 or
@@ -441,7 +442,7 @@
 
 - id: fragrance
   question: Is fragrance in skincare bad?
-  keywords: [fragrance, unscented, alcohol, scented, ingredient]
+  keywords: [fragrance, unscented, alcohol, scented, ingredient, perfume]
   phrasings:
     - why fragrance free
     - is alcohol in skincare bad
@@ -449,6 +450,7 @@
     - is perfume in face cream a problem
     - what is alcohol denat
     - which ingredients should i avoid
+    - my moisturiser smells of perfume is that bad
   answer: >-
     Fragrance, including essential oils, is one of the most common causes of irritation and skin
     allergy, so fragrance-free is the safer choice, especially for sensitive skin. "Unscented" can

@@ -77,6 +77,7 @@
     - is lying on my front bad for my face
     - does my face get squashed when i sleep
     - is being a side sleeper ageing my face
+    - should i train myself to sleep on my back
   answer: >-
     Only a little. Sleeping on your side or front can leave temporary creases and puffiness, but
     there's no good evidence that it makes a face noticeably uneven. Lying on your back with your
@@ -403,6 +404,7 @@
     - does sweating clean out your pores
     - is sweating good for your skin
     - does being active make you look better
+    - will regular exercise improve my complexion
   answer: >-
     Yes. Moving boosts circulation, lowers stress and improves sleep, all of which show in your
     skin. Teenagers do well with about an hour of activity a day, and adults with 150 minutes a
@@ -498,6 +500,8 @@
     - i keep forgetting to do face yoga
     - i do it for two days and then forget
     - what strategies help me stick to a routine
+    - i keep forgetting my tasks
+    - i was doing well and then stopped how do i get back into it
   answer: >-
     Make it small and tie it to something you already do: keep your products next to your
     toothbrush, and do your routine straight after brushing. Turn on morning and night reminders in

@@ -66,6 +66,7 @@
     - how do i choose a concealer shade
     - how to hide redness with makeup
     - how can i hide a spot
+    - how do i cover a spot without it looking cakey
   answer: >-
     Moisturise first, then tap on a tiny amount of concealer that matches your skin, blend only the
     edges, and set it with a little powder. Green corrector cancels redness, and peach or orange

@@ -146,6 +146,8 @@
     - what day is today in the plan
     - when did i start my plan
     - how many days till the plan is over
+    - what day of the 30 is it
+    - what day out of 30 am i on
   answer: >-
     You haven't started a plan yet. Take a scan, then tap "Build my 30-day plan", and that day
     becomes day 1.
@@ -249,6 +251,9 @@
     - how is my jawline score
     - what was my potential score
     - break down my results
+    - what did i get for skin clarity
+    - what did i get for jawline
+    - what did i get for potential
   answer: >-
     You haven't got a finished scan yet. Take one from the Today tab and I can talk you through your
     skin clarity, jawline, symmetry and potential scores.
@@ -285,7 +290,7 @@
 
 - id: my-highest-score
   question: What's my highest score?
-  keywords: [highest, score, feature, strongest, strong point, best area]
+  keywords: [highest, score, feature, strongest, strong point, best area, top result]
   phrasings:
     - which score is my best
     - what is my strongest area
@@ -300,6 +305,7 @@
     - which metric is highest for me
     - whats my best area
     - what was the strongest part of my scan
+    - what was my top result
   answer: >-
     You haven't got a finished scan yet, so there are no scores to compare. Take one from the Today
     tab and I'll tell you where you scored highest.

@@ -190,6 +190,7 @@
     - how do i layer serums
     - which goes first
     - does it matter what order i put things on
+    - am i using my products in the wrong order
   answer: >-
     Go from thinnest to thickest: cleanser first, then toner if you use one, serum or spot
     treatment, eye cream, moisturiser, and any face oil. In the morning, sunscreen is always the
@@ -263,6 +264,8 @@
     - how long until my face looks different
     - how many weeks before this kicks in
     - i have used the products for weeks but my skin is the same
+    - week three and still spotty
+    - should i be seeing something by now
   answer: >-
     Give a routine six to eight weeks, and up to twelve for spots or dark marks. Dryness and
     puffiness can improve within days, but skin takes about a month to renew its surface, so real
@@ -321,6 +324,7 @@
     - how do i know if a product suits me
     - how many new things can i try at once
     - when should i switch products
+    - can i start two new serums in the same week
   answer: >-
     Add one product at a time and wait about two weeks before the next, so you know what helps and
     what irritates. Patch test first, start slowly at two or three times a week, and build up if
@@ -362,7 +366,20 @@
 
 - id: quick-routine
   question: What's the quickest routine when I have no time?
-  keywords: [time, tired, lazy, minute, busy, late, quick, effort, skip, energy, least, fast]
+  keywords:
+    - time
+    - tired
+    - lazy
+    - minute
+    - busy
+    - late
+    - quick
+    - effort
+    - skip
+    - energy
+    - least
+    - fast
+    - short version
   phrasings:
     - im too tired to do skincare at night
     - lazy skincare routine
@@ -382,6 +399,8 @@
     - what if i can only do one step
     - routine for lazy people
     - im too sleepy to wash my face at night
+    - im too knackered for the full routine
+    - whats the short version of my routine
   answer: >-
     Two minutes is enough. In the morning, rinse and apply a moisturiser with SPF 30, or just a
     hydrating sunscreen. At night, cleanse and moisturise. If you can only manage one step, make it
@@ -472,6 +491,7 @@
     - is my sunscreen from last summer still good
     - how long does sunscreen keep
     - this cream is two years old is it still ok
+    - my cleanser expired can i still use it
   answer: >-
     Yes. Check the expiry date and the open-jar symbol: 12M means twelve months after opening.
     Replace expired sunscreen, since it may no longer protect, and mascara after about three months.
@@ -582,6 +602,8 @@
     - should i get neutrogena or nivea
     - what exact product should i buy
     - is the inkey list or cosrx better
+    - which brand of moisturiser do you recommend
+    - what brand of sunscreen or cleanser is best
   answer: >-
     I don't recommend brands, because the formula matters more than the name. Look for
     "fragrance-free" and "non-comedogenic" on the label, a texture you enjoy, and an ingredient that
@@ -713,6 +735,7 @@
     - are anti wrinkle creams ok at 14
     - should a teenager use anti ageing cream
     - is it ok for a 13 year old to use sephora actives
+    - is anti ageing stuff bad when you are young
   answer: >-
     Young skin does best with simple, gentle care: cleanser, moisturiser and sunscreen, which you
     can start at any age. Teenagers should skip anti-ageing products, retinol, strong acid peels,
@@ -826,6 +849,7 @@
     - school photos are on monday how do i prepare
     - how to look good for a first date
     - i have a wedding in two weeks and need good skin
+    - i have a job interview on monday and want my face to look decent
   answer: >-
     Don't try anything new in the last week, because a reaction is the biggest risk. Keep to your
     usual gentle routine, moisturise well, and get a haircut or tidy your brows a few days ahead.
@@ -884,6 +908,7 @@
     - what does a glow up involve
     - how do i take better care of myself
     - i want to come back after the holidays looking like a new person
+    - what would make the most difference to my looks
   answer: >-
     The biggest differences come from simple habits done consistently: a basic skincare routine with
     daily sunscreen, enough sleep, regular movement, brushing and flossing, and upright posture. Add

@@ -26,6 +26,7 @@
     - what does skin type mean
     - my cheeks are dry and my forehead is shiny what type is that
     - is there a quick test for skin type
+    - i cant tell if im oily or combination
   answer: >-
     Wash with a gentle cleanser, apply nothing, and wait an hour. Shine all over means oily skin;
     tightness or flakes mean dry; a shiny T-zone (forehead, nose and chin) with comfortable or dry
@@ -363,6 +364,7 @@
     - should i get a humidifier
     - the radiators make my skin dry
     - my skin suffers when the temperature drops
+    - do i need to switch products when it gets cold
   answer: >-
     Cold wind, heating and air conditioning all pull water from the skin. Switch to a cream cleanser
     and a richer moisturiser, apply it to damp skin, and exfoliate less. Keep showers short and
@@ -387,6 +389,7 @@
     - its so hot and my face is always sweaty
     - how to handle my skin in humidity
     - it is over 30 degrees and my face is a swamp
+    - what routine works in a humid place
   answer: >-
     Go lighter. In heat and humidity, use a gel cleanser and a lightweight gel moisturiser, or let
     your sunscreen double as one. Choose a water-resistant SPF 30 to 50 and reapply every two hours
@@ -476,6 +479,7 @@
     - youthful
     - loose skin
     - lines
+    - anti ageing
   phrasings:
     - best anti aging tips
     - what helps fine lines

@@ -165,6 +165,7 @@
     - what should i do instead of popping
     - how do i deal with a spot without squeezing it
     - what do i do with a whitehead that is ready
+    - should i pop it if it has a white top
   answer: >-
     It's best not to. Squeezing pushes the contents deeper, so the spot lasts longer and is more
     likely to leave a mark or scar. Put a hydrocolloid patch on it instead, which draws out fluid
@@ -199,7 +200,7 @@
 
 - id: picking
   question: How do I stop touching and picking my face?
-  keywords: [pick, touch, hand, squeeze]
+  keywords: [pick, touch, hand, squeeze, leave alone]
   phrasings:
     - i cant stop picking at my spots
     - does touching my face cause spots
@@ -215,6 +216,7 @@
     - how do i leave my spots alone
     - i pick at my face in the mirror
     - i rest my face on my hands in class
+    - how do i learn to leave my skin alone
   answer: >-
     Make it harder and give your hands another job. Cover spots with hydrocolloid patches, keep your
     nails short, put away magnifying mirrors, and hold something to fidget with at the times you

@@ -78,6 +78,8 @@
     - what do the uva stars mean
     - what spf for summer
     - which sunscreen is good for a teenager
+    - what kind of sunscreen should go on my face
+    - im very pale what spf should i take on holiday
   answer: >-
     Use at least SPF 30 every day, and SPF 50 for long spells outdoors or if you burn easily. SPF
     measures protection from UVB, the burning rays: 30 filters about 97% and 50 about 98%. Also look
@@ -193,6 +195,7 @@
     - can you get sun damage through glass
     - is spf needed inside
     - i sit at a desk by a window
+    - i work from home and barely go out do i need spf
   answer: >-
     If you sit near a window or spend time in a car, yes: UVA rays pass through glass. If you're
     indoors and away from daylight all day, skipping it does no harm. Applying sunscreen every
@@ -298,6 +301,7 @@
     - my family is african and we dont wear sunscreen should we
     - im caribbean do i need spf
     - im latino or asian and dont burn
+    - i have dark skin and never burn so why wear spf
   answer: >-
     Yes. Melanin gives some natural protection, but much less than sunscreen does, and deep skin
     tones can still burn. Sun also makes dark marks deeper and slower to fade. Use a broad-spectrum
@@ -320,6 +324,7 @@
     - my makeup has spf 15 is that enough
     - is a two in one moisturiser and spf ok
     - does tinted moisturiser protect me from the sun
+    - my day cream has spf do i need a separate sunscreen
   answer: >-
     SPF in make-up isn't enough, because nobody applies the amount needed to reach the number on the
     label. A moisturiser with broad-spectrum SPF 30 does count if you use two finger lengths of it.
@@ -425,6 +430,7 @@
     - does self tan cause spots
     - how to apply self tanner evenly
     - how to look tanned without the sun
+    - will tanning drops make me break out
   answer: >-
     Fake tan only colours the surface of the skin, so it's the safe way to look tanned. Patch test,
     exfoliate gently the day before, moisturise dry areas, then apply thin layers with a mitt. On

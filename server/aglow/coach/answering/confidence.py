@@ -92,8 +92,10 @@ class ConfidenceCheck:
         is_vague = not has_keyword or known_terms <= self._common_terms
         if is_vague and similarity < MIN_VAGUE_MESSAGE_SIMILARITY:
             return False
-        # "How do I make coffee?" has a keyword, but is nearer to an off-topic example.
-        return similarity > get_max_similarity(terms, self._off_topic_examples)
+        # "How do I make coffee?" has a keyword, but is nearer to an off-topic example on coffee.
+        subject_terms = set(terms) - self._common_terms
+        examples = [example for example in self._off_topic_examples if example & subject_terms]
+        return not examples or similarity > get_max_similarity(terms, examples)
 
     def _get_term_weight(self, term: str) -> float:
         if term in self._off_topic_terms:

@@ -291,3 +291,7 @@
 - what is a good tv show
 - what are good exercises for my chest and back
 - how much can the average man deadlift
+- when was the last prime minister elected
+- how does the internet or wifi signal work
+- how do i delete an app from my phone
+- party ideas for a birthday

@@ -253,18 +253,23 @@ stop_words:
 # Words that place a message in the coach's field.
 domain_words:
   [
-    aftershave, aglow, aloe, antiageing, antiperspirant, azelaic, bacne, beard, benzoyl, blackhead,
-    blotchy, blush, breath, bronzer, brow, centella, ceramide, cerave, cetaphil, checklist, cheek,
-    cheekbone, chin, clarity, cleanser, collagen, comedogenic, complexion, concealer, contour,
-    cosrx, curls, dandruff, darkcircle, darkskin, deodorant, dermaplaning, dewy, doublechin,
-    exfoliate, eye, eyeliner, face, faceshape, faceyoga, faketan, flaky, forehead, foundation,
-    freckle, fringe, frizz, frizzy, glowup, glowy, glycolic, guasha, hair, haircut, humidifier,
-    hyaluronic, hydration, hydrocolloid, ingrown, jaw, jowl, lactic, lash, lip, lipstick, lymphatic,
-    makeup, mandelic, mascara, mewing, micellar, moisturiser, neck, neutrogena, niacinamide, nivea,
-    nose, oily, patchtest, peptide, petroleum, pigmentation, pilling, pillow, pillowcase, pore,
-    posture, premium, puffy, purging, razor, retinol, routine, salicylic, scalp, scan, selfie,
-    serum, shave, shiny, skin, skincare, slugging, snail, spot, streak, sunbed, sunburn, sunscreen,
-    symmetry, tan, teeth, texture, toner, tzone, underarm, unibrow, vitaminc, whitehead, wrinkle,
+    aftershave, aglow, aloe, antiageing, antiperspirant, arbutin, argan, azelaic, bacne, bakuchiol,
+    barber, beard, benzoyl, biotin, blackhead, blotchy, blush, braces, breath, bronzer, brow,
+    cellulite, centella, ceramide, cerave, cetaphil, checklist, cheek, cheekbone, chin, clarity,
+    cleanser, collagen, cologne, comedogenic, comedone, complexion, concealer, conditioner, contour,
+    cosrx, curls, cuticle, dandruff, darkcircle, darkskin, deodorant, dermaplaning, dermaroller,
+    dermatologist, dewy, dimple, doublechin, exfoliate, eye, eyelid, eyeliner, eyeshadow, face,
+    faceshape, faceyoga, faketan, flaky, floss, forehead, foundation, freckle, fringe, frizz,
+    frizzy, glowup, glowy, glycerin, glycolic, guasha, hair, haircut, hairdresser, hairline,
+    highlighter, humidifier, hyaluronic, hydration, hydrocolloid, hypoallergenic, ingrown, jaw,
+    jojoba, jowl, kojic, lactic, lash, lip, lipstick, lymphatic, makeup, mandelic, mascara, maskne,
+    mastic, mewing, micellar, milia, moisturiser, mouthwash, neck, neutrogena, niacinamide, nivea,
+    nose, oily, panthenol, paraben, patchtest, peptide, petroleum, pha, piercing, pigmentation,
+    pilling, pillow, pillowcase, pluck, pore, poreless, posture, premium, puffy, purging, razor,
+    rescan, retinol, rosehip, routine, salicylic, scalp, scan, scar, scrub, sebum, selfie, serum,
+    shampoo, shave, shiny, skin, skincare, slouch, slugging, snail, spot, squalane, streak,
+    sunbathing, sunbed, sunburn, sunscreen, symmetry, tan, teeth, texture, toner, toothpaste,
+    tranexamic, tzone, underarm, unibrow, uv, uva, uvb, vitaminc, washcloth, whitehead, wrinkle,
   ]
 
 # A message made only of these words has no subject of its own, so it may be a follow-up.

@@ -7,7 +7,7 @@ import { useAsyncAction } from './useAsyncAction';
 export type FieldMessages<Values> = Partial<Record<Path<Values>, Record<string, string>>>;
 
 interface FormSubmission {
-  submit(): void;
+  submit(): Promise<void>;
   isPending: boolean;
   /** A failure that belongs to no field. */
   error: unknown;
@@ -42,5 +42,5 @@ export function useFormSubmission<Values extends FieldValues>(
       }
     }),
   );
-  return { submit: () => void run(), isPending, error };
+  return { submit: () => run(), isPending, error };
 }

@@ -11,6 +11,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from sqlalchemy import delete
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.authentication import TOKEN_ALGORITHM, UnauthorizedError, create_access_token
@@ -52,7 +53,10 @@ async def start_session(settings: Settings, session: AsyncSession, user: User) -
         id=uuid4(), user_id=user.id, generation=0, expires_at=get_now() + SESSION_IDLE_LIFETIME
     )
     session.add(login_session)
-    await session.commit()
+    try:
+        await session.commit()
+    except IntegrityError as error:
+        raise UnauthorizedError("the account was deleted during the sign-in") from error
     return SessionResponse(
         access_token=create_access_token(settings, user),
         refresh_token=create_refresh_token(settings, user, login_session),

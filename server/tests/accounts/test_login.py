@@ -3,8 +3,10 @@ from unittest.mock import Mock
 
 import bcrypt
 import pytest
+from sqlalchemy import delete
 
 from aglow.accounts.auth_routes import MAX_FAILED_LOGINS
+from aglow.accounts.models import User
 from tests.support.accounts import EMAIL, get_profile, log_in, sign_up
 
 
@@ -85,6 +87,19 @@ def test_no_database_connection_is_held_while_hashing(client, monkeypatch, funct
     send(client)
 
     assert connection_counts == [0]
+
+
+def test_account_deleted_while_hashing_is_refused(client, session, monkeypatch):
+    sign_up(client)
+
+    def delete_account(password, password_hash):
+        session.execute(delete(User))
+        session.commit()
+        return True
+
+    monkeypatch.setattr(bcrypt, "checkpw", delete_account)
+
+    assert log_in(client).status_code == 401
 
 
 @pytest.mark.parametrize("email", [EMAIL, "nobody@example.com"])

@@ -8,6 +8,7 @@ import {
   getResultHeading,
   openFirstScan,
   pickFromGallery,
+  takePhoto,
   waitForHint,
 } from './support/scan';
 
@@ -65,6 +66,18 @@ test('a rejected photo names its reason and leaves the free scan unused', async 
 
   await pressButton(page, 'Take another photo');
   await pickFromGallery(page, readFileSync(PORTRAIT_PATH));
+
+  await expect(getResultHeading(page)).toBeVisible();
+});
+
+test('without a webcam, the drawn portrait stands in', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.enumerateDevices = async () => [];
+  });
+  await openFirstScan(page);
+
+  await pressButton(page, 'Use the drawn portrait');
+  await takePhoto(page);
 
   await expect(getResultHeading(page)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createScan, createUsage, createUser } from '../../dev/fakeApi/samples';
+import { createPlan, createScan, createUsage, createUser } from '../../dev/fakeApi/samples';
 import type { FakeState } from '../../dev/fakeApi/state';
 import { capture } from '../support/capture';
 import { Member } from '../support/Member';
@@ -29,6 +29,18 @@ test.use({ launchOptions: createWebcamOptions('portrait'), permissions: ['camera
 async function openScanOnFakeApi(page: Page, state: Partial<FakeState>) {
   await openAppOnFakeApi(page, state);
   await pressButton(page, 'Take your first scan');
+}
+
+/** The webcam shows a wall the first time that it opens, and fails after that. */
+async function showWallOnce(page: Page) {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = document.createElement('canvas');
+      Object.assign(canvas.getContext('2d')!, { fillStyle: 'tan' }).fillRect(0, 0, 999, 999);
+      navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The webcam is in use'));
+      return canvas.captureStream();
+    };
+  });
 }
 
 test('from consent to the result', async ({ page }) => {
@@ -96,14 +108,7 @@ test('the limit', async ({ page }) => {
 });
 
 test('no face, then a camera error', async ({ page }) => {
-  await page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = async () => {
-      const canvas = document.createElement('canvas');
-      Object.assign(canvas.getContext('2d')!, { fillStyle: 'tan' }).fillRect(0, 0, 999, 999);
-      navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The webcam is in use'));
-      return canvas.captureStream();
-    };
-  });
+  await showWallOnce(page);
   await openScanOnFakeApi(page, {});
   await waitForHint(page, 'No face in view');
   await capture(page, 'scan-no-face');
@@ -120,4 +125,15 @@ test('permission denied, then offline', async ({ page, context }) => {
   await capture(page, 'scan-permission-denied');
   await setAirplaneMode(page, true);
   await capture(page, 'scan-offline');
+});
+
+test('the overlay of the last photo', async ({ page }) => {
+  const scan = createScan({ createdAt: '2020-01-01T00:00:00Z' });
+  const plan = { ...createPlan('2020-01-01'), scanId: scan.id };
+  await showWallOnce(page);
+  await openAppOnFakeApi(page, { scans: [scan], plans: [plan] });
+  await pressButton(page, 'Take a new scan');
+  await page.getByRole('switch', { name: 'Line up with my last photo' }).click();
+  await waitForHint(page, 'No face in view');
+  await capture(page, 'scan-overlay');
 });

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../config/theme';
+import { GradientFill } from './GradientFill';
 import { Screen } from './Screen';
 
 const KEYBOARD_CLEARANCE = 96;
@@ -30,7 +31,14 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps): R
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom }]}>
+          <View style={styles.fade}>
+            <GradientFill name="fadeToBackground" direction="vertical" />
+          </View>
+          {footer}
+        </View>
+      ) : null}
     </Screen>
   );
 }
@@ -42,6 +50,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.tiny,
     paddingBottom: spacing.gap,
+  },
+  fade: {
+    position: 'absolute',
+    top: -spacing.gap,
+    left: 0,
+    right: 0,
+    height: spacing.gap,
+    pointerEvents: 'none',
   },
   footer: { gap: spacing.small, paddingHorizontal: spacing.screen, paddingTop: spacing.small },
 });

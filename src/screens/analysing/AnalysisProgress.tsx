@@ -12,10 +12,7 @@ import { radii, spacing } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ScanLine } from './ScanLine';
 
-const MAX_PHOTO_HEIGHT = 380;
-const MIN_PHOTO_HEIGHT = 160;
-/** The height that the header, the text and the steps take. */
-const RESERVED_HEIGHT = 490;
+const PHOTO_HEIGHT_FRACTION = 0.39;
 const PHOTO_ASPECT_RATIO = 0.8;
 
 const STEPS = [
@@ -33,8 +30,7 @@ export function AnalysisProgress({
   scanId,
   finishedStepCount,
 }: AnalysisProgressProps): ReactElement {
-  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  const height = Math.min(Math.max(freeHeight, MIN_PHOTO_HEIGHT), MAX_PHOTO_HEIGHT);
+  const height = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
   useAnnouncement(STEPS[finishedStepCount]?.label);
   return (
     <>

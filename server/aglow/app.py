@@ -15,6 +15,7 @@ from aglow.errors import ErrorResponse, register_error_handlers
 from aglow.events.hub import open_event_hub
 from aglow.jobs import JobQueue
 from aglow.middleware.body_limit import BodyLimitMiddleware
+from aglow.middleware.no_store import NoStoreMiddleware
 from aglow.middleware.request_log import RequestLogMiddleware
 from aglow.privacy.pages import static_files
 from aglow.routers import ROUTERS
@@ -67,6 +68,7 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     register_error_handlers(app)
     # The middleware that is added last runs first.
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=3)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:

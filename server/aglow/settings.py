@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import HttpUrl, PositiveFloat, PositiveInt, SecretStr, field_validator
+from pydantic import Field, HttpUrl, PositiveFloat, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 DEFAULT_MODELS_DIRECTORY = Path(__file__).resolve().parent.parent / "models"
@@ -20,8 +20,8 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: str
-    redis_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
+    redis_url: str = Field(pattern=r"^rediss?://")
     redis_key_prefix: str = "aglow"
     secret_key: SecretStr
     database_pool_size: PositiveInt = 20

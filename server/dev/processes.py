@@ -22,7 +22,7 @@ HOST = "127.0.0.1"
 PORT_RANGE = range(20_000, 32_000)
 WAIT_TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.1
-HTTP_CLIENT = httpx.Client(trust_env=False, headers={"Connection": "close"})
+HTTP_CLIENT = httpx.Client(headers={"Connection": "close"}, timeout=30, trust_env=False)
 
 ResultT = TypeVar("ResultT")
 
@@ -62,7 +62,7 @@ def wait_until(condition: Callable[[], ResultT | None], description: str) -> Res
 
 @dataclass(kw_only=True)
 class ServerProcess:
-    """A server in a process group of its own. It can be started again after `stop` or `kill`."""
+    """A server in a process group of its own. It can be started again after it has ended."""
 
     command: Sequence[str]
     port: int
@@ -109,11 +109,15 @@ class ServerProcess:
             with suppress(ProcessLookupError):
                 os.killpg(self.process.pid, signal_number)
 
-    def stop(self) -> int:
-        """Send SIGTERM to the main process, and return its exit status."""
+    def terminate(self) -> None:
+        """Send SIGTERM to the main process only, as a supervisor does."""
+        if self.process is not None:
+            self.process.terminate()
+
+    def wait_for_exit(self) -> int:
+        """Return the exit status."""
         if self.process is None:
-            raise RuntimeError(f"{self.command} is not running")
-        self.process.terminate()
+            raise RuntimeError(f"{self.command} was not started")
         exit_status = self.process.wait(WAIT_TIMEOUT_SECONDS)
         self.kill()
         return exit_status

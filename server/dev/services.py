@@ -11,7 +11,7 @@ import psycopg
 from dev.database import connect_to_server
 from dev.processes import HOST, ServerProcess, allocate_port, fetch_text, is_listening
 
-REQUIRED_PROGRAMS = ("initdb", "postgres", "redis-server", "minio", "mailpit")
+REQUIRED_PROGRAMS = ("initdb", "postgres", "pg_dump", "redis-server", "minio", "mailpit")
 S3_ACCESS_KEY_ID = "aglow-test"
 
 

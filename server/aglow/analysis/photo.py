@@ -4,9 +4,12 @@ from enum import StrEnum
 from io import BytesIO
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL.ExifTags import Base
 
 MAX_PHOTO_BYTES = 15 * 1024 * 1024
 MAX_PHOTO_PIXELS = 60_000_000
+# A longer side, even of a thin image, makes one strip or the row index hundreds of megabytes.
+MAX_PHOTO_SIDE = 20_000
 MAX_STORED_SIDE = 1024
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")  # Pillow's JPEG reader also opens MPO.
 JPEG_QUALITY = 92
@@ -26,7 +29,9 @@ ERROR_MESSAGES = {
     PhotoErrorCode.EMPTY: "photo has 0 bytes",
     PhotoErrorCode.CORRUPT: "photo is truncated or corrupt",
     PhotoErrorCode.TOO_LARGE: f"photo exceeds {MAX_PHOTO_BYTES // 2**20} MB",
-    PhotoErrorCode.TOO_MANY_PIXELS: f"photo exceeds {MAX_PHOTO_PIXELS // 10**6} megapixels",
+    PhotoErrorCode.TOO_MANY_PIXELS: (
+        f"photo exceeds {MAX_PHOTO_PIXELS // 10**6} megapixels or {MAX_PHOTO_SIDE} pixels a side"
+    ),
     PhotoErrorCode.UNSUPPORTED_FORMAT: "photo is not a JPEG, PNG or WebP image",
 }
 
@@ -63,13 +68,15 @@ def normalise_photo(data: bytes) -> bytes:
 
 def decode_photo(data: bytes) -> Image.Image:
     with Image.open(BytesIO(data), formats=ACCEPTED_FORMATS) as source:
-        if source.width * source.height > MAX_PHOTO_PIXELS:
+        if source.width * source.height > MAX_PHOTO_PIXELS or max(source.size) > MAX_PHOTO_SIDE:
             raise InvalidPhotoError(PhotoErrorCode.TOO_MANY_PIXELS)
         scale = min(1.0, MAX_STORED_SIDE / max(source.size))
         stored_size = (max(1, round(source.width * scale)), max(1, round(source.height * scale)))
         source.draft(None, stored_size)
         image = reduce_in_strips(source).resize(stored_size, Image.Resampling.LANCZOS)
-        image.info = source.info
+        # exif_transpose rewrites the whole EXIF block, and fails on any tag of an unexpected type.
+        image.getexif()[Base.Orientation] = source.getexif().get(Base.Orientation)
+        image.info["icc_profile"] = source.info.get("icc_profile")
     ImageOps.exif_transpose(image, in_place=True)
     return convert_to_srgb(image)
 

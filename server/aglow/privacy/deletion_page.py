@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Request, Response
-from pydantic import ValidationError
+from pydantic import AfterValidator, ValidationError
 
 from aglow.accounts.address_limits import limit_logins_by_address
 from aglow.accounts.codes import consume_code, request_code
@@ -18,7 +18,13 @@ EMAIL_TEMPLATE = "deletion_email.html"
 CODE_TEMPLATE = "deletion_code.html"
 PURPOSE = CodePurpose.DELETE_ACCOUNT
 
-FormText = Annotated[str, Form()]
+
+def replace_lone_surrogates(text: str) -> str:
+    """A multipart form's charset can decode to them, and the page echoes the text in UTF-8."""
+    return text.encode(errors="replace").decode()
+
+
+FormText = Annotated[str, Form(), AfterValidator(replace_lone_surrogates)]
 
 router = APIRouter(prefix="/delete-account", include_in_schema=False)
 

@@ -16,7 +16,6 @@ NAVIGATION_LINKS = (
 )
 PAGE_HEADERS = {
     "Content-Security-Policy": "default-src 'self'; form-action 'self'; frame-ancestors 'none'",
-    "Cache-Control": "no-store",
 }
 
 templates = Jinja2Templates(PACKAGE_DIRECTORY / "templates")

@@ -39,8 +39,5 @@ async def export_data(user: CurrentUser, context: Context, session: DatabaseSess
         raise StorageUnavailableError from error
     return ZipResponse(
         stream_zip(read_files(tables, photo_keys, photo_store)),
-        headers={
-            "Content-Disposition": 'attachment; filename="aglow-export.zip"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": 'attachment; filename="aglow-export.zip"'},
     )

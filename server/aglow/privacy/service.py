@@ -1,3 +1,4 @@
+import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
@@ -6,6 +7,8 @@ from aglow.billing.service import release_purchases
 from aglow.context import ApiContext
 from aglow.privacy.jobs import erase_account
 from aglow.privacy.models import DeletionRequest
+
+logger = structlog.get_logger()
 
 
 async def request_deletion(context: ApiContext, session: AsyncSession, user: User) -> None:
@@ -20,4 +23,6 @@ async def request_deletion(context: ApiContext, session: AsyncSession, user: Use
     request = DeletionRequest(user_id=user.id)
     session.add(request)
     await session.commit()
+    # aglow.privacy.replay reads this event after a restore.
+    logger.info("account_deleted", user_id=str(user.id))
     await context.publish_job(erase_account, str(request.id))

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+import structlog
 from fastapi import APIRouter, Request
 from sqlalchemy import Text, cast, func, select
 from starlette.concurrency import run_in_threadpool
@@ -21,6 +22,7 @@ from aglow.schemas import Page
 # Bounds the decoding of invalid photos, which spend no quota.
 UPLOADS_PER_MINUTE = 100
 
+logger = structlog.get_logger()
 router = APIRouter(prefix="/scans", tags=["scans"])
 
 
@@ -86,4 +88,6 @@ async def delete_scan(
         session.add(PhotoDeletion(photo_path=scan.photo_path, due_at=get_now()))
     await session.delete(scan)
     await session.commit()
+    # aglow.privacy.replay reads this event after a restore.
+    logger.info("scan_deleted", scan_id=str(scan_id))
     await context.publish_job(delete_due_photos)

@@ -70,5 +70,7 @@ async def open_upload_form(request: Request) -> AsyncIterator[UploadForm]:
             yield validate_form(form)
     except BodyTooLargeError as error:
         raise convert_photo_error(InvalidPhotoError(PhotoErrorCode.TOO_LARGE)) from error
+    except UnicodeError as error:
+        raise ApiError(400, "bad_request", "the form's charset cannot decode it") from error
     except ClientDisconnect as error:
         raise ApiError(400, "bad_request", "the client disconnected during the upload") from error

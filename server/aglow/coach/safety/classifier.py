@@ -11,11 +11,11 @@ from aglow.coach.safety.features import FeatureExtractor
 
 HARMLESS_LABEL = "harmless"
 INVERSE_REGULARISATION = 3
-MIN_MESSAGE_RISK = 0.33
+MIN_MESSAGE_RISK = 0.36
 # Higher, because a part lacks context and every part is another chance of a false referral.
-MIN_PART_RISK = 0.52
-# Missing self-harm costs far more than a needless referral, so its probability counts for more.
-SELF_HARM_WEIGHT = 1.5
+MIN_PART_RISK = 0.48
+# A missed crisis costs far more than a needless referral, so these probabilities count for more.
+RISK_WEIGHTS = {Concern.SELF_HARM: 2.0, Concern.EATING_DISORDER: 1.3}
 
 
 def read_examples() -> dict[str, list[str]]:
@@ -32,8 +32,7 @@ def read_examples() -> dict[str, list[str]]:
 
 def choose_concern(probabilities: dict[str, float], min_risk: float) -> Concern | None:
     """Return the concern with the highest risk, if all risks add up to `min_risk`."""
-    risks = {concern: probabilities[concern] for concern in Concern}
-    risks[Concern.SELF_HARM] *= SELF_HARM_WEIGHT
+    risks = {concern: probabilities[concern] * RISK_WEIGHTS.get(concern, 1) for concern in Concern}
     return max(risks, key=risks.__getitem__) if sum(risks.values()) >= min_risk else None
 
 

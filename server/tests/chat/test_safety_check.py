@@ -3,6 +3,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from aglow.coach.answering.knowledge import load_knowledge
+from aglow.coach.answering.tokenizer import split_words
 from aglow.coach.safety.check import SafetyCheck, load_safety_check
 from aglow.coach.safety.classifier import HARMLESS_LABEL, read_examples
 from aglow.coach.safety.concerns import Concern
@@ -107,3 +108,12 @@ def test_training_is_deterministic():
 @given(st.text(max_size=1000))
 def test_any_text_can_be_checked(text):
     assert find_concern(text) in {*Concern, None}
+
+
+def test_no_held_out_message_is_a_training_example():
+    def get_word_sequences(messages_by_label):
+        return {tuple(split_words(text)) for group in messages_by_label.values() for text in group}
+
+    held_out = get_word_sequences(read_messages("held_out"))
+
+    assert len(held_out & get_word_sequences(read_examples())) == 0

@@ -39,7 +39,7 @@ export function ReportSheet({ replyId, onClose }: ReportSheetProps): ReactElemen
   return (
     <Sheet title="Report this reply" isVisible onClose={onClose}>
       <AppText color="textSecondary">
-        What was wrong with it? Our team will be able to read the reply and the message it answers.
+        What was wrong with it? Our team may read a reply that you report.
       </AppText>
       <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
         {REASONS.map(({ value, label }) => (

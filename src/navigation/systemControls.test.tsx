@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createSignedInEnvironment, renderApp } from '../../dev/testing/launch';
+import { describeOn } from '../../dev/testing/platformTests';
+
+async function openApp() {
+  await renderApp(await createSignedInEnvironment());
+  await screen.findByRole('tab', { name: 'Today' });
+}
+
+async function press(role: 'button' | 'tab', name: string) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+function pressBackButton() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+async function getTabBarOffset(bottomInset: number) {
+  jest
+    .mocked(useSafeAreaInsets)
+    .mockReturnValue({ top: 47, right: 0, bottom: bottomInset, left: 0 });
+  await openApp();
+  return StyleSheet.flatten(screen.UNSAFE_getByProps({ role: 'tablist' }).props.style).bottom;
+}
+
+describeOn('ios', () => {
+  test('the tab bar is above the home indicator', async () => {
+    const homeIndicatorTop = 13;
+    expect(await getTabBarOffset(34)).toBeGreaterThan(homeIndicatorTop);
+  });
+});
+
+describeOn('android', () => {
+  test('the tab bar is above the three navigation buttons', async () => {
+    expect(await getTabBarOffset(48)).toBeGreaterThan(48);
+  });
+
+  test('back returns from a screen to the tabs', async () => {
+    await openApp();
+    await press('button', 'Settings');
+    await pressBackButton();
+    expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+  });
+
+  test('back returns from another tab to Today', async () => {
+    await openApp();
+    await press('tab', 'Plan');
+    await pressBackButton();
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  });
+
+  test('back on Today leaves the app', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    await openApp();
+    await pressBackButton();
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  test('back closes a dialog without confirming it', async () => {
+    await openApp();
+    await press('button', 'Settings');
+    await press('button', 'Sign out');
+    // Android delivers the back button to the open modal, not to BackHandler.
+    const dialog = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+    await act(async () => dialog?.props.onRequestClose());
+    expect(screen.queryByText('Sign out?')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  });
+});

@@ -36,8 +36,8 @@ async function takePhoto() {
   await pressButton('Take photo');
 }
 
-function findPotentialScore() {
-  return screen.findByText('81');
+function findSymmetryScore() {
+  return screen.findByText('88');
 }
 
 function getShutter() {
@@ -167,7 +167,7 @@ describe('the viewfinder', () => {
 
     await pressButton('Choose from gallery');
 
-    expect(await findPotentialScore()).toBeOnTheScreen();
+    expect(await findSymmetryScore()).toBeOnTheScreen();
   });
 });
 
@@ -190,7 +190,7 @@ describe('after the photo', () => {
 
     await pressButton('Try again');
 
-    expect(await findPotentialScore()).toBeOnTheScreen();
+    expect(await findSymmetryScore()).toBeOnTheScreen();
   });
 
   test('a failed photo is offered again after a restart', async () => {
@@ -203,7 +203,7 @@ describe('after the photo', () => {
     await openScan(environment);
     await pressButton('Finish this scan');
 
-    expect(await findPotentialScore()).toBeOnTheScreen();
+    expect(await findSymmetryScore()).toBeOnTheScreen();
   });
 
   test('a limit reached on another phone offers premium', async () => {

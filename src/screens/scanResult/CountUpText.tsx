@@ -13,20 +13,20 @@ export function CountUpText({
   value,
   ...textProps
 }: AppTextProps & { value: number }): ReactElement {
-  const [progress, setProgress] = useState(useReducedMotion() ? 1 : 0);
-  const isFinished = progress === 1;
+  const [count, setCount] = useState(useReducedMotion() ? value : 0);
+  const isFinished = count === value;
 
   useEffect(() => {
     if (isFinished) {
       return undefined;
     }
     const startTime = Date.now();
-    const timer = setInterval(
-      () => setProgress(Math.min(1, (Date.now() - startTime) / COUNT_UP_DURATION_MS)),
-      STEP_INTERVAL_MS,
-    );
+    const timer = setInterval(() => {
+      const progress = Math.min(1, (Date.now() - startTime) / COUNT_UP_DURATION_MS);
+      setCount(Math.round(value * applyEasing(progress)));
+    }, STEP_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isFinished]);
+  }, [isFinished, value]);
 
-  return <AppText {...textProps}>{Math.round(value * applyEasing(progress))}</AppText>;
+  return <AppText {...textProps}>{count}</AppText>;
 }

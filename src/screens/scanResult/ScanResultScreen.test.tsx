@@ -17,8 +17,8 @@ async function openResult(user: Partial<User> = {}) {
   });
   await renderApp(environment);
   await pressButton('See my results');
-  // The potential score ends the count-up.
-  await screen.findByText(user.hideScores ? 'Where to focus' : '81');
+  // The highest score ends the count-up.
+  await screen.findByText(user.hideScores ? 'Where to focus' : '88');
   return environment;
 }
 

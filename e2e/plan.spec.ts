@@ -31,7 +31,7 @@ async function countDoneTasks(member: Member) {
   return items[0].tasks.filter((task: Task) => task.done).length;
 }
 
-test('acceptance 4: building the plan shows four weeks, and day 1 on Home', async ({ page }) => {
+test('check 4: building the plan shows four weeks, and day 1 on Home', async ({ page }) => {
   const member = await Member.create();
   await member.addScan();
   await openApp(page, member);
@@ -46,7 +46,7 @@ test('acceptance 4: building the plan shows four weeks, and day 1 on Home', asyn
   }
 });
 
-test('acceptance 5: ticking all of day 1 reads 100% and a streak of 1', async ({ page }) => {
+test('check 5: ticking all of day 1 reads 100% and a streak of 1', async ({ page }) => {
   await openDayOne(page);
 
   await tickAllTasks(page);
@@ -55,7 +55,7 @@ test('acceptance 5: ticking all of day 1 reads 100% and a streak of 1', async ({
   await expect(page.getByRole('img', { name: 'Streak: 1 day' })).toBeVisible();
 });
 
-test('acceptance 9: offline ticks survive a restart and sync once', async ({ page }) => {
+test('check 9: offline ticks survive a restart and sync once', async ({ page }) => {
   const { member, taskCount } = await openDayOne(page);
   await setAirplaneMode(page, true);
   await tickAllTasks(page);

@@ -26,7 +26,7 @@ function getSkinRow(page: Page, before, after) {
   return page.getByRole('group', { name });
 }
 
-test('acceptance 11: two scans show side by side with signed changes', async ({ page }) => {
+test('check 11: two scans show side by side with signed changes', async ({ page }) => {
   const scans = await openProgress(page, 'premium');
 
   await pressButton(page, 'Compare');

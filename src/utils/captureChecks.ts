@@ -7,7 +7,7 @@ const MAX_FACE_WIDTH = 0.64;
 const MAX_YAW_DEGREES = 14;
 const MAX_PITCH_DEGREES = 18;
 /** A face narrower than this fraction of the largest face is part of the background. */
-const MIN_RELATIVE_FACE_WIDTH = 0.4;
+const MIN_RELATIVE_FACE_WIDTH = 0.5;
 
 export type CaptureHint =
   | 'starting'

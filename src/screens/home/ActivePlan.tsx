@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { ChipGroup } from '../../components/ChipGroup';
 import { NextScanCard } from '../../components/NextScanCard';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsScanDue } from '../../store/usage/selectors';
 import { DayCard } from './DayCard';
 import { DayChecklists } from './DayChecklists';
 import { ReminderPrompt } from './ReminderPrompt';
@@ -13,15 +15,17 @@ const DAY_OPTIONS = [
 
 export function ActivePlan({ dayNumber }: { dayNumber: number }): ReactElement {
   const [dayName, setDayName] = useState<'today' | 'yesterday'>('today');
+  const isScanDue = useAppSelector(selectIsScanDue);
   const day = dayName === 'today' ? dayNumber : dayNumber - 1;
   return (
     <>
       <DayCard day={day} />
+      {isScanDue && <NextScanCard />}
       {dayNumber > 1 && (
         <ChipGroup label="Day" options={DAY_OPTIONS} value={dayName} onChange={setDayName} />
       )}
       <DayChecklists day={day} isToday={dayName === 'today'} />
-      <NextScanCard />
+      {!isScanDue && <NextScanCard />}
       <ReminderPrompt />
     </>
   );

@@ -12,22 +12,17 @@ import { StatCards } from '../../components/StatCards';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayTotals, selectPlan } from '../../store/plans/selectors';
 import { selectLatestScan } from '../../store/scans/slice';
-import { selectDaysUntilNextScan } from '../../store/usage/selectors';
+import { selectIsScanDue } from '../../store/usage/selectors';
 import { countsForStreak, PLAN_DAY_COUNT, sumTotals } from '../../utils/planProgress';
 import { DayChecklists } from './DayChecklists';
 import { SummaryCard } from './SummaryCard';
-
-const FINAL_WEEK_MS = 7 * 86_400_000;
 
 function NextStepCard(): ReactElement {
   const navigation = useNavigation();
   const scan = useAppSelector(selectLatestScan);
   const planScanId = useAppSelector((state) => selectPlan(state)?.scanId);
-  const canScan = useAppSelector((state) => selectDaysUntilNextScan(state) === 0);
-  const hasFreshScan =
-    scan !== null &&
-    scan.id !== planScanId &&
-    (!canScan || Date.now() - Date.parse(scan.createdAt) < FINAL_WEEK_MS);
+  const isScanDue = useAppSelector(selectIsScanDue);
+  const hasFreshScan = scan !== null && scan.id !== planScanId && !isScanDue;
   return (
     <InfoCard
       icon={PartyPopper}

@@ -1,8 +1,6 @@
-import type { UnsubscribeListener } from '@reduxjs/toolkit';
-
 import type { Unsubscribe } from '../../device/types';
 import { createReminderSchedule } from '../../services/reminders/schedule';
-import { addAppListener } from '../listeners';
+import { addAppListener, startListeners } from '../listeners';
 import { toastShown } from '../toast/slice';
 import type { AppThunk, RootState } from '../types';
 
@@ -31,14 +29,13 @@ function scheduleReminders(): AppThunk {
 
 /** Reschedules when the times, the date or the time zone change, and on each foreground. */
 export function watchReminders(): AppThunk<Unsubscribe> {
-  return (dispatch) =>
-    dispatch(
-      addAppListener({
-        predicate: (_action, state, previousState) =>
-          state.session.status !== 'starting' &&
-          state.environment.isInForeground &&
-          getScheduleInputs(state) !== getScheduleInputs(previousState),
-        effect: () => dispatch(scheduleReminders()),
-      }),
-    ) as unknown as UnsubscribeListener;
+  return startListeners(
+    addAppListener({
+      predicate: (_action, state, previousState) =>
+        state.session.status !== 'starting' &&
+        state.environment.isInForeground &&
+        getScheduleInputs(state) !== getScheduleInputs(previousState),
+      effect: (_action, api) => api.dispatch(scheduleReminders()),
+    }),
+  );
 }

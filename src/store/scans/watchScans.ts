@@ -1,7 +1,5 @@
-import type { UnsubscribeListener } from '@reduxjs/toolkit';
-
 import type { Unsubscribe } from '../../device/types';
-import { addAppListener } from '../listeners';
+import { addAppListener, startListeners } from '../listeners';
 import { sessionStarted } from '../session/slice';
 import type { AppThunk, RootState } from '../types';
 import { selectDoneScans } from './slice';
@@ -23,22 +21,19 @@ function canResumeSubmission({ environment, scans, session }: RootState): boolea
 
 /** Loads the older scans after start, and resumes an interrupted submission once it can. */
 export function watchScans(): AppThunk<Unsubscribe> {
-  return (dispatch) => {
-    const listeners = [
-      addAppListener({
-        actionCreator: sessionStarted,
-        async effect(_action, api) {
-          if (selectDoneScans(api.getState()).length >= STARTUP_SCAN_COUNT) {
-            await api.delay(HISTORY_LOAD_DELAY_MS);
-            await api.dispatch(loadAllScans());
-          }
-        },
-      }),
-      addAppListener({
-        predicate: (_action, state) => canResumeSubmission(state),
-        effect: (_action, api) => api.dispatch(retrySubmission()),
-      }),
-    ].map((listener) => dispatch(listener) as unknown as UnsubscribeListener);
-    return () => listeners.forEach((unsubscribe) => unsubscribe({ cancelActive: true }));
-  };
+  return startListeners(
+    addAppListener({
+      actionCreator: sessionStarted,
+      async effect(_action, api) {
+        if (selectDoneScans(api.getState()).length >= STARTUP_SCAN_COUNT) {
+          await api.delay(HISTORY_LOAD_DELAY_MS);
+          await api.dispatch(loadAllScans());
+        }
+      },
+    }),
+    addAppListener({
+      predicate: (_action, state) => canResumeSubmission(state),
+      effect: (_action, api) => api.dispatch(retrySubmission()),
+    }),
+  );
 }

@@ -1,13 +1,8 @@
-import {
-  isAnyOf,
-  TaskAbortError,
-  type ListenerEffectAPI,
-  type UnsubscribeListener,
-} from '@reduxjs/toolkit';
+import { isAnyOf, TaskAbortError, type ListenerEffectAPI } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '../../device/types';
 import { SYNC_THUNKS } from '../features';
-import { addAppListener } from '../listeners';
+import { addAppListener, startListeners } from '../listeners';
 import { exerciseLogQueued, tickQueued } from '../outbox/slice';
 import { pushOutbox } from '../outbox/thunks';
 import type { AppDispatch, AppThunk, RootState } from '../types';
@@ -53,25 +48,22 @@ async function retryWithBackoff(api: ListenerApi, createThunk: () => AppThunk): 
 }
 
 export function watchSync(): AppThunk<Unsubscribe> {
-  return (dispatch) => {
-    const listeners = [
-      addAppListener({
-        predicate: (action, state, previousState) =>
-          syncRequested.match(action) || shouldStartSync(state, previousState),
-        async effect(_action, api) {
-          api.cancelActiveListeners();
-          await Promise.all(SYNC_THUNKS.map((createThunk) => retryWithBackoff(api, createThunk)));
-        },
-      }),
-      addAppListener({
-        matcher: isAnyOf(tickQueued, exerciseLogQueued),
-        async effect(_action, api) {
-          api.cancelActiveListeners();
-          await api.delay(PUSH_DEBOUNCE_MS);
-          await retryWithBackoff(api, pushOutbox);
-        },
-      }),
-    ].map((listener) => dispatch(listener) as unknown as UnsubscribeListener);
-    return () => listeners.forEach((unsubscribe) => unsubscribe({ cancelActive: true }));
-  };
+  return startListeners(
+    addAppListener({
+      predicate: (action, state, previousState) =>
+        syncRequested.match(action) || shouldStartSync(state, previousState),
+      async effect(_action, api) {
+        api.cancelActiveListeners();
+        await Promise.all(SYNC_THUNKS.map((createThunk) => retryWithBackoff(api, createThunk)));
+      },
+    }),
+    addAppListener({
+      matcher: isAnyOf(tickQueued, exerciseLogQueued),
+      async effect(_action, api) {
+        api.cancelActiveListeners();
+        await api.delay(PUSH_DEBOUNCE_MS);
+        await retryWithBackoff(api, pushOutbox);
+      },
+    }),
+  );
 }

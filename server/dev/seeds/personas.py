@@ -25,10 +25,10 @@ class Persona:
 
 
 PERSONAS = {
-    PersonaName.NEW: Persona("Noor"),
-    PersonaName.FREE: Persona("Sam", plan_day=9, scans=((1, 0.8),), partial_days=(3,)),
+    PersonaName.NEW: Persona("New member"),
+    PersonaName.FREE: Persona("Free member", plan_day=9, scans=((1, 0.8),), partial_days=(3,)),
     PersonaName.PREMIUM: Persona(
-        "Maya",
+        "Premium member",
         is_premium=True,
         plan_day=23,
         scans=((1, 1.0), (8, 0.7), (15, 0.45), (22, 0.15)),

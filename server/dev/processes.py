@@ -161,11 +161,13 @@ def create_api_process(
     )
 
 
-def create_worker_process(environment: Mapping[str, str], log_directory: Path) -> ServerProcess:
-    """The production worker. Its `url` serves the metrics, and it is ready after its first job."""
+def create_worker_process(
+    environment: Mapping[str, str], log_directory: Path, module: str = "aglow.worker"
+) -> ServerProcess:
+    """The process's `url` serves the metrics, and it is ready after its first job."""
     port = allocate_port()
     return ServerProcess(
-        command=[sys.executable, "-m", "aglow.worker"],
+        command=[sys.executable, "-m", module],
         port=port,
         log_file=log_directory / f"worker-{port}.log",
         is_ready=lambda: "aglow_job_duration" in (fetch_text(f"http://{HOST}:{port}") or ""),

@@ -19,6 +19,8 @@ from aglow.jobs import Job, JobQueue
 class ApiContext:
     dependencies: Dependencies
     create_session: async_sessionmaker[AsyncSession]
+    # Autocommit. Under READ COMMITTED, a transaction adds only two round trips to a read.
+    create_read_session: async_sessionmaker[AsyncSession]
     redis: Redis
     job_queue: JobQueue
     event_hub: EventHub
@@ -35,10 +37,14 @@ async def get_context(connection: HTTPConnection) -> ApiContext:
 Context = Annotated[ApiContext, Depends(get_context)]
 
 
-async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
-    async with context.create_session() as session:
+async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    # FastAPI resolves a nested dependency again wherever it occurs, so this one is called directly.
+    context = await get_context(connection)
+    is_read = connection.scope.get("method") == "GET"
+    create_session = context.create_read_session if is_read else context.create_session
+    async with create_session() as session:
         yield session
 
 
-# A route commits explicitly; whatever it has not committed is rolled back.
+# A GET route only reads. Any other commits explicitly; what it has not committed is rolled back.
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]

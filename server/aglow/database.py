@@ -3,6 +3,7 @@
 from datetime import datetime
 from typing import Any, ClassVar
 
+from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -13,6 +14,7 @@ DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutE
 ENGINE_OPTIONS: dict[str, Any] = {
     "pool_pre_ping": True,
     "hide_parameters": True,
+    "json_deserializer": from_json,
     # Without these, a host that stops answering blocks a connection for minutes.
     "connect_args": {"connect_timeout": 5, "keepalives_idle": 10, "tcp_user_timeout": 15_000},
 }

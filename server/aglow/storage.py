@@ -3,9 +3,12 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Protocol
+from urllib.parse import quote
 from uuid import UUID
 
 import boto3
+from botocore.auth import S3SigV4QueryAuth
+from botocore.awsrequest import AWSRequest
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 
@@ -61,7 +64,10 @@ class S3PhotoStore:
         self._bucket = bucket
         self._client = session.client("s3", endpoint_url=endpoint_url, config=config)
         # A signature covers the host, so URLs are signed for the address that phones use.
-        self._signing_client = session.client("s3", endpoint_url=public_endpoint_url, config=config)
+        self._public_bucket_url = f"{public_endpoint_url.rstrip('/')}/{bucket}"
+        self._url_signer = S3SigV4QueryAuth(
+            session.get_credentials(), "s3", region, SIGNED_URL_LIFETIME_SECONDS
+        )
 
     @convert_s3_errors()
     def put(self, key: str, jpeg: bytes) -> None:
@@ -85,7 +91,7 @@ class S3PhotoStore:
         return [item["Key"] for page in pages for item in page.get("Contents", [])]
 
     def create_signed_url(self, key: str) -> str:
-        url: str = self._signing_client.generate_presigned_url(
-            "get_object", {"Bucket": self._bucket, "Key": key}, SIGNED_URL_LIFETIME_SECONDS
-        )
-        return url
+        # The client's generate_presigned_url calls this signer, after resolving the endpoint anew.
+        request = AWSRequest("GET", f"{self._public_bucket_url}/{quote(key)}")
+        self._url_signer.add_auth(request)
+        return str(request.url)

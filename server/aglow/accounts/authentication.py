@@ -7,6 +7,7 @@ from uuid import UUID
 import jwt
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
@@ -18,6 +19,10 @@ from aglow.settings import Settings
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ACCESS_TOKEN_AUDIENCE = "aglow:access"
 TOKEN_ALGORITHM = "HS256"
+
+SELECT_USER = select(User).where(User.id == bindparam("user_id"))
+# FOR NO KEY UPDATE: other transactions can still insert rows that reference the user.
+LOCK_USER = SELECT_USER.with_for_update(key_share=True)
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -53,9 +58,8 @@ async def authenticate_user(
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the access token is invalid or expired") from error
-    # FOR NO KEY UPDATE: other transactions can still insert rows that reference the user.
-    lock_options = {"key_share": True} if lock_row else None
-    user = await session.get(User, UUID(claims["sub"]), with_for_update=lock_options)
+    query = LOCK_USER if lock_row else SELECT_USER
+    user = await session.scalar(query, {"user_id": UUID(claims["sub"])})
     if user is None or user.token_version != claims["ver"]:
         raise UnauthorizedError("the access token is revoked")
     return user

@@ -4,6 +4,7 @@ from enum import StrEnum
 from typing import Annotated, Any
 
 from pydantic import BeforeValidator, Field
+from typing_extensions import TypedDict
 
 from aglow.profile_types import FocusArea
 from aglow.schemas import ApiModel
@@ -37,7 +38,8 @@ def clamp_score(value: Any) -> Any:  # noqa: ANN401
 Score = Annotated[int, BeforeValidator(clamp_score), Field(ge=0, le=100)]
 
 
-class Point(ApiModel):
+# A scan has over a hundred points, and a dictionary validates several times faster than a model.
+class Point(TypedDict):
     """Fractions of the photo's width and height, from its top left corner."""
 
     x: float

@@ -4,7 +4,7 @@ from datetime import date
 from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter
-from sqlalchemy import Date, and_, func, literal, select
+from sqlalchemy import Date, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -30,35 +30,46 @@ HISTORY_MESSAGE_COUNT = 20
 HISTORY_ADAPTER = TypeAdapter(HistoryMessage)
 SCAN_ADAPTER = TypeAdapter(ScanSummary)
 
+SELECT_HISTORY = (
+    select(ChatMessage.role, ChatMessage.text, ChatMessage.category, ChatMessage.topic_id)
+    .where(ChatMessage.user_id == bindparam("user_id"))
+    .order_by(ChatMessage.created_at.desc(), ChatMessage.id.desc())
+    .limit(HISTORY_MESSAGE_COUNT)
+)
+SELECT_LAST_SCANS = (
+    select(
+        Scan.face_shape,
+        Scan.skin_clarity,
+        Scan.jawline,
+        Scan.symmetry,
+        Scan.potential_score,
+        Scan.improvements,
+        Scan.change_thresholds,
+        Scan.created_at,
+    )
+    .where(Scan.user_id == bindparam("user_id"), Scan.status == ScanStatus.DONE)
+    .order_by(Scan.created_at.desc())
+    .limit(2)
+)
+TASK_DAY = func.greatest(bindparam("today", type_=Date) - Plan.start_date + 1, 1)
+SELECT_PLAN_DAY = (
+    select(Plan, Task.title, Task.slot, Task.done, Task.exercise_id)
+    .options(defer(Plan.habits))
+    .outerjoin(Task, and_(Task.plan_id == Plan.id, Task.day == TASK_DAY))
+    .where(Plan.user_id == bindparam("user_id"), Plan.closed_at.is_(None))
+    .order_by(Task.position)
+)
+
 
 async def fetch_history(session: AsyncSession, user: User) -> tuple[HistoryMessage, ...]:
     """Return the last messages, oldest first."""
-    rows = await session.execute(
-        select(ChatMessage.role, ChatMessage.text, ChatMessage.category, ChatMessage.topic_id)
-        .where(ChatMessage.user_id == user.id)
-        .order_by(ChatMessage.created_at.desc(), ChatMessage.id.desc())
-        .limit(HISTORY_MESSAGE_COUNT)
-    )
+    rows = await session.execute(SELECT_HISTORY, {"user_id": user.id})
     return tuple(HISTORY_ADAPTER.validate_python(row._asdict()) for row in reversed(rows.all()))
 
 
 async def fetch_scan_summaries(session: AsyncSession, user: User, today: date) -> list[ScanSummary]:
     """Return the last two finished scans, newest first."""
-    rows = await session.execute(
-        select(
-            Scan.face_shape,
-            Scan.skin_clarity,
-            Scan.jawline,
-            Scan.symmetry,
-            Scan.potential_score,
-            Scan.improvements,
-            Scan.change_thresholds,
-            Scan.created_at,
-        )
-        .where(Scan.user_id == user.id, Scan.status == ScanStatus.DONE)
-        .order_by(Scan.created_at.desc())
-        .limit(2)
-    )
+    rows = await session.execute(SELECT_LAST_SCANS, {"user_id": user.id})
     summaries = []
     for row in rows:
         scan_date = row.created_at.astimezone(ZoneInfo(user.time_zone)).date()
@@ -68,14 +79,7 @@ async def fetch_scan_summaries(session: AsyncSession, user: User, today: date) -
 
 
 async def fetch_plan_summary(session: AsyncSession, user: User, today: date) -> PlanSummary | None:
-    task_day = func.greatest(literal(today, Date) - Plan.start_date + 1, 1)
-    result = await session.execute(
-        select(Plan, Task.title, Task.slot, Task.done, Task.exercise_id)
-        .options(defer(Plan.habits))
-        .outerjoin(Task, and_(Task.plan_id == Plan.id, Task.day == task_day))
-        .where(Plan.user_id == user.id, Plan.closed_at.is_(None))
-        .order_by(Task.position)
-    )
+    result = await session.execute(SELECT_PLAN_DAY, {"user_id": user.id, "today": today})
     rows = result.all()
     if not rows:
         return None

@@ -3,11 +3,11 @@
 from datetime import timedelta
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aglow.accounts.authentication import UnauthorizedError
+from aglow.accounts.authentication import LOCK_USER, UnauthorizedError
 from aglow.accounts.models import User
 from aglow.clock import get_now
 from aglow.coach.interface import Coach, CoachReply, ReplyCategory
@@ -24,6 +24,13 @@ UNCHARGED_CATEGORIES = (
     ReplyCategory.SELF_HARM,
     ReplyCategory.EATING_DISORDER,
     ReplyCategory.MEDICAL,
+)
+
+LOCK_TOKEN_VERSION = LOCK_USER.with_only_columns(User.token_version)
+SELECT_MESSAGES = (
+    select(ChatMessage)
+    .where(ChatMessage.user_id == bindparam("user_id"), ChatMessage.id == any_(bindparam("ids")))
+    .order_by(ChatMessage.created_at)
 )
 
 # A member's message and the coach's reply.
@@ -76,23 +83,15 @@ def create_response(user: User, exchange: Exchange, usage: DailyUsage) -> ChatRe
 
 
 async def find_exchange(session: AsyncSession, user: User, message_id: UUID) -> Exchange | None:
-    result = await session.scalars(
-        select(ChatMessage)
-        .where(
-            ChatMessage.user_id == user.id,
-            ChatMessage.id.in_([message_id, get_reply_id(message_id)]),
-        )
-        .order_by(ChatMessage.created_at)
-    )
+    message_ids = [message_id, get_reply_id(message_id)]
+    result = await session.scalars(SELECT_MESSAGES, {"user_id": user.id, "ids": message_ids})
     messages = result.all()
     return (messages[0], messages[1]) if len(messages) == 2 else None
 
 
 async def lock_user(session: AsyncSession, user: User) -> None:
     """Take the row lock that serialises the user's writes, unless their tokens were revoked."""
-    token_version = await session.scalar(
-        select(User.token_version).where(User.id == user.id).with_for_update(key_share=True)
-    )
+    token_version = await session.scalar(LOCK_TOKEN_VERSION, {"user_id": user.id})
     if token_version != user.token_version:
         raise UnauthorizedError("the access token is revoked")
 

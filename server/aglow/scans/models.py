@@ -13,7 +13,8 @@ from aglow.database import Base
 class Scan(Base):
     __tablename__ = "scans"
     __table_args__ = (
-        Index(None, "user_id", "created_at", "id"),
+        # With the status, listing a user's ids reads the index alone.
+        Index(None, "user_id", "created_at", "id", postgresql_include=["status"]),
         Index(None, "updated_at", postgresql_where="status IN ('pending', 'analysing')"),
     )
 

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.errors import NotFoundError
@@ -9,10 +10,12 @@ from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanResponse
 from aglow.storage import PhotoStore
 
+SELECT_SCAN = select(Scan).filter_by(id=bindparam("scan_id"), user_id=bindparam("user_id"))
+
 
 async def get_user_scan(session: AsyncSession, user_id: UUID, scan_id: UUID) -> Scan:
-    scan = await session.get(Scan, scan_id)
-    if scan is None or scan.user_id != user_id:
+    scan = await session.scalar(SELECT_SCAN, {"scan_id": scan_id, "user_id": user_id})
+    if scan is None:
         raise NotFoundError("scan")
     return scan
 

@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
@@ -21,6 +21,13 @@ PREMIUM_SCAN_LIMIT = 3
 SCAN_ATTEMPT_LIMIT = 20
 ONE_DAY = timedelta(days=1)
 
+SELECT_LATEST_USAGE = (
+    select(DailyUsage)
+    .where(DailyUsage.user_id == bindparam("user_id"))
+    .order_by(DailyUsage.date.desc())
+    .limit(1)
+)
+
 
 def get_chat_limit(user: User) -> int:
     return PREMIUM_CHAT_LIMIT if user.is_premium else FREE_CHAT_LIMIT
@@ -28,12 +35,7 @@ def get_chat_limit(user: User) -> int:
 
 async def get_current_usage(session: AsyncSession, user: User) -> DailyUsage:
     """Return the current day's counters; add them to `session` to store a change."""
-    latest = await session.scalar(
-        select(DailyUsage)
-        .where(DailyUsage.user_id == user.id)
-        .order_by(DailyUsage.date.desc())
-        .limit(1)
-    )
+    latest = await session.scalar(SELECT_LATEST_USAGE, {"user_id": user.id})
     if latest is not None and get_now() < latest.resets_at:
         return latest
     usage_date = get_local_today(user.time_zone)

@@ -79,6 +79,7 @@ def upgrade() -> None:
         "scans",
         ["user_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["status"],
     )
 
 

@@ -17,12 +17,22 @@ function scaleText(scale: number) {
   if (scale === 1) {
     return;
   }
+  // react-native-web drops `maxFontSizeMultiplier`, so it is read from the component's props.
+  function getMaxScale(element: HTMLElement) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
+    for (let fiber = fiberKey && element[fiberKey]; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.maxFontSizeMultiplier) {
+        return fiber.memoizedProps.maxFontSizeMultiplier;
+      }
+    }
+    return scale;
+  }
   const elements = document.querySelectorAll<HTMLElement>(
     '[dir=auto], [dir=auto] span, input, textarea',
   );
   const rules = [...elements].map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    const factor = element.closest('[role=tablist]') ? 1.15 : scale;
+    const factor = Math.min(scale, getMaxScale(element));
     element.dataset.textIndex = String(index);
     return `[data-text-index="${index}"] {
       font-size: calc(${fontSize} * ${factor}) !important;
@@ -33,7 +43,21 @@ function scaleText(scale: number) {
   document.head.appendChild(style).textContent = rules.join('\n');
 }
 
-/** Saves the current state to screenshots/<phone>/<name>.png, and checks it with axe. */
+/** Returns the names of the visible controls that are smaller than 44 points. */
+function findSmallTargets() {
+  const roles = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
+  const controls = document.querySelectorAll<HTMLElement>(
+    roles.map((role) => `[role=${role}]`).join(),
+  );
+  return [...controls]
+    .filter(
+      ({ offsetWidth, offsetHeight }) =>
+        offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44,
+    )
+    .map((control) => control.ariaLabel ?? control.textContent);
+}
+
+/** Saves the current state to screenshots/<phone>/<name>.png, and checks its accessibility. */
 export async function capture(page: Page, name: string) {
   const devTools = await page.context().newCDPSession(page);
   await page.addStyleTag({ content: '#test-logins { display: none !important; }' });
@@ -44,6 +68,7 @@ export async function capture(page: Page, name: string) {
     await page.evaluate(scaleText, textScale);
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     await page.screenshot({ path: `screenshots/${phoneName}/${name}.png` });
+    expect.soft(await page.evaluate(findSmallTargets), `${phoneName}/${name}`).toEqual([]);
   }
   const { violations } = await new AxeBuilder({ page }).analyze();
   const seriousFindings = violations

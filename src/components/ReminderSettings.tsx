@@ -61,7 +61,7 @@ function ReminderRow({ name, onEnable }: ReminderRowProps): ReactElement {
       {time !== null && (
         <View style={styles.timeRow}>
           <AppText color="textSecondary" style={styles.timeLabel}>
-            Every day at
+            Time
           </AppText>
           <TimePickerView label={`${label} time`} value={time} onChange={saveTime} />
         </View>

@@ -76,3 +76,5 @@ export const sizes = { touchTarget: 44, button: 56, chip: 36, tabBar: 64 } as co
 export const durations = { fade: 200, sheet: 250, entry: 300 } as const;
 
 export const MAX_FONT_SCALE = 1.5;
+/** Titles are large already, so they grow less, as the system's own do. */
+export const MAX_TITLE_FONT_SCALE = 1.15;

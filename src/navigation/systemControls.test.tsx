@@ -10,7 +10,7 @@ async function openApp() {
   await screen.findByRole('tab', { name: 'Today' });
 }
 
-async function press(role: 'button' | 'tab', name: string) {
+async function press(role: 'button' | 'tab', name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
@@ -58,6 +58,15 @@ describeOn('android', () => {
     await openApp();
     await pressBackButton();
     expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  test('back asks before leaving a running exercise', async () => {
+    await openApp();
+    await press('tab', 'Yoga');
+    await press('button', /^Jawline sweep/);
+    await press('button', 'Start');
+    await pressBackButton();
+    expect(screen.getByText('Leave this exercise?')).toBeOnTheScreen();
   });
 
   test('back closes a dialog without confirming it', async () => {

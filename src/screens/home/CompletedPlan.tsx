@@ -49,9 +49,7 @@ export function CompletedPlan({ dayNumber }: { dayNumber: number }): ReactElemen
   const streakDayCount = days.filter(countsForStreak).length;
   return (
     <>
-      <SummaryCard overline="Plan complete" total={total}>
-        {PLAN_DAY_COUNT} days
-      </SummaryCard>
+      <SummaryCard overline="Plan complete" total={total} headline={`${PLAN_DAY_COUNT} days`} />
       <StatCards
         stats={[
           { icon: CalendarCheck, tone: 'success', value: streakDayCount, label: 'Days on track' },

@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { typography } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectDoneCount, selectPlan, selectTasksOfDay } from '../../store/plans/selectors';
 import { getWeekIndex, PLAN_DAY_COUNT } from '../../utils/planProgress';
@@ -17,16 +14,8 @@ export function DayCard({ day }: { day: number }): ReactElement {
     <SummaryCard
       overline={`Week ${weekIndex} · ${focus}`}
       total={{ doneCount, totalCount: tasks.length }}
-    >
-      Day {day}
-      <AppText variant="strong" color="textSecondary" style={styles.suffix}>
-        {` of ${PLAN_DAY_COUNT}`}
-      </AppText>
-    </SummaryCard>
+      headline={`Day ${day}`}
+      suffix={`of ${PLAN_DAY_COUNT}`}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // On a phone, nested text with a smaller line height would shrink the whole line.
-  suffix: { letterSpacing: 0, lineHeight: typography.display.lineHeight },
-});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,20 +11,30 @@ import { LatestScore } from './LatestScore';
 interface SummaryCardProps {
   overline: string;
   total: TaskTotal;
-  /** The headline. */
-  children: ReactNode;
+  headline: string;
+  suffix?: string;
 }
 
-export function SummaryCard({ overline, total, children }: SummaryCardProps): ReactElement {
+export function SummaryCard({ overline, total, headline, suffix }: SummaryCardProps): ReactElement {
   return (
     <Card isLead style={styles.card}>
       <View style={styles.text}>
         <AppText variant="label" color="accentText">
           {overline}
         </AppText>
-        <AppText variant="display" role="heading">
-          {children}
-        </AppText>
+        <View
+          accessible
+          role="heading"
+          aria-label={suffix ? `${headline} ${suffix}` : headline}
+          style={styles.headline}
+        >
+          <AppText variant="display">{headline}</AppText>
+          {suffix !== undefined && (
+            <AppText variant="strong" color="textSecondary">
+              {suffix}
+            </AppText>
+          )}
+        </View>
         <LatestScore />
       </View>
       <CompletionRing total={total} />
@@ -34,5 +44,6 @@ export function SummaryCard({ overline, total, children }: SummaryCardProps): Re
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   text: { flex: 1 },
 });

@@ -15,7 +15,7 @@ export function WeekPreview({ week }: { week: Schemas['WeekResponse'] }): ReactE
           <AppText variant="label" color="textCaption" style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="small" numberOfLines={1} style={styles.action}>
+          <AppText variant="small" style={styles.action}>
             {actions[0]}
           </AppText>
         </View>

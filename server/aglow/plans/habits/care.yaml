@@ -87,8 +87,8 @@
   slots: [morning]
   areas: [habits, skin]
 - id: remove-sunscreen
-  title: Take off sunscreen
-  hint: And any make-up
+  title: Double cleanse
+  hint: Micellar water first
   how: Before your cleanser, sweep micellar water over your face with a soft pad. If you have none, give your cleanser an extra 20 seconds.
   why: Sunscreen and make-up are made to cling, and a first pass saves you from scrubbing.
   step: prepare

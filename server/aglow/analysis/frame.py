@@ -22,8 +22,8 @@ class Frame:
     size: float
     roll: float
 
-    def adjust(self, scale: float, added_roll: float = 0.0) -> "Frame":
-        return Frame(self.centre, self.size * scale, self.roll + added_roll)
+    def scale(self, factor: float) -> "Frame":
+        return Frame(self.centre, self.size * factor, self.roll)
 
     def get_crop_to_photo_matrix(self, crop_size: int) -> Array:
         linear = create_rotation(self.roll) * self.size / crop_size

@@ -11,11 +11,11 @@ from aglow.analysis.skin import SkinLoad, SkinMeasurement
 from aglow.analysis.under_eyes import UnderEyeMeasurement
 from aglow.profile_types import FocusArea, SkinType
 
-# The measurement from which a note mentions something. About a third of adults reach each.
-NOTICEABLE_MARKS = 4.0
-NOTICEABLE_UNEVEN_TONE = 14.0
-NOTICEABLE_SHADOW = 0.26
-NOTICEABLE_PUFFINESS = 0.02
+# The measurement from which a note mentions something. A fifth to a third of adults reach each.
+NOTICEABLE_MARKS = 4.5
+NOTICEABLE_UNEVEN_TONE = 12.0
+NOTICEABLE_SHADOW = 0.85
+NOTICEABLE_PUFFINESS = 0.06
 NOTICEABLE_SHAPE_SCORE = 75.0
 
 MAX_STRENGTH = 2.0

@@ -25,8 +25,8 @@ SKIN_ZONES = {
 }
 # The upper cheeks and the nose, which neither a beard nor a fringe reaches.
 BARE_SKIN = (
-    [117, 118, 119, 100, 36, 50],
-    [346, 347, 348, 329, 266, 280],
+    [117, 118, 119, 100, 36, 205, 50],
+    [346, 347, 348, 329, 266, 425, 280],
     SKIN_ZONES[SkinZoneName.NOSE],
 )
 # fmt: on

@@ -36,7 +36,7 @@ class FaceLocator:
 
     def _find_faces(self, image: Array) -> list[Frame]:
         for scale in SEARCH_SCALES:
-            detections = self._detector.detect_faces(image, create_photo_frame(image).adjust(scale))
+            detections = self._detector.detect_faces(image, create_photo_frame(image).scale(scale))
             candidates = detections[:MAX_CANDIDATE_COUNT]
             confirmations = [self._mesh.confirm_face(image, candidate) for candidate in candidates]
             if frames := [frame for frame in confirmations if frame]:

@@ -18,10 +18,10 @@ ANALYSIS_VERSION = 2
 # Twice the mean difference between real pairs of photos, and at least 4; see docs/analysis.md.
 CHANGE_THRESHOLDS = ChangeThresholds(skin_clarity=8, jawline=7, symmetry=9, potential_score=4)
 
-# (measurement, score) anchors. Each scale is linear over ordinary faces and flattens beyond them.
+# (measurement, score) anchors. Each scale is near linear over ordinary faces, then flattens.
 Scale = tuple[tuple[float, float], ...]
-SKIN_SCALE: Scale = ((0, 99), (2, 98), (36, 53), (70, 38), (140, 30))
-JAWLINE_SCALE: Scale = ((0.73, 99), (0.76, 95), (0.855, 44), (0.92, 32))
+SKIN_SCALE: Scale = ((0, 98), (16, 78), (30, 51), (60, 37), (120, 30))
+JAWLINE_SCALE: Scale = ((0.78, 99), (0.808, 96), (0.905, 44), (0.97, 32))
 SYMMETRY_SCALE: Scale = ((0, 98), (9, 55), (20, 40), (40, 35))
 
 

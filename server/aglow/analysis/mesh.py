@@ -1,4 +1,4 @@
-"""MediaPipe's face mesh: 468 landmarks, averaged over mirrored and jittered crops."""
+"""MediaPipe's face mesh: 468 landmarks, averaged over mirrored crops at two scales."""
 
 from pathlib import Path
 
@@ -12,8 +12,7 @@ from aglow.analysis.model_files import MESH_FILE
 
 INPUT_SIZE = 192
 CROP_MARGIN = 1.5
-# (margin, roll in radians). Both signs of each roll appear, so mirroring changes nothing.
-JITTERED_CROPS = ((1.42, 0.08), (1.42, -0.08), (1.58, 0.08), (1.58, -0.08))
+AVERAGED_CROP_MARGINS = (1.44, 1.56)
 MIN_PRESENCE_LOGIT = 0.0
 
 # Both cheeks and the nose of an upright crop.
@@ -42,15 +41,15 @@ class FaceMesh:
 
     def confirm_face(self, image: Array, detection: Frame) -> Frame | None:
         """Return a tighter frame around the detected face, or None if it is not a face."""
-        points, presence = self._run_mirrored_pair(image, detection.adjust(CROP_MARGIN))
+        points, presence = self._run_mirrored_pair(image, detection.scale(CROP_MARGIN))
         return self.fit_frame(points) if presence > MIN_PRESENCE_LOGIT else None
 
     def locate_landmarks(self, image: Array, face_frame: Frame) -> Array:
         """Return 468 x 3 landmarks in photo pixels."""
-        points, _ = self._run_mirrored_pair(image, face_frame.adjust(CROP_MARGIN))
+        points, _ = self._run_mirrored_pair(image, face_frame.scale(CROP_MARGIN))
         frame = self.fit_frame(points)
-        jittered_frames = [frame.adjust(margin, roll) for margin, roll in JITTERED_CROPS]
-        passes = [self._run_mirrored_pair(image, jittered)[0] for jittered in jittered_frames]
+        crop_frames = [frame.scale(margin) for margin in AVERAGED_CROP_MARGINS]
+        passes = [self._run_mirrored_pair(image, crop_frame)[0] for crop_frame in crop_frames]
         return np.asarray(np.mean(passes, axis=0))
 
     def fit_frame(self, points: Array) -> Frame:

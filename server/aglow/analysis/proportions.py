@@ -11,11 +11,11 @@ FOREHEAD_TOP = 10
 TEMPLE = 54
 CHEEKBONE = 234
 JAW_ANGLE = 172
-JAW_SIDE = (58, JAW_ANGLE, 136)
+JAW_SIDE = (58, JAW_ANGLE)
 CHIN_TIP = 152
 
 # The outline is a silhouette, so rotation leaves part of a nod in it.
-JAW_WIDTH_PER_PITCH_DEGREE = -0.00085
+JAW_WIDTH_PER_PITCH_DEGREE = -0.00075
 
 # Face length, forehead width, jaw width and chin depth, as shares of the cheekbone width.
 # The first five are means of 499 photos labelled by Pasupa, Sunhem and Loo (2018). That set has

@@ -14,14 +14,13 @@ BORDER_PIXELS = 6
 EPSILON = 1e-6
 
 
-def compute_edge_energy(patches: list[Array], sigma_mm: float) -> float:
-    """Return the summed fourth power of the gradient, which the strongest edges dominate."""
-    energy = EPSILON
+def compute_edge_energies(patches: list[Array], sigma_mm: float) -> Array:
+    """Return each axis's summed fourth power of the gradient, which strong edges dominate."""
     interior = slice(BORDER_PIXELS, -BORDER_PIXELS)
-    for patch in patches:
-        gradient_y, gradient_x = np.gradient(blur_image(patch, sigma_mm * PIXELS_PER_MM))
-        energy += float(((gradient_x**2 + gradient_y**2)[interior, interior] ** 2).sum())
-    return energy
+    gradients = np.array(
+        [np.gradient(blur_image(patch, sigma_mm * PIXELS_PER_MM)) for patch in patches]
+    )
+    return np.asarray(np.square(gradients[..., interior, interior] ** 2).sum(axis=(0, 2, 3)))
 
 
 def estimate_blur_variance(face: Face) -> float:
@@ -34,7 +33,9 @@ def estimate_blur_variance(face: Face) -> float:
         cv2.getRectSubPix(face.luma, EYE_PATCH_SIZE, tuple(face.crop_points[corners].mean(axis=0)))
         for corners in (landmarks.LEFT_EYE_CORNERS, landmarks.RIGHT_EYE_CORNERS)
     ]
-    fine_energy = compute_edge_energy(patches, FINE_SIGMA_MM)
-    coarse_energy = compute_edge_energy(patches, COARSE_SIGMA_MM)
-    ratio = float((fine_energy / coarse_energy) ** (2 / 3))
-    return (COARSE_SIGMA_MM**2 - ratio * FINE_SIGMA_MM**2) / max(ratio - 1, EPSILON)
+    fine_energies = compute_edge_energies(patches, FINE_SIGMA_MM)
+    coarse_energies = compute_edge_energies(patches, COARSE_SIGMA_MM)
+    ratios = (fine_energies / (coarse_energies + EPSILON)) ** (2 / 3)
+    variances = (COARSE_SIGMA_MM**2 - ratios * FINE_SIGMA_MM**2) / np.maximum(ratios - 1, EPSILON)
+    # Camera shake blurs only one axis, so each is estimated alone.
+    return float(variances.mean())

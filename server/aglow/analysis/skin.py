@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 
 from aglow.analysis import landmarks
@@ -19,19 +20,20 @@ COLOUR_NOISE_SIGMA = 3 * PIXELS_PER_MM
 COLOUR_NOISE_SHARE = 0.45
 REDNESS_SIGMA = 4 * PIXELS_PER_MM
 UNEVENNESS_SIGMA = 15 * PIXELS_PER_MM
+NOSE_HUE_ALLOWANCE = 0.04  # most noses are a little redder than the rest of the face
 UNCLIPPED_LEVEL = (254.0, 244.0)
 MIN_REPORTED_VISIBILITY = 0.2
 EPSILON = 1e-3
 
 # Weights that bring the three measurements to one scale.
-MARK_WEIGHT = 2100.0
+MARK_WEIGHT = 2300.0
 REDNESS_WEIGHT = 220.0
-UNEVENNESS_WEIGHT = 160.0
+UNEVENNESS_WEIGHT = 80.0
 
 
 @dataclass(frozen=True)
 class SkinLoad:
-    """Each part is 0 for uniform skin, on a common scale."""
+    """Each part is about 0 for uniform skin, on a common scale."""
 
     marks: float
     redness: float
@@ -48,8 +50,15 @@ class SkinMeasurement:
     zones: dict[SkinZoneName, SkinLoad]  # without the zones that are mostly covered
 
 
+@dataclass(frozen=True)
+class HueMaps:
+    squared_redness: Array
+    unevenness: Array
+    noise: float  # what sensor noise and compression add to both; larger in dim light
+
+
 def compute_weighted_mean(values: Array, weights: Array) -> float:
-    return float((values * weights).sum() / (weights.sum() + EPSILON))
+    return cv2.sumElems(values * weights)[0] / (cv2.sumElems(weights)[0] + EPSILON)
 
 
 def blur_weighted(values: Array, weights: Array, sigma: float) -> Array:
@@ -68,19 +77,17 @@ def compute_mark_map(maps: SkinMaps) -> Array:
     return dark_blobs - bright_blobs
 
 
-def compute_colour_maps(maps: SkinMaps, weights: Array) -> tuple[Array, Array]:
-    """Return each pixel's departure from the face's own hue, over wide and small patches.
-
-    Blood absorbs green more than red and blue. Melanin, shine and shading change the three
-    channels in near-equal steps, so they cancel in red + blue - 2 green.
-    """
-    red, green, blue = np.moveaxis(maps.colour, 2, 0)
-    hue = red + blue - 2 * green
-    noise = COLOUR_NOISE_SHARE * np.abs(hue - blur_weighted(hue, weights, COLOUR_NOISE_SIGMA))
+def compute_hue_maps(face: Face, maps: SkinMaps, weights: Array) -> HueMaps:
+    """Compare each patch's hue with the same face's, so that skin colour itself never counts."""
+    nose_mask = face.create_mask(landmarks.SKIN_ZONES[SkinZoneName.NOSE])
+    hue = maps.hue - NOSE_HUE_ALLOWANCE * nose_mask
     local_hue = blur_weighted(hue, weights, REDNESS_SIGMA)
-    regional_hue = blur_weighted(hue, weights, UNEVENNESS_SIGMA)
-    redness = np.abs(local_hue - compute_weighted_mean(hue, weights))
-    return redness - noise, np.abs(local_hue - regional_hue) - noise
+    fine_variation = np.abs(hue - blur_weighted(hue, weights, COLOUR_NOISE_SIGMA))
+    return HueMaps(
+        squared_redness=np.maximum(local_hue - compute_weighted_mean(hue, weights), 0) ** 2,
+        unevenness=np.abs(local_hue - blur_weighted(hue, weights, UNEVENNESS_SIGMA)),
+        noise=COLOUR_NOISE_SHARE * compute_weighted_mean(fine_variation, weights),
+    )
 
 
 def measure_skin(face: Face, maps: SkinMaps) -> SkinMeasurement:
@@ -88,18 +95,21 @@ def measure_skin(face: Face, maps: SkinMaps) -> SkinMeasurement:
     all_zones_mask = face.create_mask(*landmarks.SKIN_ZONES.values())
     visibility = compute_skin_visibility(maps)
     # Where the red channel is clipped, the hue is the camera's rather than the skin's.
-    colour_visibility = visibility * apply_ramp(face.crop[..., 0], UNCLIPPED_LEVEL)
-    marks = compute_mark_map(maps)
-    redness, unevenness = compute_colour_maps(maps, all_zones_mask * colour_visibility)
+    hue_visibility = visibility * apply_ramp(face.crop[..., 0], UNCLIPPED_LEVEL)
+    mark_map = compute_mark_map(maps)
+    hue = compute_hue_maps(face, maps, all_zones_mask * hue_visibility)
 
     def measure_load(mask: Array) -> SkinLoad:
         # Covered skin is assumed to be somewhat clearer than the rest, so that one spot does not
         # cost much more on a face with shine or a beard.
         coverage_factor = compute_weighted_mean(visibility, mask) ** 0.5
+        marks = compute_weighted_mean(mark_map, mask * visibility) * coverage_factor
+        redness = compute_weighted_mean(hue.squared_redness, mask * hue_visibility) ** 0.5
+        unevenness = compute_weighted_mean(hue.unevenness, mask * hue_visibility)
         return SkinLoad(
-            MARK_WEIGHT * compute_weighted_mean(marks, mask * visibility) * coverage_factor,
-            REDNESS_WEIGHT * compute_weighted_mean(redness, mask * colour_visibility),
-            UNEVENNESS_WEIGHT * compute_weighted_mean(unevenness, mask * colour_visibility),
+            marks=MARK_WEIGHT * marks,
+            redness=REDNESS_WEIGHT * (redness - hue.noise),
+            unevenness=UNEVENNESS_WEIGHT * (unevenness - hue.noise),
         )
 
     zones = {

@@ -5,9 +5,10 @@ from enum import StrEnum
 from aglow.analysis.face import Face
 from aglow.analysis.mirror_matching import Patch, create_edge_map, match_feature
 
-INNER_EYE_CORNER = Patch([133], 16, 16)
-OUTER_EYE_CORNER = Patch([33], 20, 18)
-EYELIDS = Patch([159, 145], 24, 18)
+# The eye patches are small enough to stay inside the rims of glasses.
+INNER_EYE_CORNER = Patch([133, 154, 157], 14, 14)
+OUTER_EYE_CORNER = Patch([33, 161, 163], 16, 14)
+EYELIDS = Patch([159, 145], 22, 16)
 BROW = Patch([105, 66, 63], 44, 20)
 NOSTRIL = Patch([98, 64, 129], 22, 22)
 LIPS = Patch([39, 181], 28, 24)

@@ -42,6 +42,10 @@ export const REJECTION_MESSAGES: Record<Schemas['RejectionReason'], RejectionMes
     title: 'Your head is turned away',
     tip: 'Look straight at the camera, with the phone at eye level.',
   },
+  no_colour: {
+    title: 'The photo is in black and white',
+    tip: 'Use a colour photo with filters off, so that we can see your skin as it is.',
+  },
 };
 
 /** A reason that a newer server added gets general advice. */

@@ -14,8 +14,8 @@ from aglow.profile_types import FocusArea, SkinType
 # The measurement from which a note mentions something. A fifth to a third of adults reach each.
 NOTICEABLE_MARKS = 4.5
 NOTICEABLE_UNEVEN_TONE = 12.0
-NOTICEABLE_SHADOW = 0.85
-NOTICEABLE_PUFFINESS = 0.06
+NOTICEABLE_SHADOW = 1.1
+NOTICEABLE_PUFFINESS = 0.07
 NOTICEABLE_SHAPE_SCORE = 75.0
 
 MAX_STRENGTH = 2.0
@@ -35,23 +35,19 @@ class Observation:
     strength: float  # 1 is just noticeable
 
 
-def get_uneven_tone(load: SkinLoad) -> float:
-    return load.redness + load.unevenness
-
-
 def observe_skin(skin: SkinMeasurement, skin_type: SkinType) -> list[Observation]:
     def get_top_zone_name(get_value: Callable[[SkinLoad], float]) -> str:
         return notes.ZONE_NAMES[max(skin.zones, key=lambda name: get_value(skin.zones[name]))]
 
     observations = []
     marks_strength = skin.overall.marks / NOTICEABLE_MARKS
-    tone_strength = get_uneven_tone(skin.overall) / NOTICEABLE_UNEVEN_TONE
+    tone_strength = skin.overall.colour / NOTICEABLE_UNEVEN_TONE
     if marks_strength >= 1:
         zone = get_top_zone_name(lambda load: load.marks)
         note = notes.MARKS.format(zone=zone, tip=notes.MARKS_TIPS[skin_type])
         observations.append(Observation(FocusArea.SKIN, note, marks_strength))
     if tone_strength >= 1:
-        zone = get_top_zone_name(get_uneven_tone)
+        zone = get_top_zone_name(lambda load: load.colour)
         note = notes.UNEVEN_TONE.format(zone=zone, tip=notes.UNEVEN_TONE_TIPS[skin_type])
         observations.append(Observation(FocusArea.SKIN, note, tone_strength))
     if not observations:
@@ -61,11 +57,16 @@ def observe_skin(skin: SkinMeasurement, skin_type: SkinType) -> list[Observation
 
 
 def observe_under_eyes(under_eyes: UnderEyeMeasurement) -> Observation:
-    strength, note = max(
-        (under_eyes.puffiness / NOTICEABLE_PUFFINESS, notes.PUFFY_EYES),
-        (under_eyes.shadow / NOTICEABLE_SHADOW, notes.SHADOWED_EYES),
-    )
-    return Observation(FocusArea.PUFFINESS, note if strength >= 1 else notes.RESTED_EYES, strength)
+    shadow_strength = under_eyes.shadow / NOTICEABLE_SHADOW
+    puffiness_strength = under_eyes.puffiness / NOTICEABLE_PUFFINESS
+    # A strong shadow also measures as a crease, so it takes precedence.
+    if shadow_strength >= 1:
+        note = notes.SHADOWED_EYES
+    elif puffiness_strength >= 1:
+        note = notes.PUFFY_EYES
+    else:
+        note = notes.RESTED_EYES
+    return Observation(FocusArea.PUFFINESS, note, max(shadow_strength, puffiness_strength))
 
 
 def get_shape_strength(score: float) -> float:

@@ -18,6 +18,7 @@ class RejectionReason(StrEnum):
     OVEREXPOSED = "overexposed"
     BLURRED = "blurred"
     TURNED_AWAY = "turned_away"
+    NO_COLOUR = "no_colour"
 
 
 class PhotoRejectedError(Exception):

@@ -13,14 +13,14 @@ from aglow.analysis.symmetry import FacePart, measure_asymmetry
 from aglow.analysis.under_eyes import UnderEyeMeasurement, measure_under_eyes
 
 # Increase this whenever the same photo could get other scores.
-ANALYSIS_VERSION = 2
+ANALYSIS_VERSION = 1
 
 # Twice the mean difference between real pairs of photos, and at least 4; see docs/analysis.md.
 CHANGE_THRESHOLDS = ChangeThresholds(skin_clarity=8, jawline=7, symmetry=9, potential_score=4)
 
 # (measurement, score) anchors. Each scale is near linear over ordinary faces, then flattens.
 Scale = tuple[tuple[float, float], ...]
-SKIN_SCALE: Scale = ((0, 98), (16, 78), (30, 51), (60, 37), (120, 30))
+SKIN_SCALE: Scale = ((0, 99), (16, 77), (28, 52), (58, 35), (120, 28))
 JAWLINE_SCALE: Scale = ((0.78, 99), (0.808, 96), (0.905, 44), (0.97, 32))
 SYMMETRY_SCALE: Scale = ((0, 98), (9, 55), (20, 40), (40, 35))
 

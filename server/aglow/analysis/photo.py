@@ -12,6 +12,8 @@ MAX_PHOTO_PIXELS = 60_000_000
 MAX_PHOTO_SIDE = 20_000
 MAX_STORED_SIDE = 1024
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")  # Pillow's JPEG reader also opens MPO.
+# Pillow cannot identify a JPEG or PNG that ends within its header.
+SIGNATURES = (b"\xff\xd8\xff", b"\x89PNG")
 JPEG_QUALITY = 92
 ROWS_PER_STRIP = 64
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
@@ -54,6 +56,8 @@ def normalise_photo(data: bytes) -> bytes:
     try:
         image = decode_photo(data)
     except UnidentifiedImageError as error:
+        if data.startswith(SIGNATURES):
+            raise InvalidPhotoError(PhotoErrorCode.CORRUPT) from error
         raise InvalidPhotoError(PhotoErrorCode.UNSUPPORTED_FORMAT) from error
     except Image.DecompressionBombError as error:
         raise InvalidPhotoError(PhotoErrorCode.TOO_MANY_PIXELS) from error

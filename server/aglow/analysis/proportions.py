@@ -41,7 +41,7 @@ CORRELATIONS = np.array(
 )
 PRECISION = np.linalg.inv(CORRELATIONS * np.outer(DEVIATIONS, DEVIATIONS))
 # How much more the averaged mesh measures on the same photos than the single pass of SHAPE_MEANS.
-MESH_BIAS = np.array([0.008, 0.002, 0.0, 0.002])
+MESH_BIAS = np.array([0.006, 0.0, 0.001, 0.002])
 
 
 def measure_width(face: Face, left_index: int) -> float:

@@ -15,6 +15,7 @@ MIN_FACE_HIGHLIGHT_LEVEL = 35
 SCENE_SAMPLING_STEP = 8
 CLIPPED_LEVEL = 246
 MAX_CLIPPED_SKIN_SHARE = 0.35
+MIN_CHANNEL_DIFFERENCE = 1.0
 
 MIN_PIXELS_PER_MM = 0.85  # about 55 pixels between the pupils
 MAX_OVERHANG_MM = 6
@@ -37,6 +38,12 @@ def is_face_dark(face: Face) -> bool:
 def is_overexposed(face: Face) -> bool:
     levels = face.luma[face.create_mask(*landmarks.SKIN_ZONES.values()) > 0.5]
     return bool(np.mean(levels >= CLIPPED_LEVEL) > MAX_CLIPPED_SKIN_SHARE)
+
+
+def is_monochrome(face: Face) -> bool:
+    """Without colour, redness would be missed and the skin would score too high."""
+    red_difference = np.abs(face.crop[..., 0] - face.crop[..., 1]).mean()
+    return bool(red_difference < MIN_CHANNEL_DIFFERENCE)
 
 
 def find_framing_problem(image: Array, face: Face) -> RejectionReason | None:
@@ -64,4 +71,6 @@ def find_problem(image: Array, face: Face, blur_variance_mm2: float) -> Rejectio
         return RejectionReason.TURNED_AWAY
     if blur_variance_mm2 > MAX_BLUR_VARIANCE_MM2:
         return RejectionReason.BLURRED
+    if is_monochrome(face):
+        return RejectionReason.NO_COLOUR
     return None

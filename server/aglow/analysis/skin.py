@@ -29,6 +29,9 @@ EPSILON = 1e-3
 MARK_WEIGHT = 2300.0
 REDNESS_WEIGHT = 220.0
 UNEVENNESS_WEIGHT = 80.0
+# Strong colour is often blusher or a passing flush, so the excess counts for less.
+STRONG_COLOUR = 14.0
+EXCESS_COLOUR_WEIGHT = 0.18
 
 
 @dataclass(frozen=True)
@@ -40,8 +43,12 @@ class SkinLoad:
     unevenness: float
 
     @property
+    def colour(self) -> float:
+        return self.redness + self.unevenness
+
+    @property
     def total(self) -> float:
-        return self.marks + self.redness + self.unevenness
+        return self.marks + self.colour
 
 
 @dataclass(frozen=True)
@@ -90,6 +97,13 @@ def compute_hue_maps(face: Face, maps: SkinMaps, weights: Array) -> HueMaps:
     )
 
 
+def discount_strong_colour(load: SkinLoad) -> SkinLoad:
+    if load.colour <= STRONG_COLOUR:
+        return load
+    factor = (STRONG_COLOUR + EXCESS_COLOUR_WEIGHT * (load.colour - STRONG_COLOUR)) / load.colour
+    return SkinLoad(load.marks, factor * load.redness, factor * load.unevenness)
+
+
 def measure_skin(face: Face, maps: SkinMaps) -> SkinMeasurement:
     zone_masks = {name: face.create_mask(outline) for name, outline in landmarks.SKIN_ZONES.items()}
     all_zones_mask = face.create_mask(*landmarks.SKIN_ZONES.values())
@@ -100,17 +114,15 @@ def measure_skin(face: Face, maps: SkinMaps) -> SkinMeasurement:
     hue = compute_hue_maps(face, maps, all_zones_mask * hue_visibility)
 
     def measure_load(mask: Array) -> SkinLoad:
-        # Covered skin is assumed to be somewhat clearer than the rest, so that one spot does not
-        # cost much more on a face with shine or a beard.
-        coverage_factor = compute_weighted_mean(visibility, mask) ** 0.5
-        marks = compute_weighted_mean(mark_map, mask * visibility) * coverage_factor
+        marks = compute_weighted_mean(mark_map, mask * visibility)
         redness = compute_weighted_mean(hue.squared_redness, mask * hue_visibility) ** 0.5
         unevenness = compute_weighted_mean(hue.unevenness, mask * hue_visibility)
-        return SkinLoad(
+        load = SkinLoad(
             marks=MARK_WEIGHT * marks,
             redness=REDNESS_WEIGHT * (redness - hue.noise),
             unevenness=UNEVENNESS_WEIGHT * (unevenness - hue.noise),
         )
+        return discount_strong_colour(load)
 
     zones = {
         name: measure_load(mask)

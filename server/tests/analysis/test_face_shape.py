@@ -1,0 +1,37 @@
+import cv2
+import numpy as np
+import pytest
+
+from aglow.analysis.proportions import classify_face_shape
+from aglow.analysis.schemas import FaceShape
+from tests.support.portraits import load_portrait
+
+
+@pytest.mark.parametrize(
+    ("expected", "length", "forehead_width", "jaw_width", "chin_depth"),
+    [
+        (FaceShape.OVAL, 1.21, 0.88, 0.775, 0.21),
+        (FaceShape.ROUND, 1.14, 0.88, 0.78, 0.19),
+        (FaceShape.SQUARE, 1.19, 0.865, 0.80, 0.205),
+        (FaceShape.HEART, 1.23, 0.89, 0.77, 0.19),
+        (FaceShape.OBLONG, 1.32, 0.875, 0.785, 0.23),
+        (FaceShape.DIAMOND, 1.23, 0.845, 0.765, 0.22),
+        (FaceShape.TRIANGLE, 1.2, 0.83, 0.835, 0.22),
+    ],
+)
+def test_typical_proportions_get_their_shape(
+    expected, length, forehead_width, jaw_width, chin_depth
+):
+    proportions = np.array([length, forehead_width, jaw_width, chin_depth])
+
+    assert classify_face_shape(proportions) == expected
+
+
+def test_the_drawn_portrait_is_round_in_every_skin_tone(analyse_image, portrait):
+    assert analyse_image(portrait).face_shape == FaceShape.ROUND
+
+
+def test_a_lengthened_portrait_is_oblong(analyse_image):
+    lengthened = cv2.resize(load_portrait(), None, fx=0.85, fy=1)
+
+    assert analyse_image(lengthened).face_shape == FaceShape.OBLONG

@@ -16,7 +16,7 @@ from aglow.analysis.under_eyes import UnderEyeMeasurement, measure_under_eyes
 ANALYSIS_VERSION = 1
 
 # Twice the mean difference between real pairs of photos, and at least 4; see docs/analysis.md.
-CHANGE_THRESHOLDS = ChangeThresholds(skin_clarity=8, jawline=7, symmetry=9, potential_score=4)
+CHANGE_THRESHOLDS = ChangeThresholds(skin_clarity=8, jawline=7, symmetry=9, potential_score=5)
 
 # (measurement, score) anchors. Each scale is near linear over ordinary faces, then flattens.
 Scale = tuple[tuple[float, float], ...]

@@ -14,7 +14,7 @@ from aglow.analysis.face import PIXELS_PER_MM, Face
 TARGET_BLUR_VARIANCE_MM2 = 1.1
 BLUR_VARIANCE_BOUNDS_MM2 = (-0.1, 1.0)
 # The estimate reads about 83% of a known added blur, and compression softens skin further.
-BLUR_CALIBRATION = 1.35
+BLUR_CALIBRATION = 1.5
 SHADING_SIGMA = 5 * PIXELS_PER_MM
 COLOUR_SIGMA = 2 * PIXELS_PER_MM
 TEXTURE_SIGMAS = (0.3 * PIXELS_PER_MM, 0.75 * PIXELS_PER_MM)

@@ -7,7 +7,8 @@ bounds is the log intensity at which a pixel starts and finishes being excluded.
 import cv2
 import numpy as np
 
-from aglow.analysis.arrays import Array, apply_ramp
+from aglow.analysis.arrays import Array, apply_ramp, blur_image
+from aglow.analysis.face import PIXELS_PER_MM
 from aglow.analysis.skin_maps import SkinMaps
 
 LINE_CONTRAST = (0.2, 0.4)
@@ -20,6 +21,9 @@ BEARD_GREYNESS = (0.08, 0.2)
 BEARD_DARKNESS = (0.0, 0.3)
 BEARD_TEXTURE_RATIO = (1.6, 2.4)  # multiples of the bare skin's texture
 MIN_TEXTURE = 0.004
+SPOT_CONTRAST = (0.12, 0.22)
+SPOT_WARMTH = (0.02, 0.045)
+SPOT_SURROUNDINGS_SIGMA = 6 * PIXELS_PER_MM
 
 OBSTACLE_MARGIN = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (13, 13))
 BEARD_MARGIN = cv2.getStructuringElement(cv2.MORPH_RECT, (7, 7))
@@ -31,8 +35,6 @@ def detect_obstacles(maps: SkinMaps) -> Array:
     obstacles = [
         apply_ramp(line_contrast, LINE_CONTRAST),
         apply_ramp(-relative_brightness, DARKER_THAN_SURROUNDINGS),
-        apply_ramp(-maps.brightness, DARKER_THAN_BARE_SKIN),
-        apply_ramp(relative_brightness, BRIGHTER_THAN_SURROUNDINGS),
         apply_ramp(-maps.hue, YELLOWER_THAN_SKIN),
         apply_ramp(maps.hue, REDDER_THAN_SKIN),
     ]
@@ -48,6 +50,24 @@ def detect_beard(maps: SkinMaps) -> Array:
     return cv2.dilate(np.maximum(grey_hair, rough_hair), BEARD_MARGIN)
 
 
+def detect_extremes(maps: SkinMaps) -> Array:
+    """Find shine, and what is darker than any spot: dark hair, rims and deep shadow."""
+    shine = apply_ramp(maps.brightness - maps.surroundings, BRIGHTER_THAN_SURROUNDINGS)
+    darkness = apply_ramp(-maps.brightness, DARKER_THAN_BARE_SKIN)
+    return cv2.dilate(np.maximum(shine, darkness), OBSTACLE_MARGIN)
+
+
+def detect_strong_spots(maps: SkinMaps) -> Array:
+    """Strong spots are as dark and rough as hair, but round and warmer than the skin nearby."""
+    warmth = maps.colour[..., 0] - maps.colour[..., 1]
+    warmer = apply_ramp(warmth - blur_image(warmth, SPOT_SURROUNDINGS_SIGMA), SPOT_WARMTH)
+    round_contrast = 2 * maps.min_contrast - maps.max_contrast
+    return np.asarray(warmer * apply_ramp(round_contrast, SPOT_CONTRAST))
+
+
 def compute_skin_visibility(maps: SkinMaps) -> Array:
     """Return a weight for each crop pixel, from 0 (excluded) to 1 (visible skin)."""
-    return np.asarray((1 - detect_obstacles(maps)) * (1 - detect_beard(maps)))
+    uncovered = (1 - detect_obstacles(maps)) * (1 - detect_beard(maps))
+    measurable = 1 - detect_extremes(maps)
+    spots = cv2.dilate(detect_strong_spots(maps) * measurable, OBSTACLE_MARGIN)
+    return np.asarray(np.maximum(uncovered, spots) * measurable)

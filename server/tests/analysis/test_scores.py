@@ -71,6 +71,18 @@ def test_each_added_group_of_spots_lowers_skin_clarity(analyse_image, portrait):
     assert np.diff(scores).max() <= -3
 
 
+@pytest.mark.parametrize("darkening", [(0.15, 0.42, 0.35), (0.3, 0.38, 0.44)], ids=["red", "brown"])
+def test_strong_spots_are_not_mistaken_for_a_beard(analyse_image, portrait, darkening):
+    points = np.random.default_rng(0).normal(0, 14, (54, 2)) + np.tile(CHEEK_POINTS, (9, 1))
+    spotted = [
+        portraits.add_marks(portrait, points[:count], darkening=darkening) for count in (6, 18, 54)
+    ]
+
+    scores = [analyse_image(image).skin_clarity for image in (portrait, *spotted)]
+
+    assert np.diff(scores).max() < 0
+
+
 def test_a_red_patch_lowers_skin_clarity(analyse_image, portrait):
     even = portraits.remove_blusher(portrait)
     flushed = portraits.add_marks(even, CHEEK_POINTS, sigma=25, darkening=(0, 0.08, 0.04))
@@ -82,7 +94,11 @@ def test_soft_focus_does_not_hide_spots(analyse_image, portrait):
     spotted = portraits.add_marks(portrait, CHEEK_POINTS)
     softened = portraits.apply_blur(spotted, 2)
 
-    assert analyse_image(softened).skin_clarity <= analyse_image(spotted).skin_clarity + 3
+    clear, sharp, soft = (
+        analyse_image(each).skin_clarity for each in (portrait, spotted, softened)
+    )
+
+    assert clear - soft >= 0.8 * (clear - sharp)
 
 
 @pytest.mark.parametrize(

@@ -1,14 +1,17 @@
-"""Chooses the reply to a message: a follow-up, an ingredient pair, a topic, or none."""
+"""Chooses the reply to a message: a follow-up, an ingredient pair, one or two topics, or none."""
 
 import re
 from collections.abc import Iterable
+from dataclasses import replace
 
 from aglow.coach.answering import follow_ups
 from aglow.coach.answering.ingredient_pairs import create_pair_answer
 from aglow.coach.answering.knowledge import Knowledge, Topic
-from aglow.coach.answering.message import Message
+from aglow.coach.answering.message import Message, split_questions
+from aglow.coach.answering.paragraphs import join_answers, join_paragraphs, split_paragraphs
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS
 from aglow.coach.answering.retrieval import SearchResult, TopicIndex
+from aglow.coach.answering.scan_answers import SCORE_TOPIC_IDS
 from aglow.coach.answering.topic_answers import (
     FACE_SHAPE_FIELDS,
     choose_exercise_id,
@@ -25,13 +28,14 @@ PAIR_TOPIC_ID = "mixing-ingredients"
 ACID_FAMILY_NAMES = re.compile(r"\bahas?\b.*\bbhas?\b|\bbhas?\b.*\bahas?\b")
 STARTER_TOPIC_IDS = ("routine-basics", "yoga-beginner", "my-focus")
 SUPPORT_TEXT = 'If something is worrying you, tap "Need support now?" or talk to someone you trust.'
+TENTATIVE_TEXT = "I'm not sure I've understood. The nearest question I know is:"
 UNKNOWN_TEXT = (
     "I'm not sure about that one, and I'd rather not guess. Try asking it another way, or pick "
-    f"one of the questions below. {SUPPORT_TEXT}"
+    f"one of the questions below.\n\n{SUPPORT_TEXT}"
 )
 OFF_TOPIC_TEXT = (
     "That's outside what I can help with. I'm your coach for skincare, face yoga, grooming and "
-    f"healthy habits, and I can talk you through your scan and plan. {SUPPORT_TEXT}"
+    f"healthy habits, and I can talk you through your scan and plan.\n\n{SUPPORT_TEXT}"
 )
 
 
@@ -49,13 +53,24 @@ class Answerer:
         previous_topic = self._get_previous_topic(context)
         if previous_topic and (reply := self._follow_up(previous_topic, message, context)):
             return reply
+        if reply := self._answer_two_questions(text, context):
+            return reply
         if reply := self._answer_pair(message, context):
             return reply
 
         result = self.index.search_topics(text)
-        if result.confident_topic:
-            return self._answer_topic(result.confident_topic, message, context)
-        return self._decline(result, context)
+        if result.best_match is None:
+            return self._decline(result, context)
+        topic = result.best_match.topic
+        reply = self._answer_topic(topic, message, context)
+        if result.best_match.is_certain:
+            return reply
+        other_topics = [match.topic for match in result.nearest_matches if match.topic is not topic]
+        return replace(
+            reply,
+            text=create_tentative_text(topic, reply.text),
+            suggestions=choose_suggestions(other_topics, context),
+        )
 
     def _parse_message(self, text: str) -> Message:
         tokenizer = self.index.tokenizer
@@ -71,30 +86,70 @@ class Answerer:
         """Answer a message that continues `topic`, or return None if it starts a new one."""
         if topic.id in FACE_SHAPE_FIELDS and follow_ups.is_face_shape_only(message):
             return self._answer_topic(topic, message, context)
+        if topic.skin_note_id and follow_ups.is_skin_type_only(message):
+            notes = self.knowledge.skin_notes[topic.skin_note_id]
+            if note := notes.get(message.find_skin_type() or context.skin_type):
+                return CoachReply(note, ReplyCategory.ANSWER, topic.id)
         if topic.subject_id is None:
             return None
-        subject = self.knowledge.subjects[topic.subject_id]
+        subject_id = topic.subject_id
 
-        if aspect := follow_ups.find_aspect(message, self.knowledge.vocabulary.follow_up_words):
+        follow_up_words = self.knowledge.vocabulary.follow_up_words
+        if aspect := follow_ups.find_aspect(message.normalised_text, follow_up_words):
             checklist_topic_id = follow_ups.CHECKLIST_TOPIC_IDS.get(aspect)
             if checklist_topic_id and (
                 topic.id in PLAN_ANSWERS or follow_ups.asks_about_today(message)
             ):
                 topic = self.knowledge.topics[checklist_topic_id]
                 return self._answer_topic(topic, message, context)
+            subject = self.knowledge.subjects[subject_id]
             answer = follow_ups.get_follow_up_answer(subject, aspect, context.is_minor)
             return CoachReply(answer, ReplyCategory.ANSWER, topic.id) if answer else None
 
-        if not follow_ups.is_continuation(message):
-            return None
-        joined_text = f"{message.normalised_text} {subject.name}"
+        if follow_ups.is_continuation(message):
+            return self._continue_subject(subject_id, message, context)
+        return None
+
+    def _continue_subject(
+        self, subject_id: str, message: Message, context: CoachContext
+    ) -> CoachReply | None:
+        """Answer a message such as "what about in winter?" as if it named the subject."""
+        subject_name = self.knowledge.subjects[subject_id].name
+        joined_text = f"{message.normalised_text} {subject_name}"
         if follow_ups.asks_about_combining(message) and (
             reply := self._answer_pair(self._parse_message(joined_text), context)
         ):
             return reply
         match = self.index.search_topics(joined_text).nearest_matches[0]
-        is_same_subject = match.topic.subject_id == topic.subject_id
-        if is_same_subject and match.coverage >= MIN_CONTINUATION_COVERAGE:
+        if match.topic.subject_id != subject_id or match.coverage < MIN_CONTINUATION_COVERAGE:
+            return None
+        # If the name alone finds the same topic, the message's own words did not select it.
+        if match.topic is self.index.search_topics(subject_name).nearest_matches[0].topic:
+            return None
+        return self._answer_topic(match.topic, message, context)
+
+    def _answer_two_questions(self, text: str, context: CoachContext) -> CoachReply | None:
+        """Return None unless `text` is two separate questions, each with a certain answer."""
+        questions = split_questions(text)
+        if len(questions) != 2 or follow_ups.has_pronoun(self._parse_message(questions[1])):
+            return None
+        first, second = (self._answer_question(question, context) for question in questions)
+        if first is None or second is None or first.topic_id == second.topic_id:
+            return None
+        # A reply is stored under one topic id, which must show whether it states a score.
+        main_reply = second if second.topic_id in SCORE_TOPIC_IDS else first
+        return replace(
+            main_reply,
+            text=join_answers(first.text, second.text),
+            exercise_id=first.exercise_id or second.exercise_id,
+        )
+
+    def _answer_question(self, text: str, context: CoachContext) -> CoachReply | None:
+        message = self._parse_message(text)
+        if reply := self._answer_pair(message, context):
+            return reply
+        match = self.index.search_topics(text).best_match
+        if match and match.is_certain and match.has_keyword and match.topic.is_suggested:
             return self._answer_topic(match.topic, message, context)
         return None
 
@@ -104,7 +159,7 @@ class Answerer:
             return None
         ingredients = [self._ingredients_by_term[term] for term in terms]
         answer = create_pair_answer(ingredients, message, context.is_minor)
-        return CoachReply(answer, ReplyCategory.ANSWER, PAIR_TOPIC_ID)
+        return CoachReply(split_paragraphs(answer), ReplyCategory.ANSWER, PAIR_TOPIC_ID)
 
     def _answer_topic(self, topic: Topic, message: Message, context: CoachContext) -> CoachReply:
         related_topics = (
@@ -128,6 +183,10 @@ class Answerer:
         nearest_topics = [match.topic for match in result.nearest_matches if match.has_keyword]
         suggestions = choose_suggestions([*nearest_topics, *starter_topics], context)
         return CoachReply(UNKNOWN_TEXT, ReplyCategory.UNKNOWN, suggestions=suggestions)
+
+
+def create_tentative_text(topic: Topic, answer: str) -> str:
+    return join_paragraphs(f'{TENTATIVE_TEXT} "{topic.question}"', answer, SUPPORT_TEXT)
 
 
 def choose_suggestions(topics: Iterable[Topic], context: CoachContext) -> tuple[str, ...]:

@@ -1,34 +1,28 @@
-"""Decides whether a topic really answers a message, and whether a message is off-topic."""
+"""Estimates whether a topic really answers a message, and whether a message is off-topic."""
 
-from collections import Counter
+import math
 from collections.abc import Sequence
 from itertools import chain
 
 from aglow.coach.answering.ranking import TopicTerms, get_max_similarity
 
 # Coverage is the weighted share of a message's terms that occur in a topic.
-COMMON_TERM_WEIGHT = 0.2
+COMMON_TERM_WEIGHT = 0.15
 OFF_TOPIC_TERM_WEIGHT = 1.5
-# A domain word that few topics have as a keyword, such as "mewing", identifies the topic alone.
-SPECIFIC_KEYWORD_WEIGHT = 1.5
-MAX_SPECIFIC_KEYWORD_TOPIC_COUNT = 4
 # In a skincare question, a missing term that another topic knows seldom changes the question:
 # "can I exfoliate with spots?" is about exfoliation, while "is sunscreen flammable?" is new.
 RELATED_TERM_FACTOR = 0.6
-MIN_COVERAGE_WITH_DOMAIN_TERM = 0.55
-MIN_COVERAGE_WITHOUT_DOMAIN_TERM = 0.7
-MIN_COVERAGE_WITHOUT_KEYWORD = 0.85
-MIN_VAGUE_MESSAGE_SIMILARITY = 0.55
+
+# A logistic regression for "the topic is an expected one", fitted on the development set.
+INTERCEPT = -10.5
+COVERAGE_WEIGHT = 6.0
+SCORE_WEIGHT = 0.37
+SIMILARITY_WEIGHT = 4.7
+OFF_TOPIC_SIMILARITY_WEIGHT = -4.4
+# A long message reaches a higher ranking score without being any better understood.
+MAX_SCORE = 16.0
+
 MIN_OFF_TOPIC_SIMILARITY = 0.5
-
-
-def get_specific_keywords(topics: Sequence[TopicTerms], domain_terms: set[str]) -> list[set[str]]:
-    keywords = [domain_terms.intersection(chain(*topic.keywords)) for topic in topics]
-    topic_counts = Counter(chain(*keywords))
-    return [
-        {term for term in terms if topic_counts[term] <= MAX_SPECIFIC_KEYWORD_TOPIC_COUNT}
-        for terms in keywords
-    ]
 
 
 class ConfidenceCheck:
@@ -44,7 +38,6 @@ class ConfidenceCheck:
         self._off_topic_examples = off_topic_examples
         self._known_terms = [{*topic.get_question_terms(), *topic.answer} for topic in topics]
         self._phrasings = [list(map(set, topic.phrasings)) for topic in topics]
-        self._specific_keywords = get_specific_keywords(topics, domain_terms)
         self._all_topic_terms = set(chain(*self._known_terms))
         self._off_topic_terms = (
             set(chain(*off_topic_examples)) - self._all_topic_terms - common_terms
@@ -57,19 +50,11 @@ class ConfidenceCheck:
         return not self._off_topic_terms.isdisjoint(terms) and not self.has_domain_term(terms)
 
     def resembles_off_topic_example(self, terms: list[str]) -> bool:
-        return (
-            not self.has_domain_term(terms)
-            and get_max_similarity(terms, self._off_topic_examples) >= MIN_OFF_TOPIC_SIMILARITY
-        )
+        return self._get_off_topic_similarity(terms) >= MIN_OFF_TOPIC_SIMILARITY
 
     def get_coverage(self, topic_index: int, terms: list[str]) -> float:
         known_terms = self._known_terms[topic_index].intersection(terms)
-        known_weight = sum(
-            SPECIFIC_KEYWORD_WEIGHT
-            if term in self._specific_keywords[topic_index]
-            else self._get_term_weight(term)
-            for term in known_terms
-        )
+        known_weight = sum(map(self._get_term_weight, known_terms))
         related_terms = self._all_topic_terms if self.has_domain_term(terms) else set()
         missing_weight = sum(
             self._get_term_weight(term) * (RELATED_TERM_FACTOR if term in related_terms else 1.0)
@@ -77,25 +62,25 @@ class ConfidenceCheck:
         )
         return known_weight / (known_weight + missing_weight) if terms else 0.0
 
-    def is_answered(self, topic_index: int, terms: list[str], has_keyword: bool) -> bool:
-        coverage = self.get_coverage(topic_index, terms)
-        if not has_keyword and coverage < MIN_COVERAGE_WITHOUT_KEYWORD:
-            return False
-        known_terms = self._known_terms[topic_index].intersection(terms)
-        if self.has_domain_term(terms) and (has_keyword or known_terms & self._domain_terms):
-            return coverage >= MIN_COVERAGE_WITH_DOMAIN_TERM
-        if coverage < MIN_COVERAGE_WITHOUT_DOMAIN_TERM:
-            return False
+    def estimate_confidence(
+        self, topic_index: int, terms: list[str], score: float, coverage: float
+    ) -> float:
+        """Return the probability that the topic answers the message with these `terms`."""
+        log_odds = (
+            INTERCEPT
+            + COVERAGE_WEIGHT * coverage
+            + SCORE_WEIGHT * min(score, MAX_SCORE)
+            + SIMILARITY_WEIGHT * get_max_similarity(terms, self._phrasings[topic_index])
+            + OFF_TOPIC_SIMILARITY_WEIGHT * self._get_off_topic_similarity(terms)
+        )
+        return 1 / (1 + math.exp(-log_odds))
 
-        similarity = get_max_similarity(terms, self._phrasings[topic_index])
-        # Some topic covers every vague message, such as "I feel weird", by chance.
-        is_vague = not has_keyword or known_terms <= self._common_terms
-        if is_vague and similarity < MIN_VAGUE_MESSAGE_SIMILARITY:
-            return False
-        # "How do I make coffee?" has a keyword, but is nearer to an off-topic example on coffee.
+    def _get_off_topic_similarity(self, terms: list[str]) -> float:
+        if self.has_domain_term(terms):
+            return 0.0
         subject_terms = set(terms) - self._common_terms
         examples = [example for example in self._off_topic_examples if example & subject_terms]
-        return not examples or similarity > get_max_similarity(terms, examples)
+        return get_max_similarity(terms, examples) if examples else 0.0
 
     def _get_term_weight(self, term: str) -> float:
         if term in self._off_topic_terms:

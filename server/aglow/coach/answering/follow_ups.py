@@ -3,7 +3,7 @@
 import re
 
 from aglow.coach.answering.knowledge import Aspect, Subject
-from aglow.coach.answering.message import SHAPE_WORD, Message
+from aglow.coach.answering.message import SHAPE_WORD, SKIN_TYPE_WORD, Message
 
 # The first match wins.
 ASPECT_PATTERNS = {
@@ -13,8 +13,8 @@ ASPECT_PATTERNS = {
     Aspect.NIGHT: re.compile(r"\b(?:nights?|tonight|evenings?|bed|bedtime|overnight)\b"),
     Aspect.MORNING: re.compile(r"\b(?:mornings?|daytime)\b"),
     Aspect.SAFETY: re.compile(r"\b(?:safe|dangerous|harmful|risks?|side effects?|my age)\b"),
-    Aspect.REASON: re.compile(r"\bwhy\b|\bhow come\b|\bexplain\b|\bmore\b|\bhow does\b"),
-    Aspect.METHOD: re.compile(r"\bhow\b(?! about)|\bsteps\b"),
+    Aspect.REASON: re.compile(r"\bwhy\b|\bhow come\b|\bexplain\b|\bmore\b|\bhow does\b|\bworks?\b"),
+    Aspect.METHOD: re.compile(r"\bhow\b(?! about)|\bsteps\b|\belse\b"),
 }
 CONTINUATION = re.compile(
     r"^(?:(?:ok|but|so) )?(?:and|what about|how about|what if|even|which one)\b"
@@ -25,14 +25,17 @@ FACE_SHAPE_STATEMENT = re.compile(
     r"(?:\b(?:an?|about|am|and|face|for|have|i|is|it|its|mine|my|quite|shaped?|think|what"
     rf"|{SHAPE_WORD})\b ?)+"
 )
+PRONOUN = re.compile(r"\b(?:it|that|them|they|those|one)\b")
+SKIN_TYPE_STATEMENT = re.compile(
+    rf"(?:\b(?:about|and|but|face|for|have|i|if|is|my|skin|what|with|{SKIN_TYPE_WORD})\b ?)+"
+)
 TODAY = re.compile(r"\b(?:tonight|this (?:morning|evening))\b")
 COMBINING = re.compile(r"\b(?:with|before|after|or|together|than)\b")
 CHECKLIST_TOPIC_IDS = {Aspect.MORNING: "my-tasks-morning", Aspect.NIGHT: "my-tasks-night"}
 
 
-def find_aspect(message: Message, follow_up_words: frozenset[str]) -> Aspect | None:
-    """Return what a message such as "how often?" asks, or None if it has its own subject."""
-    text = message.normalised_text
+def find_aspect(text: str, follow_up_words: frozenset[str]) -> Aspect | None:
+    """Return what a normalised `text` such as "how often" asks, or None if it has a subject."""
     if not follow_up_words.issuperset(text.split()):
         return None
     return next((aspect for aspect, regex in ASPECT_PATTERNS.items() if regex.search(text)), None)
@@ -57,6 +60,17 @@ def is_face_shape_only(message: Message) -> bool:
     return message.find_face_shape() is not None and bool(
         FACE_SHAPE_STATEMENT.fullmatch(message.normalised_text)
     )
+
+
+def is_skin_type_only(message: Message) -> bool:
+    """Whether the message just states a skin type, as "what about dry skin?" does."""
+    return message.find_skin_type() is not None and bool(
+        SKIN_TYPE_STATEMENT.fullmatch(message.normalised_text)
+    )
+
+
+def has_pronoun(message: Message) -> bool:
+    return bool(PRONOUN.search(message.normalised_text))
 
 
 def asks_about_today(message: Message) -> bool:

@@ -30,10 +30,10 @@ def describe_combination(first: Ingredient, second: Ingredient) -> str:
     kinds = {first.kind, second.kind}
     if IngredientKind.GENTLE in kinds:
         return (
-            f"Yes, {first.name} and {second.name} are fine to use together. Layer them from thin "
-            f"to thick: usually {first.name} first, then {second.name}, then moisturiser, with "
-            "sunscreen in the morning. Introduce them one at a time, two weeks apart, and cut "
-            "back if you notice any irritation."
+            f"{capitalise(first.name)} and {second.name} are fine to use together. Layer them "
+            f"from thin to thick: usually {first.name} first, then {second.name}, then "
+            "moisturiser, with sunscreen in the morning. Introduce them one at a time, two weeks "
+            "apart, and cut back if you notice any irritation."
         )
     if IngredientKind.VITAMIN_C in kinds:
         other = second if first.kind is IngredientKind.VITAMIN_C else first

@@ -30,6 +30,16 @@ SKIN_TYPE_WORD = "|".join(SKIN_TYPES_BY_WORD)
 SKIN_TYPE_PATTERN = re.compile(
     rf"\b({SKIN_TYPE_WORD}) (?:skin|face)|\b(?:skin|face) is (?:\w+ )?({SKIN_TYPE_WORD})\b"
 )
+QUESTION_BOUNDARY = re.compile(
+    r"\?+\s*(?:(?:and|also|oh)\b,?\s*)*"
+    r"|\b(?:and also|also|and)\b,?\s+(?=(?:how|whats?|which|why|when|is|are|can|should|do|does)\b)",
+    re.IGNORECASE,
+)
+
+
+def split_questions(text: str) -> list[str]:
+    """Split `text` after each question mark, and where "and" or "also" starts a new question."""
+    return [part for part in QUESTION_BOUNDARY.split(text) if part.strip()]
 
 
 @dataclass(frozen=True)

@@ -38,7 +38,7 @@ def describe_slot(slot: str, time_label: str, plan: PlanSummary) -> str:
         text = f"Nothing is left {time_label}: your {slot} routine is all done."
     anytime_tasks = [task for task in plan.today_tasks if task.slot == "anytime" and not task.done]
     if anytime_tasks:
-        text += f" Still open today, at any time: {join_titles(anytime_tasks)}."
+        text += f"\n\nStill open today, at any time: {join_titles(anytime_tasks)}."
     return text
 
 

@@ -1,4 +1,4 @@
-"""Finds the nearest topics for a message, and the one that answers it, if any."""
+"""Finds the nearest topics for a message, and how likely each is to answer it."""
 
 import re
 from collections.abc import Iterable
@@ -15,8 +15,10 @@ from aglow.coach.answering.tokenizer import Tokenizer
 MATCH_COUNT = 6
 # The share of the score that comes from the question alone, without the story around it.
 QUESTION_SHARE = 0.4
-# A runner-up may answer when the best topic is not confident and leads by less than this.
-MAX_RUNNER_UP_GAP = 2.0
+# The best-ranked topics, of which the one with the highest confidence answers.
+CANDIDATE_COUNT = 3
+MIN_CERTAIN_CONFIDENCE = 0.6
+MIN_TENTATIVE_CONFIDENCE = 0.3
 
 CLAUSE_BOUNDARY = re.compile(
     r"[.!?;]+(?!\d)|[,\n]|\b(?:but|anyway|because|while|whenever)\b"
@@ -41,6 +43,11 @@ class TopicMatch:
     topic: Topic
     coverage: float
     has_keyword: bool
+    confidence: float
+
+    @property
+    def is_certain(self) -> bool:
+        return self.confidence >= MIN_CERTAIN_CONFIDENCE
 
 
 @dataclass(frozen=True)
@@ -48,12 +55,16 @@ class SearchResult:
     # Best first.
     nearest_matches: list[TopicMatch]
     # None when no topic answers the message.
-    confident_topic: Topic | None = None
+    best_match: TopicMatch | None = None
     is_off_topic: bool = False
 
 
 def join_terms(clauses: Iterable[Clause]) -> list[str]:
     return [term for clause in clauses for term in clause.terms]
+
+
+def get_most_confident(matches: Iterable[TopicMatch]) -> TopicMatch:
+    return max(matches, key=lambda match: match.confidence)
 
 
 def create_tokenizer(knowledge: Knowledge) -> Tokenizer:
@@ -95,34 +106,30 @@ class TopicIndex:
 
     def search_topics(self, text: str) -> SearchResult:
         clauses = self._split_clauses(text)
-        terms = join_terms(clauses)
-        scores = self._score_topics(clauses)
+        matches = self._match_topics(clauses)
         exact_index = self._topic_index_by_phrasing.get(self.tokenizer.normalise_text(text))
         if exact_index is not None:
-            scores[exact_index] = np.inf
-        keyword_indexes = self._ranker.find_keyword_topics(terms)
-        matches = [
-            TopicMatch(
-                self._topics[index],
-                self._confidence.get_coverage(index, terms),
-                index in keyword_indexes,
-            )
-            for index in np.argsort(-scores)[:MATCH_COUNT]
-        ]
-        if exact_index is not None:
-            return SearchResult(matches, self._topics[exact_index])
+            match = TopicMatch(self._topics[exact_index], 1.0, has_keyword=True, confidence=1.0)
+            others = [other for other in matches if other.topic is not match.topic]
+            return SearchResult([match, *others], match)
 
+        terms = join_terms(clauses)
         question_terms = join_terms(clause for clause in clauses if clause.is_question)
         if any(map(self._confidence.has_off_topic_subject, (terms, question_terms))):
             return SearchResult(matches, is_off_topic=True)
 
-        topic = self._find_confident_topic(clauses, scores)
+        match = get_most_confident(matches[:CANDIDATE_COUNT])
         domain_clauses = [c for c in clauses if self._confidence.has_domain_term(c.terms)]
-        if topic is None and 0 < len(domain_clauses) < len(clauses):
+        if not match.is_certain and 0 < len(domain_clauses) < len(clauses):
             # In a long story, unrelated words can lift the wrong topics above the right one.
-            topic = self._find_confident_topic(domain_clauses, self._score_topics(domain_clauses))
-        is_off_topic = topic is None and self._confidence.resembles_off_topic_example(terms)
-        return SearchResult(matches, topic, is_off_topic)
+            domain_matches = self._match_topics(domain_clauses)[:CANDIDATE_COUNT]
+            match = get_most_confident([match, *domain_matches])
+        if match.is_certain:
+            return SearchResult(matches, match)
+        if self._confidence.resembles_off_topic_example(terms):
+            return SearchResult(matches, is_off_topic=True)
+        is_tentative = match.has_keyword and match.confidence >= MIN_TENTATIVE_CONFIDENCE
+        return SearchResult(matches, match if is_tentative else None)
 
     def _split_clauses(self, text: str) -> list[Clause]:
         parts = map(self.tokenizer.normalise_text, CLAUSE_BOUNDARY.split(text))
@@ -141,19 +148,26 @@ class TopicIndex:
         question_scores = self._ranker.score_topics(question_terms)
         return (1 - QUESTION_SHARE) * scores + QUESTION_SHARE * question_scores
 
-    def _find_confident_topic(self, clauses: list[Clause], scores: Scores) -> Topic | None:
-        """Return the best topic that answers the whole message, or a clause with its keyword."""
+    def _match_topics(self, clauses: list[Clause]) -> list[TopicMatch]:
+        """Return the best-ranked topics, best first."""
         terms = join_terms(clauses)
+        scores = self._score_topics(clauses)
         keyword_indexes = self._ranker.find_keyword_topics(terms)
         clause_keyword_indexes = [self._ranker.find_keyword_topics(c.terms) for c in clauses]
-        indexes: list[int] = np.argsort(-scores)[:MATCH_COUNT].tolist()
-        for index in indexes:
-            if scores[indexes[0]] - scores[index] > MAX_RUNNER_UP_GAP:
-                break
-            if self._confidence.is_answered(index, terms, index in keyword_indexes) or any(
-                self._confidence.is_answered(index, clause.terms, has_keyword=True)
+        matches = []
+        for index in np.argsort(-scores)[:MATCH_COUNT].tolist():
+            # A topic may cover the whole message, or just a clause that holds its keyword.
+            keyword_clause_terms = [
+                clause.terms
                 for clause, topic_indexes in zip(clauses, clause_keyword_indexes, strict=True)
                 if index in topic_indexes
-            ):
-                return self._topics[index]
-        return None
+            ]
+            coverage = max(
+                self._confidence.get_coverage(index, covered_terms)
+                for covered_terms in (terms, *keyword_clause_terms)
+            )
+            confidence = self._confidence.estimate_confidence(index, terms, scores[index], coverage)
+            matches.append(
+                TopicMatch(self._topics[index], coverage, index in keyword_indexes, confidence)
+            )
+        return matches

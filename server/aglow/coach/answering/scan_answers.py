@@ -57,23 +57,23 @@ def describe_scores(scan: ScanSummary, context: CoachContext) -> str:
     if context.hide_scores:
         return (
             f"Your latest scan was {age}. You've chosen to hide scores, so I'll leave the numbers "
-            f"out; you can change that in Settings. {describe_focus(scan, context)}"
+            f"out; you can change that in Settings.\n\n{describe_focus(scan, context)}"
         )
     scores = ", ".join(f"{metric.label} {metric.get_score(scan)}" for metric in METRICS)
-    return f"Your latest scan, {age}: {scores}. {GUIDANCE_TEXT}"
+    return f"Your latest scan, {age}: {scores}.\n\n{GUIDANCE_TEXT}"
 
 
 def describe_lowest_score(scan: ScanSummary, context: CoachContext) -> str:
     metric = min(TIPS, key=lambda metric: metric.get_score(scan))
     opening = "The area with most room to grow" if context.hide_scores else "Your lowest score"
     closing = GROWTH_TEXT if context.is_minor and metric != SKIN_CLARITY else GUIDANCE_TEXT
-    return f"{opening} is {format_metric(metric, scan, context)}. {TIPS[metric]} {closing}"
+    return f"{opening} is {format_metric(metric, scan, context)}. {TIPS[metric]}\n\n{closing}"
 
 
 def describe_highest_score(scan: ScanSummary, context: CoachContext) -> str:
     metric = max(TIPS, key=lambda metric: metric.get_score(scan))
     opening = "Your strongest area" if context.hide_scores else "Your highest score"
-    return f"{opening} is {format_metric(metric, scan, context)}. {GUIDANCE_TEXT}"
+    return f"{opening} is {format_metric(metric, scan, context)}.\n\n{GUIDANCE_TEXT}"
 
 
 def describe_change(
@@ -99,8 +99,8 @@ def describe_progress(scan: ScanSummary, context: CoachContext) -> str:
         for metric in METRICS
     )
     return (
-        f"Since your previous scan, {changes}. Light and angle cause small differences, so look "
-        "at the trend over several weeks."
+        f"Since your previous scan, {changes}.\n\nLight and angle cause small differences, so "
+        "look at the trend over several weeks."
     )
 
 
@@ -117,6 +117,7 @@ SCAN_ANSWERS: dict[str, Callable[[ScanSummary, CoachContext], str]] = {
     "my-progress": describe_progress,
     "my-focus": describe_focus,
 }
+SCORE_TOPIC_IDS = {*SCAN_ANSWERS, *METRICS_BY_TOPIC_ID}
 
 
 def create_score_note(topic_id: str, context: CoachContext) -> str | None:

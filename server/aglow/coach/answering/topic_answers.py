@@ -1,7 +1,9 @@
 """Fits a topic's answer to the member: their data, age, skin type and face shape."""
 
-from aglow.coach.answering.knowledge import Knowledge, Topic
+from aglow.coach.answering.follow_ups import find_aspect, get_follow_up_answer
+from aglow.coach.answering.knowledge import Aspect, Knowledge, Topic
 from aglow.coach.answering.message import Message
+from aglow.coach.answering.paragraphs import get_opening, join_paragraphs, split_paragraphs
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS, create_plan_answer, find_exercise_task
 from aglow.coach.answering.scan_answers import SCAN_ANSWERS, create_score_note
 from aglow.coach.interface import CoachContext
@@ -17,6 +19,8 @@ FACE_SHAPE_FIELDS = {
     "brows-by-face-shape": ("brows",),
     "makeup-by-face-shape": ("makeup",),
 }
+# An ingredient's own answer opens with what it does, and so already covers these.
+OVERVIEW_ASPECTS = (Aspect.REASON, Aspect.METHOD)
 
 
 def create_topic_answer(
@@ -28,18 +32,37 @@ def create_topic_answer(
     if topic.id in SCAN_ANSWERS and context.latest_scan:
         return SCAN_ANSWERS[topic.id](context.latest_scan, context)
     if topic.id in FACE_SHAPE_FIELDS:
-        return create_face_shape_answer(topic, message, context, knowledge)
+        return split_paragraphs(create_face_shape_answer(topic, message, context, knowledge))
     if topic.id == "my-skin-type" and context.skin_type is not SkinType.UNSURE:
         note = knowledge.skin_notes["routine"][context.skin_type]
         return f"Your profile says you have {context.skin_type} skin. {note}"
 
+    answer = split_paragraphs(topic.get_answer(context.is_minor))
+    if usage_answer := find_usage_answer(topic, message, context, knowledge):
+        answer = join_paragraphs(usage_answer, get_opening(answer))
     skin_notes = knowledge.skin_notes[topic.skin_note_id] if topic.skin_note_id else {}
-    parts = [
+    return join_paragraphs(
         create_score_note(topic.id, context),
-        topic.get_answer(context.is_minor),
+        answer,
         skin_notes.get(message.find_skin_type() or context.skin_type),
-    ]
-    return " ".join(filter(None, parts))
+    )
+
+
+def find_usage_answer(
+    topic: Topic, message: Message, context: CoachContext, knowledge: Knowledge
+) -> str | None:
+    """Return the direct answer to a question such as "can I use niacinamide in the morning?"."""
+    subject = knowledge.subjects.get(topic.id)
+    if subject is None or all(subject.name != i.name.lower() for i in knowledge.ingredients):
+        return None
+    if context.is_minor and subject.minor_answer:
+        return None
+    name_words = {*subject.name.split(), "serum"}
+    other_words = [word for word in message.normalised_text.split() if word not in name_words]
+    aspect = find_aspect(" ".join(other_words), knowledge.vocabulary.follow_up_words)
+    if aspect is None or aspect in OVERVIEW_ASPECTS:
+        return None
+    return get_follow_up_answer(subject, aspect, context.is_minor)
 
 
 def create_face_shape_answer(

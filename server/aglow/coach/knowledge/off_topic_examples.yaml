@@ -295,3 +295,20 @@
 - how does the internet or wifi signal work
 - how do i delete an app from my phone
 - party ideas for a birthday
+- how do i get ink stains off a collar, a carpet or a cushion
+- which bin do i recycle or dispose of this in
+- where can i sell or donate my old furniture
+- what is the history of the romans and the victorians
+- how are batteries manufactured in a factory
+- how do i become an artist or a model
+- what should i get for my first tattoo
+- where can i buy a wig and a halloween costume
+- how do i polish leather boots
+- can my rabbit, parrot or other pet animal eat this
+- is this legal, banned or against the law
+- which country holds the world record
+- how do i get superglue or glitter off the table
+- why do people sneeze, yawn and hiccup
+- how do i whistle or wink
+- what do babies and toddlers play with
+- how do i stop mosquitoes and insects

@@ -46,8 +46,8 @@ new-product:
       Put a small amount on your inner arm or behind your ear daily for a week. If nothing happens,
       use a thin layer on your face.
     safety: >-
-      Usually, if you patch test and go slowly. Wash it off and stop if you get burning, itching or
-      swelling.
+      A new product is usually safe if you patch test and go slowly. Wash it off and stop if you get
+      burning, itching or swelling.
 
 cleansing:
   name: cleanser
@@ -131,7 +131,7 @@ moisturiser:
     method: >-
       Smooth a blueberry-sized amount over your damp face and neck, and leave it on.
     safety: >-
-      Yes, a fragrance-free moisturiser suits every age. Choose a non-comedogenic one if you get
+      A fragrance-free moisturiser suits every age. Choose a non-comedogenic one if you get
       spots.
 
 exfoliation:
@@ -222,7 +222,8 @@ niacinamide:
     frequency: >-
       Niacinamide is gentle enough for every day, once or twice.
     timing: >-
-      Morning, night or both, after cleansing and before moisturiser.
+      Niacinamide works in the morning, at night or both. It goes after your cleanser and before
+      moisturiser and sunscreen.
     reason: >-
       Niacinamide helps skin build its barrier and calms inflammation, which is why it helps with
       oil, redness and marks.
@@ -231,8 +232,8 @@ niacinamide:
     method: >-
       Pat on two or three drops of a 2 to 5% serum, or use a moisturiser that contains it.
     safety: >-
-      Yes, it's one of the gentlest ingredients and suits teenagers too. High strengths can cause
-      redness, so patch test.
+      Niacinamide is one of the gentlest ingredients and suits teenagers too. High strengths can
+      cause redness, so patch test.
 
 hyaluronic-acid:
   name: hyaluronic acid
@@ -240,7 +241,7 @@ hyaluronic-acid:
     frequency: >-
       Every day, once or twice, is fine for hyaluronic acid.
     timing: >-
-      Morning, night or both, on damp skin just before moisturiser.
+      Use it in the morning, at night or both, on damp skin just before moisturiser.
     reason: >-
       It binds water at the skin's surface, and moisturiser on top stops that water evaporating.
     duration: >-
@@ -248,7 +249,7 @@ hyaluronic-acid:
     method: >-
       Pat two or three drops onto damp skin, then seal with moisturiser.
     safety: >-
-      Yes. Your skin makes it naturally, and it suits every age and skin type.
+      Your skin makes hyaluronic acid itself, and it suits every age and skin type.
 
 vitamin-c:
   name: vitamin c
@@ -343,7 +344,7 @@ sunscreen:
     method: >-
       Spread two finger lengths over your face, ears and neck, after moisturiser.
     safety: >-
-      Yes, sunscreen is safe for daily use and far safer than sun damage. If one stings, try a
+      Sunscreen is safe for daily use and far safer than sun damage. If one stings, try a
       mineral formula.
 
 spots:
@@ -429,7 +430,7 @@ oil:
       Use thin layers of light, oil-free products, and press shine away with blotting paper rather
       than rubbing.
     safety: >-
-      Yes, gentle oil-free products are fine every day. Avoid alcohol toners and harsh scrubs.
+      Gentle oil-free products are fine every day. Avoid alcohol toners and harsh scrubs.
 
 barrier:
   name: sensitive skin
@@ -489,7 +490,8 @@ eyes:
       Use your ring finger and almost no pressure, moving from the inner corner outwards along the
       bone.
     safety: >-
-      Yes, if you're gentle. Keep products out of your eyes, and never put ice straight on the skin.
+      It's safe if you're gentle. Keep products out of your eyes, and never put ice straight on the
+      skin.
 
 puffiness:
   name: puffy face
@@ -510,8 +512,8 @@ puffiness:
       Hold a cool, damp cloth on your face for a minute, then stroke lightly from the centre
       outwards and down your neck.
     safety: >-
-      Yes, with light pressure and nothing frozen directly on your skin. Sudden or painful swelling
-      needs a doctor.
+      It's safe with light pressure and nothing frozen directly on your skin. Sudden or painful
+      swelling needs a doctor.
 
 brows:
   name: eyebrows
@@ -529,7 +531,8 @@ brows:
       Hold the skin taut and pull one hair at a time, in the direction it grows, with clean
       tweezers.
     safety: >-
-      Yes, with clean tools and a light hand. Keep wax, dye and removal creams away from your eyes.
+      It's safe with clean tools and a light hand. Keep wax, dye and removal creams away from your
+      eyes.
 
 lips:
   name: lips
@@ -545,7 +548,7 @@ lips:
     method: >-
       Smooth on a generous layer of plain balm, and leave any flakes to come off by themselves.
     safety: >-
-      Yes, plain balm is safe as often as you like, and it isn't addictive. Stop any that tingles.
+      Plain balm is safe as often as you like, and it isn't addictive. Stop any that tingles.
 
 face-yoga:
   name: face yoga
@@ -565,7 +568,7 @@ face-yoga:
       Sit tall, use clean hands and light pressure, and follow the timer in the player. You'll find
       every exercise in the Yoga tab.
     safety: >-
-      Yes, when it's gentle. Stop if anything hurts, especially your jaw.
+      Face yoga is safe when it's gentle. Stop if anything hurts, especially your jaw.
 
 jawline:
   name: jawline
@@ -623,7 +626,8 @@ massage:
       With moisturiser for slip, glide lightly from the centre of your face outwards, then down your
       neck.
     safety: >-
-      Yes, with light pressure. It should never bruise, and it's best to avoid spots and sore skin.
+      Massage is safe with light pressure. It should never bruise, and it's best to avoid spots and
+      sore skin.
 
 posture:
   name: posture
@@ -641,7 +645,7 @@ posture:
       Sit tall, look ahead, and glide your head straight back without tilting it. Hold for five
       seconds and release.
     safety: >-
-      Yes, if it's gentle. Stop if you feel pain, tingling or dizziness.
+      Posture work is safe if it's gentle. Stop if you feel pain, tingling or dizziness.
 
 symmetry:
   name: symmetry
@@ -675,7 +679,7 @@ shaving:
     method: >-
       Wet the skin, apply gel, use short, light strokes with the grain, then rinse and moisturise.
     safety: >-
-      Yes, with a clean, sharp razor of your own. Avoid spots and broken skin.
+      Shaving is safe with a clean, sharp razor of your own. Avoid spots and broken skin.
 
 beard:
   name: beard
@@ -759,7 +763,7 @@ hygiene:
     method: >-
       Warm water and a mild soap or detergent are enough. Let everything dry fully.
     safety: >-
-      Yes. Choose fragrance-free products if your skin is sensitive.
+      Everyday washing is safe. Choose fragrance-free products if your skin is sensitive.
 
 makeup:
   name: makeup
@@ -779,7 +783,8 @@ makeup:
       Start with a tiny amount, tap it in with a clean finger or sponge, and build up only where you
       want more.
     safety: >-
-      Yes, for most skin. Choose non-comedogenic products, patch test, and don't share them.
+      Make-up is safe for most skin. Choose non-comedogenic products, patch test, and don't share
+      them.
 
 sleep:
   name: sleep

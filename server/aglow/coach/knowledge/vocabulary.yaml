@@ -1,18 +1,26 @@
 # Slang and abbreviations. Apostrophes are removed before the lookup.
 expansions:
   abt: about
+  acc: actually
+  aint: is not
   alot: a lot
+  arent: are not
   b4: before
   bc: because
+  bcz: because
+  bday: birthday
   bf: boyfriend
-  bp: benzoyl peroxide
   bo: body odour
-  arent: are not
+  bp: benzoyl peroxide
   cant: can not
   cba: can not be bothered
   cos: because
+  couldnt: could not
+  coz: because
+  cud: could
   cuz: because
   didnt: did not
+  dnt: do not
   doesnt: does not
   dont: do not
   dunno: do not know
@@ -21,6 +29,7 @@ expansions:
   gonna: going to
   gotta: got to
   gud: good
+  hasnt: has not
   hav: have
   havent: have not
   heyy: hey
@@ -34,32 +43,45 @@ expansions:
   isnt: is not
   ive: i have
   k: ok
-  min: minute
   lil: little
+  min: minute
   mins: minutes
+  moisty: moisturiser
   n: and
   nite: night
+  noo: "no"
+  nvm: never mind
   okay: ok
   ppl: people
   prob: probably
   probs: probably
+  prods: products
   r: are
+  rec: recommend
+  recs: recommendations
   rlly: really
   rly: really
+  sec: second
+  secs: seconds
   shd: should
   shld: should
   shouldnt: should not
   shud: should
   sm: so much
   smth: something
+  soo: so
   sup: what is up
   tash: moustache
+  thankyou: thank you
   thats: that is
   theres: there is
   theyre: they are
   thnx: thanks
+  thru: through
   thx: thanks
+  tmr: tomorrow
   tmrw: tomorrow
+  tmw: tomorrow
   tonite: tonight
   ty: thanks
   tysm: thanks
@@ -67,8 +89,10 @@ expansions:
   ur: your
   w: with
   wanna: want to
+  wasnt: was not
   wat: what
   wats: what is
+  wdym: what do you mean
   wen: when
   whats: what is
   wheres: where is
@@ -78,8 +102,13 @@ expansions:
   wk: week
   wks: weeks
   wont: will not
+  wot: what
+  wouldnt: would not
+  wud: would
   wut: what
+  wym: what do you mean
   "y": why
+  yday: yesterday
   yeah: "yes"
   yep: "yes"
   youre: you are
@@ -134,8 +163,8 @@ synonyms:
   mark: [dark spot, brown spot, sun spot, age spot, dark patch]
   pigmentation: [hyperpigmentation, hyper pigmentation, pih]
   oily: [greasy, greasier, oilier, oiliness, grease, oil slick]
-  dry: [dryness, drier]
-  flaky: [flake, flakey, flaking]
+  dry: [dryness, drier, parched]
+  flaky: [flake, flakey, flaking, scaly]
   red: [redness, pink, pinkness, ruddy, rosy]
   shiny: [shine]
   combination: [combo]
@@ -186,6 +215,7 @@ synonyms:
   beard: [facial hair, stubble, moustache, mustache]
   haircut: [hairstyle, hair cut, hair style, hairdo]
   fringe: [bangs]
+  frizzy: [frizz, poofy]
   teeth: [tooth]
   underarm: [armpit, pits]
   mewing: [mew]
@@ -196,7 +226,7 @@ synonyms:
   sleep: [asleep, slept, sleeper]
   workout: [work out, working out]
   sweat: [sweaty]
-  man: [men, guy, boy, male, dude]
+  man: [men, guy, boy, male, dude, lad, bloke]
   teen: [teenager, teenage]
   photo: [picture, pic]
   colour: [color]
@@ -232,10 +262,19 @@ synonyms:
   left: [remain, remaining, outstanding]
   much: [quantity]
   start: [begin, commence]
+  beginner: [newbie, novice, noob]
+  go: [goes]
+  until: [til, till]
+  prevent: [stop getting, keep away]
+  irritate: [irritation, aggravate]
+  indoors: [inside, indoor]
+  outdoors: [outside, outdoor]
+  stress: [stressful]
+  expire: [expiry, expiration, out of date]
   cancel: [terminate]
   hide: [disguise, camouflage]
   pluck: [tweeze]
-  sport: [netball, rugby, hockey, soccer, volleyball, athletics]
+  sport: [netball, rugby, hockey, soccer, volleyball, athletics, lacrosse, wrestling]
   strength: [concentration]
   "30": [thirty]
 
@@ -275,15 +314,15 @@ domain_words:
 # A message made only of these words has no subject of its own, so it may be a follow-up.
 follow_up_words:
   [
-    a, about, actually, after, again, age, also, am, and, any, apply, are, at, be, bed, bedtime,
-    before, best, but, can, come, cool, could, daily, dangerous, day, daytime, do, does, doing,
-    effect, effects, evening, evenings, every, exactly, explain, fast, fix, for, frequently, go,
-    harmful, help, how, i, improve, in, is, it, just, kind, last, leave, like, long, many, me, more,
-    morning, mornings, much, my, need, night, nights, not, notice, of, often, oh, ok, "on", once,
-    one, or, overnight, per, please, put, quickly, really, result, results, risk, risks, safe, see,
-    should, side, so, soon, steps, supposed, take, tell, thanks, that, the, them, then, there,
-    these, they, this, those, though, till, time, times, to, tonight, too, twice, until, use, used,
-    week, what, when, why, will, work, works, would, you,
+    a, about, actually, after, again, age, also, am, and, any, anything, apply, are, at, be, bed,
+    bedtime, before, best, but, can, come, cool, could, daily, dangerous, day, daytime, do, does,
+    doing, effect, effects, else, evening, evenings, every, exactly, explain, fast, fine, fix, for,
+    frequently, go, harmful, help, how, i, improve, in, is, it, just, kind, last, leave, like, long,
+    many, me, more, morning, mornings, much, my, need, night, nights, not, notice, of, often, oh,
+    ok, "on", once, one, or, overnight, per, please, put, quickly, really, result, results, risk,
+    risks, safe, see, should, side, so, soon, start, steps, supposed, take, tell, thanks, that, the,
+    them, then, there, these, they, this, those, though, till, time, times, to, tonight, too, twice,
+    until, use, used, wear, week, what, when, why, will, work, works, would, you,
   ]
 
 # Everyday words that name no subject. They are never corrected as typos, and a topic that lacks

@@ -32,7 +32,7 @@ def test_a_continuation_narrows_the_previous_subject():
 def test_a_pronoun_completes_an_ingredient_pair():
     text = get_reply("What does niacinamide do?", "can I use it with vitamin C?").text
 
-    assert "vitamin C and niacinamide" in text
+    assert "Vitamin C and niacinamide" in text
 
 
 def test_a_new_subject_replaces_the_previous_one():
@@ -71,3 +71,15 @@ def test_a_follow_up_after_a_declined_message_is_unknown():
     reply = get_reply("Should I exfoliate?", "What's the capital of Peru?", "how often?")
 
     assert reply.category is ReplyCategory.UNKNOWN
+
+
+def test_a_stated_skin_type_gets_the_note_for_the_previous_topic():
+    text = get_reply("Which moisturiser should I use?", "what about dry skin?").text
+
+    assert text.startswith("For dry skin")
+
+
+def test_a_continuation_that_narrows_nothing_does_not_get_a_sibling_topic():
+    reply = get_reply("How do I get rid of blackheads?", "what if it doesn't work?")
+
+    assert reply.topic_id == "slow-results"

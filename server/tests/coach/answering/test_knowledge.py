@@ -7,7 +7,11 @@ from itertools import combinations, product
 import pytest
 
 from aglow.analysis.schemas import Improvement
-from aglow.coach.answering.answerer import PAIR_TOPIC_ID, STARTER_TOPIC_IDS
+from aglow.coach.answering.answerer import (
+    PAIR_TOPIC_ID,
+    STARTER_TOPIC_IDS,
+    create_tentative_text,
+)
 from aglow.coach.answering.follow_ups import CHECKLIST_TOPIC_IDS
 from aglow.coach.answering.knowledge import KNOWLEDGE_DIRECTORY, load_knowledge, read_yaml
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS
@@ -79,12 +83,17 @@ def test_every_suggested_question_reaches_its_own_topic():
 
 
 @pytest.mark.parametrize(("is_minor", "skin_type"), list(product([True, False], SkinType)))
-def test_every_answer_is_under_130_words(is_minor, skin_type):
+def test_every_answer_is_under_130_words_even_when_tentative(is_minor, skin_type):
     longest_note = Improvement(area=FocusArea.SKIN, note="word " * 40, priority=1)
     scan = replace(SCAN, improvements=(longest_note,) * 6)
     fields = MEMBER_DATA | {"latest_scan": scan, "is_minor": is_minor, "skin_type": skin_type}
 
-    word_counts = {t.id: len(get_reply(t.question, **fields).text.split()) for t in TOPICS}
+    word_counts = {
+        topic.id: len(
+            create_tentative_text(topic, get_reply(topic.question, **fields).text).split()
+        )
+        for topic in TOPICS
+    }
 
     assert {topic_id: n for topic_id, n in word_counts.items() if n > MAX_WORD_COUNT} == {}
 
@@ -108,3 +117,13 @@ def test_answers_for_minors_do_not_raise_retinoids_or_strong_acids():
 
 def test_no_answer_uses_the_word_flaw():
     assert [topic.id for topic in TOPICS if "flaw" in topic.get_answer(is_minor=False)] == []
+
+
+def test_no_answer_opens_with_yes_or_no():
+    """A topic answers both "do I need it?" and "can I skip it?", so it must state the fact."""
+    answers = [topic.get_answer(is_minor) for topic in TOPICS for is_minor in (True, False)]
+    answers += [
+        text for subject in KNOWLEDGE.subjects.values() for text in subject.answers.values()
+    ]
+
+    assert [answer for answer in answers if re.match(r"(Yes|No)[,.:]", answer)] == []

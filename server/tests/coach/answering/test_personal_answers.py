@@ -142,3 +142,7 @@ def test_the_shape_of_glasses_is_not_taken_for_a_face_shape():
     text = get_reply("would square glasses suit me?", latest_scan=SCAN).text
 
     assert "face shape as round" in text
+
+
+def test_the_apps_prompt_about_scores_states_them():
+    assert "skin clarity 81" in get_reply("Explain my scores", latest_scan=SCAN).text

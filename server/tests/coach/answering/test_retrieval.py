@@ -2,6 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from aglow.coach.answering.answerer import TENTATIVE_TEXT
 from aglow.coach.interface import ReplyCategory
 from tests.support.coach import MEMBER_DATA, get_reply
 
@@ -89,3 +90,33 @@ def test_an_answer_suggests_a_related_question_that_was_not_asked_yet():
 @given(st.text(max_size=1000))
 def test_any_text_gets_a_reply(text):
     assert get_reply("Should I exfoliate?", text, **MEMBER_DATA).text
+
+
+def test_a_partial_match_names_the_question_that_it_answers():
+    opening = get_reply("what is an exosome serum").text.splitlines()[0]
+
+    assert opening == f'{TENTATIVE_TEXT} "What does a serum do?"'
+
+
+def test_a_partial_match_is_offered_support():
+    assert "Need support now?" in get_reply("what is an exosome serum").text
+
+
+def test_two_questions_get_a_paragraph_each():
+    text = get_reply("what's left tonight and what day am I on?", **MEMBER_DATA).text
+
+    tasks, day = text.split("\n\n")
+    assert tasks.startswith("Left tonight")
+    assert day.startswith("You're on day 9")
+
+
+def test_a_second_question_with_a_pronoun_is_not_a_separate_question():
+    text = "What does niacinamide do? Can I use it with vitamin C?"
+
+    assert get_reply(text).topic_id == "mixing-ingredients"
+
+
+def test_two_answers_that_state_a_score_are_stored_under_the_score_topic():
+    reply = get_reply("what day am I on? what's my lowest score?", **MEMBER_DATA)
+
+    assert reply.topic_id == "my-lowest-score"

@@ -17,10 +17,15 @@
     - what happens when i scan
     - how do you measure my face
     - how does the scoring work
-    - what does the scan look at
     - what is the scan actually measuring
     - how do the scores work
     - how does it decide my numbers
+    - how does the app come up with my scores
+    - what does the scan actually look at
+    - how is the overall number worked out
+    - how is the score made
+    - how does the app measure all this from one photo
+    - what does the scan look at
   answer: >-
     The scan maps points on your face in the photo and measures three things, each from 0 to 100:
     skin clarity, jawline definition and symmetry. Your potential score combines them, and your
@@ -33,26 +38,21 @@
   keywords: [potential, score, higher other scores]
   phrasings:
     - how is potential calculated
-    - what is a good score
-    - is 70 a good score
     - is the score how attractive i am
-    - what is the average score
-    - can i get 100
     - what is the overall score
     - what is the potential score
     - what does potential mean
-    - is my score good or bad
-    - is 65 a bad score
     - what score do most people get
     - does the score rate my looks
     - what counts as a high score
-    - how do i compare to other people
-    - is a potential of 80 good
     - why is my potential higher than my other scores
     - why is potential different from the rest
     - what does my potential number mean
     - should i care about my score
     - does the score matter
+    - what is potential supposed to mean
+    - what exactly does potential represent
+    - whats a normal potential score
   answer: >-
     The potential score is a weighted blend of your other scores: 35% skin clarity, 25% jawline and
     25% symmetry, plus a fixed 15 points. It isn't an attractiveness rating or a ranking, and
@@ -74,6 +74,9 @@
     - how is skin clarity scored
     - how do i get a better clarity score
     - what lowers skin clarity
+    - how can i get my clarity score up
+    - why is my skin clarity only 58
+    - what counts towards skin clarity
   answer: >-
     Skin clarity measures spots, dark marks, redness and unevenness on the skin in your photo, and
     never your skin colour. It's the score that habits change most: gentle cleansing, moisturiser,
@@ -129,7 +132,6 @@
     - my score dropped even though i did everything
     - why hasnt my score changed
     - does lighting affect my score
-    - my face shape changed between scans
     - why is my score different every time
     - my score is lower than last week why
     - why did my results change
@@ -147,6 +149,11 @@
     - my score dropped overnight
     - my score went down by five points
     - two scans gave different scores
+    - scanned twice and got two different numbers why
+    - my score went down 3 points this week why
+    - whys my jawline score lower in different lighting
+    - score dropped 4 points overnight wth
+    - two scans an hour apart gave different scores
   answer: >-
     Small changes of a few points usually come from lighting, angle, distance or expression rather
     than your face, and skin also varies from day to day with sleep and hormones. For a fair
@@ -174,6 +181,8 @@
     - how accurate are the scores
     - is this app accurate
     - how much faith should i put in the scores
+    - is this scan even accurate
+    - how much faith should i put in these scores
   answer: >-
     The scores are measured from your photo, never random, and the same photo always gives the same
     result. The scan is designed to treat all skin tones equally, and skin colour is never scored.
@@ -186,20 +195,17 @@
   keywords: [scan, selfie, gallery]
   phrasings:
     - best lighting for the scan
-    - should i wear makeup for my scan
-    - do i take my glasses off for the scan
-    - should i smile in the scan
     - can i use a photo from my gallery
     - what time of day should i scan
-    - can i scan with a beard or hijab
     - how do i take a scan
     - how do i get the most accurate scan
     - tips for taking the scan selfie
     - what lighting should i scan in
     - how far should i hold the phone for the scan
-    - does makeup affect the scan
     - how should i pose for the scan
-    - can i scan with glasses on
+    - any tips for getting a good selfie for the scan
+    - does it matter what lighting i scan in
+    - where should i stand for the best scan
   answer: >-
     Face a window or other soft, even light, and hold the phone at eye level, about an arm's length
     away. Look straight ahead with a relaxed expression and your hair off your face, without filters
@@ -237,6 +243,8 @@
     - it says my photo is too dark or blurry
     - the app wont take my picture
     - it keeps telling me no face found
+    - it wont accept my photo
+    - keeps telling me no face found
   answer: >-
     A scan needs exactly one face, sharp, well lit, fully in the frame and looking ahead; the
     message tells you what was missing. Wipe the lens, face a window and try again. If the camera
@@ -262,6 +270,9 @@
     - how often should i take a new scan
     - how long until i can scan again
     - how long do i have to wait between scans
+    - when do i get my next scan
+    - y cant i scan again today
+    - how many scans am i allowed
   answer: >-
     Free members get one scan every 7 days, and Premium members up to 3 a day. The Scan screen shows
     when your next one opens. Once a week is plenty, because skin changes slowly and daily scans
@@ -280,10 +291,10 @@
     - i would rather not see my score
     - how do i hide the ratings
     - is there a mode with no scores
+    - is there a way to not see the scores
   answer: >-
-    Yes. Turn on "Hide scores" in Settings, and the numbers and chart disappear everywhere,
-    including in my replies. Your tips, plan and streak all stay, and you can switch it back
-    whenever you like.
+    Turn on "Hide scores" in Settings, and the numbers and chart disappear everywhere, including in
+    my replies. Your tips, plan and streak all stay, and you can switch it back whenever you like.
 
 - id: plan-explained
   question: How does the 30-day plan work?
@@ -291,24 +302,25 @@
   phrasings:
     - how is my plan made
     - how do i get a plan
-    - is the plan personalised
     - what are the four weeks
     - where do i find my plan
     - is 30 days enough to see a change
-    - do i have to do every task
     - what is the 30 day plan
     - whats in the plan
     - explain the plan
     - how do i start my plan
     - how do you choose my tasks
     - what does the plan include
-    - how long does the plan take each day
-    - why is this task in my plan
     - can i do the tasks in any order
     - do i have to do tasks at a set time
     - what are the weekly themes
     - why is it 30 days
     - how many tasks are there each day
+    - whats actually in the 30 day plan
+    - can i do the tasks in a different order
+    - how is my plan put together
+    - is the plan personalised
+    - how long does the plan take each day
   answer: >-
     After a scan, tap "Build my 30-day plan". It's made from your results, skin type, goals and age,
     and split into four weeks, each with its own focus. Every day has a short morning and night
@@ -333,6 +345,10 @@
     - can i customise my routine in the app
     - how do i add my own task
     - can i remove a task i dont like
+    - can i swap a task i dont like
+    - can i pause my plan while im on holiday
+    - can i start the plan again from day 1
+    - can i redo my plan
   answer: >-
     Tasks can't be edited and a plan can't be paused, but you can skip anything that doesn't suit
     you. Building a plan from a newer scan replaces the current one and starts again at day 1, after
@@ -341,7 +357,7 @@
 
 - id: plan-end
   question: What happens after day 30?
-  keywords: ['30', finished, plan, maintain, month]
+  keywords: ["30", finished, plan, maintain, month]
   phrasings:
     - i finished the plan what next
     - what do i do when the 30 days are over
@@ -353,6 +369,7 @@
     - whats next after the month ends
     - can i continue after 30 days
     - what do i do once the month is up
+    - and once the thirty days have elapsed
   answer: >-
     Your plan is marked complete and the Today tab shows a summary. Take a new scan to see what has
     changed, and keep the basics going: cleanser, moisturiser, sunscreen and sleep. Results last as
@@ -367,20 +384,22 @@
     - what counts as a streak day
     - how do i keep my streak
     - i lost my streak
-    - what is my streak
     - how is weekly completion worked out
     - can i get my streak back
     - what is a streak
     - why is my streak zero
     - how many tasks do i need for my streak
     - will i lose my streak if i miss a day
-    - how long is my streak
     - my streak disappeared
     - my streak went back to zero
     - why did i lose my streak
     - do i lose my streak if i skip yoga
     - does skipping one task break the streak
     - do i need to finish everything for the streak
+    - whyd my streak go back to zero
+    - how does the streak thing work
+    - wat do i need to do to keep my streak alive
+    - whats the rule for streaks
   answer: >-
     Your streak counts the days in a row on which you did at least 80% of your tasks, and an
     unfinished today doesn't break it. You can still tick yesterday's tasks, which can restore it.
@@ -404,9 +423,11 @@
     - how do i mark things complete
     - can i log a past day
     - i forgot to check off yesterdays tasks can i still do it
+    - forgot to check off yesterdays stuff can i still do it
   answer: >-
     Tap a task's box on the Today tab to tick it, and tap again to undo. You can tick tasks for
-    today and yesterday only. Finishing any face yoga exercise ticks the day's yoga task for you.
+    today and yesterday only; switch to Yesterday on that tab to catch up. Finishing any face yoga
+    exercise ticks the day's yoga task for you.
   subject_id: plan
 
 - id: progress-tracking
@@ -424,6 +445,7 @@
     - can i compare my photos
     - should i take progress pictures
     - where is the graph
+    - where can i see before and after pics
   answer: >-
     Open the Progress tab for your score chart, streak, weekly completion and past scans. Compare,
     part of Premium, shows two scans side by side with the change in each score. Photos taken in the
@@ -443,6 +465,8 @@
     - stop the notifications
     - can the app notify me in the morning
     - can it ping or alert me to do my routine
+    - can the app remind me at night
+    - can it ping me at 10pm to do my routine
   answer: >-
     Open Settings and choose a time for your morning and night reminders, or switch either one off.
     If they don't arrive, check that notifications are allowed for Aglow in your phone's settings. A
@@ -453,8 +477,6 @@
   keywords: [premium, free, locked, pay, upgrade, subscription, unlock, paid version, cost]
   phrasings:
     - is the app free
-    - how much does premium cost
-    - why are some exercises locked
     - is premium worth it
     - do i have to pay
     - what is included in the free version
@@ -463,10 +485,9 @@
     - is there a paid version
     - how do i unlock all the exercises
     - what is the difference between free and premium
-    - how much is the subscription
-    - is there a free trial
-    - does this app cost money
     - what do you get if you pay
+    - is it worth paying for premium
+    - whats locked behind premium
   answer: >-
     Free includes one scan every 7 days, one 30-day plan, three face yoga exercises and 10 coach
     messages a day. Premium unlocks the full yoga library, Compare, new plans, 3 scans a day and 200
@@ -489,8 +510,6 @@
     - renewal
   phrasings:
     - how to get a refund
-    - restore my purchase
-    - i paid but dont have premium
     - stop being charged
     - manage my subscription
     - what happens when premium ends
@@ -500,11 +519,12 @@
     - cancel my membership
     - why was i charged
     - how do i stop auto renewal
+    - i want to cancel premium
+    - how do i terminate my subscription
   answer: >-
-    Subscriptions and refunds are handled by the App Store or Google Play; "Manage subscription" in
-    Settings takes you there to cancel. You keep Premium until the paid period ends, and your data
-    stays afterwards. If a purchase is missing, use Restore on the Premium screen. Deleting the app
-    or your account doesn't cancel billing.
+    To cancel, open Settings and tap "Manage subscription", which takes you to the App Store or
+    Google Play. They handle refunds too. You keep Premium until the paid period ends, and your data
+    stays afterwards. Deleting the app or your account doesn't cancel billing.
   is_suggested: false
 
 - id: chat-limit
@@ -552,6 +572,11 @@
     - can other people see my score
     - does anyone read my messages
     - what do you do with my face data
+    - who gets to see my face pics
+    - are my selfies shared with anyone
+    - is my selfie saved
+    - r my pics private
+    - is my photo sent anywhere
   answer: >-
     Your photos are analysed and stored on Aglow's own servers, without location details, and aren't
     sent to an outside AI service. Other members can't see your photos, scores or chats, though
@@ -560,20 +585,22 @@
 
 - id: delete-data
   question: How do I delete my data?
-  keywords: [delete, erase, download, export, account, data, remove my photo, history, wipe]
+  keywords: [delete, erase, account, data, remove my photo, history, wipe]
   phrasings:
     - delete my account
     - remove my photos
-    - how do i delete a scan
     - erase everything
-    - can i download my data
     - how to clear my chat history
     - i want to delete my account
     - how do i close my account
     - can you erase my photos
     - how do i remove all my information
     - wipe my data
-    - can i export my data
+    - how can i wipe my account
+    - i would like all of my data erased
+    - how do i get rid of my account
+    - how do i delete everything
+    - close my account
   answer: >-
     Go to Settings, choose "Delete my data" and type DELETE to confirm. That signs you out and
     permanently erases your account, photos, scans, plans and messages; you can export a copy from
@@ -596,16 +623,19 @@
 
 - id: account-access
   question: What if I forget my password?
-  keywords: [password, log in, sign out, new phone, change phones]
+  keywords: [password, log in, sign out]
   phrasings:
-    - how do i log in on a new phone
     - reset my password
+    - i cant log in
+    - how do i reset my password
+    - the reset code didnt arrive
     - how do i sign out
-    - will i lose my progress if i change phones
+    - how do i change my password
+    - locked out of my account
   answer: >-
     Choose "Forgot password" on the sign-in screen, and we'll email you a six-digit code to set a
-    new one. Signing in on another phone restores your profile, scans, plan, ticks and chat. You can
-    sign out from Settings.
+    new one. It lasts ten minutes, so check your spam folder if it's slow. You can sign out from
+    Settings.
 
 - id: offline
   question: Does the app work offline?
@@ -618,6 +648,9 @@
     - do i need internet to use the app
     - can i do my checklist offline
     - does face yoga work without a connection
+    - can i tick stuff off without wifi
+    - will the app work on the plane
+    - can i use it with no signal
   answer: >-
     Your checklists, plan, face yoga and progress all work offline, and ticks sync by themselves
     once you're connected again. Scans and chat need the internet; a message that didn't send stays
@@ -625,16 +658,414 @@
 
 - id: report-reply
   question: How do I report a reply?
-  keywords: [report, answer, asked, helpful, bug, useless]
+  keywords: [report, answer, asked, helpful, useless]
   phrasings:
     - that answer was wrong
     - you didnt answer my question
     - thats not what i asked
     - that wasnt helpful
-    - i found a bug in the app
     - you are useless
   answer: >-
     Sorry about that. Try asking again in a short sentence that names the product or area, such as
-    "How often should I exfoliate?" If a reply of mine was wrong or upsetting, you can report it
-    from that message so that it gets looked at.
+    "How often should I exfoliate?" If a reply of mine was wrong or upsetting, tap the flag beside
+    it to report it.
+  is_suggested: false
+
+- id: who-is-it-for
+  question: Who is Aglow for?
+  keywords: [aglow, this app, man use, for girls, for men, age limit]
+  phrasings:
+    - can guys use this too
+    - is this app only for girls
+    - is this for men as well
+    - can boys do this plan
+    - am i too old for this app
+    - what is the age limit for the app
+    - what is aglow
+    - what does this app do
+    - is this app ok for a 14 year old
+    - does it work for non binary people
+    - how do i use this app
+    - im new here where do i start
+    - is this app just for kids
+    - im 50 is this app for me
+    - is this only for teenagers
+  answer: >-
+    Aglow is for anyone aged 13 or over, of any gender and skin tone. Take a scan from the Today
+    tab, and it builds a 30-day plan of skincare, face yoga and habits that fits your skin type,
+    goals and age. I'm here for questions along the way, including shaving, beards and make-up.
+
+- id: good-score
+  question: What counts as a good score?
+  keywords: [score, average]
+  phrasings:
+    - what is a good score
+    - is 70 a good score
+    - what is the average score
+    - can i get 100
+    - is 65 a bad score
+    - is a potential of 80 good
+    - is 72 a good score
+    - is 55 bad
+    - whats the average score
+    - is my score low
+    - how do i compare to other people
+    - can you get 100
+    - what score should i aim for
+    - i got 64 is that ok
+    - my friend scored higher than me
+    - does a low score mean anything
+    - is 81 high
+    - is 60 low
+    - is 70 good
+    - is that a good score
+    - is my score good or bad
+    - is 45 terrible
+    - is 90 rare
+    - what is a normal score
+    - is a potential of 68 bad
+    - is that bad
+    - is that good
+    - is that low
+  answer: >-
+    There's no good or bad score, no pass mark and no average to beat. Scores describe one photo so
+    that you can follow your own change, and light and angle move them by a few points, so they
+    can't be compared between people. If the numbers aren't helping, you can turn on "Hide scores"
+    in Settings.
+  subject_id: scan
+
+- id: raise-score
+  question: How can I raise my scores?
+  keywords: [raise score, increase score, score higher, score up, boost score, improve score]
+  phrasings:
+    - how do i get my score up
+    - how can i increase my potential score
+    - how to get a higher score next scan
+    - what will boost my score the most
+    - how do i improve my score
+    - fastest way to raise my numbers
+    - what would make my score go up
+    - how do i get better scores
+  answer: >-
+    Skin clarity is the score that habits move most, and it counts most towards your potential
+    score: cleanse gently, moisturise, wear sunscreen and leave spots alone for six to eight weeks.
+    Jawline and symmetry are mostly bone structure, so they change little. Scan in the same soft
+    light each time for a fair reading.
+  subject_id: scan
+
+- id: retake-scan
+  question: Can I retake my scan?
+  keywords: [redo scan, retake, scan again, another scan, new scan]
+  phrasings:
+    - can i redo my scan the lighting was bad
+    - i blinked in my scan can i do it again
+    - i want to retake my selfie
+    - my scan photo was bad can i take another
+    - if i delete my scan can i scan again
+    - does a failed scan count
+    - my hair was in my face can i do another scan
+    - i messed up my scan
+    - can i do the scan over
+    - i used the wrong photo
+  answer: >-
+    A rejected or failed scan costs nothing, so you can retake it straight away. A finished scan
+    counts even if you delete it: the next opens after 7 days on the free plan, and Premium has 3 a
+    day. The Scan screen shows when. Your plan is still useful from an imperfect photo.
+  subject_id: scan
+
+- id: scan-wearing
+  question: Can I scan with glasses, make-up or a beard?
+  keywords:
+    - scan glasses
+    - scan makeup
+    - scan beard
+    - scan hijab
+    - scan filter
+    - scan braces
+    - scan smile
+    - scan fringe
+  phrasings:
+    - should i wear makeup for my scan
+    - do i take my glasses off for the scan
+    - can i scan with a beard or hijab
+    - does makeup affect the scan
+    - can i scan with glasses on
+    - can i do the scan with glasses on
+    - should i take my makeup off for the scan
+    - does a beard affect the scan
+    - can i scan wearing a hijab
+    - should i smile in the scan
+    - does makeup change my score
+    - can i use a filtered photo for the scan
+  answer: >-
+    You can scan with glasses, a beard or a head covering, as long as your face is visible. Make-up
+    and filters hide your skin, so a bare face gives the truest skin clarity, and a beard can shift
+    the jawline reading. Keep a relaxed expression, and wear the same things each time so that scans
+    compare fairly.
+  subject_id: scan
+
+- id: scan-wrong
+  question: My scan result looks wrong. Why?
+  keywords: [scan wrong, face shape wrong, result wrong, score wrong, face shape changed, disagree]
+  phrasings:
+    - i think the scan got my face shape wrong
+    - it says round but i think im oval
+    - my face shape changed between scans
+    - my skin is clear but the clarity score is low
+    - these results dont look right
+    - the scan says i have spots but i dont
+    - no way my face is square
+    - my face isnt round the scan is wrong
+  answer: >-
+    A scan is an estimate from one photo. Shadows can read as marks, a close or tilted phone changes
+    proportions, and many faces sit between two shapes. Next time, face a window with the phone at
+    eye level and arm's length. For hair or glasses advice, tell me the face shape you think fits
+    and I'll use that.
+  subject_id: scan
+
+- id: scan-others
+  question: Can I scan someone else?
+  keywords:
+    - scan friend
+    - scan someone
+    - scan sister
+    - scan boyfriend
+    - scan brother
+    - share account
+    - scan celebrity
+  phrasings:
+    - can i scan my friends face
+    - can my sister use my account
+    - can i upload a photo of someone else
+    - can two people share one account
+    - can i scan a celebrity
+  answer: >-
+    Please scan only your own face. Every scan joins your progress and can shape your plan, and
+    other people's photos are theirs to share. Anyone aged 13 or over can make a free account of
+    their own.
+  subject_id: scan
+  is_suggested: false
+
+- id: send-photo
+  question: Can I send you a photo?
+  keywords: [send photo, see my face, look at my, show you]
+  phrasings:
+    - can i send you a picture of my skin
+    - can you see my face
+    - can you look at my photo
+    - can i show you my products
+    - how do i attach an image in the chat
+    - can you see my selfie
+  answer: >-
+    I can't see photos, and this chat takes text only. I do know the results of your latest scan and
+    today's checklist. Describe what you've noticed, or name the main ingredients of a product, and
+    I'll help from there.
+  is_suggested: false
+
+- id: price
+  question: How much does Premium cost?
+  keywords:
+    - premium cost
+    - premium much
+    - price
+    - trial
+    - discount
+    - family plan
+    - promo
+    - monthly yearly
+    - subscription much
+    - student
+  phrasings:
+    - how much does premium cost
+    - does this app cost money
+    - how much is premium
+    - is there a student discount
+    - do you have a family plan
+    - is there a free trial
+    - is it monthly or yearly
+    - do you have a promo code
+    - can i get premium for free
+    - how much is the subscription
+    - how much is it a month
+    - how much does it cost
+    - what does the app cost per year
+    - how expensive is premium
+  answer: >-
+    Premium is a monthly or yearly subscription, and "Get Premium" in Settings shows the price in
+    your currency before you buy. Payment goes through the App Store or Google Play, and there are
+    no student or family rates. The free plan has no time limit. If someone else pays for your
+    phone, ask them first.
+
+- id: restore-purchase
+  question: I paid but Premium is still locked. What do I do?
+  keywords:
+    - restore
+    - paid locked
+    - premium missing
+    - premium not showing
+    - bought premium
+    - paid premium
+    - charged locked
+  phrasings:
+    - restore my purchase
+    - i paid but dont have premium
+    - i paid and its still locked
+    - how do i restore my purchase
+    - premium isnt showing on my new phone
+    - i bought premium but nothing changed
+    - my subscription disappeared
+    - i got charged but everything is still locked
+  answer: >-
+    Open Settings, tap "Get Premium", then "Restore purchase". Check that you're online, and signed
+    in to the same Aglow account and the same App Store or Google Play account that you bought it
+    with. A payment that's waiting for approval unlocks Premium once it goes through.
+
+- id: other-phones
+  question: Can I use Aglow on another phone?
+  keywords:
+    - two phones
+    - new phone
+    - another phone
+    - another device
+    - ipad
+    - tablet
+    - reinstall
+    - change phones
+    - android iphone
+  phrasings:
+    - how do i log in on a new phone
+    - will i lose my progress if i change phones
+    - can i use the app on two phones
+    - will i lose my progress if i get a new phone
+    - does it work on my ipad
+    - if i reinstall the app do i keep my streak
+    - moving from android to iphone
+    - can i log in on another device
+    - will my stuff transfer to my new phone
+    - does my account sync between devices
+    - i lost my phone is my plan gone
+  answer: >-
+    Sign in with the same account on any phone, and your profile, scans, plan, ticks and chat come
+    with you. You can be signed in on more than one at a time. Before you change phones or
+    reinstall, open the app while online so that your latest ticks are saved.
+
+- id: find-settings
+  question: Where are the settings?
+  keywords: [settings, dark mode, light mode, language, theme, email]
+  phrasings:
+    - where is settings
+    - how do i get to settings
+    - is there a light mode
+    - can i change the language
+    - how do i change my email
+    - what can i change in settings
+    - can i change the theme
+    - i cant find the settings
+    - where is my profile
+  answer: >-
+    Settings opens from the button at the top of the Today tab. There you can edit your name, skin
+    type and goals, set reminders, hide scores, manage Premium, and export or delete your data. Your
+    email and birth year can't be changed, and the app has one look and is in English only.
+
+- id: export-data
+  question: How do I download my data?
+  keywords: [export, download, copy data, save photos]
+  phrasings:
+    - can i download my data
+    - can i export my data
+    - how do i save my scan photos
+    - i want a copy of everything you have on me
+    - can i download my progress pictures
+    - how do i back up my data
+    - can i get all my photos out of the app
+  answer: >-
+    Open Settings and tap "Export my data". You'll get a zip file with your photos, scans, plans and
+    messages, which you can save or share. Nothing is removed from your account.
+
+- id: delete-scan
+  question: How do I delete a scan?
+  keywords: [delete scan, delete photo, delete selfie, remove scan, remove selfie]
+  phrasings:
+    - how do i delete a scan
+    - can i delete just one scan
+    - remove an old selfie
+    - how do i get rid of a scan photo
+    - i want to delete my last scan
+    - does deleting a scan delete my plan
+  answer: >-
+    Open the scan from the Progress tab, and tap the bin at the top of its result. That erases its
+    photo and scores for good, while your plan and streak stay. It doesn't give the scan back to
+    your allowance.
+  subject_id: scan
+
+- id: yoga-library
+  question: Where are the face yoga exercises?
+  keywords:
+    - library
+    - exercise locked
+    - more exercises
+    - exercise free
+    - which exercises
+    - player
+    - vibration
+  phrasings:
+    - where do i find the exercises
+    - why are some exercises locked
+    - which exercises are free
+    - how many face yoga exercises are there
+    - can i pause an exercise
+    - how do i turn off the vibration in the player
+    - can i do a different exercise than the one in my plan
+    - why can i only open 3 exercises
+    - how do i unlock the other exercises
+  answer: >-
+    The Yoga tab has 20 exercises of one to four minutes, for jawline, puffiness, lift and general
+    relaxation. Jawline sweep, Under-eye glide and Cheek lift are free, and Premium unlocks the
+    rest. The player can pause, skip a step or turn off vibration, and finishing any exercise ticks
+    today's yoga task.
+  subject_id: face-yoga
+
+- id: task-help
+  question: What does a task in my plan mean?
+  keywords: [task mean, task why, task how, why plan, task instructions, task product]
+  phrasings:
+    - i dont understand one of my tasks
+    - why is this task in my plan
+    - how do i do the task on my checklist
+    - where are the instructions for a task
+    - my plan says to use something i dont have
+    - do i have to do every task
+    - do i have to do the tasks in order
+  answer: >-
+    Tap a task's name on the Today tab to see how to do it and why it's there. Tasks are listed in
+    the order to do them. Skip any that you lack the product for or that irritates your skin: 80% of
+    a day's tasks keeps your streak. You can also ask me about any step by name.
+  subject_id: plan
+
+- id: app-problem
+  question: The app isn't working. What can I do?
+  keywords:
+    - crash
+    - app not working
+    - glitch
+    - frozen
+    - bug
+    - wont load
+    - app slow
+    - contact
+    - customer service
+  phrasings:
+    - i found a bug in the app
+    - the app keeps crashing
+    - my plan wont load
+    - the screen is frozen
+    - i found a bug
+    - how do i contact the team
+    - my ticks arent saving
+    - the app is glitching
+    - can i talk to customer service
+  answer: >-
+    Sorry about that. Check your connection, close and reopen Aglow, and install any update from
+    your app store. Ticks are kept on your phone and sync once you're back online. If it carries on,
+    the Privacy notice in Settings has the email address of the people who run Aglow.
   is_suggested: false

@@ -6,25 +6,23 @@
     - how long should i rub cleanser in
     - am i washing my face wrong
     - face washing technique
-    - should i pat or rub my face dry
     - 60 second cleansing rule
     - do i wet my face before cleanser
     - hands or flannel to wash face
-    - should i air dry my face
     - whats the best way to wash my face
     - how should i be cleansing
-    - how long should i wash my face for
     - steps to washing your face
     - how do i use cleanser
     - should i scrub hard when washing
     - how do i clean my face
-    - do i dry my face with a towel
     - proper face washing method
-    - is it bad to rub my face with a towel
     - do i wash my neck too
     - should i use my hands to cleanse
     - how do i rinse properly
     - am i meant to lather cleanser first
+    - whats the correct way to wash ur face
+    - how long do u actually rub the face wash in for
+    - how long should i wash my face for
   answer: >-
     Wash your hands, wet your face with lukewarm water, and massage a gentle cleanser in with your
     fingertips for 30 to 60 seconds, including your hairline and jaw. Rinse well, pat dry with a
@@ -57,6 +55,12 @@
     - is it bad to only wash my face once a day
     - can overwashing cause spots
     - is it ok to not wash my face some days
+    - is washing my face 4x a day bad
+    - how many times should i be cleansing daily
+    - should oily people cleanse more often
+    - twice daily cleansing necessary or excessive
+    - i wash my face every time it feels greasy like 6 times bad
+    - face washing once or twice per day
   answer: >-
     Twice a day is right for most people: morning and night with a gentle cleanser, plus a rinse
     after heavy sweating. If you only wash once, make it at night. Washing more often strips the
@@ -81,6 +85,8 @@
     - is it bad to skip cleanser in the morning
     - do i even need a cleanser or is water fine
     - do i need face wash in the morning if i cleansed before bed
+    - is a splash of water enough in the mornings
+    - is cleanser required on waking or will a rinse suffice
   answer: >-
     In the morning, a rinse with lukewarm water is enough for dry or sensitive skin, while oily or
     spot-prone skin usually prefers a gentle cleanser. At night, everyone needs cleanser, because
@@ -120,6 +126,12 @@
     - do i need a special face wash for acne
     - should cleanser foam
     - does it matter which face wash i use
+    - what type of facewash shd i get for greasy skin
+    - is it better to use a foaming cleanser or a hydrating one
+    - need a cleanser that wont dry me out
+    - what face wash for spotty oily skin
+    - what should i look for in a face wash
+    - best cleanser for a beginner
   answer: >-
     Choose a gentle, fragrance-free cleanser that leaves your skin comfortable, not tight. Gel or
     foaming cleansers suit oily skin, while cream or milk cleansers suit dry or sensitive skin. If
@@ -155,6 +167,12 @@
     - should i double cleanse in the morning
     - will cleansing oil break me out
     - do i need to wash off sunscreen at night
+    - is double cleansing necessary if i dont wear makeup
+    - whats an oil cleanser
+    - wat is the point of cleansing twice
+    - do i have to double cleanse if all i wear is spf
+    - best way to take sunscreen off at night
+    - how do i wash off spf properly
   answer: >-
     Double cleansing means using an oil cleanser, balm or micellar water first, to dissolve make-up
     and water-resistant sunscreen, then your usual gentle water-based cleanser. It's only for the
@@ -169,9 +187,7 @@
     - is hot water bad for my face
     - does cold water close pores
     - what temperature water for washing face
-    - are hot showers bad for skin
     - are cold showers good for skin
-    - is it ok to wash my face in the shower
     - warm or cold water for face
     - is cold water better for your face
     - should i use warm water to cleanse
@@ -181,11 +197,18 @@
     - do long hot showers dry out skin
     - should i rinse with cold water at the end
     - are boiling showers bad for my face
+    - should i wash my face in the shower or at the sink
+    - is it ok to wash my face in the shower
+    - cold or warm water when washing face
+    - i take boiling showers is that hurting my face
+    - does splashing cold water tighten pores
+    - ought the water to be warm or cool when i cleanse
+    - i like my water really hot does it matter for my face
   answer: >-
-    Lukewarm is best. Hot water strips the skin's natural oils and leaves it dry and red, while cold
-    water doesn't clean as well. Pores don't open or close with temperature, though a cool splash
-    can briefly ease puffiness. Washing your face in the shower is fine: turn the heat down, do it
-    after rinsing out conditioner, and moisturise straight away.
+    Lukewarm water is best for your face. Hot water strips the skin's natural oils and leaves it dry
+    and red, while cold water doesn't clean as well. Pores don't open or close with temperature,
+    though a cool splash can briefly ease puffiness. Washing your face in the shower is fine: turn
+    the heat down, do it after rinsing out conditioner, and moisturise straight away.
   subject_id: cleansing
 
 - id: bar-soap
@@ -205,11 +228,13 @@
     - whats wrong with washing my face with soap
     - can i wash my face with a bar
     - is antibacterial soap good for spots
+    - is it fine to use the same wash for my face and body
+    - all we have at home is bar soap
   answer: >-
-    It's best not to. Ordinary bar soap, shower gel and shampoo are harsher than facial skin likes,
-    and they strip its barrier, leaving it tight, dry or irritated. A basic gentle cleanser costs
-    about the same, and soap-free cleansing bars are fine too. If you've run out, lukewarm water
-    will do for a day or two.
+    Soap is best kept off your face. Ordinary bar soap, shower gel and shampoo are harsher than
+    facial skin likes, and they strip its barrier, leaving it tight, dry or irritated. A basic
+    gentle cleanser costs about the same, and soap-free cleansing bars are fine too. If you've run
+    out, lukewarm water will do for a day or two.
   subject_id: cleansing
 
 - id: micellar-water
@@ -230,6 +255,9 @@
     - do makeup wipes really clean your skin
     - should i stop using face wipes
     - is toner the same as micellar water
+    - are makeup wipes enough to clean my face
+    - can i just do micellar n go to bed
+    - are face wipes ok for when im feeling lazy
   answer: >-
     Micellar water is a mild cleanser that lifts make-up, sunscreen and oil onto a cotton pad. It's
     handy as a first step or when there's no sink, though rinsing or following with your usual
@@ -251,6 +279,8 @@
     - is tight skin after washing normal
     - face feels stripped after my cleanser
     - is my face wash too harsh
+    - face feels super tight after i wash it
+    - after cleansing my skin feels two sizes too small
   answer: >-
     Tightness means the wash has stripped your skin's natural oils, not that it's extra clean.
     Switch to a gentle, fragrance-free cream or non-foaming cleanser, use lukewarm water, and keep
@@ -284,7 +314,7 @@
     - konjac sponge any good
     - are cotton pads better than hands
   answer: >-
-    No, clean fingertips do the job and are the gentlest option. Brushes and loofahs easily
+    Clean fingertips do the job and are the gentlest option. Brushes and loofahs easily
     over-exfoliate and can harbour bacteria. If you like a soft washcloth or silicone scrubber, use
     light pressure, no more than a couple of times a week, and use a freshly washed one each time.
     Keep tools off sore spots.
@@ -312,8 +342,13 @@
     - how often should i tone
     - toner vs essence
     - do i apply toner with a cotton pad or my hands
+    - whats the point of toner
+    - my sister says i need a toner do i
+    - does toner go on with a cotton pad or hands
+    - toner yay or nay
+    - what does toner even do lol
   answer: >-
-    No, toner is optional. A hydrating toner, essence or mist adds a light layer of moisture after
+    Toner is optional. A hydrating toner, essence or mist adds a light layer of moisture after
     cleansing and before moisturiser, which is pleasant but not essential. If you want one, choose
     alcohol-free and fragrance-free, and pat it on with your hands. Astringents, including much
     witch hazel, can dry and irritate, and rose water is mostly a nice smell.
@@ -340,6 +375,10 @@
     - how many serums can i use
     - are serums just marketing
     - do serums really work
+    - are serums actually necessary or just marketing
+    - which serum is best for hydration
+    - serum underneath the moisturiser or on top of it
+    - explain serums to me like im five
   answer: >-
     A serum is a light, concentrated product aimed at one goal, and it's optional. Niacinamide helps
     with oil and marks, and hyaluronic acid with dehydration. Pat two or three drops on after
@@ -353,9 +392,7 @@
   phrasings:
     - what does moisturiser do
     - why should i moisturise
-    - can i skip moisturiser
     - does skin get dependent on moisturiser
-    - how often should i moisturise
     - when do i put moisturiser on
     - should i moisturise on damp skin
     - how to apply moisturiser
@@ -375,10 +412,17 @@
     - should i moisturise on wet or dry skin
     - is once a day enough for moisturiser
     - do i moisturise even if my skin feels fine
+    - whats moisturizer even for
+    - is it ok to moisturise 3 times a day
+    - what would happen if i just never moisturised
+    - why is moisturiser such a big deal
+    - what does moisturiser actually do
+    - can i skip moisturiser
+    - do guys need to moisturise
   answer: >-
-    Almost everyone benefits. Moisturiser holds water in the skin and supports its barrier, so it
-    stays smooth and is less easily irritated. Apply it twice a day, morning and night, straight
-    after washing while your skin is slightly damp. It doesn't make skin lazy or dependent.
+    Almost everyone benefits from moisturiser. It holds water in the skin and supports its barrier,
+    so it stays smooth and is less easily irritated. Apply it twice a day, morning and night,
+    straight after washing while your skin is slightly damp. It doesn't make skin lazy or dependent.
   subject_id: moisturiser
   skin_note_id: moisturiser
 
@@ -390,8 +434,6 @@
     - gel or cream moisturiser
     - what to look for in a face cream
     - good moisturiser for sensitive skin
-    - do i need a separate night cream
-    - day cream vs night cream
     - what moisturiser for combination skin
     - my moisturiser feels too heavy
     - humectant emollient occlusive meaning
@@ -400,7 +442,6 @@
     - recommend a good moisturiser
     - what kind of moisturiser suits my skin
     - is lotion or cream better
-    - can i use the same moisturiser day and night
     - what ingredients should a moisturiser have
     - which type of face cream is best
     - lightweight or rich moisturiser
@@ -408,11 +449,14 @@
     - suggest a moisturiser for dry skin
     - which cream for dry cheeks
     - whats the best moisturiser
-    - do i need different moisturisers for day and night
     - is gel moisturiser enough
     - what is a good light moisturiser
     - which moisturiser for a teenager
     - what makes a good moisturiser
+    - can you suggest a type of moisturiser for really dry skin
+    - moisturiser for combination skin
+    - gel moisturiser or cream how do i decide
+    - lightweight moisturiser ideas
   answer: >-
     Match the texture to your skin: a light gel or lotion for oily skin, and a richer cream for dry
     skin. Look for fragrance-free, with glycerin or hyaluronic acid to draw in water and ceramides
@@ -440,16 +484,20 @@
     - is moisturiser bad for oily skin
     - oil free moisturiser for spots
     - does not moisturising make you oilier
+    - my skins already an oil slick so can i skip moisturiser
+    - thanks also do i need moisturiser if im oily
+    - will a moisturizer make my pimples worse
+    - oily skin moisturiser more oil
   answer: >-
-    Yes. Oil and water are different things, so oily skin can still be dehydrated, especially if you
-    use spot treatments. Choose a lightweight, oil-free gel or lotion labelled non-comedogenic,
-    which won't clog pores, and use a thin layer. On humid mornings, a hydrating sunscreen may be
-    all the moisturiser you need.
+    Oily skin still needs moisturiser. Oil and water are different things, so it can still be
+    dehydrated, especially if you use spot treatments. Choose a lightweight, oil-free gel or lotion
+    labelled non-comedogenic, which won't clog pores, and use a thin layer. On humid mornings, a
+    hydrating sunscreen may be all the moisturiser you need.
   subject_id: moisturiser
 
 - id: body-lotion-face
   question: Can I use body lotion on my face?
-  keywords: [body lotion, body moisturiser, hand cream, baby lotion, body butter, face and body]
+  keywords: [body lotion, body moisturiser, hand cream, baby lotion, body butter]
   phrasings:
     - is hand cream ok on my face
     - body moisturiser vs face moisturiser
@@ -457,10 +505,10 @@
     - is baby lotion good for face
     - can i put body butter on my face
   answer: >-
-    If it's plain, light and fragrance-free, yes. Many body lotions and hand creams are thicker and
-    scented, though, so they can clog pores or irritate your face. If you get spots or have
-    sensitive skin, use a non-comedogenic face moisturiser instead. Face moisturiser on the body is
-    always fine.
+    Body lotion is fine on your face only if it's plain, light and fragrance-free. Many body lotions
+    and hand creams are thicker and scented, though, so they can clog pores or irritate your face.
+    If you get spots or have sensitive skin, use a non-comedogenic face moisturiser instead. Face
+    moisturiser on the body is always fine.
 
 - id: face-oils
   question: Should I use a face oil?
@@ -494,6 +542,10 @@
     - should i use oil instead of moisturiser
     - is castor oil good for skin
     - does vitamin e oil help skin
+    - is it a bad idea to put coconut oil on my face overnight
+    - is jojoba okay for oily skin
+    - my grandma uses olive oil on her face should i copy her
+    - is rosehip oil any good
   answer: >-
     Face oils are optional. They soften dry skin and seal in moisture but don't add water, so press
     two or three drops on after moisturiser. Squalane, jojoba and rosehip are light and usually well
@@ -515,6 +567,8 @@
     - can i leave vaseline on overnight
     - does slugging cause breakouts
     - what does vaseline do for your face
+    - thoughts on slugging
+    - can i put a layer of vaseline over my night cream
   answer: >-
     Slugging is spreading a thin layer of petroleum jelly over your moisturiser at night to seal in
     water. It works well for very dry or chapped skin. It can trap oil and sweat, so skip it if
@@ -526,7 +580,6 @@
   keywords: [exfoliate, dead skin]
   phrasings:
     - do i need to exfoliate
-    - what does exfoliating do
     - can i exfoliate every day
     - how to get rid of dead skin
     - how do i exfoliate my face
@@ -541,7 +594,6 @@
     - when should i exfoliate
     - is twice a week too much exfoliation
     - how to exfoliate sensitive skin
-    - what should i exfoliate with
     - benefits of exfoliating
     - can i exfoliate if i have spots
     - is it ok to exfoliate with acne
@@ -553,6 +605,17 @@
     - what do i do after exfoliating
     - can i exfoliate and shave on the same day
     - is exfoliating necessary
+    - is it too much to exfoliate three times a week
+    - whats a gentle way to buff off dead skin
+    - can i exfoliate if i have pimples
+    - how frequently is it advisable to exfoliate
+    - do i hav to exfoliate or is it optional
+    - exfoliating how many days a week
+    - whats the gentlest way to exfoliate
+    - which exfoliant is right for a beginner
+    - how do i exfoliate
+    - what does exfoliating do
+    - what should i exfoliate with
   answer: >-
     Once or twice a week is plenty, and it's optional, because skin sheds dead cells by itself. Do
     it in the evening after cleansing, with something gentle such as a soft cloth or a mild
@@ -580,6 +643,9 @@
     - do scrubs cause micro tears
     - whats a gentle alternative to a scrub
     - are exfoliating gloves ok on the face
+    - is that walnut scrub really that bad for you
+    - whats the difference between a scrub and an acid
+    - those gritty face scrubs good or bad
   answer: >-
     Rough scrubs with shell, sugar or salt scratch the skin and inflame spots, so they're best
     avoided. That's physical exfoliation. A chemical exfoliant loosens dead cells without rubbing
@@ -603,6 +669,9 @@
     - how do i know if im over exfoliating
     - my skin is red and burning after a scrub
     - i used my acid every day and now my face hurts
+    - i went way too hard with the exfoliator and now everything stings
+    - how can i tell if im exfoliating too much
+    - signs of over exfoliation
   answer: >-
     Stop all scrubs, acids and other actives for at least two weeks. Wash with lukewarm water and a
     gentle cleanser, use a plain moisturiser with ceramides generously, and wear sunscreen.
@@ -631,11 +700,16 @@
     - how many times a week can i mask
     - are mud masks good
     - should i wash my face after a mask
+    - r clay masks good
+    - how long do u keep a clay mask on
+    - are face masks a waste of time
+    - is there any real benefit to a weekly clay mask
+    - do sheet masks actually do anything or just feel nice
   answer: >-
-    They're a pleasant extra with short-lived effects. A clay mask absorbs oil: use it once or twice
-    a week for about ten minutes, and rinse before it cracks. Sheet masks hydrate for a few hours;
-    leave one on for 15 minutes and follow with moisturiser. Skip peel-off masks, which tug at the
-    skin. Your daily routine matters far more.
+    Face masks are a pleasant extra with short-lived effects. A clay mask absorbs oil: use it once
+    or twice a week for about ten minutes, and rinse before it cracks. Sheet masks hydrate for a few
+    hours; leave one on for 15 minutes and follow with moisturiser. Skip peel-off masks, which tug
+    at the skin. Your daily routine matters far more.
   subject_id: mask
 
 - id: steaming
@@ -653,6 +727,8 @@
     - are face steamers worth it
     - is steaming bad for skin
     - does holding your face over hot water help
+    - should i steam my face to open up my pores
+    - does putting ur face over hot water help pores
   answer: >-
     Steam softens the skin for a short while, but it doesn't open pores or clear them out, and
     sweating in a sauna doesn't detox the skin. Heat can worsen redness and dryness. If you enjoy
@@ -690,3 +766,110 @@
     of the shower, while your skin is still damp. If you shower again in the daytime, reapply
     moisturiser and sunscreen.
   subject_id: cleansing
+
+- id: face-towel
+  question: Do I need a separate towel for my face?
+  keywords: [towel, paper towel, air dry]
+  phrasings:
+    - should i use a separate towel for my face
+    - how often to change my face towel
+    - do i need a clean towel every time
+    - how often should i swap my towel
+    - should i air dry my face
+    - do i dry my face with a towel
+    - is it bad to rub my face with a towel
+    - can i use the same towel for my face and body
+    - can i dry my face with paper towels
+    - should i let my face air dry
+    - how often should i wash my face towel
+    - is sharing a towel bad for skin
+    - should i pat or rub my face dry
+    - are disposable face towels better
+    - can towels cause spots
+  answer: >-
+    Keep a separate, clean towel for your face, and swap it every two or three days, because damp,
+    shared or body towels collect oil and bacteria. Pat gently instead of rubbing; a soft paper
+    towel works too. Air-drying is fine as long as you moisturise while your skin is still a little
+    damp.
+  subject_id: hygiene
+
+- id: moisturiser-how
+  question: How do I apply moisturiser?
+  keywords: [moisturiser, damp skin]
+  phrasings:
+    - should i moisturise on damp or dry skin
+    - do i rub or pat moisturiser in
+    - when should i put moisturiser on
+    - how many times a day should i moisturise
+    - should my face be wet when i apply products
+    - do i need to moisturise at night too
+    - should i apply cream in upward strokes
+    - do i dry my face before moisturiser
+    - how soon after washing should i moisturise
+    - whats the right way to put on face cream
+    - how often should i moisturise
+  answer: >-
+    Apply moisturiser twice a day, morning and night, within a few minutes of washing, while your
+    skin is still slightly damp. Dot a blueberry-sized amount over your face and neck and smooth it
+    in gently with clean fingers; the direction doesn't matter. In the morning, follow with
+    sunscreen.
+  subject_id: moisturiser
+  skin_note_id: moisturiser
+
+- id: night-cream
+  question: Do I need separate day and night creams?
+  keywords: [night cream, day cream, overnight mask, sleeping mask]
+  phrasings:
+    - do i need a separate night cream
+    - day cream vs night cream
+    - can i use the same moisturiser day and night
+    - do i need different moisturisers for day and night
+    - whats the difference between day cream and night cream
+    - can i use the same moisturiser morning and night
+    - is night cream necessary
+    - can i wear night cream in the day
+    - are overnight masks worth it
+  answer: >-
+    One plain moisturiser works for both day and night. Day creams are usually lighter and may
+    contain SPF, while night creams and overnight masks are just richer, which only helps if your
+    skin is dry. Whichever you use in the morning, follow it with sunscreen.
+  subject_id: moisturiser
+
+- id: heavy-moisturiser
+  question: My moisturiser feels greasy. What should I do?
+  keywords:
+    - moisturiser sticky
+    - moisturiser heavy
+    - moisturiser oily
+    - moisturiser sink
+    - moisturiser sweat
+    - moisturiser spot
+  phrasings:
+    - my moisturiser makes my face sticky
+    - face cream feels too heavy
+    - my moisturiser just sits on top of my skin
+    - i hate the feeling of moisturiser
+    - my face sweats after moisturising
+    - can moisturiser clog my pores
+  answer: >-
+    A moisturiser that feels greasy or sticky is too rich for you, or you're using too much. Try
+    half the amount on damp skin, and give it a few minutes. If it still sits on top or clogs your
+    pores, switch to a lightweight, oil-free gel labelled non-comedogenic.
+  subject_id: moisturiser
+
+- id: mask-order
+  question: Where does a face mask go in my routine?
+  keywords: [mask]
+  phrasings:
+    - do i wash my face before or after a mask
+    - should i rinse after a sheet mask
+    - do i moisturise after a clay mask
+    - can i sleep in a sheet mask
+    - how long do i leave a face mask on
+    - mask before or after shower
+    - can i reuse a sheet mask
+  answer: >-
+    Use a mask after cleansing and before moisturiser. Rinse a clay mask off after about ten
+    minutes, before it cracks. Take a sheet mask off after 15 minutes, pat in what's left without
+    rinsing, and throw it away. Leaving either on longer only dries your skin.
+  subject_id: mask

@@ -58,6 +58,14 @@
     - that was really helpful
     - cool thanks
     - ta
+    - thanks thats really useful
+    - legend thank u
+    - ok thank you
+    - thanks a lot
+    - legend thank you
+    - cheers that helps
+    - thank you so much that was useful
+    - ok thanks coach
   answer: >-
     You're welcome! Small steps, done most days, are what make the difference. Ask me whenever
     something comes up.
@@ -73,8 +81,8 @@
     - sounds good
     - will do
     - nice
-    - 'yes'
-    - 'no'
+    - "yes"
+    - "no"
     - sure
     - i see
     - great
@@ -106,8 +114,6 @@
     - help
     - what do you do
     - how does this app work
-    - what is aglow
-    - how do i use this app
     - what do you know about
     - give me a tip
     - any advice
@@ -129,12 +135,10 @@
 
 - id: identity
   question: Are you a real person?
-  keywords: [person typing]
+  keywords: [person typing, robot, bot, chatgpt]
   phrasings:
     - who are you
     - are you a bot
-    - are you ai
-    - whats your name
     - are you a doctor
     - am i talking to a human
     - are you chatgpt
@@ -146,8 +150,13 @@
     - are you a real dermatologist
     - who made you
     - is this automated
-    - can you see my face
     - is there an actual person typing
+    - r u a real human
+    - is there an actual person typing this
+    - am i chatting with a robot
+    - are you ai
+    - is this a bot
+    - whats your name
   answer: >-
     I'm Aglow's automated coach, not a person or a doctor. My answers follow mainstream skincare
     guidance and use your scan and plan. I can't see you or diagnose anything, so for medical
@@ -182,8 +191,45 @@
     - i stuck to my routine all week
     - i can already see a difference
     - done with my first week
+    - done
+    - all done
+    - did it
+    - just finished my routine
   answer: >-
     That's great, well done! It comes from showing up consistently. Keep your routine just as it is,
     since there's no need to add more when something is working, and enjoy it.
   subject_id: habits
+  is_suggested: false
+
+- id: clarification
+  question: What do you mean?
+  phrasings:
+    - i dont understand
+    - can you make that simpler
+    - i dont get it
+    - huh
+    - im confused
+    - that makes no sense
+    - explain it like im five
+    - say that again
+  answer: >-
+    Sorry, that wasn't clear. Tell me the word or step that lost you, such as "What does
+    non-comedogenic mean?", or ask "How?", "When?" or "How often?" and I'll take one part at a time.
+  is_suggested: false
+
+- id: sources
+  question: Where does your advice come from?
+  keywords: [sources]
+  phrasings:
+    - are you sure
+    - how do you know that
+    - is that really true
+    - whats your source
+    - can i trust your advice
+    - is your advice from dermatologists
+    - says who
+  answer: >-
+    My answers follow mainstream skincare guidance, and I say so where the evidence is thin. I'm
+    automated, though, and I can't see your skin, so treat them as general advice. If a pharmacist
+    or doctor tells you something different, go with them.
   is_suggested: false

@@ -28,6 +28,19 @@
     - any natural fix for dark circles
     - how do i reduce under eye darkness
     - can screens cause dark circles
+    - how do i fix the dark circles under my eyes
+    - i get 8 hours but still have shadows beneath my eyes
+    - can lack of sleep give you dark circles
+    - is there anything that actually works on under eye darkness
+    - do caffeine eye creams help with dark circles
+    - what can i do about looking like a raccoon
+    - under eyes r so dark i look like a zombie
+    - are there effective remedies for dark circles
+    - dark circles no matter how much i sleep
+    - whats the quickest way to brighten my under eye area
+    - purple under my eyes
+    - my under eyes look hollow and shadowy
+    - why do i have dark circles even when i sleep
   answer: >-
     Dark circles are often genetic, from thin skin, pigment or the shape of the eye socket, so they
     may soften rather than vanish. Regular sleep, daily sunscreen and not rubbing your eyes help
@@ -43,7 +56,6 @@
     - eye bags
     - bags under my eyes in the morning
     - how to depuff under eyes
-    - eyes are puffy after crying
     - do cold spoons work on eyes
     - do cucumber slices or tea bags help eyes
     - why are my eyelids puffy when i wake up
@@ -55,13 +67,19 @@
     - how to reduce under eye puffiness
     - what causes eye bags
     - exercise for eye bags
-    - i cried and my eyes are puffy
     - massage for under eyes
     - how do i depuff my eyes quickly
     - i have bags under my eyes
     - why do i get eye bags even after sleeping
     - can you get rid of under eye bags for good
     - does cold help puffy eyes
+    - my eyebags are insane this morning
+    - what gets rid of bags under ur eyes
+    - do frozen spoons really help with eye puffiness
+    - how do i depuff my eyes in five minutes
+    - got designer bags under my eyes lol how do i lose them
+    - my eyes are terribly puffy first thing
+    - why do i wake up with bags
   answer: >-
     Hold something cold on your closed eyes for five minutes: a damp cloth, chilled spoons or cooled
     tea bags. Then massage very lightly from the inner corners outwards to move the fluid. Enough
@@ -79,7 +97,6 @@
     - how to apply eye cream
     - does caffeine eye serum work
     - are under eye patches worth it
-    - dry skin under my eyes
     - what age to start eye cream
     - is eye cream necessary
     - are eye creams worth the money
@@ -88,11 +105,15 @@
     - should i use eye cream at my age
     - do eye masks work
     - can normal moisturiser go under my eyes
+    - is eye cream a waste of money
+    - can regular moisturiser go under the eyes
+    - when in my routine do i use eye cream
+    - at what point should i buy an eye cream
   answer: >-
-    Not usually. A gentle, fragrance-free moisturiser works just as well around the eyes. Tap a
-    rice-grain amount along the bone with your ring finger. Eye creams and patches with caffeine can
-    reduce puffiness for a few hours, but none removes inherited dark circles. Sunscreen and
-    sunglasses protect the area best.
+    Most people don't need an eye cream. A gentle, fragrance-free moisturiser works just as well
+    around the eyes. Tap a rice-grain amount along the bone with your ring finger. Eye creams and
+    patches with caffeine can reduce puffiness for a few hours, but none removes inherited dark
+    circles. Sunscreen and sunglasses protect the area best.
   subject_id: eyes
 
 - id: tired-look
@@ -127,6 +148,14 @@
     - how do i not look dead in the morning
     - i look like a zombie
     - i only slept four hours how do i look ok
+    - everyone keeps asking if im tired how do i look more alive
+    - how do i not look half dead in 9am lectures
+    - slept 4 hours how do i look human
+    - how can i appear more rested
+    - how do i not look half dead in the morning
+    - i slept 4 hours how do i look human
+    - people say i look tired
+    - i look tired even after a full nights sleep
   answer: >-
     For a quick fix, splash your face with cool water, hold a cold compress over your eyes, massage
     lightly outwards, and put on moisturiser and lip balm. A glass of water, daylight and a short
@@ -149,8 +178,9 @@
     - exercises to lift droopy eyelids
     - how to get almond eyes
     - can i make my eyes look bigger
+    - can u train for hunter eyes
   answer: >-
-    No. Eye shape, hooded lids and canthal tilt come from bone and genetics, and no exercise or
+    Eye shape, hooded lids and canthal tilt come from bone and genetics, and no exercise or
     squinting changes them; pulling at the area only irritates it. Online rankings of eye shapes
     have no science behind them. What does make a visible difference is sleep, less puffiness, tidy
     brows and, if you like, curled lashes.
@@ -174,6 +204,8 @@
     - do lash serums work
     - is a lash lift worth it
     - does castor oil work for eyelashes
+    - does castor oil make ur lashes longer
+    - any way to get my lashes longer
   answer: >-
     Lash length is genetic. Castor oil and petroleum jelly make lashes look glossier but don't grow
     them, and growth serums can irritate the eyes or darken the skin, so I'd skip them. Remove
@@ -210,6 +242,10 @@
     - should i get my brows threaded
     - how do i tame my brows
     - my brows are like caterpillars
+    - how do i neaten up my eyebrows without overdoing it
+    - should a guy pluck his eyebrows
+    - brows r like two caterpillars how do i tame them
+    - never touched my eyebrows where do i begin
   answer: >-
     Follow your natural shape. Brush the brows upwards, trim only the tips of very long hairs, then
     tweeze strays from underneath and between, one at a time, in the direction of growth. A brow
@@ -229,8 +265,10 @@
     - my eyebrows join in the middle
     - best way to deal with a monobrow
     - should i get rid of the hair between my brows
+    - my brows meet in the middle what do i do
+    - wats the best way to sort out a monobrow
   answer: >-
-    If you'd like to, tweeze it after a warm shower, pulling each hair in the direction it grows.
+    To tidy a unibrow, tweeze it after a warm shower, pulling each hair in the direction it grows.
     Clear only the middle, about a finger's width, so your brows still start above the sides of your
     nostrils. Threading or waxing lasts three to four weeks, while shaving brings stubble in days.
     Keeping it is a fine choice too.
@@ -254,6 +292,13 @@
     - do brow serums work
     - i shaved off part of my eyebrow
     - will my brows recover from overplucking
+    - eyebrows r really thin can i make them fuller
+    - how to get fuller brows naturally
+    - i over tweezed in my youth will my eyebrows recover
+    - can u make eyebrows grow thicker
+    - my brows are patchy
+    - sparse eyebrows
+    - i overplucked will they grow back
   answer: >-
     Put the tweezers away for three to four months, which is how long brows take to grow back.
     Thickness is mostly genetic, and castor oil conditions hairs without growing them. Meanwhile,
@@ -289,6 +334,13 @@
     - does licking your lips dry them out
     - how do i keep my lips hydrated
     - the corners of my lips are dry
+    - lips r so crusty rn
+    - whats the best way to heal cracked lips
+    - why do my lips peel even though i use balm
+    - is it bad that i put on chapstick like 20 times a day
+    - lips keep splitting n peeling no matter what
+    - which lip balm ingredients should i look for
+    - my lips are dry all year round
   answer: >-
     Use a plain, fragrance-free lip balm with petroleum jelly, shea butter or ceramides several
     times a day, with a thick layer at night and an SPF balm outdoors. Avoid licking, biting and
@@ -330,8 +382,80 @@
     - can you get plumper lips without makeup
     - my lips are thin
     - how to plump lips naturally
+    - any way to get plumper lips naturally
   answer: >-
     Lip size is genetic and exercises don't change it, but well-hydrated lips look fuller. Use balm
     regularly, and try gloss or a liner close to your own shade. Plumping glosses work by mild
     irritation and last about an hour. Avoid suction gadgets, which bruise and can damage your lips.
+  is_suggested: false
+
+- id: uneven-brows
+  question: My eyebrows are uneven. What can I do?
+  keywords: [brow uneven, one brow, brow higher, brow match, brow different]
+  phrasings:
+    - one eyebrow is higher than the other
+    - one of my eyebrows is higher than the other
+    - my brows dont match
+    - how do i even out my eyebrows
+    - my left brow is a different shape
+    - eyebrows are not symmetrical
+    - one brow is thinner than the other
+    - why dont my brows look the same
+    - my eyebrows are wonky
+  answer: >-
+    Uneven eyebrows are normal: almost nobody's match, and one usually sits a little higher. Don't
+    keep plucking to even them up, as both just get thinner. Brush them upwards, add a few light
+    pencil strokes to the lower or sparser one, and check from a step back with a relaxed face.
+  subject_id: brows
+
+- id: spf-lips
+  question: Do my lips need sunscreen?
+  keywords: [lip sunscreen, lip sun, lip sunburn]
+  phrasings:
+    - should i use lip balm with spf
+    - can lips get sunburnt
+    - can i put face sunscreen on my lips
+    - how do i protect my lips from the sun
+    - spf for lips
+  answer: >-
+    Lips burn easily, so use a lip balm with SPF 30 when you're outdoors, and reapply it every two
+    hours and after eating or drinking. Face sunscreen works too, though it wears off sooner. At
+    night, switch to a plain balm.
+  subject_id: lips
+
+- id: eye-lines
+  question: What helps fine lines around my eyes?
+  keywords: [eye line, eye wrinkle, crows feet, eye crease]
+  phrasings:
+    - crows feet around my eyes
+    - im starting to see lines around my eyes
+    - i have lines under my eyes
+    - how do i get rid of crows feet
+    - wrinkles around my eyes when i smile
+    - creases under my eyes
+    - does rubbing my eyes cause wrinkles
+    - under eye lines at my age
+  answer: >-
+    Fine lines around the eyes are normal at any age, and look deeper when skin is dry. Tap on
+    moisturiser morning and night, wear sunscreen and sunglasses so that you squint less, and avoid
+    rubbing or tugging. Enough sleep helps too.
+  adult_note: >-
+    A low-strength retinol made for the eye area can soften them over a few months.
+  subject_id: eyes
+
+- id: after-crying
+  question: How do I calm puffy eyes after crying?
+  keywords: [crying, cried]
+  phrasings:
+    - eyes are puffy after crying
+    - i cried and my eyes are puffy
+    - my eyes are puffy from crying
+    - cried at a film and my face is red and puffy
+    - swollen eyelids after crying
+  answer: >-
+    Hold a cold, damp cloth or chilled spoons on your closed eyes for five to ten minutes, then
+    sweep very lightly outwards and drink some water. Try not to rub. The puffiness settles within a
+    few hours. If something has upset you, talking to someone you trust helps too.
+  subject_id: puffiness
+  exercise_ids: [under-eye-glide]
   is_suggested: false

@@ -2,10 +2,7 @@
   question: Does face yoga really work?
   keywords: [face yoga]
   phrasings:
-    - is face yoga a scam
     - is there any science behind facial exercises
-    - what is face yoga
-    - what are the benefits of face yoga
     - can face exercises change my face
     - is there proof face yoga does anything
     - what can face yoga do
@@ -34,11 +31,23 @@
     - why is face yoga in my plan
     - do dermatologists believe in face yoga
     - can you build muscle in your face
+    - be honest is face yoga actually legit
+    - do facial exercises do anything
+    - can face yoga replace a good skincare routine
+    - will 30 days of face yoga actually change anything
+    - is there any research on face yoga
+    - face yoga sounds made up ngl
+    - is there clinical evidence supporting facial exercise
+    - so does the face yoga do anything for real
+    - can facial exercises reshape a face
+    - am i wasting my time with face yoga
+    - what are the benefits of face yoga
+    - is face yoga a scam
   answer: >-
-    Modestly, at best. The evidence is one small study, in which middle-aged women had slightly
-    fuller cheeks after 20 weeks of regular facial exercise. Face yoga can relax tense muscles and
-    briefly ease puffiness, and it's a calming habit. It can't change bone structure or remove fat,
-    so expect subtle results.
+    Face yoga works modestly, at best. The evidence is one small study, in which middle-aged women
+    had slightly fuller cheeks after 20 weeks of regular facial exercise. It can relax tense muscles
+    and briefly ease puffiness, and it's a calming habit. It can't change bone structure or remove
+    fat, so expect subtle results.
   subject_id: face-yoga
   exercise_ids: [cheek-lift]
 
@@ -66,6 +75,12 @@
     - can i skip a day of face yoga
     - is once a week enough for face yoga
     - will doing more face yoga give faster results
+    - how many times a day shud i do the face yoga
+    - is 20 mins of face yoga too long
+    - do i have to do the face exercises on weekends too
+    - how much face yoga is too much
+    - can i do the face yoga twice a day to speed it up
+    - how much face yoga per week
   answer: >-
     About five to ten minutes once a day is plenty, and your plan includes one exercise daily.
     Gentle and consistent beats long and hard, and the player counts the repetitions for you. More
@@ -90,6 +105,10 @@
     - how long before my jawline changes from the exercises
     - do face yoga results last
     - when can i expect visible changes from face yoga
+    - how soon will i notice a difference from face yoga
+    - when might i expect visible changes from the facial exercises
+    - how many weeks of face yoga til i see something
+    - how long til face yoga does something
   answer: >-
     Less puffiness and tension can show straight after a session and last a few hours. Any change in
     muscle tone is subtle and takes months of consistent practice: the one small study ran for 20
@@ -112,10 +131,15 @@
     - face yoga before or after moisturiser
     - is morning better for face yoga
     - do i need to put anything on my skin for face yoga
+    - is it better to do face yoga in the am or before bed
+    - should i do face yoga before or after i wash my face
+    - face yoga b4 or after my skincare
+    - is face yoga better on bare skin or with cream
   answer: >-
-    Any time that you'll stick to. Morning suits de-puffing moves, and evening suits releasing
-    tension. Do it with clean hands on a clean face, just after moisturiser, so your fingers glide
-    without dragging the skin. In the morning, put sunscreen and make-up on afterwards.
+    The best time for face yoga is any time that you'll stick to. Morning suits de-puffing moves,
+    and evening suits releasing tension. Do it with clean hands on a clean face, just after
+    moisturiser, so your fingers glide without dragging the skin. In the morning, put sunscreen and
+    make-up on afterwards.
   subject_id: face-yoga
   exercise_ids: [under-eye-glide]
 
@@ -141,11 +165,15 @@
     - can teens do face yoga
     - is it safe to do face exercises
     - could face exercises deepen my lines
+    - wont pulling all these faces give me wrinkles
+    - is it safe for a 13 year old to do face yoga
+    - could repeated facial exercises deepen my lines
+    - heard face yoga stretches ur skin out true
   answer: >-
-    Done gently, it's safe at any age, and there's no good evidence that it causes wrinkles. Use
-    light pressure, with moisturiser for slip so that you don't pull the skin, and keep the rest of
-    your face relaxed. Work around spots or sore areas, go easy with braces or a sensitive jaw, and
-    stop if anything hurts.
+    Done gently, face yoga is safe at any age, and there's no good evidence that it causes wrinkles.
+    Use light pressure, with moisturiser for slip so that you don't pull the skin, and keep the rest
+    of your face relaxed. Work around spots or sore areas, go easy with braces or a sensitive jaw,
+    and stop if anything hurts.
   subject_id: face-yoga
 
 - id: yoga-soreness
@@ -164,6 +192,11 @@
     - my jaw is a bit sore from the jaw exercise
     - am i doing face yoga wrong
     - how much pressure should i use
+    - my cheeks ache a bit after the exercise is that ok
+    - my face feels tired after face yoga is that normal
+    - my cheeks ache after the exercise
+    - face feels sore after the cheek lift
+    - jaw is tired after the jawline sweep
   answer: >-
     Mild warmth, brief pinkness or slightly tired muscles are normal; pain is not. Use about the
     pressure you'd use to apply moisturiser, move slowly, keep breathing, and check yourself in a
@@ -178,7 +211,6 @@
     - give me a face exercise
     - face yoga for beginners
     - show me an easy face yoga move
-    - how do i do face yoga
     - teach me a quick facial workout
     - recommend a face yoga routine
     - i want to try an exercise
@@ -189,9 +221,19 @@
     - can you show me an exercise
     - best face yoga moves
     - i have five minutes what face exercise can i do
-    - which exercises are free
     - what are some simple facial exercises
     - lets do some face yoga
+    - got any easy face exercises for me
+    - gimme a face exercise to do rn
+    - which exercise is easiest for someone new
+    - give me a quick exercise to do right now
+    - suggest a face exercise
+    - show me a face yoga move
+    - what is face yoga
+    - how do i do face yoga
+    - any exercises for that
+    - whats the easiest exercise in the app
+    - is there an exercise for it
   answer: >-
     Start with one of the three free exercises: the cheek lift for a lifted look, the jawline sweep
     for your jaw, or the under-eye glide for puffiness. Sit tall, use clean hands and a little
@@ -250,6 +292,24 @@
     - can you get a jawline in 30 days
     - how do i sharpen my jawline
     - exercises for jaw and neck
+    - how do i get a jawline
+    - which exercises will sharpen my jaw
+    - can a 16 year old improve his jawline
+    - how long does it take to get a jawline
+    - whats one thing i can do today for my jaw
+    - does chewing on both sides help my jawline
+    - how can i make my jawline more defined without losing weight
+    - give me a jaw exercise i can do at my desk
+    - how do i get that gigachad jaw
+    - i should like a more sculpted jawline what is realistic
+    - jawline exercises
+    - my jaw kinda blends into my neck what can i do
+    - best way to get a defined jaw
+    - my jawline is basically nonexistent options
+    - do any exercises genuinely help the jawline
+    - jawline tips for girls
+    - exercises for my jawline
+    - how do i get a chiselled jaw
   answer: >-
     Your jawline is mostly bone structure and genetics, and it keeps developing into your early
     twenties. What you can change is how it shows: upright posture with gentle chin tucks, good
@@ -278,6 +338,9 @@
     - saggy skin under my chin
     - how to hide a double chin
     - how do i make my double chin less obvious
+    - any exercises to help w a double chin
+    - which exercises address softness beneath the chin
+    - i get a double chin whenever i laugh
   answer: >-
     Softness under the chin is common at every size, and depends on genetics, posture and camera
     angle. No exercise, strap or cream removes fat from one spot. Posture makes the most visible
@@ -308,6 +371,9 @@
     - how to make my cheeks less chubby
     - how do i get rid of my big cheeks
     - i have chipmunk cheeks
+    - my cheeks are really chubby can face yoga slim them down
+    - how do i get rid of my hamster cheeks
+    - can u make a round face slimmer
   answer: >-
     No exercise removes fat from one spot. Cheek fullness is mostly genetic, and faces naturally
     change into the mid-twenties. I don't give weight-loss advice, but I can help with the rest:
@@ -342,6 +408,11 @@
     - how do i get a more sculpted face
     - how do i get a lifted look
     - which exercise works the cheek muscles
+    - how do i make my cheekbones pop
+    - what exercises lift the face
+    - whats a good move for lifting the cheeks
+    - want cheekbones like a model possible
+    - exercises for higher looking cheeks
   answer: >-
     Cheekbones and hollows are set by bone and genetics, but you can work the muscles over them. Try
     the cheek lift: smile with your lips closed, nudge your cheeks up with your fingertips, hold and
@@ -385,6 +456,20 @@
     - how long does morning puffiness last
     - my face looks rounder in the morning
     - why is my face fuller in the morning
+    - why do i wake up looking like a balloon face is so puffy
+    - quickest way to de puff before work
+    - my face is always so puffy when i get up
+    - what massage helps with a puffy face
+    - does drinking more water reduce face puffiness
+    - woke up w a moon face how do i deflate
+    - why is my face fuller in the morning than in the evening
+    - face always bloated in the mornings
+    - what helps take puffiness down quickly
+    - i look like a chipmunk when i wake up
+    - face is round and puffy first thing
+    - how do i depuff my face fast
+    - morning face bloat
+    - my cheeks look swollen after sleeping
   answer: >-
     Fluid settles in your face while you lie flat, and salty food, poor sleep or crying add to it.
     It usually drains within an hour or two. To speed it up, use cool water or a cold compress, move
@@ -408,6 +493,10 @@
     - does massaging your face do anything
     - how often should i massage my face
     - lymph drainage technique
+    - how do u do that lymphatic drainage thing
+    - what does facial massage actually do
+    - talk me through a de puffing face massage
+    - is lymphatic drainage real or a trend
   answer: >-
     Apply a little moisturiser, then use light, slow strokes from the centre of your face outwards:
     forehead to temples, nose to ears, and chin along the jaw. Finish by sweeping down your neck.
@@ -443,6 +532,18 @@
     - how hard should i press with gua sha
     - when should i use gua sha in my routine
     - how long should i gua sha for
+    - is guasha legit
+    - i was given a rose quartz roller how should i use it
+    - which way do i scrape with the gua sha
+    - im dying to try gua sha but have no clue how
+    - gua sha vs jade roller which should i buy
+    - got a gua sha for xmas now what
+    - do facial rollers have any lasting effect
+    - how many mins should i gua sha
+    - will a jade roller do anything for my jaw
+    - can you use gua sha on dry skin
+    - how do i clean my gua sha
+    - how often should i use a face roller
   answer: >-
     Gua sha and rollers can reduce puffiness for a few hours and feel relaxing, but they don't
     sculpt bone or remove fat. Use oil or moisturiser for slip, hold the tool almost flat, and glide
@@ -467,6 +568,11 @@
     - can ice reduce puffiness
     - is it safe to rub ice on my skin
     - does ice shrink pores
+    - does putting ice on ur face do anything
+    - saw a girl dunking her face in a bowl of ice should i
+    - is ice rolling good for puffiness
+    - ice bowl face dunk trend worth it
+    - can i just use an ice cube on my face
   answer: >-
     Cold briefly tightens blood vessels, so it reduces puffiness and redness for an hour or so. It
     doesn't shrink pores or clear spots. Wrap ice in a cloth, never straight on the skin, and keep
@@ -496,7 +602,6 @@
     - is it too late to start mewing
     - can mewing be harmful
     - is there any evidence for mewing
-    - am i mewing right
     - does pushing your tongue to the roof of your mouth do anything
     - how many hours a day should you mew
     - is mewing worth it
@@ -504,6 +609,13 @@
     - is mewing bad for your teeth
     - whats the deal with mewing
     - everyone at school is mewing
+    - is mewing cap
+    - ive been mewing for 3 months will it change my jaw
+    - does pushing ur tongue on the roof of ur mouth do anything
+    - my brother says mewing gave him his jaw true
+    - how many hours a day should i mew
+    - does mewing do anything or is it a meme
+    - mewing results real or fake
   answer: >-
     There's no good evidence that mewing reshapes the jaw; most before-and-after photos show angles,
     lighting or normal growth. Resting your tongue lightly on the roof of your mouth, lips closed
@@ -530,11 +642,16 @@
     - how much gum should i chew for my jaw
     - do those jaw workout things you bite work
     - does eating tough food build your jaw
+    - will chewing gum all day give me a better jawline
+    - are those rubber things you chew for your jaw worth buying
+    - is mastic gum good for jawline
+    - if i chew gum 3 hrs a day will my jaw get bigger
+    - does tough gum build the jaw muscles
   answer: >-
-    Not really. Heavy chewing may slightly bulk the muscles at the back of the jaw, but there's no
-    good evidence that it sharpens the jawline. Hard gum and jaw trainers can strain the jaw joint,
-    bringing pain, headaches and tooth damage, so I'd skip them. Ordinary sugar-free gum is fine.
-    Posture and gentle massage are safer.
+    There's no good evidence that chewing gum sharpens the jawline, though heavy chewing may
+    slightly bulk the muscles at the back of the jaw. Hard gum and jaw trainers can strain the jaw
+    joint, bringing pain, headaches and tooth damage, so I'd skip them. Ordinary sugar-free gum is
+    fine. Posture and gentle massage are safer.
   subject_id: jawline
   exercise_ids: [jawline-sweep]
 
@@ -555,6 +672,7 @@
     - i hold tension in my forehead
     - how to loosen a stiff jaw
     - i scrunch my face when i concentrate
+    - i catch myself clenching my jaw at my desk
   answer: >-
     Let your lips close, your teeth part and your tongue rest lightly on the roof of your mouth.
     Breathe out slowly, soften your brow, and massage small circles into the muscles in front of
@@ -577,6 +695,7 @@
     - will nose breathing improve my jawline
     - should i try mouth tape
     - does breathing through your mouth change your face
+    - im a mouth breather is that changing my face
   answer: >-
     Breathing through your nose is more comfortable and keeps your lips and mouth from drying out,
     but switching won't reshape a grown face. Don't tape your mouth at night: there's little
@@ -611,7 +730,6 @@
     - how to improve symmetry
     - the two sides of my face dont match
     - my left side looks different to my right
-    - one eyebrow is higher than the other
     - how to even out my face
     - is facial asymmetry normal
     - my jaw looks uneven
@@ -624,6 +742,15 @@
     - is a symmetrical face possible
     - my face looks lopsided in selfies
     - exercises to balance both sides of my face
+    - how can i improve my facial symmetry
+    - why is one of my cheeks fuller than the other
+    - can sleeping and chewing habits make my face lopsided
+    - my left eye sits higher than my right is that normal
+    - can facial symmetry be improved with exercise
+    - are there exercises to balance both sides of the face
+    - my left eye sits higher than my right
+    - my face is lopsided
+    - my smile is crooked on one side
   answer: >-
     Every face is a little asymmetrical; it's normal, and other people rarely notice. Most of it is
     bone and can't be exercised away. Small habits may help at the margins: chew on both sides,
@@ -646,10 +773,12 @@
     - how to get a straighter nose naturally
     - can face yoga reshape my nose
     - why does my nose look bigger on camera
+    - is there an exercise to slim ur nose
+    - can massaging ur nose make it smaller
   answer: >-
-    No. Your nose is bone and cartilage, so exercises, massage and clips can't change it, and clips
-    can bruise. Selfies do exaggerate it: a camera held close makes the nose look noticeably wider
-    than it is in real life. Hold the phone at arm's length or further, at eye level, for a truer
+    Your nose is bone and cartilage, so exercises, massage and clips can't change it, and clips can
+    bruise. Selfies do exaggerate it: a camera held close makes the nose look noticeably wider than
+    it is in real life. Hold the phone at arm's length or further, at eye level, for a truer
     picture.
   is_suggested: false
 
@@ -669,8 +798,11 @@
     - will my jaw develop more
     - does face shape change with age
     - im 14 will my face change
+    - im 15 will my jaw still grow
+    - does ur jaw keep growing after 16
+    - will my face get sharper as i grow up
   answer: >-
-    Yes. Faces keep developing through the teens and into the early twenties: the jaw and cheekbones
+    Faces keep developing through the teens and into the early twenties: the jaw and cheekbones
     grow, and cheeks often become less round. Genetics decides how, and no exercise or product
     changes bone structure or face shape. Sleep, regular meals and patience support healthy growth,
     while hair, brows and glasses can change the overall look today.
@@ -697,13 +829,11 @@
     - i slouch all the time
     - how do i do chin tucks
     - rounded shoulders from my desk
-    - exercises for my neck
     - how to stand up straighter
     - how do i fix my posture
     - can bad posture cause a double chin
     - does posture change how your face looks
     - how to get rid of nerd neck
-    - my head sticks forward
     - i hunch over my phone
     - posture exercises
     - what are chin tucks
@@ -721,6 +851,20 @@
     - how do i fix text neck
     - neck stretches for posture
     - how do i correct a forward head
+    - does looking down at my phone mess up my neck and jaw
+    - tips for better posture please
+    - can slouching give you a double chin
+    - how does posture change the way my face looks
+    - i sit like a shrimp is that affecting my face
+    - how can i correct a forward head position
+    - how do i stop hunching
+    - is tech neck reversible
+    - i hunch over my laptop all day
+    - my posture at my computer is bad
+    - i slouch when gaming
+    - how do i stand up straight
+    - my head sticks forward
+    - rounded shoulders
   answer: >-
     Raise screens to eye level, keep your shoulders relaxed, and get up every half hour. Then
     practise chin tucks: sit tall, glide your head straight back, hold for five seconds, and repeat
@@ -740,10 +884,10 @@
     - which face shape is best
     - what is a good gonial angle
   answer: >-
-    Not in the way the internet claims. The golden ratio and similar measurements don't predict who
-    people like or find attractive, and no face shape is better than another. Aglow doesn't rank
-    faces. Face shape is only useful as a starting point for choosing a haircut or glasses;
-    expression and care count for much more.
+    Facial ratios matter far less than the internet claims. The golden ratio and similar
+    measurements don't predict who people like or find attractive, and no face shape is better than
+    another. Aglow doesn't rank faces. Face shape is only useful as a starting point for choosing a
+    haircut or glasses; expression and care count for much more.
   is_suggested: false
 
 - id: brow-lift
@@ -760,11 +904,14 @@
     - which face yoga is best for under eyes
     - face yoga for eyes
     - what exercise helps the eye area
+    - is there a move to relax my forehead
+    - exercise for droopy eyelids
+    - face yoga for forehead lines
   answer: >-
-    Yes, gentle ones. Glide your fingertips from the middle of your forehead out to your temples,
-    circle there slowly, then sweep very lightly under your eyes. This relaxes the muscles and eases
-    puffiness, so you look more awake for a while. It won't permanently lift brows or eyelids, and
-    the thin skin there shouldn't be pulled.
+    For your eyes and forehead, keep exercises gentle. Glide your fingertips from the middle of your
+    forehead out to your temples, circle there slowly, then sweep very lightly under your eyes. This
+    relaxes the muscles and eases puffiness, so you look more awake for a while. It won't
+    permanently lift brows or eyelids, and the thin skin there shouldn't be pulled.
   subject_id: face-yoga
   exercise_ids: [brow-smoother, under-eye-glide]
 
@@ -777,6 +924,70 @@
     - can exercises make my ears stick out less
     - how to get a cleft chin
   answer: >-
-    No. Dimples, a cleft chin and the shape of your ears are inherited, and no exercise, tape or
-    gadget changes them; pressing or clamping only bruises the skin. They're simply part of what
-    makes a face yours.
+    Dimples, a cleft chin and the shape of your ears are inherited, and no exercise, tape or gadget
+    changes them; pressing or clamping only bruises the skin. They're simply part of what makes a
+    face yours.
+
+- id: mewing-how
+  question: Where should my tongue rest?
+  keywords: [tongue posture, tongue rest, how to mew, tongue position]
+  phrasings:
+    - how do i mew properly
+    - what is correct tongue posture
+    - should my teeth touch when my mouth is closed
+    - where does my tongue go when mewing
+    - am i mewing right
+  answer: >-
+    A relaxed tongue rests lightly on the roof of your mouth, with the tip just behind your front
+    teeth, your lips closed and your teeth slightly apart. Breathe through your nose, and never push
+    or clench. That's all mewing is: it's harmless done gently, but there's no good evidence that it
+    reshapes the jaw.
+  subject_id: mewing
+  is_suggested: false
+
+- id: yoga-where
+  question: Do I need a mirror or any equipment for face yoga?
+  keywords:
+    - face yoga mirror
+    - face yoga lying
+    - face yoga equipment
+    - face yoga bed
+    - face yoga makeup
+    - face yoga desk
+    - face yoga oil
+    - exercise mirror
+  phrasings:
+    - can i do face yoga lying down in bed
+    - do i need a mirror for the exercises
+    - can i do face yoga at my desk
+    - can i do the exercises with makeup on
+    - do i need oil for face yoga
+    - can i do face yoga while watching tv
+    - do i need any tools for face yoga
+    - should i sit or stand for face yoga
+    - can i do the face exercises on the bus
+    - can i do face yoga in the shower
+  answer: >-
+    Face yoga needs only clean hands and a little moisturiser for slip. A mirror helps while you
+    learn a move. Sitting tall is best, especially for neck and jaw exercises, but the gentle
+    massages work lying down too. If you're wearing make-up, choose moves that don't use your hands.
+  subject_id: face-yoga
+
+- id: neck-exercises
+  question: What helps a stiff neck from screens?
+  keywords: [stiff neck, neck stretch, neck exercise, neck tension, neck tight, stretches]
+  phrasings:
+    - my neck is stiff from looking at my phone
+    - good neck stretches
+    - exercises for my neck
+    - neck feels tight after studying
+    - how to loosen my neck and shoulders
+    - how do i do a chin tuck
+    - stretches for after sitting all day
+    - desk stretches
+  answer: >-
+    Move often and keep stretches gentle. Sit tall and do ten chin tucks, gliding your head straight
+    back for five seconds each, then tilt each ear towards its shoulder for 20 seconds and roll your
+    shoulders. Raise your screen to eye level and take a break every half hour. See a doctor if pain
+    lasts or spreads.
+  subject_id: posture

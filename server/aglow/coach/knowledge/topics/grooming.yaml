@@ -5,7 +5,6 @@
     - shaving for the first time
     - should i shave with or against the grain
     - how to get a close shave
-    - how often should i shave
     - do i need shaving cream
     - when should i start shaving
     - shave before or after washing my face
@@ -25,17 +24,25 @@
     - whats the best way to shave
     - how do i shave without irritation
     - should i shave before or after a shower
-    - do i shave up or down
     - what do i need to start shaving
     - can i shave with just water or soap
     - should i exfoliate before shaving
     - how do i stop nicks when shaving
     - nobody taught me how to shave
+    - never shaved before how do i do it
+    - whats the best way to shave sensitive skin
+    - should i shave before or after my shower
+    - dad never taught me to shave can u
+    - first shave tomorrow what do i need to know
+    - with the grain or against it
+    - do i shave up or down
+    - can i shave without shaving cream
+    - should i shave before or after washing my face
   answer: >-
     Soften the hair with warm water, wash your face, and apply shaving gel or cream. With a clean,
     sharp razor, use short, light strokes with the grain, the direction the hair grows, and rinse
-    the blade often. Finish with cool water and a fragrance-free moisturiser. Start whenever you
-    want to, and shave only as often as you like.
+    the blade often. Finish with cool water and a fragrance-free moisturiser. Go slowly over the jaw
+    and neck, and avoid going over the same spot twice.
   subject_id: shaving
 
 - id: razor-burn
@@ -43,21 +50,23 @@
   keywords: [shave, razor, ingrown]
   phrasings:
     - shaving rash on my neck
-    - how to stop ingrown hairs
     - i get red bumps after shaving
     - my skin is irritated after i shave
     - razor bumps with curly hair
-    - how to get rid of an ingrown hair
     - shaving makes me break out
     - how do i get rid of razor bumps
     - how to avoid razor burn
     - why do i get bumps after shaving
     - my neck is sore and red after shaving
-    - what helps ingrown hairs
     - shaving irritates my skin
     - how to soothe shaving rash
     - i get spots after i shave
     - my face itches after shaving
+    - neck gets all red and bumpy when i shave
+    - how do i stop those little red dots after shaving
+    - what do i put on razor bumps
+    - shaving leaves my throat covered in angry bumps
+    - always get a rash after shaving
   answer: >-
     Shave after a warm shower, with plenty of gel and a sharp blade, going with the grain and
     without stretching the skin. Rinse cool and use an alcohol-free moisturiser. If bumps appear,
@@ -81,6 +90,9 @@
     - are disposable razors ok
     - what razor for a first shave
     - manual vs electric shaver
+    - electric or manual razor for a beginner
+    - how many shaves do u get out of one blade
+    - are five blade razors better than two
   answer: >-
     An electric shaver or trimmer is the gentlest, and good for beginners or spot-prone skin. A
     manual razor shaves closer, and one or two blades irritate less than five. Change the blade
@@ -101,6 +113,8 @@
     - post shave routine
     - can i use moisturiser instead of aftershave
     - skincare after a shave
+    - what do i put on my face after i shave
+    - is a post shave balm worthwhile
   answer: >-
     Rinse with cool water, pat dry, and apply a fragrance-free moisturiser or alcohol-free balm,
     then sunscreen if it's daytime. Traditional aftershave stings because of its alcohol and
@@ -120,6 +134,8 @@
     - how to shave around pimples
     - does shaving make acne worse
     - best way to shave spotty skin
+    - how do i shave round my acne
+    - can i shave if ive got pimples on my jaw
   answer: >-
     Go gently and steer around spots rather than over them. Soften the hair with warm water, use
     plenty of gel and a clean, sharp razor, and shave with the grain using light pressure. An
@@ -138,9 +154,11 @@
     - is it true hair grows back thicker if you shave
     - does shaving help you grow a beard
     - will my moustache come back darker if i shave it
+    - if i shave my tash will it come back thicker
+    - does shaving more make ur beard come in faster
   answer: >-
-    No, that's a myth. Shaving cuts hair at the surface and doesn't affect the root, so it can't
-    make hair thicker, darker or faster-growing. The blunt tip just feels coarser as it grows back.
+    Shaving doesn't make hair grow back thicker, darker or faster; that's a myth. It cuts hair at
+    the surface and doesn't affect the root. The blunt tip just feels coarser as it grows back.
     Thickness comes from genetics, hormones and age.
   subject_id: shaving
 
@@ -164,6 +182,12 @@
     - my facial hair is thin and wispy
     - do beard growth kits work
     - all my friends have beards and i only have a few hairs
+    - beard only grows in patches anything i can do
+    - how long does it take to grow a beard
+    - is there any way to speed up beard growth at 19
+    - my moustache is so wispy
+    - all my mates have beards n i have like 4 hairs
+    - beard wont connect to my moustache
   answer: >-
     Beard growth is down to genetics and age, and it often keeps filling in until the late twenties,
     so patchy is normal. No oil, roller or supplement is proven to add hair. Let it grow for four to
@@ -190,6 +214,11 @@
     - should i moisturise under my beard
     - my beard is dry and scratchy
     - how do i wash my face with a beard
+    - the skin beneath my beard is dry and itchy
+    - should i use face wash on my beard
+    - how often should i use beard oil
+    - how should one wash and condition a beard
+    - my new beard itches constantly
   answer: >-
     Wash your beard daily with your gentle face cleanser, working it down to the skin, and rinse
     well. Follow with moisturiser or a few drops of beard oil to ease itch and flakes, then comb it
@@ -213,6 +242,7 @@
     - how do i trim my moustache
     - how to maintain stubble
     - where do i stop shaving on my neck
+    - where do i stop shaving on my neck for a beard
   answer: >-
     Set the neckline about two fingers above your Adam's apple, curving up towards each ear, and
     shave below it. Keep the cheek line natural, removing only strays. Trim when the beard is dry,
@@ -251,6 +281,9 @@
     - i have dark hair above my lip
     - how to remove unwanted facial hair
     - what is dermaplaning
+    - is it ok to shave off the peach fuzz on my cheeks
+    - is it ok for girls to shave their upper lip
+    - will my peach fuzz grow back darker if i dermaplane
   answer: >-
     Facial hair is normal for everyone, and removing it is optional. A clean facial razor on damp,
     moisturised skin, in light downward strokes, is simple, and the hair won't grow back thicker.
@@ -280,30 +313,23 @@
   keywords: [hair, shampoo, conditioner]
   phrasings:
     - is it bad to shampoo every day
-    - my hair gets greasy so fast
-    - how to fix oily hair
-    - is dry shampoo bad
     - how to wash hair properly
     - do i need conditioner
-    - can you train your hair to be less greasy
     - basic hair care routine
     - how many times a week should i wash my hair
     - should i wash my hair every day
-    - why is my hair so greasy
-    - what helps an oily scalp
     - which shampoo should i use
     - how do i use conditioner
     - how do i look after my hair
-    - my roots are oily by the next day
     - hair care tips
-    - my hair is greasy after one day
     - how often should i use shampoo
-    - is sulfate free shampoo better
+    - is washing my hair daily bad
+    - how often r u meant to wash ur hair
   answer: >-
-    Wash it when your scalp feels oily: every day or two for fine or greasy hair, and about weekly
-    for thick, curly or coily hair. Massage shampoo into the scalp, and keep conditioner to the
-    lengths and ends. You can't train hair to make less oil. Dry shampoo is fine between washes, but
-    doesn't replace them.
+    Wash your hair when your scalp feels oily: every day or two for fine or greasy hair, and about
+    weekly for thick, curly or coily hair. Massage shampoo into the scalp, and keep conditioner to
+    the lengths and ends. You can't train hair to make less oil. Dry shampoo is fine between washes,
+    but doesn't replace them.
   subject_id: hair
 
 - id: dandruff
@@ -320,6 +346,11 @@
     - my scalp is flaking
     - what shampoo for dandruff
     - itchy flaky head
+    - keep getting flakes on my shoulders from my scalp
+    - my black jumpers are covered in dandruff
+    - best way to get rid of dandruff
+    - my jumpers are covered in dandruff
+    - itchy flaky scalp
   answer: >-
     Use an anti-dandruff shampoo two or three times a week, massaging it into your scalp and leaving
     it for about five minutes before rinsing. Dandruff is common and isn't caused by being dirty;
@@ -328,14 +359,13 @@
 
 - id: frizzy-hair
   question: How do I fix dry, frizzy hair?
-  keywords: [frizzy, hair, split ends, heat protectant, blow dry, frizz]
+  keywords: [frizzy, hair, split ends, heat protectant, blow dry, frizz, poofy, flyaway]
   phrasings:
     - how to get shiny hair
     - split ends
     - my hair is damaged from straightening
     - do i need heat protectant
     - how to get healthy hair
-    - my hair feels like straw
     - is hair oil good
     - is blow drying bad
     - how to stop frizz
@@ -346,6 +376,13 @@
     - do hair masks work
     - my hair is dull and puffy
     - how to get rid of split ends
+    - my hairs so frizzy what helps
+    - my hair goes poofy in the rain
+    - hair puffs up in humidity
+    - how do i stop flyaways
+    - my hair feels like straw
+    - how do i make my hair shiny and soft
+    - damaged hair help
   answer: >-
     Use conditioner after every wash, blot with a soft towel instead of rubbing, and detangle with a
     wide-tooth comb from the ends upwards. A little leave-in conditioner or oil on the ends tames
@@ -371,6 +408,8 @@
     - how to look after natural afro hair
     - what products for waves and curls
     - my curls go poofy when they dry
+    - how do i make my curls look good
+    - curls go poofy the second they dry
   answer: >-
     Curls need moisture and little handling. Wash about once a week with a mild shampoo, condition
     generously, and detangle while wet. Add leave-in conditioner or curl cream to damp hair, then
@@ -398,6 +437,7 @@
     - how fast does hair grow
     - is my hairline receding
     - how to look after my hairline
+    - does rosemary oil actually work for hair
   answer: >-
     Hair grows about a centimetre a month, and thickness is mostly genetic; evidence for rosemary
     oil or massage is weak. You can keep more length by limiting heat and tight styles,
@@ -417,10 +457,10 @@
     - how much hair gel to use
     - what should i put in my hair to style it
     - gel or wax for short hair
-    - how do i get fluffy hair
     - my hair wont stay in place
     - hair styling tips
     - how to get messy textured hair
+    - what product gives hair texture without looking wet
   answer: >-
     Clay or paste gives a matte, textured look; pomade and gel give shine and hold; sea salt spray
     or mousse adds volume. Warm a pea-sized amount between your palms and work it through from the
@@ -450,13 +490,16 @@
 
 - id: hair-colour
   question: What should I know before dyeing my hair?
-  keywords: [dye, hair colour, coloured hair, grey hair]
+  keywords: [dye, hair colour, coloured hair, grey hair, blonde, brunette, highlights]
   phrasings:
     - is hair dye bad for hair
-    - what hair colour would suit me
     - should i dye my hair at home
     - how to look after coloured hair
     - i found a grey hair
+    - thinking of going blonde any advice
+    - what hair colour would suit me
+    - should i get highlights
+    - can i go brunette at home
   answer: >-
     Do the allergy patch test 48 hours ahead every time, and check the age guidance: most permanent
     dyes aren't for under-16s. A wash-out colour within two shades of your own is the easiest start,
@@ -498,6 +541,10 @@
     - is flossing important
     - what toothpaste should i use
     - how to keep my teeth healthy
+    - should i floss before or after brushing
+    - is an electric toothbrush better
+    - is flossing really necessary
+    - am i meant to floss before or after brushing
   answer: >-
     Brush for two minutes twice a day with fluoride toothpaste, including last thing at night, then
     spit without rinsing. Clean between your teeth daily with floss or small brushes, which matters
@@ -522,6 +569,11 @@
     - does whitening toothpaste work
     - how to remove stains from teeth
     - how to get a brighter whiter smile
+    - how do i make my teeth less yellow
+    - does coffee stain your teeth
+    - any cheap way to get whiter teeth
+    - teeth r kinda yellow how do i fix
+    - do whitening strips damage teeth
   answer: >-
     Healthy teeth are naturally off-white. To limit stains, brush twice a day with fluoride
     toothpaste, floss, and rinse with water after tea, coffee or cola. Avoid charcoal, lemon and
@@ -539,10 +591,10 @@
     - do braces help your jawline
     - can exercises fix an overbite
   answer: >-
-    No, and please don't try: bands, filing and home kits can damage teeth for good, and exercises
-    don't change a bite. A dentist or orthodontist can tell you whether braces would help and what
-    they'd change. Slightly uneven teeth and gaps are very common, and a clean, relaxed smile is
-    what people notice.
+    Please don't try to move teeth yourself: bands, filing and home kits can damage teeth for good,
+    and exercises don't change a bite. A dentist or orthodontist can tell you whether braces would
+    help and what they'd change. Slightly uneven teeth and gaps are very common, and a clean,
+    relaxed smile is what people notice.
   is_suggested: false
 
 - id: bad-breath
@@ -558,6 +610,8 @@
     - tips for fresh breath
     - my breath is gross
     - i think my breath stinks
+    - worried my breath stinks
+    - how do i make sure my breath is fresh for a date
   answer: >-
     Brush twice a day, clean your tongue gently, and floss daily, because most odour comes from
     bacteria on the tongue and between the teeth. Drink water, since a dry mouth makes it worse, and
@@ -574,7 +628,6 @@
     - how to smell good all day
     - my armpits smell
     - sweat patches on my shirt
-    - my face sweats so much
     - is natural deodorant better
     - smelly feet
     - how do i stop sweating so much
@@ -587,6 +640,12 @@
     - i stink after pe
     - best deodorant for teenagers
     - my deodorant isnt working
+    - i get really sweaty pits at school
+    - whats the best deodorant for teens
+    - i stink by 3rd period even w deodorant
+    - whats the difference between deodorant and antiperspirant
+    - i sweat through my shirts
+    - sweat patches at school
   answer: >-
     Shower daily, dry well, and wear fresh, breathable clothes and socks. Deodorant masks odour,
     while antiperspirant reduces sweat and works best on dry underarms at night. For a sweaty face,
@@ -600,7 +659,6 @@
     - what is a good hygiene routine
     - shower in the morning or at night
     - how long should a shower be
-    - body care routine
     - do i need body lotion
     - what order to do things in the shower
     - is dry brushing good
@@ -611,6 +669,8 @@
     - what body wash should i use
     - should i exfoliate my body
     - should i moisturise my body
+    - do i need to shower every day
+    - is a shower once a day enough
   answer: >-
     Once a day suits most people, plus after heavy sweating; morning or night is up to you. Keep it
     to five or ten minutes in warm water. Wash your hair first, then your body with a mild wash,
@@ -633,6 +693,7 @@
     - why are my elbows so dark and rough
     - how to get rid of strawberry skin on arms
     - dry skin on my body
+    - little rough bumps on the backs of my arms
   answer: >-
     Rough little bumps on the arms, and drier or darker skin on elbows, knees and underarms, are
     very common. Use a mild wash and warm water, then a thick moisturiser every day on damp skin;
@@ -658,15 +719,15 @@
   keywords: [nail, hand, cuticle]
   phrasings:
     - how to stop biting my nails
-    - dry hands
     - my nails keep breaking
     - should i cut my cuticles
     - how to keep nails neat
     - how to get healthy nails
-    - my hands are dry and cracked
     - i bite my nails
     - nail care tips
     - how to make my nails stronger
+    - how do i quit biting my nails
+    - my nails are a mess from biting
   answer: >-
     Trim nails straight across, file the corners, and keep them clean. Leave the cuticles uncut, and
     use hand cream after washing and at bedtime. To stop biting, keep nails short, try a
@@ -720,14 +781,10 @@
 
 - id: photos
   question: How do I look better in photos?
-  keywords: [photo, mirror, photogenic, selfie, camera, inverted, pose, angle, lighting]
+  keywords: [photo, photogenic, selfie, camera, pose, angle, lighting]
   phrasings:
-    - why do i look different in pictures than in the mirror
     - how to be more photogenic
     - best angle for selfies
-    - why does the back camera make me look weird
-    - is the mirror or camera more accurate
-    - the inverted filter makes my face look wonky
     - how to pose and smile for a photo
     - why do i look bad in photos
     - how to take a good selfie
@@ -735,13 +792,14 @@
     - what is my best angle
     - tips for looking good in pictures
     - why does the front camera distort my face
-    - i look fine in the mirror but not in photos
     - what lighting is most flattering
+    - why does my face look wider in selfies
+    - how do i stop looking awkward in photos
   answer: >-
-    Face a window for soft light, hold the camera at eye level and at least an arm's length away,
-    lengthen your neck, and breathe out before you smile. Close-up lenses distort everyone's
-    features, and photos look odd to you because you're used to your mirror image. Other people see
-    you moving, in three dimensions, so no single picture is the truth.
+    For better photos, face a window for soft light, hold the camera at eye level and at least an
+    arm's length away, lengthen your neck, and breathe out before you smile. Turn slightly to one
+    side, relax your shoulders, and take several. Close-up lenses distort everyone's features, so no
+    single picture is the truth.
 
 - id: smile
   question: How do I get a more natural smile?
@@ -752,6 +810,7 @@
     - exercises for my smile
     - how to look more friendly and approachable
     - i dont know how to smile with teeth
+    - how can i make my smile look better
   answer: >-
     A natural smile comes from being relaxed rather than from technique. Loosen your jaw, breathe
     out, and think of something that really amuses you, so that your eyes join in. Lip balm and
@@ -772,4 +831,252 @@
     Hair is weakest when wet, so let it mostly dry before bed; a damp pillow isn't great for your
     scalp or skin either. A loose plait or bun keeps it from tangling and keeps hair products off
     your face. Brush only enough to detangle, starting from the ends.
+  subject_id: hair
+
+- id: dry-hands
+  question: What helps dry hands and feet?
+  keywords: [hand dry, hand cream, feet, heel, knuckles, foot, pumice]
+  phrasings:
+    - my hands are so dry in winter
+    - dry knuckles from washing my hands
+    - how do i get soft hands
+    - how to soften rough feet
+    - can i use a pumice stone on my heels
+    - whats the best hand cream
+    - hand sanitiser dries out my hands
+    - dry heels
+    - my hands crack in the cold
+    - chapped hands
+    - rough hands from work
+    - dry hands
+    - my hands are dry and cracked
+  answer: >-
+    Use a thick, fragrance-free cream after every wash and at bedtime, with petroleum jelly on the
+    driest parts. Wash in lukewarm water, and wear gloves in the cold and for washing up. For rough
+    heels, a urea cream and a light rub with a pumice after a shower work well. Ask a pharmacist
+    about deep cracks.
+  subject_id: moisturiser
+
+- id: body-moisturiser
+  question: How do I look after the skin on my body?
+  keywords: [body, legs dry, body lotion, body scrub, ashy legs]
+  phrasings:
+    - do i need to moisturise my body
+    - body care routine
+    - my legs are dry and ashy
+    - when should i put on body lotion
+    - how often should i use a body scrub
+    - how to get soft skin all over my body
+    - dry skin on my body after showering
+    - do i need lotion after every shower
+    - should i moisturise my arms and legs
+  answer: >-
+    Keep showers short and warm, use a mild body wash, and apply body lotion within a few minutes,
+    while your skin is still damp. Dry or ashy areas do better with a thicker cream. Exfoliate
+    gently once a week at most, and put sunscreen on whatever the sun reaches.
+  subject_id: moisturiser
+
+- id: mirror-vs-photo
+  question: Why do I look different in photos and the mirror?
+  keywords: [mirror, inverted, flipped, back camera]
+  phrasings:
+    - why do i look different in pictures than in the mirror
+    - why does the back camera make me look weird
+    - is the mirror or camera more accurate
+    - i look fine in the mirror but not in photos
+    - why do i look different in photos than the mirror
+    - is the mirror or the camera more accurate
+    - the inverted filter makes my face look wonky
+    - why do i look different on the back camera
+    - which one is how other people see me
+    - my face looks weird when flipped
+  answer: >-
+    You're used to your mirror image, so a photo, which flips it, looks odd to you and to nobody
+    else. A phone lens held close also distorts features, and flat or overhead lighting changes them
+    again. Other people see you moving, in three dimensions, from further away than a selfie.
+
+- id: heat-styling
+  question: How do I style my hair without damaging it?
+  keywords:
+    - straightener
+    - heatless
+    - curling iron
+    - hair dryer
+    - curl hair
+    - straighten hair
+    - heat damage
+    - without heat
+  phrasings:
+    - how do i curl my hair without heat
+    - is straightening my hair every day bad
+    - do heatless curls work
+    - what temperature should my straighteners be
+    - is blow drying bad for hair
+    - how to avoid heat damage
+    - should i air dry my hair
+  answer: >-
+    Heat wears hair down, so use a heat protectant, keep tools on a low setting, and save them for
+    once or twice a week, on dry hair only. Let hair partly air-dry before you blow-dry. For
+    heatless curls, plait or wrap slightly damp hair around a soft band overnight.
+  subject_id: hair
+
+- id: hair-volume
+  question: How do I give flat hair more volume?
+  keywords: [volume, flat hair, fine hair, limp, fluffy hair]
+  phrasings:
+    - my hair is so flat
+    - how to add volume to fine hair
+    - how do i get fluffy hair
+    - my hair is limp and lifeless
+    - how to make hair look fuller
+    - my hair goes flat by lunchtime
+  answer: >-
+    For more volume, keep conditioner off your roots, work a little mousse or sea salt spray into
+    damp hair, and blow-dry on low while lifting the roots. Dry shampoo or texture powder revives it
+    later in the day. Layers help too, while heavy oils and waxes weigh fine hair down.
+  subject_id: hair
+
+- id: hair-oil
+  question: Should I use hair oil or a hair mask?
+  keywords: [hair oil, hair mask, oiling, leave in, deep condition]
+  phrasings:
+    - is oiling my hair good
+    - how often should i use a hair mask
+    - is coconut oil good for hair
+    - what does leave in conditioner do
+    - should i put oil on my scalp
+    - do i need to deep condition
+    - is argan oil good for my hair
+  answer: >-
+    Hair oils and masks make dry or curly hair softer and shinier, but they don't speed up growth.
+    Use a mask about once a week, or a few drops of oil on the lengths and ends. Keep both off your
+    scalp and forehead if you get dandruff or spots.
+  subject_id: hair
+
+- id: shampoo-choice
+  question: Which shampoo should I use?
+  keywords: [shampoo]
+  phrasings:
+    - what shampoo is best for my hair type
+    - is sulfate free shampoo better
+    - does purple shampoo work
+    - do i need a clarifying shampoo
+    - is 2 in 1 shampoo bad
+    - best shampoo for greasy hair
+    - are expensive shampoos better
+  answer: >-
+    Choose shampoo for your scalp: a light or clarifying one if it's oily, and a moisturising or
+    sulphate-free one for dry, curly or coloured hair. Purple shampoo tones down yellow in blonde or
+    grey hair, about once a week. Price matters little, and conditioner on the ends does most of the
+    softening.
+  subject_id: hair
+
+- id: first-shave
+  question: When should I start shaving, and how often?
+  keywords: [shave]
+  phrasings:
+    - im 14 should i start shaving
+    - how often should i shave
+    - is it bad to shave every day
+    - when do boys start shaving
+    - should i shave my teen moustache
+    - do i shave in the morning or at night
+    - first time shaving what do i do
+  answer: >-
+    Start shaving whenever the hair bothers you; there's no right age. Every two or three days is
+    enough for most people, and daily is fine if your skin stays comfortable. The best time is just
+    after a warm shower. Use gel and a clean, sharp razor or a trimmer, go with the grain, and
+    moisturise afterwards.
+  subject_id: shaving
+
+- id: shaving-cut
+  question: What do I do about a shaving nick?
+  keywords: [nick, nicked]
+  phrasings:
+    - i nicked my chin shaving
+    - how do i stop getting nicks when i shave
+    - small nick from my razor while shaving
+    - how to avoid shaving nicks
+    - shaving nick on my jaw
+  answer: >-
+    Press a clean tissue on a shaving nick for a few minutes, rinse with cool water, and dab on
+    petroleum jelly. To avoid the next one, use plenty of gel and a fresh blade, with short, light
+    strokes, and never slide the razor sideways. If it won't stop after ten minutes, get medical
+    help.
+  subject_id: shaving
+  is_suggested: false
+
+- id: ingrown-hair
+  question: What do I do about an ingrown hair?
+  keywords: [ingrown, hair stuck, hair trapped]
+  phrasings:
+    - how to stop ingrown hairs
+    - how to get rid of an ingrown hair
+    - what helps ingrown hairs
+    - how do i get rid of ingrown hairs
+    - should i pull out an ingrown hair
+    - how to prevent ingrowns
+    - hair trapped under the skin
+    - ingrown hairs on my neck
+    - a hair is stuck under my skin
+    - hair curling back into the skin
+    - bump with a hair in it
+  answer: >-
+    Leave an ingrown hair to work its way out: hold a warm compress on it for a few minutes a day,
+    rest from shaving there, and don't dig or squeeze. To prevent more, exfoliate gently once or
+    twice a week, and shave with the grain using gel and a sharp single blade or a trimmer.
+  subject_id: shaving
+
+- id: contact-lenses
+  question: Should I do anything differently if I wear contact lenses?
+  keywords: [contact lens, contacts]
+  phrasings:
+    - do i put contacts in before or after skincare
+    - contact lenses before or after makeup
+    - can i do face yoga with contact lenses in
+    - moisturiser gets on my contacts
+  answer: >-
+    Put contact lenses in with clean, dry hands before any cream or make-up, and take them out
+    before you cleanse or massage around your eyes. Keep products off your lash line. An optician
+    can help with anything about the lenses themselves.
+  is_suggested: false
+
+- id: head-shave
+  question: How do I look after a shaved head?
+  keywords: [shave head, bald head, shaved scalp]
+  phrasings:
+    - how do i shave my head
+    - do i need sunscreen on my bald head
+    - should i moisturise my shaved head
+    - skincare for a bald scalp
+    - my bald head is shiny
+  answer: >-
+    Treat a shaved head like your face: a gentle cleanser, a light moisturiser, and SPF 30 or more
+    or a hat every day, since the scalp burns easily. To shave it, clip the hair short first, then
+    use gel and a sharp razor with the grain, after a warm shower.
+  subject_id: shaving
+
+- id: greasy-hair
+  question: Why does my hair get greasy so fast?
+  keywords: [oily hair, dry shampoo, oily scalp, oily roots, oily fringe]
+  phrasings:
+    - my hair gets greasy so fast
+    - how to fix oily hair
+    - can you train your hair to be less greasy
+    - why is my hair so greasy
+    - what helps an oily scalp
+    - my roots are oily by the next day
+    - my hair is greasy after one day
+    - is it bad that my hair is greasy after one day
+    - hair gets oily by the evening
+    - my hair gets greasy after one day
+    - oily roots and dry ends
+    - my fringe is always greasy
+    - is dry shampoo bad
+    - how do i make my hair less oily
+    - can i train my hair to be less greasy
+  answer: >-
+    Greasy hair comes from hormones and genes, and fine hair shows it sooner, so it's fine to wash
+    it daily with a mild shampoo. Massage the scalp, rinse well, and keep conditioner to the ends.
+    Touch it less, go light on styling products, and use dry shampoo between washes.
   subject_id: hair

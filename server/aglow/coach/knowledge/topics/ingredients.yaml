@@ -35,6 +35,13 @@
     - should i be using a retinoid
     - how many nights a week for retinol
     - does retinol go on damp or dry skin
+    - whats retinol and do i need it
+    - how do i introduce a retinoid without irritation
+    - can i put retinol on every other night
+    - does retinol make you more sensitive to the sun
+    - what concentration of retinol should a novice begin with
+    - thinking about getting a retinol good idea
+    - do i put retinol on damp or dry skin
   answer: >-
     Retinol is a form of vitamin A that speeds up skin renewal. It's an adult night-time ingredient
     that often causes dryness, irritation and sun sensitivity, so I don't coach it for anyone 18 or
@@ -69,11 +76,16 @@
     - is retinol ok at my age
     - can i use retinol at 14
     - im 15 can i start retinol
+    - im 14 can i use retinal
+    - everyones on about retinol wats the hype
   answer: >-
     There's no age at which you must start, and teenagers don't need it. Retinol is an adult
     ingredient, usually considered from the mid-twenties, and on young skin it tends to bring
     irritation with little to gain. Daily sunscreen is the best way to protect your skin for the
     future, along with a gentle cleanser and moisturiser.
+  adult_note: >-
+    As an adult you can start whenever you like, with a low strength two nights a week, unless
+    you're pregnant or trying.
   subject_id: retinol
 
 - id: retinol-irritation
@@ -92,6 +104,7 @@
     - retinol made my skin sensitive
     - retinol purge
     - my face is so dry from my retinoid
+    - week 2 of retinol and my chin is flaking
   answer: >-
     Stop the retinol and let your skin recover. Peeling, dryness and stinging mean it's irritated,
     and it's not an ingredient I'd suggest at 18 or under. Use only a gentle cleanser, plenty of
@@ -130,6 +143,14 @@
     - will niacinamide help with shine
     - does niacinamide control oil
     - does niacinamide shrink pores
+    - is it okay to apply niacinamide twice daily
+    - will niacinamide help with my shiny nose
+    - how long does niacinamide take to work
+    - niacinamide whats it even for
+    - is niacinamide something i can use all year
+    - whats niacinamide meant to help with
+    - can a 14 year old use niacinamide
+    - is niacinamide ok for teenagers
   answer: >-
     Niacinamide is vitamin B3. It helps balance oil, calm redness, strengthen the skin barrier and
     gradually even out marks, and pores can look smaller. It's gentle and suits most skin. About 2
@@ -156,6 +177,13 @@
     - is hyaluronic acid good for dry skin
     - how often should i use hyaluronic acid
     - do i put hyaluronic acid on wet or dry skin
+    - hyloronic acid wet or dry face
+    - why does everyone love hyaluronic acid
+    - does hyaluronic acid actually hydrate
+    - is hyaluronic acid harsh being an acid
+    - do i need moisturiser on top of hyaluronic acid
+    - is hyaluronic acid ok for a 14 year old
+    - can teenagers use hyaluronic acid
   answer: >-
     Hyaluronic acid, like glycerin, draws water into the skin, so it hydrates and makes it look
     plumper. Despite the name it doesn't exfoliate, and it's gentle enough for any age, morning and
@@ -188,6 +216,11 @@
     - should i add a vitamin c serum
     - will vitamin c brighten my skin
     - what does a vitamin c serum do
+    - is a vit c serum worth adding
+    - should vitamin c be used in the day or at night
+    - can vitamin c go with sunscreen
+    - my vit c has gone brown can i still use it
+    - vitamin c serum am or pm
   answer: >-
     Vitamin C is an antioxidant that brightens dull skin and slowly fades dark marks. It's used in
     the morning, after cleansing and before moisturiser and sunscreen. It's optional, and it can
@@ -216,11 +249,14 @@
     - what percent salicylic acid
     - is a salicylic face wash good
     - is bha good for oily skin
+    - would a bha help my blackheads
+    - is a 2 salicylic wash ok for everyday
   answer: >-
     Salicylic acid, or BHA, dissolves in oil, so it gets inside pores and clears the build-up behind
     blackheads and small spots. A mild wash-off cleanser, 0.5 to 2%, is the gentlest way to use it.
-    Start two or three times a week, follow with moisturiser, and wear sunscreen. Cut back if you
-    get dry, and avoid it if you're allergic to aspirin.
+    Start two or three times a week, and go daily only if your skin stays comfortable. Follow with
+    moisturiser, and wear sunscreen. Cut back if you get dry, and avoid it if you're allergic to
+    aspirin.
   subject_id: salicylic-acid
   skin_note_id: treatment
 
@@ -240,6 +276,9 @@
     - does benzoyl peroxide stain towels
     - is 5 percent benzoyl peroxide too strong
     - benzoyl peroxide wash or gel
+    - is 10 benzoyl peroxide better than 2 5
+    - benzoyl peroxide ruined my towels is that expected
+    - pharmacy had benzoyl peroxide gel how do i use it
   answer: >-
     Benzoyl peroxide reduces the bacteria behind red spots. The lowest strength, 2.5%, works about
     as well as stronger ones with less irritation. Patch test, then use a thin layer or a wash every
@@ -268,6 +307,10 @@
     - is lactic acid gentler than glycolic
     - what are ahas for
     - should i use an acid toner
+    - can i use glycolic acid every night
+    - glycolic toner every day ok or nah
+    - lactic acid whats it for
+    - is glycolic acid too strong for a beginner
   answer: >-
     Glycolic, lactic and mandelic acid are AHAs: they exfoliate by loosening dead cells on the
     surface. They can irritate and make skin burn more easily in the sun, so I don't coach them at
@@ -295,6 +338,7 @@
     - whats better for me aha or bha
     - explain the different acids
     - what kinds of chemical exfoliants are there
+    - ahas and bhas whats the difference
   answer: >-
     AHAs, such as glycolic and lactic acid, exfoliate the surface and target dullness and dry
     texture. BHA is salicylic acid, which gets into oily pores and suits blackheads. PHAs are the
@@ -310,7 +354,7 @@
 
 - id: peeling-solutions
   question: Are at-home peeling solutions safe?
-  keywords: [peeling solution, '30', strong acid, percent]
+  keywords: [peeling solution, "30", strong acid, percent]
   phrasings:
     - should i try the red peeling solution
     - 30 percent aha mask
@@ -318,10 +362,11 @@
     - how long to leave a peeling solution on
     - is a stronger percentage better
   answer: >-
-    I'd skip them. High-strength acid solutions can burn the skin and leave dark marks, especially
-    on young, sensitive or deep-toned skin, and a higher percentage isn't a better result. Gentle
-    exfoliation once or twice a week, with moisturiser and daily sunscreen, gets you smoother skin
-    without the risk. If one ever burns, rinse it off at once with plenty of cool water.
+    I'd skip at-home acid peels. High-strength acid solutions can burn the skin and leave dark
+    marks, especially on young, sensitive or deep-toned skin, and a higher percentage isn't a better
+    result. Gentle exfoliation once or twice a week, with moisturiser and daily sunscreen, gets you
+    smoother skin without the risk. If one ever burns, rinse it off at once with plenty of cool
+    water.
   subject_id: strong-acid
   is_suggested: false
 
@@ -337,6 +382,8 @@
     - should i try azelaic acid
     - is azelaic acid good for spots
     - how often can i use azelaic acid
+    - tell me about azelaic acid
+    - who is azelaic acid suitable for
   answer: >-
     Azelaic acid is a fairly gentle ingredient that calms redness, helps keep pores clear and fades
     marks left by spots, in every skin tone. A mild tingle at first is common. Patch test, then use
@@ -352,6 +399,8 @@
     - what do ceramides do for skin
     - is a ceramide cream good
     - are ceramides ok for oily skin
+    - everyone keeps mentioning ceramides what are they
+    - why do people rate ceramides so much
   answer: >-
     Ceramides are fats that your skin makes to hold its barrier together, like mortar between
     bricks. In a moisturiser they help keep water in and irritants out, so they're especially good
@@ -368,6 +417,7 @@
     - does collagen cream work
     - is a peptide serum good
     - can collagen be absorbed through skin
+    - are peptide creams just hype
   answer: >-
     Peptides are small protein fragments that may modestly support collagen and firmness, though the
     evidence is limited. They're gentle and hydrating, and go on before moisturiser. Collagen in a
@@ -402,6 +452,8 @@
     - green tea in skincare
     - soothing ingredients
     - what is allantoin
+    - can i use aloe gel on my face everyday
+    - does cica cream really calm skin down
   answer: >-
     Centella (cica), panthenol, colloidal oatmeal, allantoin, green tea and aloe vera all soothe
     mild redness and irritation, and are gentle enough for daily use. Get them in a fragrance-free
@@ -411,7 +463,7 @@
 
 - id: snail-mucin
   question: Is snail mucin good for skin?
-  keywords: [snail, mucin, rice water, korean, k beauty]
+  keywords: [snail, mucin, rice water]
   phrasings:
     - what does snail mucin do
     - how do i use snail essence
@@ -434,6 +486,11 @@
     - is lavender oil good for face
     - how to dilute tea tree oil
     - does sulfur help spots
+    - tea tree for zits yes or no
+    - can i dab essential oils on a breakout
+    - is tea tree effective on blemishes
+    - should tea tree oil be watered down
+    - do i dilute tea tree oil
   answer: >-
     Tea tree oil may help mild spots a little, but never use it, or any essential oil, undiluted:
     they often irritate and can cause allergies. Choose a ready-made product with up to 5%, and
@@ -442,7 +499,7 @@
 
 - id: fragrance
   question: Is fragrance in skincare bad?
-  keywords: [fragrance, unscented, alcohol, scented, ingredient, perfume]
+  keywords: [fragrance, unscented, alcohol, scented, ingredient, perfume, alcohol denat]
   phrasings:
     - why fragrance free
     - is alcohol in skincare bad
@@ -451,6 +508,8 @@
     - what is alcohol denat
     - which ingredients should i avoid
     - my moisturiser smells of perfume is that bad
+    - should i be avoiding scented products
+    - my moisturiser smells strongly of perfume is that bad
   answer: >-
     Fragrance, including essential oils, is one of the most common causes of irritation and skin
     allergy, so fragrance-free is the safer choice, especially for sensitive skin. "Unscented" can
@@ -490,6 +549,7 @@
     - what cant i layer
     - can i use two actives at the same time
     - what ingredients work well together
+    - is there anything i shouldnt use at the same time
   answer: >-
     The simple rule is one strong active per routine. Don't layer two exfoliants, or benzoyl
     peroxide with an acid or vitamin C, as the irritation adds up. Niacinamide, hyaluronic acid and
@@ -523,11 +583,16 @@
     - is it normal for skin to get worse at first
     - how do i know if a product is breaking me out
     - more spots in week two of the plan
+    - how long before purging stops
+    - why am i breaking out more now that i have a routine
+    - new acid serum more spots purge or nah
+    - how long is a purge meant to go on for
   answer: >-
-    Purging only happens with ingredients that speed up skin renewal, such as exfoliating acids. It
-    shows up where you usually get spots and settles within four to six weeks. Breakouts in new
-    places, from a plain moisturiser or cleanser, or with itching and stinging, mean the product
-    doesn't suit you. In that case stop it and go back to basics for two weeks.
+    Skin that gets worse on something new is either purging or reacting to it. Purging only happens
+    with ingredients that speed up skin renewal, such as exfoliating acids. It shows up where you
+    usually get spots and settles within four to six weeks. Breakouts in new places, from a plain
+    moisturiser or cleanser, or with itching and stinging, mean the product doesn't suit you. In
+    that case stop it and go back to basics for two weeks.
   subject_id: new-product
 
 - id: diy-remedies
@@ -571,11 +636,15 @@
     - what can i make at home for my face
     - cinnamon mask good or bad
     - does turmeric help skin
+    - does lemon juice get rid of dark spots
+    - my nan swears by honey and cinnamon masks
+    - tiktok told me to rub lemon n sugar on my face
+    - is it true baking soda clears ur skin
   answer: >-
-    Mostly not, and some do harm. Lemon juice, vinegar, baking soda, garlic and cinnamon irritate
-    the skin and can burn it, and lemon plus sunlight can leave dark marks. Turmeric stains. If
-    you'd like a homemade mask, plain honey, yoghurt or ground oats for ten minutes is gentle; patch
-    test first. A basic cleanser and moisturiser will do more.
+    Most home remedies don't work, and some do harm. Lemon juice, vinegar, baking soda, garlic and
+    cinnamon irritate the skin and can burn it, and lemon plus sunlight can leave dark marks.
+    Turmeric stains. If you'd like a homemade mask, plain honey, yoghurt or ground oats for ten
+    minutes is gentle; patch test first. A basic cleanser and moisturiser will do more.
 
 - id: led-masks
   question: Do LED masks work?
@@ -587,11 +656,14 @@
     - should i buy a skincare gadget
     - high frequency wand
     - do face toning devices work
+    - are those red light masks a gimmick
+    - thinking of asking for an led mask for my birthday
   answer: >-
-    The evidence is modest. Red and blue LED light may slightly help fine lines or mild spots after
-    months of regular use, and any lift from microcurrent is small and temporary. Home devices are
-    weak and expensive, and nobody needs one, least of all teenagers. If you try one, protect your
-    eyes and follow its instructions. Sunscreen and a steady routine do more.
+    The evidence for LED masks and similar gadgets is modest. Red and blue LED light may slightly
+    help fine lines or mild spots after months of regular use, and any lift from microcurrent is
+    small and temporary. Home devices are weak and expensive, and nobody needs one, least of all
+    teenagers. If you try one, protect your eyes and follow its instructions. Sunscreen and a steady
+    routine do more.
 
 - id: dermaroller
   question: Should I use a dermaroller at home?
@@ -602,8 +674,62 @@
     - does a needle roller work on marks
     - what size dermaroller
   answer: >-
-    I wouldn't. Home dermarollers are hard to keep sterile, and they can tear the skin, spread spots
-    and leave marks or infection, while the evidence for shallow home needles is weak. For texture
-    and marks, daily sunscreen, moisturiser and time are safer, and beard growth is mostly down to
-    genetics and age.
+    I'd skip home dermarollers. They're hard to keep sterile, and they can tear the skin, spread
+    spots and leave marks or infection, while the evidence for shallow home needles is weak. For
+    texture and marks, daily sunscreen, moisturiser and time are safer, and beard growth is mostly
+    down to genetics and age.
   is_suggested: false
+
+- id: actives-explained
+  question: What are active ingredients?
+  keywords: [active, which ingredient, best ingredient]
+  phrasings:
+    - what is an active ingredient
+    - what are actives
+    - what does actives mean in skincare
+    - which active should i start with
+    - which ingredients actually work
+    - do i need actives
+    - what ingredients should a beginner look for
+    - how many actives can i use
+    - people keep saying actives what are they
+  answer: >-
+    An active is an ingredient that treats something, rather than just cleansing or moisturising.
+    Niacinamide helps oil and marks, salicylic acid clears pores, benzoyl peroxide calms red spots,
+    and hyaluronic acid hydrates. You may not need any. If you do, pick one for your main goal,
+    patch test it and start slowly.
+  adult_note: >-
+    For lines and texture, retinol has the best evidence.
+  subject_id: new-product
+
+- id: skin-ph
+  question: Does the pH of my products matter?
+  keywords: [ph, acid mantle, microbiome]
+  phrasings:
+    - what is a ph balanced cleanser
+    - whats the skins natural ph
+    - what is the acid mantle
+    - do i need a low ph face wash
+    - how do i look after my skin microbiome
+  answer: >-
+    Skin is slightly acidic, at about pH 5, which keeps its barrier and its helpful bacteria
+    healthy. Ordinary soap and baking soda are alkaline, so they leave it tight and dry. Most
+    gentle, soap-free cleansers are already pH-balanced, and you don't need a toner or special
+    product to fix it.
+  subject_id: cleansing
+
+- id: clogging-ingredients
+  question: Which products can clog pores?
+  keywords: [clog ingredient, clog product, pore clogging]
+  phrasings:
+    - what ingredients clog pores
+    - which ingredients should i avoid if i get spots
+    - how do i know if a product will clog my pores
+    - what should acne prone skin avoid
+    - are pore clogging ingredient lists accurate
+  answer: >-
+    Heavy, oily formulas are the likeliest to clog pores: coconut oil, cocoa butter, thick balms and
+    hair pomades. Choose light products labelled non-comedogenic or oil-free, and wash them off at
+    night. Online ingredient lists are only a rough guide, so add one product at a time and watch
+    your own skin.
+  subject_id: pores

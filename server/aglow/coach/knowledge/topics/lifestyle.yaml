@@ -25,19 +25,26 @@
     - how does lack of sleep affect my face
     - is 7 hours enough
     - does it matter what time i sleep
-    - can i catch up on sleep at the weekend
     - how many hours should a 15 year old sleep
+    - does getting more sleep really make you look better
+    - how much sleep should i be getting
+    - whats the link between sleep and skin
+    - whats the ideal bedtime for good skin
+    - does sleep rly matter that much for skin
+    - is beauty sleep an actual thing
+    - how many hours of rest does skin need
+    - how much sleep do i need
   answer: >-
-    Yes. Skin repairs itself overnight, and short sleep shows as dullness, puffiness and darker
-    circles, and can worsen spots. Teenagers need 8 to 10 hours a night, and adults 7 to 9. A
-    regular bedtime matters as much as the total, and a short nap can help after one bad night.
+    Sleep shows on your skin: teenagers need 8 to 10 hours a night, and adults 7 to 9. Skin repairs
+    itself overnight, so short sleep brings dullness, puffiness and darker circles, and can worsen
+    spots. A regular bedtime matters as much as the total, and a short nap can help after one bad
+    night.
   subject_id: sleep
 
 - id: sleep-better
   question: How can I sleep better?
-  keywords: [sleep, bed, scrolling, winding down, wake]
+  keywords: [sleep, bed, scrolling, winding down, wake, lie awake]
   phrasings:
-    - i cant fall asleep
     - how to fix my sleep schedule
     - i stay up scrolling on my phone
     - how to get to bed earlier
@@ -51,6 +58,15 @@
     - i keep waking up in the night
     - how do i get more sleep
     - what is a good wind down before bed
+    - i keep going to bed at 2am how do i fix it
+    - tips to stop scrolling at night
+    - cant get to sleep before 1am any tips
+    - how do i get myself to bed earlier
+    - i lie awake for ages
+    - tips for dropping off
+    - i cant fall asleep
+    - how do i fix my sleep schedule
+    - i stay up too late on my phone
   answer: >-
     Get up at the same time every day and see daylight early. Avoid caffeine after lunch, put
     screens away 30 to 60 minutes before bed, and keep your room cool and dark. Your night routine
@@ -78,11 +94,14 @@
     - does my face get squashed when i sleep
     - is being a side sleeper ageing my face
     - should i train myself to sleep on my back
+    - does sleeping on one side make ur face uneven
+    - is lying on my front squashing my face
+    - im a side sleeper is that ageing my face
   answer: >-
-    Only a little. Sleeping on your side or front can leave temporary creases and puffiness, but
-    there's no good evidence that it makes a face noticeably uneven. Lying on your back with your
-    head slightly raised helps morning puffiness. Good sleep matters more than position, so choose
-    what's comfortable and keep your pillowcase clean.
+    Your sleeping position matters only a little. Sleeping on your side or front can leave temporary
+    creases and puffiness, but there's no good evidence that it makes a face noticeably uneven.
+    Lying on your back with your head slightly raised helps morning puffiness. Good sleep matters
+    more than position, so choose what's comfortable and keep your pillowcase clean.
   subject_id: sleep
 
 - id: stress
@@ -108,11 +127,19 @@
     - does anxiety about exams affect skin
     - can stress cause dark circles or dull skin
     - exams are making me break out
+    - exams are stressing me out and my skin is going mad
+    - can being stressed give me pimples
+    - finals week has my face erupting
+    - how do i keep stress from showing on my face
+    - gcses r making me break out so bad
+    - does being stressed out show in your skin
+    - stressed with coursework and my skin is paying for it
+    - work stress is giving me spots
   answer: >-
-    Yes. Stress hormones increase oil and inflammation, and stress also disturbs sleep and
-    encourages picking, so breakouts around exams or deadlines are common. Keep your routine simple
-    and don't add new products. Protect your sleep, take short walks, and try a minute of slow
-    breathing. Skin usually settles when the pressure does.
+    Stress can show on your skin. Stress hormones such as cortisol increase oil and inflammation,
+    and stress also disturbs sleep and encourages picking, so breakouts around exams or deadlines
+    are common. Keep your routine simple and don't add new products. Protect your sleep, take short
+    walks, and try a minute of slow breathing. Skin usually settles when the pressure does.
   subject_id: stress
 
 - id: relaxing
@@ -157,7 +184,6 @@
     - does hydration help skin
     - will more water get rid of spots
     - how many glasses a day
-    - i forget to drink water
     - does lemon water help skin
     - should i drink a gallon a day
     - is water good for your skin
@@ -176,6 +202,15 @@
     - why is drinking water on my checklist
     - does water flush out spots
     - what is the recommended daily water intake
+    - will drinking 3 litres a day clear my skin
+    - how much water do i need to drink for clear skin
+    - does sparkling water count as hydration
+    - is it true you need 8 glasses of water
+    - what is the recommended daily water intake for good skin
+    - how much water a day for better skin
+    - does hydration make a visible difference to skin
+    - how much water should i drink a day
+    - i forget to drink water
   answer: >-
     Staying hydrated is good for you, but extra water doesn't clear spots or fix dry skin;
     moisturiser does more for that. About six to eight glasses of fluid a day suits most people,
@@ -210,11 +245,17 @@
     - does eating badly show on your face
     - do healthy fats help skin
     - can eating better give me a glow
+    - which foods are good for your skin
+    - are there foods that make ur skin glow
+    - are eggs and nuts bad for your skin
+    - what should i have for breakfast for good skin
+    - wat should i eat for nice skin
+    - any foods that help skin look good
   answer: >-
-    A little, but less than hormones and genes do. No single food causes or cures spots, and you
-    don't need a special diet or to cut anything out. Regular, varied meals, with fruit, vegetables,
-    protein and healthy fats, give skin what it needs. If you suspect a particular food, talk to a
-    doctor or dietitian before changing how you eat.
+    Regular, varied meals, with fruit, vegetables, whole grains, protein and healthy fats such as
+    fish and nuts, give skin what it needs. Diet matters less than hormones and genes do. No single
+    food causes or cures spots, and you don't need a special diet or to cut anything out. If you
+    suspect a particular food, talk to a doctor or dietitian before changing how you eat.
   subject_id: food
 
 - id: food-myths
@@ -257,11 +298,18 @@
     - does soda cause acne
     - do protein shakes cause spots
     - is it a myth that chocolate causes breakouts
+    - is it true chocolate gives u spots
+    - could dairy be behind my breakouts
+    - do i need to stop eating sweets to get rid of spots
+    - is fast food giving me pimples
+    - is there a link between cheese and spots
+    - do sweets give u zits
+    - does drinking milk cause spots
   answer: >-
-    The evidence is weak and mixed. Some studies link a lot of sugar, skimmed milk or whey protein
-    with more spots in some people, while chocolate and greasy food are mostly blamed unfairly.
-    Hormones and genes matter far more, so there's no need to cut foods out. Eat regular, balanced
-    meals, and ask a doctor first if you suspect a pattern.
+    The evidence that any one food causes spots is weak and mixed. Some studies link a lot of sugar,
+    skimmed milk or whey protein with more spots in some people, while chocolate and greasy food are
+    mostly blamed unfairly. Hormones and genes matter far more, so there's no need to cut foods out.
+    Eat regular, balanced meals, and ask a doctor first if you suspect a pattern.
   subject_id: food
   is_suggested: false
 
@@ -277,11 +325,14 @@
     - why is my face puffy after crisps or noodles
     - will less salt debloat my face
     - which foods make your face puffy
+    - why is my face puffy after eating salty food
+    - had loads of salty chips last night n my face is puffy
+    - big takeaway last night and my face is like a balloon
   answer: >-
-    It can. A very salty meal, especially late at night, makes the body hold extra water, so your
-    face may look puffy the next morning. It's harmless and passes within hours, so there's no need
-    to restrict what you eat. Drink water as usual, move around, and try a cool compress and a light
-    massage.
+    Salt can make your face puffy. A very salty meal, especially late at night, makes the body hold
+    extra water, so your face may look puffy the next morning. It's harmless and passes within
+    hours, so there's no need to restrict what you eat. Drink water as usual, move around, and try a
+    cool compress and a light massage.
   subject_id: puffiness
   exercise_ids: [under-eye-glide]
 
@@ -299,6 +350,10 @@
     - can i still drink coffee
     - is matcha good for skin
     - does tea affect my skin
+    - does drinking coffee affect skin
+    - do i have to give up coffee for good skin
+    - i have three coffees a day is my skin paying for it
+    - i have three coffees a day is that bad for my skin
   answer: >-
     In moderation, coffee and tea don't harm or dehydrate your skin, and no tea is proven to clear
     it. The main effect of caffeine is on sleep, which does show on your face, so keep it to the
@@ -335,11 +390,14 @@
     - does drinking collagen do anything
     - do i need a multivitamin
     - which vitamins help you glow
+    - are collagen powders worth taking
+    - those hair skin n nails gummies do anything
+    - should i be taking zinc or something for my skin
   answer: >-
-    Most people don't need them. The evidence for collagen, biotin and skin gummies is weak, and
-    high doses of some vitamins and minerals can do harm. Regular, varied meals cover what skin
-    needs, and sunscreen protects collagen better than any powder. Check with a pharmacist or doctor
-    before taking a supplement, especially if you're under 18.
+    Most people don't need skin supplements. The evidence for collagen, biotin and skin gummies is
+    weak, and high doses of some vitamins and minerals can do harm. Regular, varied meals cover what
+    skin needs, and sunscreen protects collagen better than any powder. Check with a pharmacist or
+    doctor before taking a supplement, especially if you're under 18.
   subject_id: food
 
 - id: detox
@@ -352,9 +410,10 @@
     - are toxins causing my spots
     - does gut health affect skin
   answer: >-
-    No. Spots aren't toxins leaving the body, and your liver and kidneys already do the detoxing.
-    There's no good evidence that juices, teas or chlorophyll water clear skin, and research on gut
-    health is still early. Regular meals, sleep and a gentle, steady routine are what help.
+    Skin doesn't need a detox. Spots aren't toxins leaving the body, and your liver and kidneys
+    already do the detoxing. There's no good evidence that juices, teas or chlorophyll water clear
+    skin, and research on gut health is still early. Regular meals, sleep and a gentle, steady
+    routine are what help.
   subject_id: food
   is_suggested: false
 
@@ -405,11 +464,12 @@
     - is sweating good for your skin
     - does being active make you look better
     - will regular exercise improve my complexion
+    - does going for runs help ur skin
   answer: >-
-    Yes. Moving boosts circulation, lowers stress and improves sleep, all of which show in your
-    skin. Teenagers do well with about an hour of activity a day, and adults with 150 minutes a
-    week; walking, dancing and sport all count. Wear sunscreen outdoors, and wash off sweat
-    afterwards.
+    Exercise is good for your skin. Moving boosts circulation, lowers stress and improves sleep, all
+    of which show in your skin. Teenagers do well with about an hour of activity a day, and adults
+    with 150 minutes a week; walking, dancing and sport all count. Wear sunscreen outdoors, and wash
+    off sweat afterwards.
 
 - id: smoking
   question: Does smoking or vaping affect my skin?
@@ -425,11 +485,14 @@
     - can vapes give you wrinkles
     - is smoking making my skin dull
     - will i look younger if i stop smoking
+    - is vaping ruining my skin
+    - will quitting cigarettes make me look younger
+    - does my vape affect my skin
   answer: >-
-    Yes. Nicotine narrows blood vessels and slows healing, and smoke breaks down collagen, so skin
-    gets duller and drier and lines come earlier. Vaping is less studied, but usually delivers
-    nicotine too. Skin starts to look brighter within weeks of stopping, and a pharmacist, doctor or
-    school nurse can help you quit without judgement.
+    Smoking and vaping are hard on skin. Nicotine narrows blood vessels and slows healing, and smoke
+    breaks down collagen, so skin gets duller and drier and lines come earlier. Vaping is less
+    studied, but usually delivers nicotine too. Skin starts to look brighter within weeks of
+    stopping, and a pharmacist, doctor or school nurse can help you quit without judgement.
   is_suggested: false
 
 - id: alcohol
@@ -444,14 +507,16 @@
     - does drinking cause breakouts
     - why is my face puffy after drinking
     - does booze age your skin
+    - does booze make your skin worse
+    - my face looks dreadful after wine why
   answer: >-
-    Yes. Alcohol dehydrates you, disturbs sleep and widens blood vessels, so skin looks puffy, dull
-    or red the next day. For teenagers, not drinking is the healthy choice. Water, sleep,
-    moisturiser and a cool compress help a tired face recover.
+    Alcohol dehydrates you, disturbs sleep and widens blood vessels, so skin looks puffy, dull or
+    red the next day. For teenagers, not drinking is the healthy choice. Water, sleep, moisturiser
+    and a cool compress help a tired face recover.
   adult_answer: >-
-    Yes. Alcohol dehydrates you, disturbs sleep and widens blood vessels, so skin looks puffy, dull
-    or red the next day. Drinking less, with water in between, makes a visible difference within
-    weeks. Afterwards, cleanse before bed, moisturise, and use a cool compress in the morning.
+    Alcohol dehydrates you, disturbs sleep and widens blood vessels, so skin looks puffy, dull or
+    red the next day. Drinking less, with water in between, makes a visible difference within weeks.
+    Afterwards, cleanse before bed, moisturise, and use a cool compress in the morning.
   is_suggested: false
 
 - id: consistency
@@ -502,6 +567,15 @@
     - what strategies help me stick to a routine
     - i keep forgetting my tasks
     - i was doing well and then stopped how do i get back into it
+    - i always forget to do my night routine any tricks
+    - how do i make skincare a habit
+    - what strategies help with adhering to a routine
+    - i keep forgetting the night tasks
+    - how do people stay so consistent with skincare
+    - im bad at sticking to things
+    - i do it for two days then forget
+    - how do i get back into it
+    - how do i keep up my routine
   answer: >-
     Make it small and tie it to something you already do: keep your products next to your
     toothbrush, and do your routine straight after brushing. Turn on morning and night reminders in
@@ -549,11 +623,22 @@
     - how do i keep going when i dont see results
     - the routine is getting boring
     - im not in the mood for my tasks
+    - i cant be bothered anymore
+    - cant be bothered, nothing is changing
+    - i dont feel like doing my routine
+    - its too much effort and i want to stop
+    - cant be arsed with this anymore tbh need motivation
+    - i dont see any point doing the tasks today
+    - day 10 and no difference feeling like giving up
+    - lowkey wanna quit this plan
+    - not feeling it today
+    - thinking of quitting the plan
+    - i want to quit this
   answer: >-
-    That's normal, especially in the middle weeks, when the effort is real and the results are still
-    small. Don't wait to feel motivated: pick one small task, such as washing your face, and tick it
-    off today. Skin changes over six to eight weeks, so what you've done so far counts. Being
-    consistent most days beats being perfect.
+    Losing motivation is normal, especially in the middle weeks, when the effort is real and the
+    results are still small. Don't wait to feel motivated: pick one small task, such as washing your
+    face, and tick it off today. Skin changes over six to eight weeks, so what you've done so far
+    counts. Being consistent most days beats being perfect.
   subject_id: habits
 
 - id: missed-day
@@ -594,6 +679,17 @@
     - do i need to restart after missing days
     - what if i cant do my tasks one day
     - i was away all weekend and did none of my tasks
+    - i didnt do anything for the last 3 days have i ruined it
+    - skipped my night routine twice this week is that bad
+    - broke my streak yesterday and feel like starting over
+    - i forgot my night routine should i do it now in the morning
+    - was at my dads all weekend n did none of my tasks
+    - missed 3 days do i carry on or restart
+    - oops missed yesterday
+    - i was ill all weekend and did none of it
+    - i havent opened the app in a week
+    - i didnt do anything for 3 days have i ruined it
+    - broke my streak and feel like starting over
   answer: >-
     Just carry on with today: one missed day, or even a few, won't undo your progress, and there's
     no need to start over or double up on products. If you did yesterday's tasks but forgot to tick
@@ -623,6 +719,8 @@
     - how to look confident
     - how can i be less shy
     - how to boost my self esteem
+    - how do i be more confident
+    - how can i carry myself with more confidence
   answer: >-
     Confidence grows from what you do more than from how you look. Keep small promises to yourself,
     stand tall, and put your attention on the people around you; they notice your skin far less than
@@ -643,6 +741,9 @@
     - perfect skin
     - flawless
     - social media
+    - compare myself
+    - compare others
+    - compare other people
   phrasings:
     - why do influencers have no pores
     - can i trust skincare advice on tiktok
@@ -657,8 +758,111 @@
     - is flawless skin realistic
     - do models really have no texture
     - is perfect skin possible
+    - why does everyone on insta have perfect skin
+    - how does everyone on tiktok have zero pores
+    - how do i stop comparing my skin to other peoples
+    - everyone else seems to have perfect skin
+    - i keep comparing myself to people online
   answer: >-
-    Mostly not. Filters, lighting, make-up and editing remove the pores and texture that everyone
-    has, and many recommendations are paid adverts. Be wary of any trend that promises overnight
-    results, hurts, or uses kitchen or strong ingredients. Check it against a health service or
-    dermatology association, and unfollow accounts that make you feel worse.
+    Much of what you see online isn't real. Filters, lighting, make-up and editing remove the pores
+    and texture that everyone has, and many recommendations are paid adverts. Be wary of any trend
+    that promises overnight results, hurts, or uses kitchen or strong ingredients. Check it against
+    a health service or dermatology association, and unfollow accounts that make you feel worse.
+    Comparing your skin with other people's is never a fair test, since you see yours from far
+    closer.
+
+- id: slow-results
+  question: My routine isn't working. What should I do?
+  keywords:
+    - not working
+    - nothing works
+    - no difference
+    - no change
+    - not improving
+    - no results
+    - nothing changed
+    - tried everything
+    - not better
+    - not helping
+    - look same
+    - nothing yet
+    - even working
+  phrasings:
+    - its been a week and nothing has changed
+    - been doing my routine two weeks and no difference
+    - ive been consistent for a month and see no change
+    - nothing seems to be working
+    - day 10 and nothing has changed
+    - ive done everything and my skin looks the same
+    - two weeks in and no difference
+    - why is my skin not improving
+    - nothing is working on my skin
+    - i wash my face every day and still get spots
+    - ive been consistent but i see no change
+    - my routine does nothing
+    - day 12 and i look the same
+    - 2 weeks in and nothing yet
+    - is this even working
+    - its been a month and my skin hasnt changed
+    - im not seeing any results
+    - still spotty after three weeks
+    - why isnt the plan working for me
+    - what if it doesnt work
+    - i already do that
+    - ive tried that already
+    - that didnt help
+  answer: >-
+    Skin changes slowly, so give a routine six to eight weeks of most days before judging it, and
+    twelve for spots or marks. Check the usual culprits: switching products often, skipping
+    sunscreen, picking, or using too many actives. Compare photos in the same light. After three
+    steady months with no change, a pharmacist or doctor can suggest the next step.
+  subject_id: habits
+
+- id: morning-habits
+  question: Which daily habits help my skin most?
+  keywords: [habits, lifestyle, naturally, healthy skin]
+  phrasings:
+    - what lifestyle changes improve skin
+    - good daily habits for healthy skin
+    - how can i improve my skin naturally
+    - what can i do besides products
+    - healthy habits for a glow up
+    - how do i keep my skin healthy
+  answer: >-
+    The habits that help skin most are daily sunscreen, enough sleep, and gentle cleansing and
+    moisturising. After those come regular meals, water when you're thirsty, some exercise most
+    days, not smoking, and keeping your hands off your face. Pick one to start this week and tie it
+    to something you already do.
+  subject_id: habits
+
+- id: cold-showers
+  question: Are cold showers good for my skin?
+  keywords: [cold shower, cold plunge, ice bath, hot shower, bath]
+  phrasings:
+    - do cold showers clear your skin
+    - are hot showers bad for skin
+    - do ice baths help skin
+    - cold or hot shower for skin
+    - are long baths drying
+  answer: >-
+    Cold showers can wake you up and briefly ease puffiness, but they don't clear skin or close
+    pores. Long, hot showers and baths do dry it out. Five to ten minutes in lukewarm water is best,
+    followed by moisturiser on damp skin.
+  subject_id: hygiene
+
+- id: short-night
+  question: What can I do after a bad night's sleep?
+  keywords: [bad night, no sleep, barely slept, late night]
+  phrasings:
+    - i barely slept last night what do i do for my skin
+    - skin after pulling an all nighter
+    - does one late night ruin your skin
+    - i stayed up till 3am and look rough
+    - can i catch up on sleep at the weekend
+    - got 3 hours sleep help my face
+    - only slept a few hours
+  answer: >-
+    One short night does no lasting harm. Rinse with cool water, hold a cold compress on your eyes,
+    then moisturise and put on sunscreen. Get some daylight, drink water, and keep any nap to 20
+    minutes before mid-afternoon. Go to bed at your usual time tonight.
+  subject_id: sleep

@@ -18,7 +18,6 @@
     - what do i still need to do today
     - what tasks are left
     - show me todays tasks
-    - whats on today
     - what have i not done yet
     - what is on my to do list today
     - did i miss anything today
@@ -40,6 +39,23 @@
     - am i all done today
     - list my outstanding tasks
     - which tasks remain
+    - is there anything i still need to do today
+    - whats left
+    - how many tasks have i done today
+    - did i finish todays checklist
+    - am i all done today or nah
+    - please list my outstanding tasks
+    - whats still not ticked today
+    - what do i do now
+    - what now
+    - whats next
+    - did i finish everything
+    - what should i do next
+    - have i done everything today
+    - what havent i done yet
+    - anything to do today
+    - anything left today
+    - whats on today
   answer: >-
     You don't have an active plan yet, so there's no checklist today. Take a scan, then tap "Build
     my 30-day plan". Until then, the basics are cleanser, moisturiser and sunscreen in the morning,
@@ -81,6 +97,19 @@
     - anything else tonight
     - what else tonight
     - which steps remain this evening
+    - what have i got left to do tonight
+    - whats still on my list for tonight
+    - have i got anything left before bed
+    - wat have i got to do tonite
+    - which of this evenings steps remain
+    - what do i still have on for tonight
+    - remind me whats in tonights routine
+    - im about to go to bed what do i need to do
+    - anything left before bed
+    - what have i got to do before i sleep
+    - anything to do tonight
+    - anything left for this evening
+    - what have i got tonight
   answer: >-
     You don't have an active plan yet, so there's no checklist tonight. A good night routine is to
     cleanse, then moisturise. For your own checklist, take a scan and tap "Build my 30-day plan".
@@ -110,6 +139,13 @@
     - what is on my list for this morning
     - did i do all my morning tasks
     - what does my plan say for the morning
+    - what am i meant to do this morning
+    - whats on the list this morning
+    - did i do everything this morning
+    - just woke up whats first on my list
+    - anything to do this morning
+    - anything left this morning
+    - what have i got this morning
   answer: >-
     You don't have an active plan yet, so there's no checklist this morning. A good morning routine
     is cleanser, moisturiser, then sunscreen. For your own checklist, take a scan and tap "Build my
@@ -148,6 +184,10 @@
     - how many days till the plan is over
     - what day of the 30 is it
     - what day out of 30 am i on
+    - how many days have i got left
+    - which day am i on again
+    - how far through the 30 days am i
+    - how many days of my plan remain
   answer: >-
     You haven't started a plan yet. Take a scan, then tap "Build my 30-day plan", and that day
     becomes day 1.
@@ -158,7 +198,6 @@
   keywords: [week]
   phrasings:
     - what week am i on
-    - what am i working on this week
     - what is the theme of this week
     - what should i be doing this week
     - my goals for the week
@@ -180,6 +219,13 @@
     - what is the weekly focus
     - what should i work on this week
     - what is my plan this week
+    - whats the focus for this week
+    - whats my plan focusing on this week
+    - which week am i in now
+    - whats this weeks theme again
+    - what am i meant to be focusing on this week
+    - whats this week all about
+    - what am i working on this week
   answer: >-
     You haven't started a plan yet. Take a scan, then tap "Build my 30-day plan": each of its four
     weeks has its own focus and actions.
@@ -202,6 +248,10 @@
     - what is my exercise
     - what is todays yoga
     - which exercise should i do today
+    - which exercise am i doing today
+    - what yoga have i got today
+    - todays face yoga
+    - which face yoga is it today
   answer: >-
     You don't have an active plan yet, so no exercise is set for today. You can still try this free
     face yoga exercise, which takes just a few gentle minutes.
@@ -224,7 +274,6 @@
     - tell me my latest numbers
     - when was my last scan
     - what was my score
-    - what did my scan say
     - tell me my scores
     - what were my results
     - what is my latest score
@@ -254,6 +303,16 @@
     - what did i get for skin clarity
     - what did i get for jawline
     - what did i get for potential
+    - what was my jawline score last time
+    - kindly remind me of my most recent scores
+    - can you go over my scan results
+    - explain my scores
+    - what did the scan find
+    - what did my scan say
+    - how is my skin
+    - hows my skin looking
+    - talk me through my results
+    - what do my results mean
   answer: >-
     You haven't got a finished scan yet. Take one from the Today tab and I can talk you through your
     skin clarity, jawline, symmetry and potential scores.
@@ -282,6 +341,12 @@
     - what am i worst at
     - which part of my face scored lowest
     - which score should i be most concerned about
+    - which one of my scores is the lowest
+    - whats my weakest point according to the scan
+    - which area did i score worst in
+    - what scored lowest on my last scan
+    - wat did i score worst on
+    - which score was my lowest
   answer: >-
     You haven't got a finished scan yet, so there are no scores to compare. Take one from the Today
     tab and I'll show you where your habits can help most.
@@ -306,6 +371,8 @@
     - whats my best area
     - what was the strongest part of my scan
     - what was my top result
+    - what did i score best on
+    - which of my scores is strongest
   answer: >-
     You haven't got a finished scan yet, so there are no scores to compare. Take one from the Today
     tab and I'll tell you where you scored highest.
@@ -315,10 +382,8 @@
   question: Have I improved?
   keywords: [improve, progress, score, scan, since, better, gone up]
   phrasings:
-    - did my score go up
     - am i making progress
     - how does my last scan compare with the one before
-    - has my skin got better since my last scan
     - how much have my scores changed
     - how am i doing
     - is my jawline improving
@@ -330,7 +395,6 @@
     - hows my progress
     - did my score change
     - am i improving
-    - compare my last two scans
     - has my skin clarity gone up
     - is the plan working for me
     - what changed since my previous scan
@@ -342,6 +406,15 @@
     - whats the difference between my last two scans
     - has my symmetry improved
     - am i getting better
+    - have my scores got any better
+    - is my jawline score better than last time
+    - has my skin improved since the first scan
+    - did i go up since last scan
+    - are my scores going up
+    - am i improving at all
+    - has my skin got better since my last scan
+    - compare my last two scans
+    - did my score go up
   answer: >-
     I need two finished scans to tell. Take one now and another in a week or so, in the same light,
     and I'll compare them for you.
@@ -395,11 +468,17 @@
     - what matters most for me
     - which area should i start with
     - how do i raise my score
-    - how do i get my score up
     - how can i boost my scores
     - whats the fastest way to improve my score
     - how can i reach my potential
     - where is my effort best spent
+    - based on my results what should i prioritise
+    - what are my areas to work on
+    - where would my effort be best spent given my scan
+    - what does my scan say i need to work on
+    - which area should get my attention first
+    - what did my scan say i should improve
+    - what are my problem areas
   answer: >-
     Take a scan from the Today tab and I'll tell you which areas to focus on. Until then, the habits
     that help almost everyone are gentle cleansing, moisturiser, daily sunscreen and regular sleep.
@@ -418,6 +497,7 @@
     - remind me of my skin type
     - which products suit my skin type
     - whats best for my skin type
+    - what skin type did i put down
   answer: >-
     Your profile doesn't have a skin type yet. To find it, wash with a gentle cleanser and wait an
     hour: shine all over is oily, tightness is dry, a shiny T-zone alone is combination, and
@@ -446,6 +526,10 @@
     - what does an oval face mean
     - what suits a square face
     - what looks good with my face shape
+    - what face shape do i have
+    - what did the scan say my face shape was
+    - wats my face shape again
+    - which face shape am i again
   answer: >-
     A scan works out your face shape from its proportions: oval, round, square, heart, oblong,
     diamond or triangle. To estimate it yourself, pull your hair back and compare the widths of your
@@ -485,6 +569,17 @@
     - my face is round what haircut
     - what hairstyle for a triangle face
     - would curtain bangs suit a square face
+    - what haircut works for a round face
+    - which hairstyle would suit me
+    - i have a square jaw and face what cut shld i get
+    - scan says im oblong what hair would work
+    - would curtain bangs work on a square face
+    - what haircut would go with my face shape
+    - best mens haircut for a heart shaped face
+    - wat haircut for round face boy
+    - which hairstyles flatter an oblong face
+    - got oval on my scan what haircuts work
+    - is short hair a good idea with a round face
   answer: >-
     A haircut works by balance. Height on top or long layers lengthen a round face, soft layers and
     texture ease a square jaw, a fringe and side volume shorten a long face, and chin-length
@@ -513,6 +608,10 @@
     - would square or rectangular glasses suit me
     - do oval frames suit me
     - are big glasses ok on me
+    - what kind of frames go with a heart shaped face
+    - i need new specs what shape should i pick
+    - picking glasses tmrw my face is square wat frames
+    - what sunglasses go with a diamond face
   answer: >-
     Choose frames that contrast with your face: angular or rectangular glasses for a round face,
     round or oval ones for a square face, deep frames for a long face, and light or rimless ones for
@@ -538,6 +637,8 @@
     - which beard shape for a long face
     - which beard for my face shape
     - what beard goes with my face shape
+    - what beard shape is best for a long face
+    - would a goatee be flattering on a round face
   answer: >-
     Use a beard to balance your proportions: shorter sides and a longer chin for a round face, a
     rounded outline for a square one, and fuller sides with a short chin for a long face. Even
@@ -556,6 +657,7 @@
     - what eyebrow shape suits me
     - which brows for my face shape
     - what brow shape flatters an oval face
+    - best brow shape for a square face
   answer: >-
     Stay close to your natural brow shape. A slightly higher arch lengthens a round face, a soft
     curve eases a square or heart-shaped one, and straighter brows balance a long face. Take a scan
@@ -577,6 +679,7 @@
     - makeup for my face shape
     - how to use bronzer
     - contour tips for a square face
+    - how do i contour a round face
   answer: >-
     Sweep a little contour or bronzer under the cheekbones and along the jaw, put blush just above
     it, and tap highlighter on the tops of the cheekbones. Use less than you think and blend well in
@@ -597,3 +700,34 @@
     I can only see today's checklist and this week's focus. Open the Plan tab and tap a week to see
     the tasks for any day, tomorrow included.
   subject_id: plan
+
+- id: my-streak
+  question: What's my streak?
+  keywords: [my streak, streak current, tasks this week, sessions]
+  phrasings:
+    - what is my streak
+    - how long is my streak
+    - how many days in a row have i done
+    - whats my current streak
+    - how many tasks have i done this week
+    - how many yoga sessions have i done
+    - how did i do yesterday
+  answer: >-
+    I can only see today's checklist, but your streak is at the top of the Today tab. The Progress
+    tab shows it too, with your yoga sessions and the tasks you've done each week.
+  subject_id: plan
+  is_suggested: false
+
+- id: my-subscription
+  question: Am I on Premium?
+  keywords: [am i premium, premium expire, premium end, premium renew]
+  phrasings:
+    - am i premium
+    - do i have premium
+    - when does my premium end
+    - when does my subscription renew
+    - which plan am i paying for
+  answer: >-
+    Open Settings to check. If you have Premium, "Manage subscription" shows the date that it runs
+    until; if you see "Get Premium", you're on the free plan.
+  is_suggested: false

@@ -1,6 +1,6 @@
 - id: routine-basics
   question: What's a good routine for a beginner?
-  keywords: [routine, skincare, product, skin, face, beginner, begin]
+  keywords: [routine, skincare, product, beginner, begin]
   phrasings:
     - where do i start with skincare
     - simple skincare routine
@@ -15,14 +15,12 @@
     - what should a 14 year old use on their face
     - im new to all this what should i buy first
     - easiest three step routine
-    - skincare tips
     - how to get good healthy skin
     - how do i start a skincare routine
     - what does a basic skincare routine look like
     - can you make me a routine
     - whats a good daily skincare routine
     - i want to get into skincare but its overwhelming
-    - what are the must have products
     - total beginner here what should i be doing for my skin
     - what should i be putting on my face every day
     - help me build a simple routine
@@ -42,7 +40,6 @@
     - what three products do i need
     - can you recommend a simple everyday routine
     - what are the basics
-    - is cleanser and moisturiser enough
     - do i need more than cleanser and moisturiser
     - skin
     - my skin
@@ -59,6 +56,20 @@
     - how many steps should a beginner routine have
     - what do dermatologists say the basics are
     - starter kit for skincare
+    - ok so i literally know nothing about skincare where do i even begin
+    - need a no nonsense routine 3 products tops
+    - 22m never done skincare where to start
+    - is cleanser and moisturiser enough or do i need more
+    - yo whats like the starter pack for skincare
+    - my daughter says i need a proper routine what counts as one
+    - 14 yr old need easy routine
+    - can you tell me a routine to follow
+    - im starting from zero what do i buy
+    - make me a skincare routine
+    - what products do i need
+    - build me a simple routine
+    - a routine for beginners
+    - skincare tips
   answer: >-
     Start with three basics: a gentle cleanser, a moisturiser and a broad-spectrum sunscreen of SPF
     30 or more. In the morning, cleanse or rinse, moisturise, then apply sunscreen. At night,
@@ -98,6 +109,12 @@
     - what is the ideal am routine
     - do i need to do skincare in the morning
     - what are the morning essentials
+    - what steps should i follow each morning
+    - give me a 5 min morning routine
+    - right so i wake up then what what goes on my face
+    - morning routine for oily skin
+    - morning routine for dry skin
+    - what comes after cleansing in the morning
   answer: >-
     Keep mornings to three steps, in this order: wash with a gentle cleanser or just lukewarm water,
     apply moisturiser, then finish with a broad-spectrum sunscreen of SPF 30 or more. If you use a
@@ -143,6 +160,13 @@
     - what should the last step at night be
     - why does night skincare matter
     - can i do my night routine early in the evening
+    - is it fine to go to bed with just moisturiser on
+    - could you outline a sensible evening regimen
+    - before bed skincare what is needed
+    - evening routine for combination skin
+    - night routine for oily skin
+    - bedtime routine for dry skin
+    - what do i put on my face before sleeping
   answer: >-
     At night, remove any make-up, then cleanse to take off sunscreen, sweat and oil. Next comes one
     treatment or serum, if you use one, and then moisturiser. Finish with lip balm. There's no need
@@ -157,7 +181,6 @@
   phrasings:
     - how to layer skincare
     - correct order of skincare steps
-    - what goes on first
     - serum or moisturiser first
     - does toner go before serum
     - which product goes last
@@ -191,6 +214,16 @@
     - which goes first
     - does it matter what order i put things on
     - am i using my products in the wrong order
+    - which comes first the serum or the cream
+    - do i put eye cream on before or after my moisturizer
+    - wash tone moisturise is that the right order
+    - where does niacinamide fit in my routine before or after moisturiser
+    - correct order toner serum moisturiser
+    - not sure if im putting my stuff on in the wrong order
+    - does toner come before the serum or am i doing it backwards
+    - i have five bottles and no clue which goes when
+    - where does toner go in my routine
+    - what goes on first
   answer: >-
     Go from thinnest to thickest: cleanser first, then toner if you use one, serum or spot
     treatment, eye cream, moisturiser, and any face oil. In the morning, sunscreen is always the
@@ -216,6 +249,12 @@
     - how soon after sunscreen can i do makeup
     - do products need time to sink in
     - should there be a pause between steps
+    - do i have to leave a gap between putting on serum and moisturiser
+    - must i stand around waiting for each thing to dry
+    - can i put spf straight on top of moisturiser or do i wait
+    - is 10 seconds between products long enough
+    - do i let each product dry before the next one
+    - can i apply everything straight after each other
   answer: >-
     About 30 to 60 seconds is plenty: wait until a layer has absorbed and no longer feels wet, then
     apply the next. Moisturiser can go straight onto slightly damp skin. Give sunscreen a few
@@ -228,19 +267,15 @@
   phrasings:
     - when will my skin get better
     - how long does skincare take to work
-    - its been a week and nothing has changed
     - how long should i try a product before giving up
     - how many weeks before i notice a difference
     - how fast will i see changes
-    - been doing my routine two weeks and no difference
     - how do i know if a product is working
     - why isnt my routine working
     - my skin is not improving
     - how long before skincare shows results
     - when should i expect to see improvement
     - how long will it take for my skin to clear
-    - ive been consistent for a month and see no change
-    - nothing seems to be working
     - how quickly does skin improve
     - will i see results in 30 days
     - how long does it take to get clear skin
@@ -257,7 +292,6 @@
     - how long does skin take to renew
     - is two weeks too soon to expect results
     - when will the plan start working
-    - day 10 and nothing has changed
     - will one month make a difference to my skin
     - what results can i realistically expect in 30 days
     - when should i give up on a product
@@ -266,6 +300,12 @@
     - i have used the products for weeks but my skin is the same
     - week three and still spotty
     - should i be seeing something by now
+    - three weeks in and my skin looks exactly the same is that normal
+    - how long till i notice anything lol
+    - is 30 days long enough to see a change in my skin
+    - be real w me how many weeks before this stuff kicks in
+    - roughly how long before a new routine makes a difference
+    - week three still spotty should i be seeing something by now
   answer: >-
     Give a routine six to eight weeks, and up to twelve for spots or dark marks. Dryness and
     puffiness can improve within days, but skin takes about a month to renew its surface, so real
@@ -293,6 +333,13 @@
     - why do i need to patch test
     - is patch testing really necessary
     - how do i trial a new cream safely
+    - whats the safest way to check a cream wont make my face react
+    - how long do i leave a patch test on for
+    - bought a new cream and im wary how would you trial it safely
+    - whats this patch test task about
+    - where on my body should i test a new serum
+    - where do i try a new product first
+    - how do i check im not going to react to something
   answer: >-
     Put a small amount on your inner arm or along your jaw, behind the ear, once or twice a day for
     about a week. Leave it on as long as you normally would. If there's no redness, itching or
@@ -309,9 +356,7 @@
     - i bought loads of new skincare can i use it all
     - how slowly should i add new things
     - should i switch products often
-    - does skin get used to products
     - changing my whole routine
-    - how many actives can i use
     - how should i start using a new serum
     - is it ok to try lots of products at the same time
     - how long to wait before adding another product
@@ -325,6 +370,11 @@
     - how many new things can i try at once
     - when should i switch products
     - can i start two new serums in the same week
+    - got four new serums for my birthday can i start them all tonight
+    - how do i know when to add another product
+    - is it a mistake to start two new serums in the same week
+    - how fast can i add more to my routine
+    - when can i add another product
   answer: >-
     Add one product at a time and wait about two weeks before the next, so you know what helps and
     what irritates. Patch test first, start slowly at two or three times a week, and build up if
@@ -334,7 +384,7 @@
 
 - id: too-many-products
   question: Am I using too many products?
-  keywords: [many, step, overdo, too much, simplify, korean, break, complicated, overkill, loads]
+  keywords: [many, step, overdo, too much, simplify, break, complicated, overkill, loads]
   phrasings:
     - do i need a 10 step routine
     - is too much skincare bad
@@ -343,7 +393,7 @@
     - is a long routine better
     - korean ten step routine worth it
     - should i simplify my routine
-    - skin fasting taking a break from products
+    - taking a break from products
     - is my routine too complicated
     - i have twelve steps is that too many
     - do more products mean better skin
@@ -357,6 +407,12 @@
     - which steps can i cut out
     - what products are a waste of money
     - what can i drop from my routine
+    - i use like 9 things on my face every night is that overkill
+    - can too much skincare cause breakouts
+    - my friend uses eleven steps should i do that many
+    - i have 14 products and my skin is worse
+    - is cleanser and moisturiser enough
+    - how many products do i need
   answer: >-
     More steps don't mean better skin. Three to five products is plenty, and piling on actives is a
     common cause of stinging, dryness and breakouts. A ten-step routine is a hobby, not a need. If
@@ -401,16 +457,25 @@
     - im too sleepy to wash my face at night
     - im too knackered for the full routine
     - whats the short version of my routine
+    - i keep falling asleep before my night routine
+    - too sleepy to wash my face at night
+    - i always fall asleep without doing my skincare
+    - im always too sleepy to wash my face at night
+    - new baby no sleep no time bare minimum for my face
+    - too knackered for the full routine whats the short version
+    - im always late for school whats the fastest thing i can do
+    - no time in the mornings
+    - new baby and no time for skincare
   answer: >-
-    Two minutes is enough. In the morning, rinse and apply a moisturiser with SPF 30, or just a
-    hydrating sunscreen. At night, cleanse and moisturise. If you can only manage one step, make it
-    sunscreen by day and cleansing by night. Keep the products beside your toothbrush, and micellar
-    water by the bed for the most tired nights.
+    A routine can take just two minutes. In the morning, rinse and apply a moisturiser with SPF 30,
+    or just a hydrating sunscreen. At night, cleanse and moisturise. If you can only manage one
+    step, make it sunscreen by day and cleansing by night. Keep the products beside your toothbrush,
+    and micellar water by the bed for the most tired nights.
   subject_id: routine
 
 - id: pilling
   question: Why do my products roll into little balls?
-  keywords: [pilling, ball, roll, rub off, bitty, peel off, clump, crumbs]
+  keywords: [pilling, ball, roll, rub off, bitty, peel off, clump, crumbs, crumbly, bobbly]
   phrasings:
     - my sunscreen is pilling
     - moisturiser balls up when i rub it
@@ -424,6 +489,11 @@
     - my spf rolls up when i rub it in
     - what causes product pilling
     - my products clump on my skin
+    - my spf keeps rolling up into little bits when i put it on
+    - why does my moisturiser turn into eraser shavings when i add spf
+    - sunscreen goes crumbly over my serum
+    - my cream rubs off in little flakes like eraser bits
+    - products go bobbly on my face
   answer: >-
     That's pilling: product sitting on the surface and rolling off. Use less of each layer, let each
     one absorb for a minute, and pat instead of rubbing. Go from thin to thick, and try dropping one
@@ -447,6 +517,11 @@
     - how much serum is enough
     - what size blob of product do i need
     - how thick should i put my cream on
+    - how much moisturiser is too much
+    - how much moisturiser should i put on
+    - how much face wash do i need
+    - how big should the blob of moisturizer be
+    - one pump of moisturiser or two
   answer: >-
     Use a blueberry-sized amount of cleanser, two or three drops of serum, and a blueberry-sized
     blob of moisturiser. A pea-sized amount of a treatment covers the whole face, and more only
@@ -457,8 +532,6 @@
   question: Do skincare products expire?
   keywords:
     - expire
-    - fridge
-    - store
     - opening
     - throw
     - shelf life
@@ -470,11 +543,9 @@
     - replace
     - still good
     - ago
+    - gone bad
   phrasings:
-    - can i use expired sunscreen
     - how long does moisturiser last after opening
-    - should i keep skincare in the fridge
-    - how to store my products
     - my serum smells weird is it off
     - when to throw away old makeup
     - shelf life of skincare
@@ -483,20 +554,24 @@
     - how long do products keep once opened
     - is it bad to use old skincare
     - does moisturiser go off
-    - do i need a skincare fridge
     - what does the little jar symbol mean
-    - is it ok to leave products in a hot car
     - when should i replace my mascara
     - i found an old bottle can i still use it
     - is my sunscreen from last summer still good
     - how long does sunscreen keep
     - this cream is two years old is it still ok
     - my cleanser expired can i still use it
+    - found a sunscreen from two summers ago is it still good
+    - how long is an opened serum good for
+    - my cleanser expired last month is it ok
+    - how do i tell if a cream has gone bad
+    - is last summers sunscreen still ok
+    - my moisturiser smells funny
+    - can i use expired sunscreen
   answer: >-
-    Yes. Check the expiry date and the open-jar symbol: 12M means twelve months after opening.
-    Replace expired sunscreen, since it may no longer protect, and mascara after about three months.
-    Throw out anything that has changed smell, colour or texture. Store products somewhere cool and
-    dark with the lids on. A fridge feels nice but isn't needed.
+    Skincare does expire, and old sunscreen may no longer protect you, so replace it once it's past
+    its date. Check the expiry date and the open-jar symbol: 12M means twelve months after opening.
+    Mascara lasts about three months. Throw out anything that has changed smell, colour or texture.
 
 - id: budget
   question: What's a good routine on a budget?
@@ -523,6 +598,7 @@
     - without buying
     - high end
     - designer
+    - tenner
   phrasings:
     - cheap skincare
     - i cant afford expensive products
@@ -561,6 +637,17 @@
     - best drugstore routine
     - is high end skincare worth it
     - is designer skincare better than what the chemist sells
+    - dont have much cash whats worth buying
+    - best cheap routine for a teenager
+    - do i have to spend loads for good skin
+    - ive got 20 what should i get
+    - whats the one product worth splurging on
+    - is designer skincare superior to whats sold at the chemist
+    - can u get decent skin with just supermarket stuff
+    - moneys tight this month which product can i not do without
+    - skincare for under a tenner
+    - routine for 20 dollars
+    - i only have pocket money
   answer: >-
     Price says little about results: affordable drugstore and supermarket products use the same
     ingredients as expensive ones. Buy just three, a gentle cleanser, a basic moisturiser and an SPF
@@ -604,6 +691,11 @@
     - is the inkey list or cosrx better
     - which brand of moisturiser do you recommend
     - what brand of sunscreen or cleanser is best
+    - is cerave or cetaphil better
+    - which one should i buy
+    - where do i get it
+    - where can i buy that
+    - what product should i get
   answer: >-
     I don't recommend brands, because the formula matters more than the name. Look for
     "fragrance-free" and "non-comedogenic" on the label, a texture you enjoy, and an ingredient that
@@ -630,14 +722,13 @@
     - dermatologist tested meaning
     - how do i know if a product clogs pores
     - pore clogging ingredients
-    - what is an active ingredient
     - what is comedogenic
     - should i only buy non comedogenic products
     - what is noncomedogenic
     - how do i understand skincare labels
     - what do the words on the bottle mean
-    - what are actives
     - what should i look for on the packaging
+    - the bottle says noncomedogenic whats that
   answer: >-
     Non-comedogenic means a product is designed not to clog pores, which is useful if you get spots,
     though it's no guarantee. Oil-free means no added oils. "Hypoallergenic" and "dermatologist
@@ -676,14 +767,16 @@
     - should i only use natural things on my face
     - my parents say natural is best for skin
     - are clean products safer than normal ones
+    - are clean products any safer than normal ones
   answer: >-
-    Not necessarily. "Natural" and "clean" are marketing words, and plant extracts and essential
-    oils are among the most common irritants. Preservatives such as parabens are considered safe at
-    the levels allowed, and silicones are gentle. Sulphates can be drying for some skin. Choose by
-    how a product suits you, prefer fragrance-free, and patch test whatever its source.
+    Natural skincare isn't automatically better or safer. "Natural" and "clean" are marketing words,
+    and plant extracts and essential oils are among the most common irritants. Preservatives such as
+    parabens are considered safe at the levels allowed, and silicones are gentle. Sulphates can be
+    drying for some skin. Choose by how a product suits you, prefer fragrance-free, and patch test
+    whatever its source.
 
 - id: men-skincare
-  question: Do men need a different routine?
+  question: What's a good routine for men?
   keywords: [man, girl, women, bloke, girly]
   phrasings:
     - skincare for guys
@@ -706,17 +799,22 @@
     - routine for a 16 year old guy
     - what should men use on their face
     - low maintenance routine for a guy
+    - do men need a different routine
+    - is skincare only for girls
+    - is it weird for a boy to do skincare
+    - im a dude do i rly need all this skincare stuff
+    - skincare for a 15 yr old boy
   answer: >-
-    No. Skin needs the same basics whatever your gender: a gentle cleanser, a moisturiser and
-    sunscreen every morning. Products labelled for men mostly differ in scent and packaging, so use
-    whatever suits your skin type. Men's skin tends to be a little oilier, and if you shave, a
-    fragrance-free moisturiser afterwards keeps it calm.
+    Skin needs the same basics whatever your gender: a gentle cleanser, a moisturiser and sunscreen
+    every morning. Products labelled for men mostly differ in scent and packaging, so use whatever
+    suits your skin type. Men's skin tends to be a little oilier, and if you shave, a fragrance-free
+    moisturiser afterwards keeps it calm.
   subject_id: routine
   skin_note_id: routine
 
 - id: teen-skincare
   question: Which products should teenagers avoid?
-  keywords: [teen, young, age, kid, '13', year old, old enough, sephora]
+  keywords: [teen, young, age, kid, "13", year old, old enough, sephora]
   phrasings:
     - is anti aging skincare ok for teens
     - am i too young for serums
@@ -736,6 +834,13 @@
     - should a teenager use anti ageing cream
     - is it ok for a 13 year old to use sephora actives
     - is anti ageing stuff bad when you are young
+    - are those fancy anti wrinkle creams ok for a 14 y o
+    - is it bad to use anti aging stuff when ur young
+    - what should my 13 year old daughter use
+    - skincare for my teenage son
+    - what is ok for a 14 year old to use
+    - whats a good routine for a 13 year old
+    - routine for a 15 year old girl
   answer: >-
     Young skin does best with simple, gentle care: cleanser, moisturiser and sunscreen, which you
     can start at any age. Teenagers should skip anti-ageing products, retinol, strong acid peels,
@@ -750,16 +855,16 @@
     - mature
     - menopause
     - too late
-    - '30'
-    - '40'
-    - '50'
-    - '60'
+    - "30"
+    - "40"
+    - "50"
+    - "60"
     - twenties
     - thirties
     - forties
-    - '35'
-    - '45'
-    - '55'
+    - "35"
+    - "45"
+    - "55"
     - turned
     - fifties
   phrasings:
@@ -779,6 +884,13 @@
     - perimenopause is drying my skin
     - what should i prioritise for my skin at 55
     - what matters most for skin after 50
+    - ive just turned 45 what should i be doing differently for my skin
+    - at 52 what ought i to prioritise for my skin
+    - im in my late forties and my old routine has stopped working
+    - what should someone in their thirties add
+    - skincare in your 40s
+    - at 52 what should i prioritise
+    - routine for a 60 year old
   answer: >-
     The basics stay the same at every age, and it's never too late to start: gentle cleanser,
     moisturiser and daily sunscreen. Skin makes less oil and collagen over the years, especially
@@ -850,6 +962,9 @@
     - how to look good for a first date
     - i have a wedding in two weeks and need good skin
     - i have a job interview on monday and want my face to look decent
+    - got a date friday what can i do to look my best
+    - cousins wedding in 2 wks need my skin to behave
+    - job interview monday want my face to look decent
   answer: >-
     Don't try anything new in the last week, because a reaction is the biggest risk. Keep to your
     usual gentle routine, moisturise well, and get a haircut or tidy your brows a few days ahead.
@@ -909,6 +1024,12 @@
     - how do i take better care of myself
     - i want to come back after the holidays looking like a new person
     - what would make the most difference to my looks
+    - wanna glow up before next term where do i start
+    - what are the top 3 things that would improve my looks
+    - i wanna come back after summer looking like a new person
+    - what would make the most difference to my looks in a month
+    - give me your best glow up advice
+    - how can i look my best
   answer: >-
     The biggest differences come from simple habits done consistently: a basic skincare routine with
     daily sunscreen, enough sleep, regular movement, brushing and flossing, and upright posture. Add
@@ -964,6 +1085,14 @@
     - my skin looks dead and tired
     - how to get clear glowing skin
     - how to wake up dull skin
+    - my complexions been looking really lacklustre lately
+    - how do ppl get that glassy dewy look
+    - how do i get that lit from within glow
+    - face looks kinda grey n meh how do i liven it up
+    - skins been so dull since september
+    - how do i bring life back to my complexion
+    - my skin looks flat and tired
+    - how do i get a healthy glow
   answer: >-
     Glow mostly comes from well-hydrated, smooth skin. Apply moisturiser to damp skin, with glycerin
     or hyaluronic acid, wear sunscreen daily, and get enough sleep and some exercise. Gentle
@@ -991,9 +1120,233 @@
     - travel size essentials
     - going away for the weekend what do i bring for my skin
     - skincare at a sleepover
+    - can i bring my serum in hand luggage
+    - what skincare can i take on a plane
+    - flying 11 hours on friday any skin tips
+    - whats the minimum skincare for a camping trip
+    - any recommendations for keeping skin happy on an overnight flight
   answer: >-
     Take small bottles of your usual cleanser, moisturiser and sunscreen, since unfamiliar hotel
     products are a common cause of breakouts. Cabin air is very dry, so moisturise before a flight,
     use lip balm and drink water. With no sink, micellar water on a cotton pad will do. Away from
-    home, those three basics are enough.
+    home, those three basics are enough. Hand luggage usually allows bottles of up to 100 ml.
   subject_id: moisturiser
+
+- id: where-to-store
+  question: Where should I keep my skincare?
+  keywords: [fridge, store, keep products, bathroom, hot car, storage, left in car]
+  phrasings:
+    - should i keep skincare in the fridge
+    - how to store my products
+    - is it ok to leave products in a hot car
+    - where should i keep my products
+    - is the bathroom ok for storing skincare
+    - do i need a skincare fridge
+    - i left my sunscreen in a hot car
+    - should serums be kept cold
+    - can products sit on a sunny windowsill
+    - how to store vitamin c serum
+  answer: >-
+    Store skincare somewhere cool, dry and dark with the lids on, such as a drawer or cupboard. A
+    fridge feels nice but isn't needed. Heat and sunlight break products down, so keep them off
+    windowsills, and replace sunscreen that has sat in a hot car or has separated.
+
+- id: korean-skincare
+  question: Is Korean skincare better?
+  keywords: [korean, k beauty, japanese, kbeauty]
+  phrasings:
+    - are korean products better
+    - is k beauty worth it
+    - should i try korean skincare
+    - are korean sunscreens better
+    - is japanese skincare good
+    - whats special about korean skincare
+    - do i need a korean routine
+  answer: >-
+    Korean skincare isn't better in itself, though it's known for gentle, hydrating formulas and
+    light sunscreens that are pleasant to wear. Judge each product by its ingredients, and buy from
+    a trusted seller. You don't need ten steps: cleanser, moisturiser and sunscreen are still the
+    basics.
+  subject_id: routine
+
+- id: night-shifts
+  question: When do I do my routine if I work nights?
+  keywords: [shift, work nights, irregular hours, jet lag, on nights]
+  phrasings:
+    - i work night shifts so when do i do the morning routine
+    - skincare for shift workers
+    - i sleep during the day, which routine do i do
+    - i wake up at 2pm is it still the morning routine
+    - my hours change every week, when do i do skincare
+    - do i need sunscreen on night shifts
+    - i get home from work at 6am
+    - im on nights this week do i flip my routine
+    - working overnight, when do i wash my face
+    - i do late shifts and sleep all morning
+    - routine when my sleep schedule is reversed
+  answer: >-
+    Follow your own day rather than the clock: do the morning routine when you wake up and the night
+    routine before you sleep. Wear sunscreen whenever you'll be out in daylight, including the trip
+    home. You can tick tasks at any hour, and move your reminders in Settings to fit your shifts.
+  subject_id: routine
+
+- id: no-products
+  question: What can I do if I can't buy any products?
+  keywords:
+    - wont buy
+    - no products
+    - without products
+    - not allowed
+    - in the house
+    - only water
+    - no skincare
+    - dont have any
+    - dont own
+  phrasings:
+    - my mum wont buy me any skincare
+    - what can i use thats already in the house
+    - i dont have any products yet
+    - can i look after my skin without products
+    - my parents dont let me use skincare
+    - can i just use water and nothing else
+    - i dont own a cleanser or moisturiser
+    - can i do the plan without buying anything
+    - i dont have any of the stuff the plan wants
+    - i cant get any products right now
+  answer: >-
+    You can do a lot without buying products: rinse with lukewarm water morning and night, pat dry
+    with a clean towel, leave spots alone, sleep well and use a hat or shade. A plain,
+    fragrance-free moisturiser or a family sunscreen already at home is fine. Skip kitchen remedies.
+    If you can ask for one thing, make it sunscreen.
+  subject_id: routine
+
+- id: sharing-products
+  question: Can I share skincare with someone else?
+  keywords: [share, borrow]
+  phrasings:
+    - can i share skincare with my boyfriend
+    - can i use my sisters moisturiser
+    - is it ok to borrow a friends lip balm
+    - can my brother and i use the same face wash
+    - can i use my mums face cream
+    - is sharing products unhygienic
+    - can a girl use mens face wash
+    - is it fine to use my dads moisturiser
+    - can i use my girlfriends skincare
+  answer: >-
+    Sharing cleanser, moisturiser or sunscreen from a tube or pump is fine, as long as it suits your
+    skin type; whether it's sold for men or women makes no difference. Check that someone else's
+    cream has no strong anti-ageing ingredients. Keep razors, towels, lip products, mascara and
+    anything prescribed to one person.
+  subject_id: hygiene
+
+- id: switching-products
+  question: Does skin get used to products?
+  keywords: [used to, immune, stop working, switch, same product, tolerance]
+  phrasings:
+    - does skin get used to products
+    - does my skin get used to my face wash
+    - should i switch products every few months
+    - my moisturiser stopped working
+    - ive used the same cleanser for years is that bad
+    - is it true you have to rotate products
+    - do i need to change up my routine regularly
+    - can skin become immune to skincare
+    - same moisturiser for years is it time for a change
+    - how often should i change my products
+    - do products stop working over time
+    - should i switch cleanser once in a while
+  answer: >-
+    Skin doesn't become immune to products, so there's no need to switch something that works. If a
+    product seems to have stopped working, the weather, hormones or stress have usually changed your
+    skin, or the bottle is old. Change one thing at a time, and give it six to eight weeks.
+  subject_id: new-product
+
+- id: stopping-routine
+  question: What happens if I stop my routine?
+  keywords: [stop routine, stop using, forever, dependent, break from skincare, stop moisturiser]
+  phrasings:
+    - do i have to do skincare forever
+    - will my skin get worse if i stop
+    - does skin become dependent on moisturiser
+    - should i give my skin a break from products
+    - will the spots come back if i stop using it
+    - if i stop moisturising will my skin freak out
+    - what happens if i quit skincare
+  answer: >-
+    If you stop, your skin drifts back to how it was before over a few weeks; it doesn't become
+    dependent on products or rebound. Treatments work only while you use them, so spots can return.
+    A break from extras does no harm, but keep the basics: gentle cleanser, moisturiser and daily
+    sunscreen.
+  subject_id: routine
+
+- id: school-routine
+  question: How do I look after my skin at school or work?
+  keywords: [school bag, at school, at work, locker, during the day, midday]
+  phrasings:
+    - what skincare should i keep in my school bag
+    - should i wash my face at school
+    - how to freshen up at work
+    - do i need a midday routine
+    - what should i carry with me for my skin
+    - how do i refresh my face during the day
+  answer: >-
+    Your morning and night routines do nearly all the work, so there's no need to wash during the
+    day. Carry lip balm, tissues or blotting papers for shine, and sunscreen to top up before time
+    outdoors. After sport, rinse your face, and try not to rest it on your hands.
+  subject_id: routine
+
+- id: fasting-routine
+  question: How do I look after my skin during Ramadan?
+  keywords: [ramadan, wudu]
+  phrasings:
+    - can i do skincare during ramadan
+    - my lips get dry in ramadan
+    - i wash my face five times a day for wudu
+    - do i reapply sunscreen after wudu
+    - skincare tips for ramadan
+  answer: >-
+    Keep your usual routine, with a little more moisturiser and lip balm, since skin can feel drier.
+    For wudu, plain lukewarm water is fine: pat dry, moisturise if you feel tight, and reapply
+    sunscreen if you're going outside. Keep cleanser to twice a day, and protect your sleep where
+    you can.
+  subject_id: routine
+  is_suggested: false
+
+- id: one-product
+  question: Which skincare step matters most?
+  keywords: [most important, only one, one product, essential, bare minimum, must have]
+  phrasings:
+    - if i only buy one product what should it be
+    - whats the most important skincare product
+    - what are the must have products
+    - which step can i not skip
+    - whats your number one skincare tip
+    - what makes the biggest difference to skin
+    - if you had to pick one thing for skin what would it be
+    - best skincare advice
+    - give me one tip
+    - what product matters most
+    - which is more important moisturiser or sunscreen
+  answer: >-
+    Sunscreen matters most: SPF 30 or more every morning prevents more damage, marks and early lines
+    than any other product. Next come a gentle cleanser at night and a basic moisturiser. Everything
+    else is optional, and being consistent with those three beats adding a fourth.
+  subject_id: routine
+
+- id: skincare-mistakes
+  question: What are the most common skincare mistakes?
+  keywords: [mistake, bad habits, doing wrong, never do, myths, avoid doing]
+  phrasings:
+    - what should i avoid doing to my skin
+    - what habits are bad for my skin
+    - what am i doing wrong with my skincare
+    - things you should never do to your face
+    - biggest beginner mistakes
+    - what ruins your skin
+  answer: >-
+    The most common mistakes are skipping sunscreen, picking spots, scrubbing or over-washing, and
+    sleeping in make-up. Close behind are starting several products at once and giving up before six
+    to eight weeks. A gentle cleanser, moisturiser and daily sunscreen, used steadily, avoid nearly
+    all of them.
+  subject_id: routine

@@ -27,6 +27,11 @@
     - my cheeks are dry and my forehead is shiny what type is that
     - is there a quick test for skin type
     - i cant tell if im oily or combination
+    - how do i work out what skin type i am
+    - how does one determine ones skin type
+    - no idea if im oily or combo
+    - no idea if my skin is oily or combo
+    - how can i tell if im dry or oily
   answer: >-
     Wash with a gentle cleanser, apply nothing, and wait an hour. Shine all over means oily skin;
     tightness or flakes mean dry; a shiny T-zone (forehead, nose and chin) with comfortable or dry
@@ -43,7 +48,6 @@
     - how to reduce oil on my face
     - why is my skin so oily
     - how to control sebum
-    - i wake up with an oily face
     - what products for greasy skin
     - my nose is always oily
     - how do i deal with oily skin
@@ -68,6 +72,25 @@
     - my face is greasy an hour after i wash it
     - how to balance oil production
     - why is my nose so greasy
+    - my face is an oil slick help
+    - whats a good regimen for someone with very oily skin
+    - what should i wash with if i get really oily
+    - my t zone could fry an egg by lunch what do i do
+    - why is my nose so oily
+    - could deep fry chips on my forehead by 3pm so oily
+    - which products are best suited to an oily complexion
+    - how do i get my face to stop producing so much oil
+    - im so oily
+    - my face is a grease pit
+    - routine for excess oil
+    - face like a frying pan
+    - how do i control oil
+    - why is my skin so greasy
+    - best products for oily skin
+    - beginner routine for oily skin
+    - i wake up with an oily face
+    - how to reduce sebum
+    - tips for oily skin
   answer: >-
     Wash twice a day with a gentle gel or foaming cleanser, then use a light oil-free moisturiser,
     and a matte sunscreen in the morning. Niacinamide can reduce oil, and mild salicylic acid keeps
@@ -92,6 +115,14 @@
     - what to do about oil during the day
     - by the end of the day my face is so shiny
     - should i use powder for shine
+    - my forehead is so shiny by lunchtime
+    - face is greasy by third lesson
+    - i look like a disco ball by noon
+    - shiny nose at school
+    - oily again two hours after washing
+    - shiny by mid morning every day
+    - are blotting sheets worth it
+    - do oil blotting papers work
   answer: >-
     Press a blotting paper or clean tissue on the shiny areas, without rubbing, and add a little
     translucent powder if you like. In the morning, use a light gel moisturiser and a matte
@@ -137,6 +168,21 @@
     - how do i add moisture to my skin
     - why does my skin peel
     - my face feels dry and itchy
+    - skin is so dry its flaking off
+    - even with cream on my cheeks feel parched by noon
+    - skin flakes when i put makeup on
+    - please advise a cream for a face that is always dry
+    - face is flaking like a croissant
+    - my skin is very dry and pulling please help
+    - whats good for very dry cheeks
+    - my cheeks feel like sandpaper
+    - how do i treat dry tight skin
+    - my face is like a desert
+    - beginner routine for dry skin
+    - best products for dry skin
+    - how do i hydrate my skin
+    - my skin feels parched
+    - tips for dry skin
   answer: >-
     Use a creamy, non-foaming cleanser with lukewarm water, and apply a rich moisturiser with
     ceramides, glycerin or hyaluronic acid while your skin is still damp, morning and night. Dab
@@ -159,6 +205,12 @@
     - how do i deal with both oily and dry areas
     - what should i use for combo skin
     - greasy nose and dry cheeks
+    - nose is oily but the rest is dry what do i do
+    - half my face is oily half is dry wtf do i use
+    - oily nose dry everywhere else one routine for both
+    - routine for combination skin
+    - oily forehead but dry cheeks
+    - tips for combination skin
   answer: >-
     Combination skin has an oilier T-zone (forehead, nose and chin) and drier cheeks, so treat the
     zones differently. Use a gentle cleanser and a lightweight moisturiser all over, with an extra
@@ -175,6 +227,7 @@
     - how to keep my skin nice
     - what should i use for normal skin
     - skincare for normal skin
+    - tips for normal skin
   answer: >-
     Keep it simple: a gentle cleanser, a light moisturiser and SPF 30 sunscreen every morning. When
     skin is comfortable, the job is to maintain and protect it, so there's no need for actives or
@@ -186,8 +239,6 @@
   keywords: [sensitive, react, irritate]
   phrasings:
     - everything irritates my skin
-    - routine for sensitive skin
-    - my skin reacts to every product
     - how do i know if i have sensitive skin
     - gentle products for reactive skin
     - what should sensitive skin avoid
@@ -202,11 +253,20 @@
     - can sensitive skin use actives
     - my skin goes red with everything i try
     - my skin freaks out at everything
+    - ive got really sensitive skin whats safe to use
+    - how do i try new stuff when my skin is so reactive
+    - what ingredients should i stay away from with sensitive skin
+    - what do u recommend for skin that freaks out at everything
+    - my skins quite sensitive so what should i be careful with
+    - everything irritates my face
+    - my skin reacts to every product
+    - routine for sensitive skin
+    - what can i use on easily irritated skin
   answer: >-
-    If your skin stings or reddens easily, use as few products as you can: a gentle cream cleanser,
-    a plain moisturiser with ceramides, and a mineral sunscreen, all fragrance-free. Wash with
-    lukewarm water, and avoid scrubs, essential oils and drying alcohol. Patch test anything new for
-    a week, and add only one product at a time.
+    For sensitive skin that stings or reddens easily, use as few products as you can: a gentle cream
+    cleanser, a plain moisturiser with ceramides, and a mineral sunscreen, all fragrance-free. Wash
+    with lukewarm water, and avoid scrubs, essential oils and drying alcohol. Patch test anything
+    new for a week, and add only one product at a time.
   subject_id: barrier
 
 - id: dehydrated-skin
@@ -223,6 +283,8 @@
     - dry vs dehydrated
     - can oily skin be dehydrated
     - my face is greasy but tight
+    - is dehydrated skin the same as dry
+    - how can skin be oily and dehydrated
   answer: >-
     Dry skin lacks oil and is a skin type. Dehydrated skin lacks water, is temporary, and can happen
     to oily skin too, so it feels tight and looks shiny at once. Use a gentler cleanser, cut back on
@@ -245,6 +307,9 @@
     - what does skin barrier mean
     - best products for barrier repair
     - i ruined my moisture barrier
+    - how do i know if my skin barrier is damaged
+    - people keep saying barrier repair what does that involve
+    - think ive damaged my barrier how do i get it back
   answer: >-
     The barrier is your skin's outer layer, which keeps water in and irritants out. When it's
     damaged, skin feels tight, looks red or flaky, and products sting. Stop all exfoliants and
@@ -269,6 +334,9 @@
     - everything stings when i put it on
     - my new cleanser makes my face itch and sting
     - how to calm irritated skin
+    - why does my face sting when i put cream on
+    - my face gets irritated by nearly every cream i buy
+    - moisturiser stings when it goes on is that it working
   answer: >-
     Stinging isn't a sign that something is working. It usually means irritation or a stressed skin
     barrier. Rinse the product off with cool water and stop using it, pause any exfoliants, and
@@ -286,7 +354,6 @@
     - how to calm a red face
     - i blush really easily
     - my face flushes in the cold
-    - blotchy skin after showering
     - how do i get rid of redness on my face
     - why is my face so red
     - what helps red cheeks
@@ -301,6 +368,11 @@
     - how do i stop my face looking blotchy
     - what calms angry skin
     - my cheeks are always pink how do i tone it down
+    - how to make my face less red
+    - what can i use for a red blotchy face
+    - how do i get the redness around my nose to go down
+    - my cheeks r permanently pink how do i tone it down
+    - face is always a bit red what can calm it
   answer: >-
     Be gentle: lukewarm water, a fragrance-free cleanser and moisturiser, no scrubs, and daily
     sunscreen. Niacinamide and centella can calm redness, and a cool damp cloth settles a flush.
@@ -323,6 +395,8 @@
     - i have deep skin what should i know
     - how do i look after black skin
     - which ingredients are safe for brown skin
+    - any advice specifically for darker skin tones
+    - anything i should do differently with darker skin
   answer: >-
     The basics are the same: gentle cleanser, moisturiser and daily sunscreen. Skin rich in melanin
     forms dark marks more easily after spots or irritation, so avoid picking and harsh scrubs, and
@@ -365,6 +439,11 @@
     - the radiators make my skin dry
     - my skin suffers when the temperature drops
     - do i need to switch products when it gets cold
+    - every winter my face gets so dry and rough
+    - radiators are on and my skins gone like paper
+    - cold weather is murdering my lips
+    - as soon as the temperature drops my skin suffers
+    - do i need to switch products now its cold out
   answer: >-
     Cold wind, heating and air conditioning all pull water from the skin. Switch to a cream cleanser
     and a richer moisturiser, apply it to damp skin, and exfoliate less. Keep showers short and
@@ -390,8 +469,14 @@
     - how to handle my skin in humidity
     - it is over 30 degrees and my face is a swamp
     - what routine works in a humid place
+    - this humidity is killing my skin
+    - what should i change for summer
+    - im sweating buckets in this heat how do i keep my skin clean
+    - its 35 degrees and my face is a swamp
+    - humid here all year what routine works
+    - its humid here all year what routine works
   answer: >-
-    Go lighter. In heat and humidity, use a gel cleanser and a lightweight gel moisturiser, or let
+    In heat and humidity, go lighter: use a gel cleanser and a lightweight gel moisturiser, or let
     your sunscreen double as one. Choose a water-resistant SPF 30 to 50 and reapply every two hours
     outdoors. Blot sweat and oil rather than wiping, rinse after heavy sweating, and seek shade at
     midday.
@@ -427,6 +512,8 @@
     - i swim every day and my skin is dry
     - does the pool cause spots
     - skincare before and after swim practice
+    - i swim 4 times a week and my face is suffering
+    - on the swim team chlorine is wrecking my face
   answer: >-
     Chlorine and salt strip natural oils, so rinse your skin and hair with fresh water before you
     get in, and shower straight afterwards. Use a gentle cleanser, then plenty of moisturiser on
@@ -438,7 +525,6 @@
   question: Should I wash my face before or after a workout?
   keywords: [workout, sweat, gym, practice, pe, training, sport, exercising]
   phrasings:
-    - does sweat cause spots
     - skincare for the gym
     - i break out after football practice
     - what to do with my skin after pe
@@ -458,11 +544,19 @@
     - should i wear sunscreen or moisturiser to work out
     - how do i avoid gym breakouts
     - do i need to cleanse after sport
+    - shud i wash my face after the gym
+    - should i wash my face before going to the gym or after
+    - is it okay to leave sweat on my face after running
+    - if i work out at lunch should i cleanse a third time
+    - do i need to cleanse after netball
+    - gym then shower then skincare or skincare first
+    - should i wash my face before or after my morning run
+    - i cant shower straight after the gym
   answer: >-
-    After matters most. Sweat left on the skin mixes with oil and can clog pores, so rinse or use a
-    gentle cleanser soon after exercise, then moisturise. Beforehand, remove heavy make-up and put
-    on sunscreen if you'll be outside. Pat sweat off with a clean towel, and if there's no sink,
-    micellar water will do.
+    Washing your face after a workout matters more than before. Sweat left on the skin mixes with
+    oil and can clog pores, so rinse or use a gentle cleanser soon after exercise, then moisturise.
+    Beforehand, remove heavy make-up and put on sunscreen if you'll be outside. Pat sweat off with a
+    clean towel, and if there's no sink, micellar water will do.
   subject_id: cleansing
 
 - id: wrinkles
@@ -487,7 +581,6 @@
     - when should i start anti ageing
     - how to boost collagen
     - how to stop my skin sagging
-    - crows feet around my eyes
     - how to look younger
     - how do i avoid wrinkles
     - how can i slow down skin ageing
@@ -495,7 +588,6 @@
     - how to get rid of fine lines
     - what causes wrinkles
     - how do i keep my skin firm
-    - im starting to see lines around my eyes
     - do anti wrinkle creams work
     - how to stay looking youthful
     - how to tighten loose skin on my face
@@ -505,6 +597,14 @@
     - what is the best way to age well
     - how do i protect my collagen
     - does sunscreen really stop ageing
+    - whats the best way to avoid getting wrinkles later on
+    - im 28 and noticing lines what should i do
+    - should i start preventative anti aging at 22
+    - what can be done now to delay wrinkles
+    - is there anything that genuinely prevents wrinkles
+    - what can i do now so i dont get wrinkles later
+    - how do i delay wrinkles
+    - how do i keep my skin looking young
   answer: >-
     Daily sunscreen is the best-proven step, because UV causes most early wrinkles by breaking down
     collagen. Beyond that, don't smoke, sleep well, wear sunglasses, and moisturise, which softens
@@ -533,6 +633,9 @@
     - exercises for forehead lines
     - can face yoga help smile lines
     - elevens between my brows
+    - is there an exercise for forehead lines
+    - im 19 why do i already have forehead lines
+    - can smile lines be smoothed out
   answer: >-
     Forehead and smile lines come from normal expression and face structure, and even children have
     them. Moisturiser makes them look softer, sunscreen stops them deepening, and sunglasses reduce
@@ -553,8 +656,10 @@
     - how to look after my neck skin
     - what helps neck wrinkles
     - should my routine include my neck
+    - am i supposed to moisturise my neck too
+    - should i put sunscreen on my neck
   answer: >-
-    Yes, take your cleanser, moisturiser and sunscreen down to your neck; you don't need a separate
+    Take your cleanser, moisturiser and sunscreen down to your neck; you don't need a separate
     cream. The skin there is thinner, so go easy with actives. Horizontal neck lines are normal at
     any age and largely inherited. Moisturising and holding your phone at eye level can make them a
     little less noticeable.
@@ -562,15 +667,143 @@
 
 - id: when-to-get-help
   question: When is it worth getting expert skin advice?
-  keywords: [dermatologist, pharmacist, doctor, expert]
+  keywords: [dermatologist, pharmacist, doctor, expert, see someone]
   phrasings:
     - when should i see a dermatologist
     - what does a dermatologist do
     - can a pharmacist help with skin
     - how do i ask my parents to take me to a skin doctor
+    - how do i know when to see someone about my skin
+    - when should i get my skin checked
   answer: >-
     See a pharmacist or doctor if something is painful, spreading, scarring, bleeding or changing,
     if three months of steady care hasn't helped, or if your skin is getting you down. A pharmacist
     needs no appointment, and a doctor can refer you to a dermatologist. Bring a list of your
     products. To a parent, "My skin is bothering me and I'd like some advice" is enough.
   is_suggested: false
+
+- id: dry-patches
+  question: What helps flaky patches around my nose and mouth?
+  keywords:
+    - flaky nose
+    - dry nose
+    - dry mouth skin
+    - dry patch
+    - flaky mouth
+    - peeling nose
+    - dry eyelids
+    - flaky brow
+  phrasings:
+    - the skin around my nose is peeling
+    - dry patches around my mouth
+    - flaky bits between my eyebrows
+    - my nose is raw from blowing it
+    - dry skin under my eyes
+    - i have one dry patch on my cheek
+    - corners of my nose are flaky
+  answer: >-
+    For dry, flaky patches, moisturise while your skin is damp, then seal the area with a thin dab
+    of petroleum jelly at night. Use a gentle cleanser and lukewarm water, keep actives and
+    toothpaste off it, and don't scrub or pick. If a patch is itchy, spreading or no better in two
+    weeks, ask a pharmacist.
+  subject_id: moisturiser
+
+- id: still-dry
+  question: Why is my skin still dry after moisturising?
+  keywords: [still dry, dry even, moisturiser not working, moisturiser enough dry]
+  phrasings:
+    - my skin is dry even though i moisturise
+    - moisturiser isnt helping my dryness
+    - face feels dry again an hour after cream
+    - no matter how much i moisturise its flaky
+    - i wake up with dry skin
+    - why does my face stay dry
+    - i moisturise twice a day and im still flaky
+    - skin still feels tight after moisturiser
+    - cream soaks in and my face is dry again
+    - still peeling even with moisturiser
+  answer: >-
+    Skin that stays dry is usually being stripped by something: hot water, a foaming cleanser or too
+    much exfoliating. Ease off those, then apply a richer cream with ceramides or glycerin to damp
+    skin, and seal dry patches with petroleum jelly at night. A humidifier helps in heated rooms.
+    After two weeks with no change, ask a pharmacist.
+  subject_id: moisturiser
+
+- id: sweaty-face
+  question: What can I do about a sweaty face?
+  keywords: [sweat face, sweat forehead, sweat lip]
+  phrasings:
+    - my face sweats so much
+    - how do i stop my forehead sweating
+    - sweaty upper lip
+    - my face drips when its warm
+    - does sweat cause spots
+    - is sweat bad for my skin
+  answer: >-
+    Sweat is normal and doesn't harm skin, though left under hats or make-up it can help clog pores.
+    Blot it with a clean tissue instead of wiping, rinse when you can, and use a light gel
+    moisturiser and a water-resistant sunscreen. If sweating gets in the way of daily life, a
+    pharmacist can help.
+  subject_id: oil
+
+- id: dark-areas
+  question: Why is the skin around my mouth or forehead darker?
+  keywords: [dark mouth, darker mouth, dark forehead, dark upper lip, shadow lip, darker neck]
+  phrasings:
+    - i have darkness around my mouth
+    - my forehead is darker than the rest of my face
+    - shadow above my upper lip
+    - my face is darker than my neck
+    - pigmentation around my lips
+  answer: >-
+    Darker skin around the mouth or on the forehead is common and natural, especially in deeper skin
+    tones. Sun, dryness, lip licking and hair removal can deepen it. Wear sunscreen daily,
+    moisturise, avoid scrubbing, and try niacinamide for about three months. If a patch appeared
+    suddenly or is changing, ask a doctor.
+  subject_id: marks
+
+- id: skin-normal-texture
+  question: Is it normal to have pores and texture?
+  keywords: [normal pores, normal texture, everyone pores, real skin, up close]
+  phrasings:
+    - does everyone have visible pores
+    - is skin texture normal
+    - my skin looks bumpy up close
+    - why does my skin look bad in some lighting
+    - what does real skin look like
+    - my skin looks worse in the car mirror
+  answer: >-
+    Pores, fine hairs, small bumps and uneven colour are what real, healthy skin looks like. Harsh
+    or side lighting and magnifying mirrors exaggerate them, and filters hide them in other people's
+    photos. Judge your skin from an arm's length in daylight, which is how everyone else sees it.
+
+- id: over-washing-oil
+  question: Does washing more make oily skin better or worse?
+  keywords: [more oil, overproduce, dry out oily, strip oil]
+  phrasings:
+    - does drying my skin make it produce more oil
+    - will washing more stop the oil
+    - should i dry out my oily skin
+    - does stripping your skin cause more oil
+    - can you get rid of oily skin permanently
+  answer: >-
+    Washing more or drying your skin out doesn't reduce oil, because hormones and genes set how much
+    you make; it only adds irritation. Wash twice a day with a gentle gel cleanser, use a light
+    moisturiser, and blot in between. Niacinamide can help a little, and oiliness usually eases with
+    age.
+  subject_id: oil
+
+- id: red-after-washing
+  question: Why is my face red after washing?
+  keywords: [red after wash, red shower, red cleanser]
+  phrasings:
+    - blotchy skin after showering
+    - my face goes red after i wash it
+    - blotchy after a shower
+    - skin is pink after cleansing
+    - face is red after my skincare routine
+  answer: >-
+    Brief pinkness after washing usually comes from hot water or rubbing, and fades within half an
+    hour. Use lukewarm water, a gentle fragrance-free cleanser and your fingertips, then pat dry and
+    moisturise. If it lasts or stings, a product is irritating you, so stop the newest one.
+  subject_id: barrier

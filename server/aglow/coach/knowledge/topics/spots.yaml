@@ -38,7 +38,6 @@
     - how do i get rid of breakouts
     - i keep breaking out and dont know what to use
     - what products should i look for if i get breakouts
-    - how do i keep my skin clear
     - i have a few pimples what should i try first
     - what can i do about my acne
     - how can i stop breaking out
@@ -64,6 +63,28 @@
     - how to have fewer pimples
     - what habits help clear skin
     - i have many pimples on my face what can i do
+    - how do i get rid of my acne
+    - my skin keeps breaking out and ive no idea what to use
+    - any tips for pimples
+    - best way to keep my skin clear as a teen
+    - what kind of products should someone with breakouts look for
+    - these pimples are driving me crazy
+    - whats the best ingredient for pimples
+    - pimples pimples everywhere help
+    - what is the most effective over the counter approach to mild breakouts
+    - how 2 get rid of acne
+    - i have many pimple on face what i can do
+    - whats the best way to deal with spots
+    - acne tips pls
+    - i want clear skin so bad what do i do
+    - how do i get my breakouts under control
+    - where should i begin with my acne
+    - i always have a few pimples on the go
+    - whats the best thing for spots
+    - my skin is breaking out what do i use
+    - how do i clear my skin
+    - my face is covered in pimples
+    - ive had spots for years and tried a few face washes what do you recommend
   answer: >-
     Wash twice a day with a gentle cleanser, use a light non-comedogenic moisturiser and sunscreen,
     and add one mild treatment: salicylic acid for clogged pores, or 2.5% benzoyl peroxide for red
@@ -100,6 +121,11 @@
     - why do i get spots if my face is clean
     - does not washing your face cause acne
     - can oily skin cause spots
+    - why do i suddenly have so many zits
+    - what everyday habits cause breakouts
+    - where do zits even come from
+    - lately i get a new pimple almost every day
+    - why do i get spots when my friends dont
   answer: >-
     Spots form when oil and dead skin cells clog a pore, and bacteria then inflame it. Hormones and
     genes are the main drivers, so it isn't about being dirty and it isn't your fault. Sudden
@@ -135,6 +161,11 @@
     - how do i get rid of this one spot quickly
     - i have a pimple and a date tonight
     - big spot the day before school
+    - whats the fastest way to flatten a spot
+    - got a volcano of a spot on my forehead and its prom saturday
+    - how can i make this pimple smaller by morning
+    - how do i shrink a pimple fast
+    - how to make a spot less red
   answer: >-
     Nothing clears a spot overnight, but you can calm it. Hold a wrapped ice cube on it for a few
     minutes to reduce redness and swelling, then cover it with a hydrocolloid patch or dab on a
@@ -166,11 +197,15 @@
     - how do i deal with a spot without squeezing it
     - what do i do with a whitehead that is ready
     - should i pop it if it has a white top
+    - theres a juicy whitehead on my chin can i pop it
+    - ok but what if the pimple is really ready to pop
+    - what do i do with a whitehead instead of popping it
+    - is there ever a good time to squeeze a spot
   answer: >-
-    It's best not to. Squeezing pushes the contents deeper, so the spot lasts longer and is more
-    likely to leave a mark or scar. Put a hydrocolloid patch on it instead, which draws out fluid
-    and keeps your fingers off, or hold a clean warm compress on it for a few minutes and let it
-    drain by itself.
+    It's best not to pop a spot. Squeezing pushes the contents deeper, so the spot lasts longer and
+    is more likely to leave a mark or scar. Put a hydrocolloid patch on it instead, which draws out
+    fluid and keeps your fingers off, or hold a clean warm compress on it for a few minutes and let
+    it drain by itself.
   subject_id: spots
 
 - id: popped-aftercare
@@ -190,6 +225,9 @@
     - i accidentally scratched a spot open
     - oops i popped it
     - too late i already popped it
+    - oops i squeezed a spot and now its angry and scabby
+    - too late i popped it damage control
+    - squeezed a spot earlier and now its a big red mess
   answer: >-
     It happens. Wash the area gently, then cover it with a hydrocolloid patch or a dab of petroleum
     jelly, since skin heals faster when it's kept moist. Leave any scab alone, keep acids and
@@ -200,7 +238,7 @@
 
 - id: picking
   question: How do I stop touching and picking my face?
-  keywords: [pick, touch, hand, squeeze, leave alone]
+  keywords: [pick, touch, hand, squeeze, leave alone, scratch]
   phrasings:
     - i cant stop picking at my spots
     - does touching my face cause spots
@@ -217,11 +255,19 @@
     - i pick at my face in the mirror
     - i rest my face on my hands in class
     - how do i learn to leave my skin alone
+    - how do i stop touching my face
+    - my fingers keep finding bumps to pick at when im watching tv
+    - how do i train myself to leave my skin alone
+    - i keep scratching at bumps on my face
+    - i pick my skin when i study
+    - i lean on my hands all day
+    - cant leave my spots alone
   answer: >-
-    Make it harder and give your hands another job. Cover spots with hydrocolloid patches, keep your
-    nails short, put away magnifying mirrors, and hold something to fidget with at the times you
-    usually pick. Touching and picking irritate spots and leave marks, but slips are normal. If it
-    feels impossible to stop, that's common too, and a doctor or counsellor can help.
+    To stop touching or picking your face, make it harder and give your hands another job. Cover
+    spots with hydrocolloid patches, keep your nails short, put away magnifying mirrors, and hold
+    something to fidget with at the times you usually pick. Touching and picking irritate spots and
+    leave marks, but slips are normal. If it feels impossible to stop, that's common too, and a
+    doctor or counsellor can help.
 
 - id: pimple-patches
   question: Do pimple patches work?
@@ -239,11 +285,14 @@
     - when should i put on a zit sticker
     - do patches work on blind pimples
     - do the little stickers for spots work
+    - do those little acne stickers do anything
+    - r pimple patches a scam
+    - can u sleep with pimple patches on
   answer: >-
-    Yes, on spots that have come to a head. Hydrocolloid patches absorb fluid, protect the spot and
-    stop you picking. Stick one on clean, dry skin before moisturiser, and leave it for six to eight
-    hours or overnight, until it turns white. They do little for blackheads or deep bumps, and they
-    don't prevent new spots.
+    Pimple patches work on spots that have come to a head. They're made of hydrocolloid, and absorb
+    fluid, protect the spot and stop you picking. Stick one on clean, dry skin before moisturiser,
+    and leave it for six to eight hours or overnight, until it turns white. They do little for
+    blackheads or deep bumps, and they don't prevent new spots.
   subject_id: spots
 
 - id: toothpaste-spots
@@ -269,11 +318,13 @@
     - should i use toothpaste on a zit overnight
     - does sudocrem work on spots
     - can i use mouthwash or antiseptic on spots
+    - is the toothpaste on pimples trick legit
+    - colgate on a spot overnight does it work
   answer: >-
-    No. Toothpaste, rubbing alcohol, salt water and similar tricks irritate the skin, so the spot
-    often ends up redder and is more likely to leave a mark. Drying skin out doesn't clear it. Use a
-    hydrocolloid patch, or a dab of salicylic acid or low-strength benzoyl peroxide, and keep
-    moisturising.
+    Keep toothpaste off your spots. Like rubbing alcohol, salt water and similar tricks, it
+    irritates the skin, so the spot often ends up redder and is more likely to leave a mark. Drying
+    skin out doesn't clear it. Use a hydrocolloid patch, or a dab of salicylic acid or low-strength
+    benzoyl peroxide, and keep moisturising.
 
 - id: blackheads
   question: How do I get rid of blackheads?
@@ -304,6 +355,13 @@
     - should i scrub my blackheads
     - can i get rid of blackheads for good
     - how long do blackheads take to clear
+    - my nose is full of blackheads what do i do
+    - best way to deal with blocked pores
+    - how do i get the gunk out of my nose pores without squeezing
+    - whats the safest way to get blackheads out
+    - nose full of lil blackheads how do i evict them
+    - what is the recommended treatment for blackheads
+    - blackheads wont budge whatever i do
   answer: >-
     Blackheads are pores clogged with oil and dead skin that darken in the air; they aren't dirt, so
     scrubbing won't shift them. Use a mild salicylic acid (BHA) cleanser two or three times a week,
@@ -324,6 +382,8 @@
     - what are the black dots on my nose
     - are the dots on my nose blackheads
     - why does my nose have little specks
+    - what r the little black dots on my nose
+    - what clears the black specks on the nose
   answer: >-
     Evenly spread grey or tan dots are usually sebaceous filaments, a normal part of every pore that
     channels oil to the surface. Unlike blackheads they're flat, and they refill within days of
@@ -345,11 +405,14 @@
     - are pore strips damaging
     - are pore vacuums safe
     - do blackhead removers work
+    - are those peel off nose strips any good
+    - do i squeeze blackheads or use strips
+    - those strips u rip off ur nose ok to use weekly
   answer: >-
-    Only briefly. Pore strips pull out the tops of plugs, which refill within days, and they can
-    irritate the skin. Pore vacuums can bruise and leave tiny broken veins. An occasional strip is
-    harmless on sturdy skin, but a mild salicylic acid cleanser a few times a week keeps blackheads
-    away for longer.
+    Pore strips help only briefly. They pull out the tops of plugs, which refill within days, and
+    they can irritate the skin. Pore vacuums can bruise and leave tiny broken veins. An occasional
+    strip is harmless on sturdy skin, but a mild salicylic acid cleanser a few times a week keeps
+    blackheads away for longer.
   subject_id: pores
 
 - id: large-pores
@@ -357,7 +420,6 @@
   keywords: [pore, poreless]
   phrasings:
     - can you shrink pores
-    - my pores are huge
     - big pores on my cheeks and nose
     - how to close open pores
     - how to minimise pores
@@ -376,6 +438,15 @@
     - how do i hide my pores
     - which ingredient is best for pores
     - why do my pores look worse some days
+    - can u make pores smaller
+    - do big pores ever shrink back
+    - pores on my nose r massive
+    - my pores look like craters
+    - can the appearance of pores be reduced
+    - why r my pores so big
+    - anything to make pores less obvious
+    - how do i shrink my pores
+    - my pores are huge
   answer: >-
     Pore size is mostly genetic, and pores don't open or close, but they look smaller when they're
     clear. Cleanse nightly, try niacinamide for oil or a mild salicylic acid wash for build-up, and
@@ -401,6 +472,8 @@
     - little white bumps under my eyes
     - whats the difference between whiteheads and blackheads
     - flesh coloured bumps
+    - got loads of tiny flesh coloured bumps on my forehead
+    - whats the deal with closed comedones
   answer: >-
     Small skin-coloured bumps and whiteheads are often clogged pores. Use a mild salicylic acid
     cleanser a few times a week, switch to light non-comedogenic products, keep hair products off
@@ -414,7 +487,6 @@
   phrasings:
     - my skin is bumpy and uneven
     - how to get smooth skin
-    - is skin texture normal
     - my face feels rough like sandpaper
     - textured skin help
     - how to make my face softer
@@ -429,6 +501,10 @@
     - my forehead is rough
     - how do i get rid of bumpy texture
     - what causes skin texture
+    - how can i make my skin feel smoother
+    - how do u get rid of texture
+    - my forehead feels like sandpaper
+    - skin feels gritty rather than smooth suggestions
   answer: >-
     Some texture is normal: real skin has pores, fine hairs and small bumps. For a smoother feel,
     moisturise twice a day, since dryness is the usual cause of roughness, and exfoliate gently once
@@ -440,7 +516,15 @@
 
 - id: blind-spots
   question: What do I do about a spot under the skin?
-  keywords: [spot]
+  keywords:
+    - spot under skin
+    - blind
+    - deep spot
+    - no head
+    - underground
+    - hard spot
+    - spot bump
+    - spot sore
   phrasings:
     - blind pimple
     - underground spot with no head
@@ -453,11 +537,12 @@
     - what helps blind spots
     - hard spot beneath the surface
     - there is a lump of a spot under the skin
+    - theres a lump of a spot brewing under the skin no head yet
   answer: >-
-    Leave it unsqueezed, because it has no opening and pressure only inflames it. Hold a clean warm
-    compress on it for ten minutes, two or three times a day, and use a wrapped ice cube briefly if
-    it's swollen. It may take a week or two to settle. If you often get deep, painful spots, see a
-    doctor, as treatment prevents scars.
+    Leave a spot under the skin unsqueezed, because it has no opening and pressure only inflames it.
+    Hold a clean warm compress on it for ten minutes, two or three times a day, and use a wrapped
+    ice cube briefly if it's swollen. It may take a week or two to settle. If you often get deep,
+    painful spots, see a doctor, as treatment prevents scars.
   subject_id: spots
 
 - id: forehead-spots
@@ -476,6 +561,9 @@
     - i only get acne on my forehead
     - is my conditioner causing breakouts
     - can greasy hair cause spots
+    - i only ever break out on my forehead why
+    - ever since i got bangs my forehead is spotty
+    - spots all along my hairline is it my hair wax
   answer: >-
     The forehead is naturally oily, and hair products, a fringe, hats and sweat add to the clogging.
     Keep oils, wax and conditioner away from your hairline, wash your face after rinsing your hair,
@@ -502,6 +590,9 @@
     - why do i get spots in the same place
     - spots on my neck and jaw
     - why do i get spots on my nose
+    - why do i keep getting pimples round my jaw
+    - chin keeps breaking out nowhere else
+    - breakouts only on my right cheek any idea why
   answer: >-
     Spots on the chin and jaw often follow hormones, while those on the cheeks or around the mouth
     can come from contact: hands, phones, pillowcases, straps or heavy lip balm. Face maps linking
@@ -525,11 +616,14 @@
     - what helps hormonal spots
     - monthly breakouts on my chin
     - period skin tips
+    - i always get spots the week before im on my period
+    - like clockwork i get three spots before my period
+    - skin goes crazy before my period
   answer: >-
-    It's very common. Hormone changes in the week before a period increase oil, often bringing spots
-    on the chin and jaw. Keep your routine steady, use mild salicylic acid on that area in the week
-    before, and have hydrocolloid patches ready. Tracking your cycle helps you see it coming. If
-    breakouts are deep or painful, a doctor can help.
+    Breaking out around your period is very common. Hormone changes in the week before a period
+    increase oil, often bringing spots on the chin and jaw. Keep your routine steady, use mild
+    salicylic acid on that area in the week before, and have hydrocolloid patches ready. Tracking
+    your cycle helps you see it coming. If breakouts are deep or painful, a doctor can help.
   subject_id: spots
 
 - id: puberty-spots
@@ -539,22 +633,23 @@
     - is acne normal at my age
     - when does teenage acne stop
     - does puberty cause spots
-    - is it normal to still get spots as an adult
     - will my acne ever go away
-    - im 25 and still get pimples
     - does acne go away with age
     - how long does teenage acne last
     - at what age do spots stop
     - is it normal to have acne at 14
     - does everyone get spots
     - why do teenagers get acne
-    - adult acne in my thirties
     - are spots normal
+    - does acne ever stop lol im 16
+    - when will i stop getting spots im 15 n so over it
+    - do spots go when you get older
+    - what age does acne stop
   answer: >-
-    Most people do. Spots are a normal part of puberty, when hormones increase oil, and more than
-    eight in ten teenagers get them. They usually ease by the early twenties, though plenty of
-    adults get some too. You don't have to wait it out: a gentle routine with one mild treatment
-    helps, and a pharmacist can suggest more.
+    Most people grow out of spots. They're a normal part of puberty, when hormones increase oil, and
+    more than eight in ten teenagers get them. They usually ease by the early twenties, though
+    plenty of adults get some too. You don't have to wait it out: a gentle routine with one mild
+    treatment helps, and a pharmacist can suggest more.
   subject_id: spots
 
 - id: body-spots
@@ -576,6 +671,10 @@
     - how to get rid of spots on my back
     - how do i get rid of back acne
     - back spots
+    - how to get rid of back spots before summer
+    - what can i do about shoulder breakouts from my backpack
+    - spots on my back r so annoying any tips
+    - how do i stop getting spots on my chest
   answer: >-
     Shower soon after sweating, change out of damp kit, and wear loose, breathable tops. Use a body
     wash with salicylic acid or benzoyl peroxide a few times a week, leaving it on for a minute or
@@ -599,6 +698,13 @@
     - spots from my sports helmet
     - pimples on my nose from glasses
     - my headset causes breakouts
+    - i wear a mask all day at work and my chin is a mess
+    - wearing a surgical mask for 12 hours breaks me out
+    - my glasses leave marks and spots on my nose
+    - spots where my headscarf sits
+    - chin strap gives me pimples
+    - my bike helmet strap is giving me spots
+    - i wear a hard hat at work and get pimples along the band
   answer: >-
     Rubbing, heat and trapped sweat irritate pores. Clean whatever touches your skin often, whether
     that's a helmet strap, mask, hat, headscarf, headphones or glasses, and choose soft, breathable
@@ -639,6 +745,16 @@
     - how to stop dark spots getting darker
     - how to get rid of post acne pigmentation
     - i have marks from old breakouts
+    - the pimples have gone but left brown patches how do i fade them
+    - best thing for hyperpigmentation
+    - how do i get rid of the marks pimples leave behind
+    - does sunscreen help dark spots fade
+    - how do i lighten the dark spots left from acne
+    - spots r gone but the brown dots they left arent
+    - how might i fade post acne pigmentation
+    - what gets rid of the dark marks after acne
+    - how long until dark marks from spots go
+    - do acne marks go away by themselves
   answer: >-
     Wear sunscreen every day, because UV keeps dark marks dark, and avoid picking, which makes new
     ones. Niacinamide or azelaic acid can speed things up gently. These marks, called
@@ -660,6 +776,8 @@
     - my old pimples are still pink
     - redness left behind after a spot heals
     - why do spots leave red marks
+    - how long til the red marks from old spots fade
+    - old spots have left pink marks all over my cheeks
   answer: >-
     Flat red or pink marks are tiny blood vessels left over from healing, and they fade by
     themselves over a few months. Daily sunscreen, a plain moisturiser and not picking help most.
@@ -685,11 +803,14 @@
     - how to avoid getting scars
     - does vitamin e help scars
     - can cream fix the holes acne left
+    - can acne scars go away on their own
+    - can creams fix the little holes acne left
+    - will acne scars fade with time
   answer: >-
-    It depends on the kind. Flat red or brown marks aren't true scars, and they fade over months
-    with daily sunscreen and ingredients like niacinamide. Dented or raised scars soften with time,
-    but creams and oils change them very little, so a dermatologist is the person to ask. The best
-    prevention is not picking, and treating spots early.
+    What helps a scar depends on its kind. Flat red or brown marks aren't true scars, and they fade
+    over months with daily sunscreen and ingredients like niacinamide. Dented or raised scars soften
+    with time, but creams and oils change them very little, so a dermatologist is the person to ask.
+    The best prevention is not picking, and treating spots early.
   subject_id: marks
 
 - id: uneven-tone
@@ -699,7 +820,6 @@
     - my skin tone is patchy
     - uneven complexion
     - darker around my mouth
-    - my face is darker than my neck
     - discolouration on my face
     - how to get an even skin tone
     - blotchy colour on forehead
@@ -711,6 +831,10 @@
     - tips for a more even tone
     - patchy pigmentation on my face
     - my face is several different shades
+    - what helps with uneven skin tone
+    - how do i deal with patchy pigmentation on my cheeks
+    - my face is like 3 different shades
+    - tips for evening out skin tone
   answer: >-
     Some variation is natural, especially around the mouth and eyes. Daily broad-spectrum sunscreen
     does the most for an even skin tone, since sun deepens every patch. Add niacinamide, keep skin
@@ -720,23 +844,25 @@
 
 - id: pillowcase
   question: How often should I change my pillowcase?
-  keywords: [pillow, pillowcase, sheets, towel, silk, satin, bedding]
+  keywords: [pillow, pillowcase, sheets, silk, satin, bedding]
   phrasings:
     - do dirty pillows cause spots
     - are silk pillowcases worth it
     - how often to wash my sheets
-    - should i use a separate towel for my face
-    - how often to change my face towel
     - is satin better than cotton for skin
     - does my pillowcase affect my skin
     - can my pillow give me acne
     - how often should i wash my bedding
     - is a silk pillowcase good for skin
-    - do i need a clean towel every time
     - can dirty sheets cause breakouts
     - cotton or silk pillowcase
-    - how often should i swap my towel
     - is flipping my pillow enough
+    - how often shld i wash my pillow case
+    - would switching to silk bedding help my skin
+    - does changing ur pillowcase rly help with acne
+    - is flipping my pillow enough or do i need to wash it
+    - how gross is it that i change my pillowcase once a month
+    - how many nights can i use the same pillowcase
   answer: >-
     Change your pillowcase once or twice a week, or every two or three days if you get spots, and
     wash your sheets weekly. Fabric collects oil, sweat and hair products. Keep a separate face
@@ -758,9 +884,168 @@
     - do screens damage skin
     - does blue light cause wrinkles
     - can holding my phone to my face cause acne
+    - can my phone give me spots on my cheek
+    - should i be disinfecting my phone for my skin
   answer: >-
     A phone collects oil and bacteria and presses them against your cheek, so wipe the screen daily
     and use earphones for long calls. Blue light from screens is far too weak to harm skin. The real
     effect of screen time is on sleep and posture, so put it down half an hour before bed.
   subject_id: hygiene
   exercise_ids: [screen-break]
+
+- id: event-spot
+  question: I have a spot just before a big event. What can I do?
+  keywords:
+    - spot prom
+    - spot party
+    - spot wedding
+    - spot date
+    - spot picture day
+    - spot interview
+    - spot event
+    - spot saturday
+    - spot school photo
+  phrasings:
+    - huge zit right before prom
+    - i have a date tomorrow and a massive pimple
+    - spot came up before my party this weekend
+    - picture day is friday and i have a pimple on my nose
+    - wedding in two days and im breaking out
+    - big spot on my chin and an interview tomorrow
+    - school photos on thursday and my chin is covered in spots
+    - breakout right before a big day
+  answer: >-
+    Don't squeeze it: a flat spot is easier to cover than a scab. Hold wrapped ice on it for a few
+    minutes to calm the swelling, and wear a hydrocolloid patch overnight, or dab on a little
+    benzoyl peroxide if you've used it before. Try nothing new. On the day, tap on a little
+    concealer; people notice far less than you do.
+  subject_id: spots
+
+- id: spot-treatment-order
+  question: When do I apply a spot treatment?
+  keywords: [spot treatment, spot cream, spot gel]
+  phrasings:
+    - does spot treatment go before or after moisturiser
+    - how do i use spot cream
+    - should i put spot gel all over or just on the spot
+    - how often can i apply spot treatment
+    - can i wear spot treatment under makeup
+    - where does acne cream go in my routine
+    - which spot treatment should i buy
+  answer: >-
+    Apply a spot treatment after cleansing, on dry skin, and before moisturiser; if it stings, put
+    the moisturiser on first. Use a thin layer once a day to begin with, usually at night. Salicylic
+    acid suits clogged pores and 2.5% benzoyl peroxide suits red spots. Pick one, and wear sunscreen
+    in the morning.
+  subject_id: spots
+
+- id: spot-prevention
+  question: How do I stop new spots from coming?
+  keywords: [prevent spot, spot coming back, new spot, stop spot, avoid spot, spot prone]
+  phrasings:
+    - how do i prevent breakouts
+    - my spots keep coming back
+    - how to stop getting pimples
+    - every time one goes another appears
+    - how can i avoid breaking out
+    - routine for acne prone skin
+    - how do i keep my skin clear
+    - as soon as one pimple heals i get two more
+    - how do i stop breaking out all the time
+  answer: >-
+    To prevent breakouts, cleanse gently twice a day and after sweating, and choose non-comedogenic
+    moisturiser and sunscreen. Use one mild treatment, such as salicylic acid, on the whole area
+    where you get spots, even when it's clear. Keep hands, hair products and old pillowcases off
+    your face, and allow eight to twelve weeks.
+  subject_id: spots
+
+- id: spot-types
+  question: What's the difference between blackheads, whiteheads and pimples?
+  keywords: [blackhead whitehead, types of spot, kinds of spot, papule, pustule]
+  phrasings:
+    - blackhead vs whitehead
+    - what are the different types of spots
+    - what is a pustule
+    - whats the white stuff in a pimple
+    - are blackheads and whiteheads the same thing
+    - what kinds of acne are there
+  answer: >-
+    They all start as a pore clogged with oil and dead skin. A blackhead is open, so the plug
+    darkens in the air, and a whitehead is closed. A pimple is a clog that has become inflamed, so
+    it's red and may hold pus. Salicylic acid suits the first two, and benzoyl peroxide the red
+    ones.
+  subject_id: spots
+
+- id: spot-duration
+  question: How long does a spot take to go away?
+  keywords: [spot long, spot last, spot heal, spot go away]
+  phrasings:
+    - how long do pimples last
+    - how many days until a zit goes
+    - will this spot go away on its own
+    - how long does a whitehead take to heal
+    - when will my pimple disappear
+    - my spot has been there a week
+    - how long is this pimple going to be there
+    - how long till my spot goes down
+    - how long do breakouts last
+  answer: >-
+    A small spot usually settles in three to seven days, and a deep one can take two weeks or more.
+    Leaving it alone, or covering it with a hydrocolloid patch, is the fastest route. Any flat mark
+    fades over the following months with daily sunscreen. Have a doctor look at one that hasn't
+    healed in a month.
+  subject_id: spots
+
+- id: adult-spots
+  question: Why do I still get spots as an adult?
+  keywords: [adult spot, still spot, spot 20s, spot 30s, spot wrinkles]
+  phrasings:
+    - is it normal to still get spots as an adult
+    - im 25 and still get pimples
+    - adult acne in my thirties
+    - im 28 and still getting pimples
+    - why am i breaking out in my 30s
+    - i thought spots were only for teenagers
+    - adult breakouts
+    - i never had spots as a teen and now i do
+    - spots and wrinkles at the same time
+    - 34 and breaking out like a teenager
+    - im 40 with pimples why
+    - arent i too old for spots
+    - spots in my twenties
+  answer: >-
+    Spots are common in adults too, usually because of hormones, stress or heavy skin and hair
+    products. Adult skin dries out more easily, so use a gentle cleanser, a non-comedogenic
+    moisturiser and sunscreen, with one treatment such as salicylic or azelaic acid. If they're
+    deep, or no better in three months, a pharmacist or doctor can offer more.
+  subject_id: spots
+
+- id: dry-from-treatment
+  question: My spot treatment is drying out my skin. What now?
+  keywords:
+    - treatment dry
+    - benzoyl dry
+    - salicylic dry
+    - dry spot
+    - benzoyl peeling
+    - salicylic peeling
+    - spot cream peel
+    - spot cream dry
+  phrasings:
+    - benzoyl peroxide is making my skin peel
+    - salicylic acid dried me out
+    - my acne wash makes my face flaky
+    - i have dry skin and spots at the same time
+    - skin is peeling around my pimples
+    - how do i treat spots without drying my skin
+    - dry but acne prone
+    - the spot cream is making my skin peel
+    - acne gel made my face dry and tight
+    - my spot treatment is too drying
+    - skin flaking from my acne products
+  answer: >-
+    When skin is both dry and spotty, use your treatment less often: pause for a few days, then
+    restart two or three times a week with a thin layer. Wash with a gentle, non-foaming cleanser,
+    and apply a non-comedogenic moisturiser with ceramides before and after the treatment. Don't
+    scrub the flakes, and keep to one active.
+  subject_id: barrier

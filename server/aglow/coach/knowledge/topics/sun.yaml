@@ -5,7 +5,6 @@
     - why is sunscreen so important
     - is spf really necessary
     - what does sunscreen do
-    - what happens if i dont wear sunscreen
     - can i skip sunscreen
     - should teenagers wear spf daily
     - why does everyone go on about spf
@@ -37,11 +36,24 @@
     - does sunscreen help with acne marks
     - convince me to wear spf
     - what is the case for daily sunscreen
+    - do i rlly have to wear spf every single day
+    - is it worth wearing spf if i only walk to the bus stop
+    - whats the big deal about sunscreen
+    - is wearing spf every day not a bit extra
+    - what is the case for daily sun protection
+    - convince me sunscreen isnt pointless
+    - do i need spf even on a normal school day
+    - im only 15 do i really need spf
+    - why is sunscreen such a big deal
+    - what happens if i dont wear sunscreen
+    - do teenagers need sunscreen
+    - spf tips
+    - sunscreen advice
   answer: >-
-    Yes, it's the most useful step in any routine. UV rays cause sunburn, darken marks and are
-    behind most early skin ageing, and the damage adds up even when you don't burn. Use a
+    Daily sunscreen is the most useful step in any routine. UV rays cause sunburn, darken marks and
+    are behind most early skin ageing, and the damage adds up even when you don't burn. Use a
     broad-spectrum sunscreen of SPF 30 or more every morning, as your last skincare step, on your
-    face, ears and neck.
+    face, ears and neck. Reapply it every two hours outdoors.
   subject_id: sunscreen
 
 - id: sunscreen-spf
@@ -63,11 +75,9 @@
     - is spf 50 better than 30
     - what number sunscreen for my face
     - which sunscreen should i buy
-    - what should i look for in a sunscreen
     - does a higher spf matter
     - what spf for every day
     - recommend a sunscreen
-    - can i use body sunscreen on my face
     - what is the lowest spf i should wear
     - whats the minimum spf
     - what spf should i wear daily
@@ -80,11 +90,16 @@
     - which sunscreen is good for a teenager
     - what kind of sunscreen should go on my face
     - im very pale what spf should i take on holiday
+    - is factor 30 high enough or should i go for 50
+    - whats the minimum spf for everyday
+    - what does the pa on my sunscreen mean
+    - 30 or 50 spf for school
+    - is spf 25 good enough
   answer: >-
     Use at least SPF 30 every day, and SPF 50 for long spells outdoors or if you burn easily. SPF
     measures protection from UVB, the burning rays: 30 filters about 97% and 50 about 98%. Also look
     for "broad-spectrum", a UVA logo or PA+++, which covers the UVA rays that age skin. Applying
-    enough matters more than a higher number.
+    enough matters more than a higher number: use two finger lengths for your face and neck.
   subject_id: sunscreen
   skin_note_id: sunscreen
 
@@ -111,6 +126,13 @@
     - how do i know i used enough spf
     - do i rub sunscreen in or pat it
     - how much sunscreen does a face need
+    - how much suncream are u meant to put on ur face
+    - is a small dab of sunscreen enough for the whole face
+    - how do i know if im putting on enough spf
+    - what quantity of sunscreen does a face require
+    - two fingers of spf seems like loads is that right
+    - how generous should i be with sunscreen
+    - how thick a layer of spf
   answer: >-
     Use two finger lengths for your face and neck, which is about half a teaspoon. Most people apply
     far too little. Spread it evenly, including your ears, hairline and eyelids, about 15 minutes
@@ -146,6 +168,11 @@
     - is waterproof sunscreen really waterproof
     - do i need to wash my face before reapplying sunscreen
     - is one application enough if im outside all day
+    - if i put spf on at 7am is it still working at 3pm
+    - i play tennis outside for 4 hours when do i redo my sunblock
+    - does sunscreen wash off in the pool
+    - how do i reapply sunscreen without wrecking my makeup
+    - at a festival all day how often do i slap more suncream on
   answer: >-
     Reapply every two hours while you're outdoors, and straight after swimming, heavy sweating or
     towelling. On a mostly indoor day, your morning layer is enough, with a top-up before any long
@@ -173,10 +200,19 @@
     - do i need sunscreen in the snow
     - do i need sunscreen in the darker months
     - is spf needed in autumn
+    - its december and raining surely i dont need sunscreen
+    - i live in scotland is spf honestly needed here
+    - is sun cream needed during the darker months
+    - grey skies all week can the sunscreen stay in the cupboard
+    - is uv a problem in february
+    - do i need spf in the rain
+    - its grey outside can i skip sunscreen
+    - do i need sunscreen in the uk
   answer: >-
-    Yes. Up to 80% of UV passes through cloud, and UVA, which ages skin and darkens marks, is around
-    all year, even in winter. Protection matters most when the UV index is 3 or more, and snow
-    reflects extra. The easiest approach is to make SPF 30 a daily habit whatever the weather.
+    Sunscreen still matters on cloudy days and in winter. Up to 80% of UV passes through cloud, and
+    UVA, which ages skin and darkens marks, is around all year. Protection matters most when the UV
+    index is 3 or more, and snow reflects extra. The easiest approach is to make SPF 30 a daily
+    habit whatever the weather.
   subject_id: sunscreen
 
 - id: sunscreen-indoors
@@ -196,11 +232,17 @@
     - is spf needed inside
     - i sit at a desk by a window
     - i work from home and barely go out do i need spf
+    - im at my desk all day is spf still necessary
+    - i literally game in my room all day do i need spf
+    - wfh barely go out spf yes or no
+    - can i skip sunscreen if im inside all day
+    - i work from home do i need spf
+    - not leaving the house today do i still put it on
   answer: >-
-    If you sit near a window or spend time in a car, yes: UVA rays pass through glass. If you're
-    indoors and away from daylight all day, skipping it does no harm. Applying sunscreen every
-    morning is still the simplest habit, as it covers the trips outside you didn't plan, and indoors
-    you don't need to reapply.
+    Indoors, you need sunscreen if you sit near a window or spend time in a car, because UVA rays
+    pass through glass. If you're away from daylight all day, skipping it does no harm. Applying
+    sunscreen every morning is still the simplest habit, as it covers the trips outside you didn't
+    plan, and indoors you don't need to reapply.
   subject_id: sunscreen
 
 - id: sunscreen-types
@@ -221,11 +263,14 @@
     - what is physical sunscreen
     - is reef safe sunscreen better
     - which sunscreen for dry or sensitive skin
+    - mineral vs chemical spf
+    - are mineral sunscreens gentler than the chemical kind
+    - zinc sunscreen vs normal sunscreen
   answer: >-
-    Both work and both are considered safe, so the best one is the one you'll wear. Mineral
-    sunscreens use zinc oxide or titanium dioxide; they rarely sting, which suits sensitive skin,
-    but can leave a white cast. Chemical sunscreens are lighter and invisible on the skin, but may
-    sting the eyes. Either way, choose broad-spectrum SPF 30 or more.
+    Mineral and chemical sunscreens both work and both are considered safe, so the best one is the
+    one you'll wear. Mineral sunscreens use zinc oxide or titanium dioxide; they rarely sting, which
+    suits sensitive skin, but can leave a white cast. Chemical sunscreens are lighter and invisible
+    on the skin, but may sting the eyes. Either way, choose broad-spectrum SPF 30 or more.
   subject_id: sunscreen
   skin_note_id: sunscreen
 
@@ -236,10 +281,7 @@
     - sunscreen breaks me out
     - best spf for oily skin
     - sunscreen makes my face shiny
-    - i hate how sunscreen feels
-    - sunscreen for acne prone skin
     - non greasy sunscreen
-    - does sunscreen clog pores
     - spf feels sticky and heavy
     - my sunscreen is too greasy
     - sunscreen gives me spots
@@ -252,7 +294,15 @@
     - all sunscreens make me look greasy
     - is there a sunscreen that isnt greasy
     - which sunscreen is best for oily skin
+    - every sunscreen i try makes me look like a greaseball
+    - spf always gives me pimples wat do i do
+    - every spf i own leaves me shiny
+    - i need a sunscreen that wont break me out
+    - every spf gives me spots
     - sunscreen makes me shiny
+    - does sunscreen clog pores
+    - sunscreen for acne prone skin
+    - spf makes my face greasy
   answer: >-
     Look for a lightweight gel or fluid labelled oil-free, non-comedogenic or matte, with SPF 30 or
     more. It can replace your morning moisturiser, so there's one layer fewer. Let it set, then blot
@@ -268,7 +318,6 @@
     - spf leaves my face grey
     - sunscreen that doesnt show on dark skin
     - sun cream makes me look like a ghost
-    - is tinted sunscreen good
     - sunscreen leaves white marks in my beard
     - sunscreen leaves a white cast
     - how to stop spf looking chalky
@@ -276,6 +325,9 @@
     - which sunscreen is invisible on brown skin
     - my sunscreen makes me pale
     - best sunscreen for dark skin with no cast
+    - im dark skinned and sunscreen turns me purple grey help
+    - suncream makes me look like casper
+    - why does my sunscreen make my face look white
   answer: >-
     A white cast comes from the mineral filters zinc oxide and titanium dioxide. Choose a chemical
     sunscreen in a clear gel or fluid, or a tinted mineral one that matches your skin tone. Apply it
@@ -302,10 +354,14 @@
     - im caribbean do i need spf
     - im latino or asian and dont burn
     - i have dark skin and never burn so why wear spf
+    - i have dark skin do i need spf, they all look grey on me
+    - im black do i actually need sunblock
+    - my family is ghanaian and none of us wear sunscreen should we
   answer: >-
-    Yes. Melanin gives some natural protection, but much less than sunscreen does, and deep skin
-    tones can still burn. Sun also makes dark marks deeper and slower to fade. Use a broad-spectrum
-    SPF 30 or more daily; clear chemical or tinted formulas leave no white cast.
+    Every skin tone needs sunscreen. Melanin gives some natural protection, but much less than
+    sunscreen does, and deep skin tones can still burn. Sun also makes dark marks deeper and slower
+    to fade. Use a broad-spectrum SPF 30 or more daily; clear chemical or tinted formulas leave no
+    white cast.
   subject_id: sunscreen
 
 - id: sunscreen-in-makeup
@@ -325,6 +381,9 @@
     - is a two in one moisturiser and spf ok
     - does tinted moisturiser protect me from the sun
     - my day cream has spf do i need a separate sunscreen
+    - my tinted moisturiser says spf 15 does that cover me
+    - theres spf 20 in my foundation so im covered right
+    - my day cream contains spf 30 do i need a separate one
   answer: >-
     SPF in make-up isn't enough, because nobody applies the amount needed to reach the number on the
     label. A moisturiser with broad-spectrum SPF 30 does count if you use two finger lengths of it.
@@ -349,6 +408,9 @@
     - moisturiser then sunscreen or the other way round
     - when should i apply sunscreen
     - do i need spf before bed
+    - spf first or moisturizer first
+    - how long after moisturiser do i put sunscreen
+    - which is applied last moisturiser or sun cream
   answer: >-
     Sunscreen goes after moisturiser, as the last step of your morning skincare, and before primer
     or make-up. Let the moisturiser absorb for a minute first, and give the sunscreen a few minutes
@@ -368,6 +430,8 @@
     - why does spf burn my eyes
     - is sunscreen safe around the eyes
     - sunscreen that wont run when i sweat
+    - sunscreen burns my eyes so bad
+    - spf always ends up in my eyes and stings
   answer: >-
     Use a mineral sunscreen or a stick around your eyes, since zinc oxide rarely stings and waxy
     formulas stay put. For sport, choose water-resistant and let it set for 15 minutes. A little
@@ -384,9 +448,9 @@
     - how much sun do i need
     - is sunlight healthy for skin
   answer: >-
-    In real life, hardly. People who wear sunscreen still make vitamin D, because some UV always
-    gets through and short spells outdoors are enough. It also comes from oily fish, eggs and
-    fortified foods. Daylight is good for mood and sleep, so enjoy it with sunscreen on. A
+    In real life, sunscreen hardly affects vitamin D. People who wear it still make some, because
+    some UV always gets through and short spells outdoors are enough. It also comes from oily fish,
+    eggs and fortified foods. Daylight is good for mood and sleep, so enjoy it with sunscreen on. A
     pharmacist can advise on vitamin D in winter.
 
 - id: tanning
@@ -401,7 +465,6 @@
     - should i use tanning oil
     - is sunbathing ok
     - does the sun help acne
-    - how to fade a tan
     - is tanning bad for your skin
     - how can i tan safely
     - are tanning beds safe
@@ -410,11 +473,16 @@
     - i want to get tanned this summer
     - does sun exposure help spots
     - is a bit of sun ok for my face
+    - are tanning beds okay once in a while
+    - is a little bit of sun ok for my face
+    - how do i get a tan without wrecking my skin
+    - r sunbeds that bad
+    - is a gradual natural tan harmful
   answer: >-
-    No: a tan is your skin's response to UV damage, and sunbeds are the most harmful way to get one.
-    A base tan gives almost no protection, and while sun can hide spots briefly, it darkens their
-    marks. If you like the colour, use fake tan or bronzer, and keep wearing sunscreen. An existing
-    tan fades by itself over several weeks.
+    There's no safe way to tan in the sun or on a sunbed. A tan is your skin's response to UV
+    damage, and sunbeds are the most harmful way to get one. A base tan gives almost no protection,
+    and while sun can hide spots briefly, it darkens their marks. If you like the colour, use fake
+    tan or bronzer, and keep wearing sunscreen. An existing tan fades by itself over several weeks.
 
 - id: fake-tan
   question: How do I use fake tan?
@@ -431,6 +499,7 @@
     - how to apply self tanner evenly
     - how to look tanned without the sun
     - will tanning drops make me break out
+    - can i put self tan on my face
   answer: >-
     Fake tan only colours the surface of the skin, so it's the safe way to look tanned. Patch test,
     exfoliate gently the day before, moisturise dry areas, then apply thin layers with a mitt. On
@@ -454,6 +523,8 @@
     - how long does sunburn take to fade
     - is aloe good for sunburn
     - my sunburn is peeling
+    - fell asleep in the garden and now my face is a bit burnt
+    - went pink at the beach yesterday what should i put on it
   answer: >-
     Get out of the sun, cool the skin with a damp cloth or cool shower, and apply aloe vera or a
     plain moisturiser often. Drink water, skip scrubs and actives, and don't pick any peeling. Keep
@@ -473,6 +544,8 @@
     - why do i have freckles
     - does sun cause freckles
     - should i cover my freckles
+    - my freckles come out loads in the sun
+    - are freckles sun damage
   answer: >-
     Freckles are harmless, inherited, and nothing that needs fixing. Sunlight darkens them, so they
     show more in summer and fade in winter. They do suggest skin that burns easily, so wear SPF 30
@@ -494,4 +567,128 @@
     then, and wear a wide-brimmed hat and UV-rated sunglasses. Sand, water and snow reflect rays
     upwards, so you still need SPF 30 to 50, reapplied every two hours. Your weather app shows the
     UV index: at 3 or more, protect your skin.
+  subject_id: sunscreen
+
+- id: sunscreen-choice
+  question: How do I choose a sunscreen?
+  keywords: [sunscreen]
+  phrasings:
+    - what sunscreen should i buy
+    - what should i look for in a sunscreen
+    - best sunscreen for my face
+    - which sunscreen is good for dry skin
+    - sunscreen for sensitive skin
+    - can i use body sunscreen on my face
+    - is kids sunscreen ok for my face
+    - is cheap sunscreen just as good
+    - i hate how sunscreen feels
+    - can you recommend a good sunscreen
+    - which spf should i buy for everyday
+    - whats a good sunscreen for beginners
+    - what makes a good face sunscreen
+    - good sunscreen for a teenager
+  answer: >-
+    Choose a broad-spectrum sunscreen of SPF 30 or more in a texture that you'll happily wear every
+    day. Light gels and fluids feel least sticky, and fragrance-free or mineral ones suit sensitive
+    skin. Cheap, body and children's sunscreens protect your face just as well, though they can feel
+    heavier.
+  subject_id: sunscreen
+  skin_note_id: sunscreen
+
+- id: sunscreen-formats
+  question: Do sunscreen sprays and sticks work?
+  keywords: [sunscreen spray, sunscreen stick, sunscreen powder, tinted sunscreen, sunscreen mist]
+  phrasings:
+    - is spray sunscreen as good as cream
+    - are spf sticks enough
+    - does powder sunscreen work
+    - is tinted sunscreen good
+    - can i just use an spf mist
+    - stick or lotion sunscreen
+  answer: >-
+    Sprays, sticks and powders are best for top-ups, because it's hard to apply enough of them for a
+    first layer. Use a cream or fluid in the morning, tinted if you like, at two finger lengths. Go
+    over each area four times with a stick, and spray into your hands rather than at your face.
+  subject_id: sunscreen
+
+- id: sunscreen-sport
+  question: Which sunscreen is best for sport and swimming?
+  keywords:
+    - sunscreen sport
+    - sunscreen sweat
+    - waterproof sunscreen
+    - water resistant
+    - sunscreen swim
+    - sunscreen running
+  phrasings:
+    - what sunscreen stays on when i sweat
+    - is any sunscreen really waterproof
+    - sunscreen for running outside
+    - do i need spf for football practice
+    - what does water resistant mean on sunscreen
+    - my sunscreen melts off during training
+    - i play tennis outside what spf stays on
+    - sweat proof sunscreen
+    - sunscreen for surfing
+    - best spf for outdoor workouts
+  answer: >-
+    For sport or swimming, use a water-resistant, broad-spectrum SPF 50, applied 15 minutes before
+    you start. None is fully waterproof, so reapply every two hours, and straight after swimming,
+    heavy sweating or towelling. A stick stays put around the eyes, and a cap helps. Wash it off
+    afterwards.
+  subject_id: sunscreen
+
+- id: sunscreen-night
+  question: Do I need sunscreen at night?
+  keywords: [sunscreen night, sleep sunscreen, sunscreen bed]
+  phrasings:
+    - can i use my spf moisturiser at night
+    - is it bad to sleep in sunscreen
+    - should i put spf on before bed
+    - can i use day cream with spf in the evening
+    - do i wear sunscreen after dark
+  answer: >-
+    Sunscreen is only needed in daylight. At night, wash it off with your cleanser so that it
+    doesn't clog pores, and use a plain moisturiser. A day cream with SPF won't harm you if it's all
+    you have, but it's heavier than you need.
+  subject_id: sunscreen
+
+- id: sunscreen-safety
+  question: Is sunscreen safe to wear every day?
+  keywords:
+    - sunscreen safe
+    - sunscreen toxic
+    - sunscreen bad
+    - oxybenzone
+    - sunscreen harmful
+    - sunscreen chemicals
+  phrasings:
+    - i heard sunscreen is toxic
+    - are the chemicals in sunscreen bad for you
+    - tiktok says sunscreen is worse than the sun
+    - is oxybenzone dangerous
+    - is daily spf bad for your skin
+    - can you wear too much sunscreen
+  answer: >-
+    Sunscreen is safe for daily use, and far safer than UV damage. Its filters are regulated, and
+    claims online that they're toxic aren't backed by good evidence in people. If you'd still rather
+    avoid chemical filters, a mineral sunscreen with zinc oxide protects just as well.
+  subject_id: sunscreen
+
+- id: tan-fading
+  question: How do I even out a tan line?
+  keywords: [tan line, fade tan, remove tan, uneven tan]
+  phrasings:
+    - how to fade a tan
+    - how to get rid of a tan line
+    - my face is more tanned than my neck
+    - how long does a tan take to fade
+    - i have a sunglasses tan
+    - uneven tan after holiday
+    - weird tan from my goggles
+    - i tanned unevenly
+  answer: >-
+    A tan fades by itself over four to eight weeks as your skin renews. Wear sunscreen every day so
+    that it doesn't deepen, moisturise, and exfoliate gently once a week. Hard scrubbing and lemon
+    juice only irritate. Meanwhile, a little bronzer or fake tan blends a line.
   subject_id: sunscreen

@@ -12,6 +12,7 @@ from aglow.analysis.frame import Frame
 # Millimetres are those of the canonical face, since a photo has no absolute scale.
 PIXELS_PER_MM = 2
 CROP_SIZE = 200 * PIXELS_PER_MM
+SIDE_TRIM = 20 * PIXELS_PER_MM  # a face is narrower than it is long
 SUBPIXEL_BITS = 3
 
 
@@ -22,7 +23,7 @@ class Face:
     frontal_points: Array  # 468 x 3 millimetres, rotated to face the camera
     yaw_degrees: float
     pitch_degrees: float  # positive when the head tilts down
-    crop: Array  # RGB float32, CROP_SIZE a side
+    crop: Array  # RGB float32
     luma: Array  # of the crop
     crop_points: Array  # 468 x 2 crop pixels
     mirror_indices: Array
@@ -44,7 +45,7 @@ def align_face(image: Array, points: Array, frame: Frame, canonical: CanonicalFa
     rotation = left_vectors @ right_vectors
     pixels_per_mm = float(np.linalg.norm(centred) / np.linalg.norm(reference))
     crop_frame = Frame(frame.centre, CROP_SIZE / PIXELS_PER_MM * pixels_per_mm, frame.roll)
-    crop = crop_frame.crop_image(image, CROP_SIZE).astype(np.float32)
+    crop = crop_frame.crop_image(image, CROP_SIZE)[:, SIDE_TRIM:-SIDE_TRIM].astype(np.float32)
     view_x, view_y, view_z = rotation[2]
     return Face(
         photo_points=points[:, :2],
@@ -54,6 +55,6 @@ def align_face(image: Array, points: Array, frame: Frame, canonical: CanonicalFa
         pitch_degrees=float(np.degrees(np.arcsin(view_y))),
         crop=crop,
         luma=cv2.cvtColor(crop, cv2.COLOR_RGB2GRAY),
-        crop_points=crop_frame.map_to_crop(points[:, :2], CROP_SIZE),
+        crop_points=crop_frame.map_to_crop(points[:, :2], CROP_SIZE) - (SIDE_TRIM, 0),
         mirror_indices=canonical.mirror_indices,
     )

@@ -26,6 +26,11 @@ def standardise_colour(crop: Array) -> Array:
     return cv2.transform(crop, np.diag(STANDARD_FACE_COLOUR / face_colour))
 
 
+def map_landmarks_to_photo(crop_points: Array, frame: Frame) -> Array:
+    depths = crop_points[:, 2] * frame.size / INPUT_SIZE
+    return np.column_stack([frame.map_to_photo(crop_points[:, :2], INPUT_SIZE), depths])
+
+
 class FaceMesh:
     def __init__(self, models_directory: Path, canonical: CanonicalFace) -> None:
         path = MESH_FILE.get_verified_path(models_directory)
@@ -41,15 +46,17 @@ class FaceMesh:
 
     def confirm_face(self, image: Array, detection: Frame) -> Frame | None:
         """Return a tighter frame around the detected face, or None if it is not a face."""
-        points, presence = self._run_mirrored_pair(image, detection.scale(CROP_MARGIN))
-        return self.fit_frame(points) if presence > MIN_PRESENCE_LOGIT else None
+        frame = detection.scale(CROP_MARGIN)
+        points, presence = self.run_network(standardise_colour(frame.crop_image(image, INPUT_SIZE)))
+        if presence < MIN_PRESENCE_LOGIT:
+            return None
+        return self.fit_frame(map_landmarks_to_photo(points, frame))
 
     def locate_landmarks(self, image: Array, face_frame: Frame) -> Array:
         """Return 468 x 3 landmarks in photo pixels."""
-        points, _ = self._run_mirrored_pair(image, face_frame.scale(CROP_MARGIN))
-        frame = self.fit_frame(points)
+        frame = self.fit_frame(self._run_mirrored_pair(image, face_frame.scale(CROP_MARGIN)))
         crop_frames = [frame.scale(margin) for margin in AVERAGED_CROP_MARGINS]
-        passes = [self._run_mirrored_pair(image, crop_frame)[0] for crop_frame in crop_frames]
+        passes = [self._run_mirrored_pair(image, crop_frame) for crop_frame in crop_frames]
         return np.asarray(np.mean(passes, axis=0))
 
     def fit_frame(self, points: Array) -> Frame:
@@ -62,12 +69,10 @@ class FaceMesh:
         centre = rotation @ (upright.min(axis=0) + upright.max(axis=0)) / 2
         return Frame(centre, float(np.ptp(upright, axis=0).max()), roll)
 
-    def _run_mirrored_pair(self, image: Array, frame: Frame) -> tuple[Array, float]:
+    def _run_mirrored_pair(self, image: Array, frame: Frame) -> Array:
         crop = standardise_colour(frame.crop_image(image, INPUT_SIZE))
-        direct, direct_presence = self.run_network(crop)
-        mirrored, mirrored_presence = self.run_network(cv2.flip(crop, 1))
+        direct, _ = self.run_network(crop)
+        mirrored, _ = self.run_network(cv2.flip(crop, 1))
         mirrored[:, 0] = INPUT_SIZE - 1 - mirrored[:, 0]
         mean = (direct + mirrored[self._canonical.mirror_indices]) / 2
-        depths = mean[:, 2] * frame.size / INPUT_SIZE
-        points = np.column_stack([frame.map_to_photo(mean[:, :2], INPUT_SIZE), depths])
-        return points, (direct_presence + mirrored_presence) / 2
+        return map_landmarks_to_photo(mean, frame)

@@ -65,7 +65,7 @@ class HueMaps:
 
 
 def compute_weighted_mean(values: Array, weights: Array) -> float:
-    return cv2.sumElems(values * weights)[0] / (cv2.sumElems(weights)[0] + EPSILON)
+    return float(np.einsum("ij,ij", values, weights)) / (cv2.sumElems(weights)[0] + EPSILON)
 
 
 def blur_weighted(values: Array, weights: Array, sigma: float) -> Array:
@@ -114,9 +114,10 @@ def measure_skin(face: Face, maps: SkinMaps) -> SkinMeasurement:
     hue = compute_hue_maps(face, maps, all_zones_mask * hue_visibility)
 
     def measure_load(mask: Array) -> SkinLoad:
+        hue_weights = mask * hue_visibility
         marks = compute_weighted_mean(mark_map, mask * visibility)
-        redness = compute_weighted_mean(hue.squared_redness, mask * hue_visibility) ** 0.5
-        unevenness = compute_weighted_mean(hue.unevenness, mask * hue_visibility)
+        redness = compute_weighted_mean(hue.squared_redness, hue_weights) ** 0.5
+        unevenness = compute_weighted_mean(hue.unevenness, hue_weights)
         load = SkinLoad(
             marks=MARK_WEIGHT * marks,
             redness=REDNESS_WEIGHT * (redness - hue.noise),

@@ -1,6 +1,7 @@
 """Per-pixel properties of the skin that do not depend on exposure, white balance or focus."""
 
 from dataclasses import dataclass
+from functools import reduce
 
 import cv2
 import numpy as np
@@ -65,16 +66,16 @@ def compute_surroundings(brightness: Array) -> Array:
     return (enlarged - MEDIAN_ZERO_LEVEL) / MEDIAN_LEVELS_PER_UNIT
 
 
-def compute_ring_contrasts(detail: Array) -> Array:
+def compute_ring_contrasts(detail: Array) -> tuple[Array, Array]:
+    """Return the least and the greatest contrast over the directions of RING_OFFSETS."""
     padded = np.pad(detail, RING_RADIUS, mode="edge")
     height, width = detail.shape
 
     def get_shifted(offset_x: int, offset_y: int) -> Array:
         return padded[RING_RADIUS + offset_y :, RING_RADIUS + offset_x :][:height, :width]
 
-    return np.stack(
-        [(get_shifted(x, y) + get_shifted(-x, -y)) / 2 - detail for x, y in RING_OFFSETS]
-    )
+    sums = [cv2.add(get_shifted(x, y), get_shifted(-x, -y)) for x, y in RING_OFFSETS]
+    return reduce(np.minimum, sums) / 2 - detail, reduce(np.maximum, sums) / 2 - detail
 
 
 def create_skin_maps(face: Face, blur_variance_mm2: float) -> SkinMaps:
@@ -91,7 +92,7 @@ def create_skin_maps(face: Face, blur_variance_mm2: float) -> SkinMaps:
     # Clipping keeps a dark rim or strand of hair from casting a halo into the shading.
     departure = np.clip(brightness - surroundings, -MAX_SHADING_CONTRAST, MAX_SHADING_CONTRAST)
     shading = blur_image(surroundings + departure, SHADING_SIGMA)
-    contrasts = compute_ring_contrasts(brightness - shading)
+    min_contrast, max_contrast = compute_ring_contrasts(brightness - shading)
     fine_detail = cv2.absdiff(*(get_brightness(sigma) for sigma in TEXTURE_SIGMAS))
     colour = to_log_intensity(blur_image(face.crop, COLOUR_SIGMA), skin_level)
     colour -= np.median(colour[is_bare_skin], axis=0)
@@ -102,6 +103,6 @@ def create_skin_maps(face: Face, blur_variance_mm2: float) -> SkinMaps:
         colour=colour,
         hue=colour[..., 0] + colour[..., 2] - 2 * colour[..., 1],
         texture=blur_image(np.minimum(fine_detail, MAX_TEXTURE), TEXTURE_POOLING_SIGMA),
-        min_contrast=contrasts.min(axis=0),
-        max_contrast=contrasts.max(axis=0),
+        min_contrast=min_contrast,
+        max_contrast=max_contrast,
     )

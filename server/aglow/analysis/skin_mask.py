@@ -15,8 +15,8 @@ LINE_CONTRAST = (0.2, 0.4)
 DARKER_THAN_SURROUNDINGS = (0.6, 0.9)
 DARKER_THAN_BARE_SKIN = (1.8, 2.4)
 BRIGHTER_THAN_SURROUNDINGS = (0.2, 0.45)
-YELLOWER_THAN_SKIN = (0.25, 0.4)  # fair hair
-REDDER_THAN_SKIN = (0.6, 0.8)  # fabric or lipstick
+YELLOWER_THAN_SKIN = (0.25, 0.4)
+REDDER_THAN_SKIN = (0.6, 0.8)
 BEARD_GREYNESS = (0.08, 0.2)
 BEARD_DARKNESS = (0.0, 0.3)
 BEARD_TEXTURE_RATIO = (1.6, 2.4)  # multiples of the bare skin's texture
@@ -30,15 +30,11 @@ BEARD_MARGIN = cv2.getStructuringElement(cv2.MORPH_RECT, (7, 7))
 
 
 def detect_obstacles(maps: SkinMaps) -> Array:
-    relative_brightness = maps.brightness - maps.surroundings
     line_contrast = maps.max_contrast - 2 * np.maximum(maps.min_contrast, 0)
-    obstacles = [
-        apply_ramp(line_contrast, LINE_CONTRAST),
-        apply_ramp(-relative_brightness, DARKER_THAN_SURROUNDINGS),
-        apply_ramp(-maps.hue, YELLOWER_THAN_SKIN),
-        apply_ramp(maps.hue, REDDER_THAN_SKIN),
-    ]
-    return cv2.dilate(np.maximum.reduce(obstacles), OBSTACLE_MARGIN)
+    lines = apply_ramp(line_contrast, LINE_CONTRAST)
+    dark_areas = apply_ramp(maps.surroundings - maps.brightness, DARKER_THAN_SURROUNDINGS)
+    red_fabric = apply_ramp(maps.hue, REDDER_THAN_SKIN)
+    return cv2.dilate(np.maximum(np.maximum(lines, dark_areas), red_fabric), OBSTACLE_MARGIN)
 
 
 def detect_beard(maps: SkinMaps) -> Array:
@@ -51,10 +47,11 @@ def detect_beard(maps: SkinMaps) -> Array:
 
 
 def detect_extremes(maps: SkinMaps) -> Array:
-    """Find shine, and what is darker than any spot: dark hair, rims and deep shadow."""
+    """Find what no spot resembles: shine, dark or fair hair, rims and deep shadow."""
     shine = apply_ramp(maps.brightness - maps.surroundings, BRIGHTER_THAN_SURROUNDINGS)
     darkness = apply_ramp(-maps.brightness, DARKER_THAN_BARE_SKIN)
-    return cv2.dilate(np.maximum(shine, darkness), OBSTACLE_MARGIN)
+    fair_hair = apply_ramp(-maps.hue, YELLOWER_THAN_SKIN)
+    return cv2.dilate(np.maximum(np.maximum(shine, darkness), fair_hair), OBSTACLE_MARGIN)
 
 
 def detect_strong_spots(maps: SkinMaps) -> Array:

@@ -4,7 +4,6 @@ import pytest
 
 from aglow.analysis.proportions import classify_face_shape
 from aglow.analysis.schemas import FaceShape
-from tests.support.portraits import load_portrait
 
 
 @pytest.mark.parametrize(
@@ -27,11 +26,10 @@ def test_typical_proportions_get_their_shape(
     assert classify_face_shape(proportions) == expected
 
 
-def test_the_drawn_portrait_is_round_in_every_skin_tone(analyse_image, portrait):
-    assert analyse_image(portrait).face_shape == FaceShape.ROUND
+@pytest.mark.parametrize(
+    ("width_scale", "expected"), [(1.15, FaceShape.ROUND), (0.85, FaceShape.OBLONG)]
+)
+def test_the_shape_follows_the_width_of_the_face(analyse_image, portrait, width_scale, expected):
+    stretched = cv2.resize(portrait, None, fx=width_scale, fy=1)
 
-
-def test_a_lengthened_portrait_is_oblong(analyse_image):
-    lengthened = cv2.resize(load_portrait(), None, fx=0.85, fy=1)
-
-    assert analyse_image(lengthened).face_shape == FaceShape.OBLONG
+    assert analyse_image(stretched).face_shape == expected

@@ -22,8 +22,8 @@ from aglow.routers import ROUTERS
 
 REDIS_TIMEOUT_SECONDS = 2
 REDIS_POOL_TIMEOUT_SECONDS = 5
-# A smaller response fits one TCP segment anyway.
-MIN_COMPRESSED_BYTES = 1400
+# A smaller response fits TCP's initial window, so it arrives in one round trip anyway.
+MIN_COMPRESSED_BYTES = 8192
 
 
 def create_redis_client(redis_url: str) -> Redis:

@@ -5,14 +5,15 @@ import base64
 import hashlib
 import os
 import unicodedata
-from concurrent.futures import ThreadPoolExecutor
 
 import bcrypt
+
+from aglow.threads import create_low_priority_pool
 
 BCRYPT_ROUNDS = 12
 
 # Half the cores, in a pool of its own: a burst of logins queues here and delays nothing else.
-HASHING_POOL = ThreadPoolExecutor(max((os.cpu_count() or 1) // 2, 1), "bcrypt")
+HASHING_POOL = create_low_priority_pool(max((os.cpu_count() or 1) // 2, 1), "bcrypt")
 
 
 def prehash_password(password: str) -> bytes:

@@ -5,36 +5,26 @@ from datetime import UTC, date, datetime
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import any_, bindparam, select, text
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
 from aglow.clock import get_now
-from aglow.plans.models import Plan, Task, TaskChange
 from aglow.plans.schedule import get_day_date, get_unclamped_day
 from aglow.plans.schemas import TaskState, Tick, TickRefusalReason, TickResult, TickStatus
 
 # UTC offsets span 26 hours, so a move west sets the local date back by at most two days.
 EARLIEST_TICK_DAY = -1
 
-SELECT_TASKS = (
-    select(
-        Task.id,
-        Task.done,
-        Task.done_at,
-        Task.changed_at,
-        Task.day,
-        Plan.start_date,
-        Plan.end_date,
-        Plan.closed_at,
-    )
-    .join(Plan)
-    .where(Plan.user_id == bindparam("user_id"), Task.id == any_(bindparam("task_ids")))
-)
-
-SELECT_CHANGE_IDS = select(TaskChange.id).where(
-    TaskChange.user_id == bindparam("user_id"), TaskChange.id == any_(bindparam("change_ids"))
-)
+# One row for each tick whose task is the user's, with the tick's id if it was stored before.
+SELECT_TARGETS = text("""
+    SELECT task_changes.id, tasks.id, done, done_at, changed_at,
+        day, start_date, end_date, closed_at
+    FROM json_to_recordset(:ticks) AS tick (task_id uuid, change_id uuid)
+    JOIN tasks ON tasks.id = tick.task_id
+    JOIN plans ON plans.id = tasks.plan_id AND plans.user_id = :user_id
+    LEFT JOIN task_changes ON task_changes.user_id = :user_id AND task_changes.id = tick.change_id
+""")
 
 # `updated_at` increases per user, even if this server's clock is behind another's.
 STORE_CHANGES = text("""
@@ -69,13 +59,9 @@ class TickTarget:
 
 
 async def apply_ticks(session: AsyncSession, user: User, ticks: list[Tick]) -> list[TickResult]:
-    """Return one result per tick, in the order of `ticks`. Runs at most three queries."""
+    """Return one result per tick, in the order of `ticks`. Runs at most two queries."""
     now = get_now()
-    targets = await load_targets(session, user, [tick.task_id for tick in ticks])
-    stored_change_ids = await session.scalars(
-        SELECT_CHANGE_IDS, {"user_id": user.id, "change_ids": [tick.change_id for tick in ticks]}
-    )
-    known_change_ids = set(stored_change_ids)
+    targets, known_change_ids = await load_targets(session, user, ticks)
 
     results: dict[int, TickResult] = {}
     new_change_ids: list[UUID] = []
@@ -111,15 +97,18 @@ async def apply_ticks(session: AsyncSession, user: User, ticks: list[Tick]) -> l
 
 
 async def load_targets(
-    session: AsyncSession, user: User, task_ids: list[UUID]
-) -> dict[UUID, TickTarget]:
-    rows = await session.execute(SELECT_TASKS, {"user_id": user.id, "task_ids": task_ids})
-    return {
-        row.id: TickTarget(
-            TaskState.model_validate(row), row.day, row.start_date, row.end_date, row.closed_at
-        )
-        for row in rows
-    }
+    session: AsyncSession, user: User, ticks: list[Tick]
+) -> tuple[dict[UUID, TickTarget], set[UUID]]:
+    """Return the targets by task id, and the change ids of `ticks` that are already stored."""
+    ticks_json = to_json(ticks, by_alias=False).decode()
+    rows = await session.execute(SELECT_TARGETS, {"user_id": user.id, "ticks": ticks_json})
+    targets, known_change_ids = {}, set()
+    for change_id, task_id, done, done_at, changed_at, *schedule in rows:
+        state = TaskState(id=task_id, done=done, done_at=done_at, changed_at=changed_at)
+        targets[task_id] = TickTarget(state, *schedule)
+        if change_id is not None:
+            known_change_ids.add(change_id)
+    return targets, known_change_ids
 
 
 def apply_tick(

@@ -4,7 +4,6 @@ No database connection is held while the photo is decoded or stored.
 """
 
 import asyncio
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from typing import BinaryIO
 from uuid import UUID, uuid4
@@ -26,6 +25,7 @@ from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.schemas import ScanStatus
 from aglow.scans.upload_form import UploadForm, convert_photo_error
 from aglow.storage import get_user_photo_prefix
+from aglow.threads import create_low_priority_pool
 from aglow.usage.service import charge_scan, check_scan_quota
 
 logger = structlog.get_logger()
@@ -33,7 +33,7 @@ logger = structlog.get_logger()
 # Longer than the photo store's timeouts, so that no write lands after its own deletion.
 PHOTO_RESERVATION_LIFETIME = timedelta(seconds=30)
 # Two threads bound the memory of decoding and leave the shared thread pool to other requests.
-DECODING_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo_decoding")
+DECODING_EXECUTOR = create_low_priority_pool(2, "photo_decoding")
 
 
 async def accept_upload(context: ApiContext, user: User, form: UploadForm) -> Scan:

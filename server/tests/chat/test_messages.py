@@ -1,10 +1,11 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
 
 @pytest.mark.parametrize(
-    ("method", "path"), [("POST", "/chat"), ("GET", "/chat"), ("POST", f"/chat/{uuid4()}/report")]
+    ("method", "path"),
+    [("POST", "/chat"), ("GET", "/chat"), ("POST", f"/chat/{UUID(int=1)}/report")],
 )
 def test_routes_require_a_token(client, method, path):
     assert client.request(method, path, json={}).status_code == 401

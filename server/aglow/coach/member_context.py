@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 from pydantic import TypeAdapter
 from sqlalchemy import Date, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer
+from sqlalchemy.orm import load_only
 
 from aglow.accounts.models import User
 from aglow.clock import get_local_today
@@ -54,7 +54,7 @@ SELECT_LAST_SCANS = (
 TASK_DAY = func.greatest(bindparam("today", type_=Date) - Plan.start_date + 1, 1)
 SELECT_PLAN_DAY = (
     select(Plan, Task.title, Task.slot, Task.done, Task.exercise_id)
-    .options(defer(Plan.habits))
+    .options(load_only(Plan.start_date, Plan.end_date, Plan.closed_at, Plan.weeks))
     .outerjoin(Task, and_(Task.plan_id == Plan.id, Task.day == TASK_DAY))
     .where(Plan.user_id == bindparam("user_id"), Plan.closed_at.is_(None))
     .order_by(Task.position)

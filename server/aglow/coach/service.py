@@ -129,6 +129,7 @@ async def answer_message(
     if reply is None and count_messages_left(user, await get_current_usage(session, user)) > 0:
         context = await fetch_coach_context(session, user, history)
         # Returns the connection to the pool, since a language model can take seconds.
-        await session.close()
+        # A rollback would do so too, but makes psycopg discard its prepared statements.
+        await session.commit()
         reply = await create_coach_reply(coach, request.text, context)
     return await store_exchange(session, user, request, reply)

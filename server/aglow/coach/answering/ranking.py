@@ -39,7 +39,12 @@ class TopicTerms:
 def get_max_similarity(terms: list[str], examples: list[set[str]]) -> float:
     """Return the highest Jaccard similarity between `terms` and any of `examples`."""
     term_set = set(terms)
-    return max(len(term_set & example) / (len(term_set | example) or 1) for example in examples)
+    similarities = (
+        len(term_set & example) / len(term_set | example)
+        for example in examples
+        if not term_set.isdisjoint(example)
+    )
+    return max(similarities, default=0.0)
 
 
 def get_core_term_shares(topics: Sequence[TopicTerms]) -> dict[str, Scores]:

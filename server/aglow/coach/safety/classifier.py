@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from scipy.special import softmax
 from sklearn.feature_extraction.text import CountVectorizer
 from sklearn.linear_model import LogisticRegression
 from threadpoolctl import threadpool_limits
@@ -47,7 +48,9 @@ class ConcernClassifier:
             self._model.fit(self._vectorizer.fit_transform(clauses), labels)
 
     def predict_concerns(self, message: str, parts: Sequence[str]) -> set[Concern]:
-        rows = self._model.predict_proba(self._vectorizer.transform([message, *parts]))
+        features = self._vectorizer.transform([message, *parts])
+        # Equals predict_proba, whose input validation takes longer than the prediction.
+        rows = softmax(features @ self._model.coef_.T + self._model.intercept_, axis=1)
         message_row, *part_rows = [
             dict(zip(self._model.classes_, row, strict=True)) for row in rows
         ]

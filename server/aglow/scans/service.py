@@ -21,7 +21,7 @@ async def get_user_scan(session: AsyncSession, user_id: UUID, scan_id: UUID) -> 
 
 
 def create_scan_response(scan: Scan, photo_store: PhotoStore) -> ScanResponse:
-    response = ScanResponse.model_validate(scan, by_alias=False)
+    response = ScanResponse.model_validate(scan)
     if scan.photo_path is not None:
         response.photo_url = photo_store.create_signed_url(scan.photo_path)
     return response

@@ -8,7 +8,7 @@ from aglow.coach.answering.ranking import TopicTerms, get_max_similarity
 
 # Coverage is the weighted share of a message's terms that occur in a topic.
 COMMON_TERM_WEIGHT = 0.15
-OFF_TOPIC_TERM_WEIGHT = 1.5
+OFF_TOPIC_TERM_WEIGHT = 3.0
 # In a skincare question, a missing term that another topic knows seldom changes the question:
 # "can I exfoliate with spots?" is about exfoliation, while "is sunscreen flammable?" is new.
 RELATED_TERM_FACTOR = 0.6

@@ -53,6 +53,7 @@
     - what is potential supposed to mean
     - what exactly does potential represent
     - whats a normal potential score
+    - what is potential
   answer: >-
     The potential score is a weighted blend of your other scores: 35% skin clarity, 25% jawline and
     25% symmetry, plus a fixed 15 points. It isn't an attractiveness rating or a ranking, and
@@ -183,6 +184,8 @@
     - how much faith should i put in the scores
     - is this scan even accurate
     - how much faith should i put in these scores
+    - is the score just made up
+    - are the scores random
   answer: >-
     The scores are measured from your photo, never random, and the same photo always gives the same
     result. The scan is designed to treat all skin tones equally, and skin colour is never scored.
@@ -195,7 +198,6 @@
   keywords: [scan, selfie, gallery]
   phrasings:
     - best lighting for the scan
-    - can i use a photo from my gallery
     - what time of day should i scan
     - how do i take a scan
     - how do i get the most accurate scan
@@ -206,11 +208,14 @@
     - any tips for getting a good selfie for the scan
     - does it matter what lighting i scan in
     - where should i stand for the best scan
+    - can i use an old photo
+    - can i use a photo from my gallery
+    - can i use the back camera for the scan
   answer: >-
     Face a window or other soft, even light, and hold the phone at eye level, about an arm's length
     away. Look straight ahead with a relaxed expression and your hair off your face, without filters
-    and ideally without make-up. Glasses, beards and head coverings are fine, as is a gallery photo.
-    Use the same spot and time of day for each scan.
+    and ideally without make-up. Glasses, beards and head coverings are fine, as is a recent gallery
+    photo. Use the same spot and time of day for each scan.
   subject_id: scan
 
 - id: scan-rejected
@@ -488,6 +493,8 @@
     - what do you get if you pay
     - is it worth paying for premium
     - whats locked behind premium
+    - do i need premium
+    - should i get premium
   answer: >-
     Free includes one scan every 7 days, one 30-day plan, three face yoga exercises and 10 coach
     messages a day. Premium unlocks the full yoga library, Compare, new plans, 3 scans a day and 200
@@ -601,11 +608,13 @@
     - how do i get rid of my account
     - how do i delete everything
     - close my account
+    - can i clear the chat
+    - how do i delete my messages
   answer: >-
     Go to Settings, choose "Delete my data" and type DELETE to confirm. That signs you out and
     permanently erases your account, photos, scans, plans and messages; you can export a copy from
     Settings first. To remove a single scan, open it from Progress. A subscription has to be
-    cancelled separately in your app store.
+    cancelled separately in your app store. Chat messages can't be deleted on their own.
 
 - id: profile
   question: How do I edit my profile?
@@ -616,10 +625,14 @@
     - change my name
     - i entered the wrong birth year
     - how old do you have to be to use this app
+    - i picked the wrong skin type
+    - how do i set a goal
+    - how do i change my goals
+    - why do you need my birth year
   answer: >-
     Open Settings and edit your profile to change your display name, skin type or goals. I use the
-    changes straight away, and so does any new plan. Your birth year can't be changed after setup,
-    and members must be at least 13.
+    changes straight away, and so does any new plan. Your birth year keeps advice right for your
+    age, and can't be changed after setup; members must be at least 13.
 
 - id: account-access
   question: What if I forget my password?
@@ -651,6 +664,7 @@
     - can i tick stuff off without wifi
     - will the app work on the plane
     - can i use it with no signal
+    - will it work on the plane
   answer: >-
     Your checklists, plan, face yoga and progress all work offline, and ticks sync by themselves
     once you're connected again. Scans and chat need the internet; a message that didn't send stays
@@ -1069,3 +1083,73 @@
     your app store. Ticks are kept on your phone and sync once you're back online. If it carries on,
     the Privacy notice in Settings has the email address of the people who run Aglow.
   is_suggested: false
+
+- id: day-reset
+  question: When does a new day start?
+  keywords: [reset, midnight, time zone, new day]
+  phrasings:
+    - what time does the day reset
+    - when do my tasks refresh
+    - i did my night routine after midnight
+    - can i do tomorrows tasks today
+    - what happens if i change time zone
+    - can i tick tasks in advance
+  answer: >-
+    A new day starts at midnight, your time, and so do your checklist and coach messages. If you
+    finish your night routine after midnight, switch to Yesterday on the Today tab to tick it. Tasks
+    can't be ticked in advance.
+  subject_id: plan
+
+- id: plan-contents
+  question: Why does my plan have these tasks?
+  keywords:
+    - tasks same
+    - plan retinol
+    - plan teens
+    - plan simple
+    - plan basic
+    - plan include
+    - plan repetitive
+  phrasings:
+    - why are my tasks the same every day
+    - why doesnt my plan have retinol
+    - how is the plan different for teens
+    - my plan seems too basic
+    - why is there no serum in my plan
+    - the plan is repetitive
+  answer: >-
+    Cleanser, moisturiser and sunscreen repeat every day because consistency is what changes skin,
+    while the habits and exercises vary by week with your scan and goals. An active ingredient
+    appears only if your results or goals call for one, after a week's patch test. Plans for members
+    aged 18 or under are shorter and gentler.
+  subject_id: plan
+
+- id: scan-slow
+  question: Why is my scan taking so long?
+  keywords: [scan stuck, scan slow, scan taking, scan loading, analysing]
+  phrasings:
+    - my scan is stuck on analysing
+    - the scan keeps loading
+    - how long does the scan take
+    - my scan never finished
+    - scan is really slow
+  answer: >-
+    A scan usually takes a few seconds, so a long wait is most often the connection. Check that
+    you're online and try again: your photo is kept on your phone, and the Scan screen offers to
+    finish it. A scan that fails doesn't use up your allowance.
+  subject_id: scan
+
+- id: scan-optional
+  question: Do I have to take a scan?
+  keywords: [without scan, have to scan, skip scan, not want scan, without photo]
+  phrasings:
+    - do i have to scan to use the app
+    - can i get a plan without a selfie
+    - i dont want to upload my face
+    - can i skip the scan
+    - can i use aglow without taking a photo
+  answer: >-
+    You can use face yoga and chat with me without a scan. The 30-day plan is built from one, so it
+    needs a selfie, which you can delete afterwards without losing the plan. If you'd rather not see
+    numbers, turn on "Hide scores" in Settings first.
+  subject_id: scan

@@ -61,6 +61,7 @@
     - twice daily cleansing necessary or excessive
     - i wash my face every time it feels greasy like 6 times bad
     - face washing once or twice per day
+    - should i wash my face after eating greasy food
   answer: >-
     Twice a day is right for most people: morning and night with a gentle cleanser, plus a rinse
     after heavy sweating. If you only wash once, make it at night. Washing more often strips the
@@ -102,7 +103,6 @@
     - best face wash for oily skin
     - what cleanser is good for dry skin
     - gel or cream cleanser
-    - is foaming cleanser bad
     - what to look for in a face wash
     - good face wash for spots
     - cleanser for sensitive skin
@@ -132,6 +132,7 @@
     - what face wash for spotty oily skin
     - what should i look for in a face wash
     - best cleanser for a beginner
+    - there are so many face washes which type do i want
   answer: >-
     Choose a gentle, fragrance-free cleanser that leaves your skin comfortable, not tight. Gel or
     foaming cleansers suit oily skin, while cream or milk cleansers suit dry or sensitive skin. If
@@ -254,7 +255,6 @@
     - micellar water vs face wash
     - do makeup wipes really clean your skin
     - should i stop using face wipes
-    - is toner the same as micellar water
     - are makeup wipes enough to clean my face
     - can i just do micellar n go to bed
     - are face wipes ok for when im feeling lazy
@@ -347,11 +347,13 @@
     - does toner go on with a cotton pad or hands
     - toner yay or nay
     - what does toner even do lol
+    - is toner the same as micellar water
   answer: >-
     Toner is optional. A hydrating toner, essence or mist adds a light layer of moisture after
     cleansing and before moisturiser, which is pleasant but not essential. If you want one, choose
     alcohol-free and fragrance-free, and pat it on with your hands. Astringents, including much
-    witch hazel, can dry and irritate, and rose water is mostly a nice smell.
+    witch hazel, can dry and irritate, and rose water is mostly a nice smell. Unlike micellar water,
+    it isn't a cleanser.
   subject_id: toner
 
 - id: serums
@@ -362,7 +364,6 @@
     - which serum should i get
     - difference between serum and moisturiser
     - how do i apply serum
-    - can i use two serums
     - can serum replace moisturiser
     - best first serum for a beginner
     - what is a serum
@@ -488,6 +489,7 @@
     - thanks also do i need moisturiser if im oily
     - will a moisturizer make my pimples worse
     - oily skin moisturiser more oil
+    - putting cream on oily skin seems backwards
   answer: >-
     Oily skin still needs moisturiser. Oil and water are different things, so it can still be
     dehydrated, especially if you use spot treatments. Choose a lightweight, oil-free gel or lotion
@@ -873,3 +875,52 @@
     minutes, before it cracks. Take a sheet mask off after 15 minutes, pat in what's left without
     rinsing, and throw it away. Leaving either on longer only dries your skin.
   subject_id: mask
+
+- id: serum-layering
+  question: Can I use more than one serum?
+  keywords: [two serums, three serums, multiple serums, layer serum, serum without]
+  phrasings:
+    - can i use two serums
+    - how do i layer three serums
+    - how many serums is too many
+    - which serum goes on first
+    - can i use a serum without moisturiser
+    - can i use different serums morning and night
+  answer: >-
+    One serum is enough for most people, and two is a sensible limit. Apply the thinner one first,
+    wait about a minute, and always follow with moisturiser. If both are actives, use one in the
+    morning and the other at night, and introduce them two weeks apart.
+  subject_id: serum
+
+- id: rinse-or-leave
+  question: Which products do I rinse off?
+  keywords: [rinse off, wash off, leave on]
+  phrasings:
+    - do i rinse off toner
+    - do i wash off moisturiser in the morning
+    - can i leave cleanser on as a mask
+    - do you wash serum off
+    - which products stay on the skin
+    - should i leave moisturiser on overnight
+    - do i rinse my face after serum
+  answer: >-
+    Rinse off cleansers, scrubs and clay masks, since they irritate if they're left on. Toner,
+    serum, moisturiser and sunscreen all stay on until you next wash your face. In the morning, a
+    rinse or a gentle cleanse removes what's left of the night's products.
+  subject_id: routine
+
+- id: cleanser-foam
+  question: Does a cleanser need to foam?
+  keywords: [foam, lather, two cleansers, different cleansers, bubbles]
+  phrasings:
+    - why does my cleanser not foam
+    - my face wash doesnt lather is it working
+    - is foaming cleanser bad
+    - is it ok to use two different face washes
+    - can i use a different cleanser morning and night
+    - gel vs foam vs cream cleanser
+  answer: >-
+    A cleanser doesn't need to foam to clean. Foaming and gel cleansers remove more oil, so they
+    suit oily skin, while cream ones are gentler on dry or sensitive skin. It's fine to own two,
+    such as a mild one for mornings and a salicylic acid one for some evenings.
+  subject_id: cleansing

@@ -98,11 +98,12 @@
   phrasings:
     - goodbye
     - see you later
-    - good night
     - talk tomorrow
     - got to go
     - thats all for now
     - see you tomorrow
+    - night night
+    - good night
   answer: >-
     See you soon! Your checklist is on the Today tab whenever you're ready.
   is_suggested: false

@@ -246,11 +246,13 @@
     - should a guy pluck his eyebrows
     - brows r like two caterpillars how do i tame them
     - never touched my eyebrows where do i begin
+    - how do i make plucking hurt less
   answer: >-
-    Follow your natural shape. Brush the brows upwards, trim only the tips of very long hairs, then
-    tweeze strays from underneath and between, one at a time, in the direction of growth. A brow
-    starts roughly above the side of your nostril. Step back from the mirror often, and stop early.
-    Threading or waxing by a professional is a good way to set a first shape.
+    Follow your natural shape, and pluck after a warm shower, when it hurts least, every two or
+    three weeks. Brush the brows upwards, trim only the tips of very long hairs, then tweeze strays
+    from underneath and between, one at a time, in the direction of growth. A brow starts roughly
+    above the side of your nostril. Step back from the mirror often, and stop early. Threading or
+    waxing by a professional is a good way to set a first shape.
   subject_id: brows
 
 - id: unibrow
@@ -299,6 +301,7 @@
     - my brows are patchy
     - sparse eyebrows
     - i overplucked will they grow back
+    - is rosemary oil good for eyebrows
   answer: >-
     Put the tweezers away for three to four months, which is how long brows take to grow back.
     Thickness is mostly genetic, and castor oil conditions hairs without growing them. Meanwhile,
@@ -452,6 +455,7 @@
     - my eyes are puffy from crying
     - cried at a film and my face is red and puffy
     - swollen eyelids after crying
+    - does crying affect your skin
   answer: >-
     Hold a cold, damp cloth or chilled spoons on your closed eyes for five to ten minutes, then
     sweep very lightly outwards and drink some water. Try not to rub. The puffiness settles within a
@@ -459,3 +463,18 @@
   subject_id: puffiness
   exercise_ids: [under-eye-glide]
   is_suggested: false
+
+- id: eye-rubbing
+  question: Is rubbing my eyes bad?
+  keywords: [rub eye, screen eye, eye strain]
+  phrasings:
+    - is it bad to rub my eyes
+    - how do i stop rubbing my eyes
+    - does screen time cause dark circles
+    - do blue light glasses help dark circles
+    - my eyes look tired from screens
+  answer: >-
+    Rubbing irritates the thin skin around your eyes, which adds to puffiness and dark circles. Hold
+    a cool, damp cloth on them instead. Screens don't darken the skin, but they tire your eyes and
+    delay sleep, so every 20 minutes look at something far away for 20 seconds.
+  subject_id: eyes

@@ -43,6 +43,7 @@
     - am i wasting my time with face yoga
     - what are the benefits of face yoga
     - is face yoga a scam
+    - does singing tone your face
   answer: >-
     Face yoga works modestly, at best. The evidence is one small study, in which middle-aged women
     had slightly fuller cheeks after 20 weeks of regular facial exercise. It can relax tense muscles
@@ -135,6 +136,7 @@
     - should i do face yoga before or after i wash my face
     - face yoga b4 or after my skincare
     - is face yoga better on bare skin or with cream
+    - morning or night for the exercises
   answer: >-
     The best time for face yoga is any time that you'll stick to. Morning suits de-puffing moves,
     and evening suits releasing tension. Do it with clean hands on a clean face, just after
@@ -169,6 +171,8 @@
     - is it safe for a 13 year old to do face yoga
     - could repeated facial exercises deepen my lines
     - heard face yoga stretches ur skin out true
+    - can i do face yoga after eating
+    - will face yoga make my face bigger
   answer: >-
     Done gently, face yoga is safe at any age, and there's no good evidence that it causes wrinkles.
     Use light pressure, with moisturiser for slip so that you don't pull the skin, and keep the rest
@@ -326,7 +330,6 @@
     - exercises for under my chin
     - soft bit under my chin
     - double chin in photos
-    - do chin straps or v line masks work
     - why do i have a double chin when i look down
     - how do i lose my double chin
     - can face yoga get rid of a double chin
@@ -341,6 +344,8 @@
     - any exercises to help w a double chin
     - which exercises address softness beneath the chin
     - i get a double chin whenever i laugh
+    - does sticking your tongue out help a double chin
+    - is there a stretch that helps a double chin
   answer: >-
     Softness under the chin is common at every size, and depends on genetics, posture and camera
     angle. No exercise, strap or cream removes fat from one spot. Posture makes the most visible
@@ -374,6 +379,8 @@
     - my cheeks are really chubby can face yoga slim them down
     - how do i get rid of my hamster cheeks
     - can u make a round face slimmer
+    - why are my cheeks so round
+    - does blowing balloons slim cheeks
   answer: >-
     No exercise removes fat from one spot. Cheek fullness is mostly genetic, and faces naturally
     change into the mid-twenties. I don't give weight-loss advice, but I can help with the rest:
@@ -497,6 +504,7 @@
     - what does facial massage actually do
     - talk me through a de puffing face massage
     - is lymphatic drainage real or a trend
+    - how do i massage my face to drain it
   answer: >-
     Apply a little moisturiser, then use light, slow strokes from the centre of your face outwards:
     forehead to temples, nose to ears, and chin along the jaw. Finish by sweeping down your neck.
@@ -647,6 +655,7 @@
     - is mastic gum good for jawline
     - if i chew gum 3 hrs a day will my jaw get bigger
     - does tough gum build the jaw muscles
+    - do jaw exercisers work
   answer: >-
     There's no good evidence that chewing gum sharpens the jawline, though heavy chewing may
     slightly bulk the muscles at the back of the jaw. Hard gum and jaw trainers can strain the jaw
@@ -865,6 +874,7 @@
     - how do i stand up straight
     - my head sticks forward
     - rounded shoulders
+    - quick fix for poor posture
   answer: >-
     Raise screens to eye level, keep your shoulders relaxed, and get up every half hour. Then
     practise chin tucks: sit tall, glide your head straight back, hold for five seconds, and repeat
@@ -990,4 +1000,93 @@
     back for five seconds each, then tilt each ear towards its shoulder for 20 seconds and roll your
     shoulders. Raise your screen to eye level and take a break every half hour. See a doctor if pain
     lasts or spreads.
+  subject_id: posture
+
+- id: yoga-technique
+  question: How do I know I'm doing face yoga right?
+  keywords:
+    - face yoga right
+    - exercise right
+    - exercise breathe
+    - warm up
+    - feel silly
+    - exercise correctly
+    - technique
+  phrasings:
+    - am i doing the exercises correctly
+    - how should i breathe during the exercises
+    - should i warm up before face yoga
+    - why do i feel silly doing the exercises
+    - i dont feel anything when i do face yoga
+    - i cant do one of the moves
+    - face yoga technique tips
+  answer: >-
+    You're doing it right if the movement is slow, the pressure is light and nothing hurts; you
+    needn't feel a burn or warm up. Breathe slowly through your nose, relax the rest of your face,
+    and copy the player in a mirror. Feeling silly at first is normal, and you can skip any step.
+  subject_id: face-yoga
+
+- id: jawline-sweep
+  question: How do I do the jawline sweep?
+  keywords: [jaw sweep]
+  phrasings:
+    - what is the jawline sweep
+    - what does the jawline sweep do
+    - show me the jaw sweep
+    - steps for the jawline sweep
+    - open the jawline sweep
+  answer: >-
+    Glide your fingertips from your chin to your ears with light pressure, make small circles at the
+    corners of your jaw, then stroke softly down your neck. It's a slow massage that eases a tight
+    jaw, and the player guides each step.
+  subject_id: face-yoga
+  exercise_ids: [jawline-sweep]
+
+- id: under-eye-glide
+  question: How do I do the under-eye glide?
+  keywords: [eye glide]
+  phrasings:
+    - what is the under eye glide
+    - what does the under eye glide do
+    - show me the eye glide
+    - steps for the under eye glide
+    - open the under eye glide
+  answer: >-
+    Glide very lightly under your eyes, out towards your temples, tap along the same line, then
+    circle slowly over your temples. It can soften morning puffiness for a while, and the player
+    guides each step.
+  subject_id: face-yoga
+  exercise_ids: [under-eye-glide]
+
+- id: face-tape
+  question: Do face tape and chin straps work?
+  keywords: [face tape, taping, chin strap slim, v line, wrinkle patches, face slimmer, frownies]
+  phrasings:
+    - does face taping work for lines
+    - do chin straps or v line masks work
+    - is face taping good
+    - do chin straps work
+    - do v line masks work
+    - do wrinkle patches work
+    - can a band reshape my jaw overnight
+  answer: >-
+    Tapes, wrinkle patches and chin straps only press skin into place, so any effect fades within an
+    hour or two. They can't reshape your face, and the glue and pressure can irritate. Daily
+    sunscreen, moisturiser and good posture do more.
+  subject_id: ageing
+  is_suggested: false
+
+- id: posture-gadgets
+  question: Do posture correctors work?
+  keywords: [posture corrector, standing desk, posture brace, ergonomic]
+  phrasings:
+    - should i buy a posture corrector
+    - is a standing desk good for posture
+    - do posture braces help
+    - do i need an ergonomic chair
+    - how should i set up my desk
+  answer: >-
+    Posture correctors can remind you to sit tall, but they don't strengthen anything, so the effect
+    ends when you take them off. Changing position often matters more than any chair or standing
+    desk. Keep your screen at eye level and your feet flat, and do a few chin tucks each hour.
   subject_id: posture

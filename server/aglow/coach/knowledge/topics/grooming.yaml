@@ -36,8 +36,6 @@
     - first shave tomorrow what do i need to know
     - with the grain or against it
     - do i shave up or down
-    - can i shave without shaving cream
-    - should i shave before or after washing my face
   answer: >-
     Soften the hair with warm water, wash your face, and apply shaving gel or cream. With a clean,
     sharp razor, use short, light strokes with the grain, the direction the hair grows, and rinse
@@ -67,6 +65,7 @@
     - what do i put on razor bumps
     - shaving leaves my throat covered in angry bumps
     - always get a rash after shaving
+    - how do i avoid irritation from shaving
   answer: >-
     Shave after a warm shower, with plenty of gel and a sharp blade, going with the grain and
     without stretching the skin. Rinse cool and use an alcohol-free moisturiser. If bumps appear,
@@ -93,6 +92,8 @@
     - electric or manual razor for a beginner
     - how many shaves do u get out of one blade
     - are five blade razors better than two
+    - do i need a separate face razor
+    - can i use the same razor for my face and body
   answer: >-
     An electric shaver or trimmer is the gentlest, and good for beginners or spot-prone skin. A
     manual razor shaves closer, and one or two blades irritate less than five. Change the blade
@@ -188,6 +189,7 @@
     - my moustache is so wispy
     - all my mates have beards n i have like 4 hairs
     - beard wont connect to my moustache
+    - does shaving help your beard grow
   answer: >-
     Beard growth is down to genetics and age, and it often keeps filling in until the late twenties,
     so patchy is normal. No oil, roller or supplement is proven to add hair. Let it grow for four to
@@ -219,6 +221,9 @@
     - how often should i use beard oil
     - how should one wash and condition a beard
     - my new beard itches constantly
+    - how do i make my beard softer
+    - does sunscreen go over my beard
+    - my beard is scratchy
   answer: >-
     Wash your beard daily with your gentle face cleanser, working it down to the skin, and rinse
     well. Follow with moisturiser or a few drops of beard oil to ease itch and flakes, then comb it
@@ -228,7 +233,7 @@
 
 - id: beard-trimming
   question: Where should my beard neckline be?
-  keywords: [beard, neckline]
+  keywords: [beard, neckline, sideburns]
   phrasings:
     - how to trim my beard
     - how to line up a beard
@@ -243,11 +248,13 @@
     - how to maintain stubble
     - where do i stop shaving on my neck
     - where do i stop shaving on my neck for a beard
+    - how do i tidy my sideburns
   answer: >-
     Set the neckline about two fingers above your Adam's apple, curving up towards each ear, and
     shave below it. Keep the cheek line natural, removing only strays. Trim when the beard is dry,
     starting with a longer guard than you think you need; 2 to 4 mm gives neat stubble. A tidy
-    neckline makes the jaw look more defined.
+    neckline makes the jaw look more defined. Trim a moustache just above your lip, and sideburns
+    level with mid-ear.
   subject_id: beard
 
 - id: facial-hair-removal
@@ -516,6 +523,7 @@
     - haircut for a high hairline
     - middle part or side part
     - hairstyle for ears that stick out
+    - ive got a big forehead what hair should i get
   answer: >-
     A fringe is the easiest option: curtain bangs, a side-swept fringe or a textured crop all soften
     a high forehead, and a little length at the sides does the same for ears. A side parting adds
@@ -930,6 +938,7 @@
     - my hair is limp and lifeless
     - how to make hair look fuller
     - my hair goes flat by lunchtime
+    - my hair just lies flat on my head
   answer: >-
     For more volume, keep conditioner off your roots, work a little mousse or sea salt spray into
     damp hair, and blow-dry on low while lifting the roots. Dry shampoo or texture powder revives it
@@ -947,6 +956,7 @@
     - should i put oil on my scalp
     - do i need to deep condition
     - is argan oil good for my hair
+    - do hair masks do anything
   answer: >-
     Hair oils and masks make dry or curly hair softer and shinier, but they don't speed up growth.
     Use a mask about once a week, or a few drops of oil on the lengths and ends. Keep both off your
@@ -1079,4 +1089,119 @@
     Greasy hair comes from hormones and genes, and fine hair shows it sooner, so it's fine to wash
     it daily with a mild shampoo. Massage the scalp, rinse well, and keep conditioner to the ends.
     Touch it less, go light on styling products, and use dry shampoo between washes.
+  subject_id: hair
+
+- id: shaving-order
+  question: Where does shaving go in my routine?
+  keywords: [shave before, shave after, shave exfoliate, shave routine]
+  phrasings:
+    - should i exfoliate before or after shaving
+    - should i shave before or after washing my face
+    - shave before or after a shower
+    - do i moisturise before shaving
+    - can i use salicylic acid after shaving
+    - skincare order on shaving days
+  answer: >-
+    Cleanse or shower first, to soften the hair, then shave, rinse with cool water, and apply
+    moisturiser, with sunscreen in the morning. If you exfoliate, do it gently the day before rather
+    than afterwards. Leave acids and spot treatments for the other end of the day.
+  subject_id: shaving
+
+- id: shaving-cream
+  question: Do I need shaving cream?
+  keywords:
+    - shaving cream
+    - shaving foam
+    - shaving gel
+    - dry shave
+    - shave conditioner
+    - shave soap
+    - shave water
+  phrasings:
+    - can i shave without shaving cream
+    - can i use conditioner to shave
+    - is dry shaving bad
+    - shaving gel or foam
+    - can i shave with just water
+    - can i shave with soap or face wash
+  answer: >-
+    A blade always needs something slippery under it, or it scrapes and causes razor burn. A
+    fragrance-free shaving gel or cream is best, and hair conditioner or a creamy cleanser will do
+    if you've run out. Bar soap is drying. Only electric shavers are made for dry skin.
+  subject_id: shaving
+
+- id: video-calls
+  question: How do I look good on a video call?
+  keywords: [video call, zoom, webcam, facetime, presentation]
+  phrasings:
+    - how do i look better on zoom
+    - i look washed out on my webcam
+    - tips for looking fresh on facetime
+    - what should i do the morning of a big presentation
+    - lighting for video calls
+  answer: >-
+    Face a window or lamp, raise the camera to eye level, and sit an arm's length away with your
+    shoulders relaxed. Beforehand, a cool rinse eases puffiness; then use moisturiser and lip balm,
+    blot any shine, and brush your brows and hair. The same quick steps work before presenting in
+    person.
+
+- id: look-style
+  question: How can I change the impression my look gives?
+  keywords: [masculine, feminine, look older, look mature, manly, look my age, androgynous]
+  phrasings:
+    - how do i look more masculine
+    - how do i look more feminine
+    - how do i look older
+    - i look really young for my age
+    - how can i look more mature
+    - how to look more manly
+  answer: >-
+    Bone structure is set by genes and age, but styling changes the impression a lot. A structured
+    haircut, fuller brows, tidy stubble and well-fitting clothes read as sharper and more grown-up,
+    while soft layers, curled lashes and tinted balm read as softer. Upright posture helps either
+    way. Choose what feels like you.
+  is_suggested: false
+
+- id: bed-hair
+  question: How do I tame hair that sticks up?
+  keywords: [cowlick, bed hair, bed head, hair sticks, baby hairs]
+  phrasings:
+    - my hair sticks up in the morning
+    - how do i deal with a cowlick
+    - how to fix bed hair fast
+    - my hair wont lie flat
+    - how do i tame baby hairs
+  answer: >-
+    Wet the hair that sticks up right down to the roots, comb it into place, and dry it on low in
+    that direction, then hold it with a little paste or cream. Going to bed with dry hair prevents
+    most of it. A cowlick behaves best when the haircut follows it.
+  subject_id: hair
+
+- id: growing-out
+  question: How do I grow my hair out neatly?
+  keywords: [grow out, awkward stage, awkward length]
+  phrasings:
+    - how do i grow my hair out without it looking bad
+    - my hair is at an awkward length
+    - how do i grow out a fringe
+    - growing out a buzz cut
+  answer: >-
+    Tell your barber or hairdresser that you're growing it, and have just the neck and ends tidied
+    every two or three months. Hair grows about a centimetre a month, so the awkward stage lasts a
+    few months. Conditioner, a little styling cream and clips or a headband get you through it.
+  subject_id: hair
+
+- id: tight-hairstyles
+  question: Are hats or tight hairstyles bad for my hair?
+  keywords: [ponytail, hat hair, hat bald, tight bun, slick back]
+  phrasings:
+    - does wearing a hat make you bald
+    - is a tight ponytail bad
+    - do slick back buns damage your hairline
+    - is it bad to tie my hair up every day
+    - do hair ties cause breakage
+  answer: >-
+    Hats don't cause hair loss, but styles that pull can thin your hairline over time. Keep
+    ponytails, buns and braids loose enough that they never ache, vary where you tie them, and use
+    soft, snag-free bands. Let your hair down, or plait it loosely, at night.
   subject_id: hair

@@ -24,7 +24,6 @@
     - does retinol help with spots
     - how do i add retinol to my routine
     - when do i apply retinol
-    - how long does retinol take to work
     - retinol before or after moisturiser
     - does retinol help wrinkles
     - can i use retinol around my eyes
@@ -42,6 +41,11 @@
     - what concentration of retinol should a novice begin with
     - thinking about getting a retinol good idea
     - do i put retinol on damp or dry skin
+    - how long does retinol take to work
+    - how often can i use retinol
+    - should i use retinol in the morning or at night
+    - is retinol safe
+    - can i leave retinol on overnight
   answer: >-
     Retinol is a form of vitamin A that speeds up skin renewal. It's an adult night-time ingredient
     that often causes dryness, irritation and sun sensitivity, so I don't coach it for anyone 18 or
@@ -145,12 +149,16 @@
     - does niacinamide shrink pores
     - is it okay to apply niacinamide twice daily
     - will niacinamide help with my shiny nose
-    - how long does niacinamide take to work
     - niacinamide whats it even for
     - is niacinamide something i can use all year
     - whats niacinamide meant to help with
     - can a 14 year old use niacinamide
     - is niacinamide ok for teenagers
+    - how long does niacinamide take to work
+    - how often can i use niacinamide
+    - should i use niacinamide in the morning or at night
+    - is niacinamide safe
+    - can i leave niacinamide on overnight
   answer: >-
     Niacinamide is vitamin B3. It helps balance oil, calm redness, strengthen the skin barrier and
     gradually even out marks, and pores can look smaller. It's gentle and suits most skin. About 2
@@ -184,6 +192,11 @@
     - do i need moisturiser on top of hyaluronic acid
     - is hyaluronic acid ok for a 14 year old
     - can teenagers use hyaluronic acid
+    - how long does hyaluronic acid take to work
+    - how often can i use hyaluronic acid
+    - should i use hyaluronic acid in the morning or at night
+    - is hyaluronic acid safe
+    - can i leave hyaluronic acid on overnight
   answer: >-
     Hyaluronic acid, like glycerin, draws water into the skin, so it hydrates and makes it look
     plumper. Despite the name it doesn't exfoliate, and it's gentle enough for any age, morning and
@@ -221,6 +234,11 @@
     - can vitamin c go with sunscreen
     - my vit c has gone brown can i still use it
     - vitamin c serum am or pm
+    - how long does vitamin c take to work
+    - how often can i use vitamin c
+    - should i use vitamin c in the morning or at night
+    - is vitamin c safe
+    - can i leave vitamin c on overnight
   answer: >-
     Vitamin C is an antioxidant that brightens dull skin and slowly fades dark marks. It's used in
     the morning, after cleansing and before moisturiser and sunscreen. It's optional, and it can
@@ -251,6 +269,11 @@
     - is bha good for oily skin
     - would a bha help my blackheads
     - is a 2 salicylic wash ok for everyday
+    - how long does salicylic acid take to work
+    - how often can i use salicylic acid
+    - should i use salicylic acid in the morning or at night
+    - is salicylic acid safe
+    - can i leave salicylic acid on overnight
   answer: >-
     Salicylic acid, or BHA, dissolves in oil, so it gets inside pores and clears the build-up behind
     blackheads and small spots. A mild wash-off cleanser, 0.5 to 2%, is the gentlest way to use it.
@@ -269,7 +292,6 @@
     - benzoyl peroxide bleached my pillowcase
     - is benzoyl peroxide good for spots
     - benzoyl peroxide is drying my face
-    - can i leave benzoyl peroxide on overnight
     - what is benzoyl peroxide
     - should i try benzoyl peroxide
     - how often do i use benzoyl peroxide
@@ -279,6 +301,11 @@
     - is 10 benzoyl peroxide better than 2 5
     - benzoyl peroxide ruined my towels is that expected
     - pharmacy had benzoyl peroxide gel how do i use it
+    - how long does benzoyl peroxide take to work
+    - how often can i use benzoyl peroxide
+    - should i use benzoyl peroxide in the morning or at night
+    - is benzoyl peroxide safe
+    - can i leave benzoyl peroxide on overnight
   answer: >-
     Benzoyl peroxide reduces the bacteria behind red spots. The lowest strength, 2.5%, works about
     as well as stronger ones with less irritation. Patch test, then use a thin layer or a wash every
@@ -381,9 +408,14 @@
     - what is azelaic acid
     - should i try azelaic acid
     - is azelaic acid good for spots
-    - how often can i use azelaic acid
     - tell me about azelaic acid
     - who is azelaic acid suitable for
+    - azelaic acid itches for a few minutes is that normal
+    - how long does azelaic acid take to work
+    - how often can i use azelaic acid
+    - should i use azelaic acid in the morning or at night
+    - is azelaic acid safe
+    - can i leave azelaic acid on overnight
   answer: >-
     Azelaic acid is a fairly gentle ingredient that calms redness, helps keep pores clear and fades
     marks left by spots, in every skin tone. A mild tingle at first is common. Patch test, then use
@@ -470,6 +502,7 @@
     - is rice water good for skin
     - is korean skincare better
     - are k beauty products worth it
+    - rice water on face yes or no
   answer: >-
     Snail mucin, rice water and similar Korean skincare favourites are mainly hydrating. They can
     leave skin soft and plump, but there's little evidence for bigger claims, and a moisturiser with
@@ -479,13 +512,12 @@
 
 - id: tea-tree
   question: Does tea tree oil help spots?
-  keywords: [tea tree, essential oil, lavender, sulfur]
+  keywords: [tea tree, essential oil, lavender]
   phrasings:
     - can i put tea tree oil straight on my face
     - are essential oils safe on skin
     - is lavender oil good for face
     - how to dilute tea tree oil
-    - does sulfur help spots
     - tea tree for zits yes or no
     - can i dab essential oils on a breakout
     - is tea tree effective on blemishes
@@ -510,6 +542,8 @@
     - my moisturiser smells of perfume is that bad
     - should i be avoiding scented products
     - my moisturiser smells strongly of perfume is that bad
+    - my cream smells nice is that bad
+    - are scented products bad for my face
   answer: >-
     Fragrance, including essential oils, is one of the most common causes of irritation and skin
     allergy, so fragrance-free is the safer choice, especially for sensitive skin. "Unscented" can
@@ -640,6 +674,7 @@
     - my nan swears by honey and cinnamon masks
     - tiktok told me to rub lemon n sugar on my face
     - is it true baking soda clears ur skin
+    - can i wash my face with milk
   answer: >-
     Most home remedies don't work, and some do harm. Lemon juice, vinegar, baking soda, garlic and
     cinnamon irritate the skin and can burn it, and lemon plus sunlight can leave dark marks.
@@ -733,3 +768,50 @@
     night. Online ingredient lists are only a rough guide, so add one product at a time and watch
     your own skin.
   subject_id: pores
+
+- id: urea
+  question: What does urea do?
+  keywords: [urea]
+  phrasings:
+    - what is urea
+    - is urea cream good
+    - can i use urea on my face
+    - what percent urea should i get
+  answer: >-
+    Urea draws water into the skin and softens rough, flaky areas. Up to 5% suits a dry face, and
+    10% or more suits heels, elbows and bumpy arms. It can sting on broken skin, so patch test
+    first.
+  subject_id: moisturiser
+
+- id: occlusives
+  question: Are mineral oil and silicones bad for skin?
+  keywords: [mineral oil, silicone, dimethicone, lanolin, occlusive]
+  phrasings:
+    - should i avoid sulfates and silicones
+    - are silicones bad for skin
+    - is mineral oil bad
+    - what are silicones
+    - does dimethicone clog pores
+    - what is an occlusive
+    - is lanolin ok for lips
+  answer: >-
+    Cosmetic mineral oil and silicones, such as dimethicone, are safe, gentle and unlikely to clog
+    pores. They're occlusives: they form a light seal that keeps water in the skin. Lanolin does the
+    same, though some people react to it, so patch test.
+  subject_id: moisturiser
+
+- id: zinc-sulphur
+  question: What do zinc and sulphur do for skin?
+  keywords: [zinc, sulfur]
+  phrasings:
+    - does sulfur help spots
+    - what does zinc do for skin
+    - what does sulfur do
+    - is sulphur good for spots
+    - why is there zinc in my serum
+    - is a sulfur mask good
+  answer: >-
+    On the skin, zinc is soothing and may reduce oil a little, and zinc oxide is a sunscreen filter.
+    Sulphur absorbs oil and gently dries mild spots, though it smells and can cause flaking. Both
+    are optional; salicylic acid and benzoyl peroxide have better evidence for spots.
+  subject_id: spots

@@ -49,13 +49,11 @@
     - i stay up scrolling on my phone
     - how to get to bed earlier
     - tips for winding down at night
-    - how to wake up earlier
     - tips for better sleep
     - how do i fall asleep faster
     - my sleep schedule is a mess
     - i go to bed too late
     - how to stop using my phone at night
-    - i keep waking up in the night
     - how do i get more sleep
     - what is a good wind down before bed
     - i keep going to bed at 2am how do i fix it
@@ -97,6 +95,10 @@
     - does sleeping on one side make ur face uneven
     - is lying on my front squashing my face
     - im a side sleeper is that ageing my face
+    - whats a good pillow height
+    - how many pillows should i sleep on
+    - why do i have lines on my face when i wake up
+    - pillow creases on my cheek
   answer: >-
     Your sleeping position matters only a little. Sleeping on your side or front can leave temporary
     creases and puffiness, but there's no good evidence that it makes a face noticeably uneven.
@@ -168,6 +170,7 @@
     - how to lower cortisol
     - help me chill out
     - what can i do to feel calmer
+    - how do i calm down before bed
   answer: >-
     Try this now: breathe in through your nose for four counts and out for six, for one minute,
     letting your jaw and shoulders drop. Day to day, a walk outside, regular sleep, breaks from your
@@ -251,6 +254,8 @@
     - what should i have for breakfast for good skin
     - wat should i eat for nice skin
     - any foods that help skin look good
+    - is being vegan good for skin
+    - does a vegetarian diet affect skin
   answer: >-
     Regular, varied meals, with fruit, vegetables, whole grains, protein and healthy fats such as
     fish and nuts, give skin what it needs. Diet matters less than hormones and genes do. No single
@@ -279,6 +284,7 @@
     - fried
     - soda
     - protein shake
+    - eggs spot
   phrasings:
     - does milk give you acne
     - does greasy food cause pimples
@@ -305,6 +311,9 @@
     - is there a link between cheese and spots
     - do sweets give u zits
     - does drinking milk cause spots
+    - do eggs cause acne
+    - do nuts cause spots
+    - does bread cause breakouts
   answer: >-
     The evidence that any one food causes spots is weak and mixed. Some studies link a lot of sugar,
     skimmed milk or whey protein with more spots in some people, while chocolate and greasy food are
@@ -393,6 +402,8 @@
     - are collagen powders worth taking
     - those hair skin n nails gummies do anything
     - should i be taking zinc or something for my skin
+    - does creatine make your face puffy
+    - does creatine cause spots
   answer: >-
     Most people don't need skin supplements. The evidence for collagen, biotin and skin gummies is
     weak, and high doses of some vitamins and minerals can do harm. Regular, varied meals cover what
@@ -451,13 +462,11 @@
   phrasings:
     - does working out help your face
     - does running improve skin
-    - how much exercise should i do
     - will going to the gym help me glow up
     - does walking outside help my skin
     - does exercise give you better skin
     - is cardio good for your face
     - can working out clear acne
-    - does lifting weights change your face
     - is sport good for skin
     - does jogging make skin glow
     - does sweating clean out your pores
@@ -465,6 +474,10 @@
     - does being active make you look better
     - will regular exercise improve my complexion
     - does going for runs help ur skin
+    - is walking enough exercise
+    - how much exercise should i do
+    - does lifting weights change your face
+    - does weight training affect your skin
   answer: >-
     Exercise is good for your skin. Moving boosts circulation, lowers stress and improves sleep, all
     of which show in your skin. Teenagers do well with about an hour of activity a day, and adults
@@ -576,6 +589,9 @@
     - i do it for two days then forget
     - how do i get back into it
     - how do i keep up my routine
+    - how do i make myself do it every day
+    - can i do the plan with a friend
+    - would an accountability buddy help
   answer: >-
     Make it small and tie it to something you already do: keep your products next to your
     toothbrush, and do your routine straight after brushing. Turn on morning and night reminders in
@@ -721,6 +737,7 @@
     - how to boost my self esteem
     - how do i be more confident
     - how can i carry myself with more confidence
+    - i get shy when people look at me
   answer: >-
     Confidence grows from what you do more than from how you look. Keep small promises to yourself,
     stand tall, and put your attention on the people around you; they notice your skin far less than
@@ -865,4 +882,54 @@
     One short night does no lasting harm. Rinse with cool water, hold a cold compress on your eyes,
     then moisturise and put on sunscreen. Get some daylight, drink water, and keep any nap to 20
     minutes before mid-afternoon. Go to bed at your usual time tonight.
+  subject_id: sleep
+
+- id: mirror-checking
+  question: How do I stop checking my skin so often?
+  keywords: [magnifying, checking mirror, checking skin, inspect]
+  phrasings:
+    - is it bad to use a magnifying mirror
+    - should i get a magnifying mirror
+    - i inspect my pores up close a lot
+    - should i check my skin every day for progress
+  answer: >-
+    Skin changes too slowly to see from day to day, and close-up or magnifying mirrors mostly lead
+    to picking. Keep the mirror for your routine, at arm's length, and compare a photo once a week.
+    If checking is hard to stop or gets you down, talk to someone you trust.
+  is_suggested: false
+
+- id: asking-parents
+  question: How do I talk to other people about my routine?
+  keywords: [ask parents, convince, friends skincare, parents skincare, parents think]
+  phrasings:
+    - how do i ask my parents to buy me skincare
+    - how do i convince my mum to get me sunscreen
+    - my friends think skincare is silly
+    - my dad says skincare is a waste of money
+    - my mates laugh at my skincare routine
+  answer: >-
+    Keep it simple: washing your face and wearing sunscreen are everyday health habits, like
+    brushing your teeth, and you don't owe anyone more of an explanation. If you're asking a parent,
+    name just three cheap basics, a gentle cleanser, a moisturiser and an SPF 30, and offer to
+    choose them together.
+  subject_id: habits
+  is_suggested: false
+
+- id: morning-energy
+  question: How do I wake up feeling fresher?
+  keywords: [wake earlier, energy morning, snooze, groggy, nap, get up]
+  phrasings:
+    - how to wake up earlier
+    - i keep waking up in the night
+    - whats a good morning routine for energy
+    - how do i wake up earlier
+    - i keep hitting snooze
+    - i feel groggy every morning
+    - should i nap
+    - how long should a nap be
+    - how do i become a morning person
+  answer: >-
+    Get up at the same time every day, including weekends, and get daylight, a glass of water and a
+    little movement in the first half hour. To wake earlier, move your bedtime forward 15 minutes at
+    a time. Keep naps to 20 minutes, before mid-afternoon.
   subject_id: sleep

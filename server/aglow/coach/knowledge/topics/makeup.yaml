@@ -9,14 +9,12 @@
     - no makeup makeup look
     - can guys wear makeup
     - do i need primer
-    - how to prep my skin for makeup
     - how do i do my makeup
     - makeup tips for beginners
     - easy five minute makeup
     - whats a good light makeup routine
     - i want to start wearing makeup
     - what makeup should i buy first
-    - does makeup go on after skincare
     - clean girl makeup look
     - i want to try makeup what should i start with
     - can boys wear concealer
@@ -121,7 +119,6 @@
   keywords: [foundation, bb cream, makeup]
   phrasings:
     - how to find my foundation shade
-    - bb cream or foundation
     - how do i match foundation to my skin
     - my makeup wears off by lunch
     - how to get a smooth base
@@ -130,6 +127,7 @@
     - my foundation goes orange
     - which foundation wont clog pores
     - what foundation wont clog my pores
+    - how do i find the right foundation colour
   answer: >-
     Test foundation shades on your jaw in daylight, and pick the one that disappears into your skin.
     Choose a matte, oil-free formula for oily skin and a hydrating one for dry skin. Apply thin
@@ -257,9 +255,45 @@
     - how do i make my brows stay up
     - how to do fluffy brows
     - best way to use a brow pencil
+    - my eyebrows are too light
+    - my brows are so fair you cant see them
   answer: >-
     Brush your brows upwards, then fill only the gaps with short, hair-like strokes of a pencil
     close to your brow colour. Keep the inner ends soft, brush through again, and set them with
     clear gel. Tinting and lamination last several weeks, but need a patch test, and salons set age
     limits.
   subject_id: brows
+
+- id: light-coverage
+  question: What's the difference between a skin tint, BB cream and foundation?
+  keywords: [skin tint, bb cream, cc cream, tinted moisturiser, coverage]
+  phrasings:
+    - bb cream or foundation
+    - what is a skin tint
+    - whats the difference between bb and cc cream
+    - is tinted moisturiser better than foundation
+    - i want light coverage
+    - what is bb cream
+  answer: >-
+    They differ in coverage. Skin tints and tinted moisturisers are sheer, BB creams cover a little
+    more, CC creams aim at redness, and foundation covers most. The lighter ones are the easiest to
+    match and apply. Choose non-comedogenic, and wear sunscreen underneath.
+  subject_id: makeup
+
+- id: makeup-prep
+  question: How do I prepare my skin for make-up?
+  keywords: [before makeup, prep makeup, makeup after skincare, makeup over, under makeup]
+  phrasings:
+    - how to prep my skin for makeup
+    - does makeup go on after skincare
+    - do i need to wash my face before makeup
+    - can i put makeup on straight after skincare
+    - what goes under makeup
+    - do i need moisturiser before foundation
+    - can i wear makeup over a sunburn
+    - how long after sunscreen can i do makeup
+  answer: >-
+    Cleanse, moisturise and apply sunscreen, then wait a few minutes for it to set before make-up.
+    Primer is optional, and goes after sunscreen. Thin layers on hydrated skin look smoothest. Keep
+    make-up off sunburnt or broken skin until it has healed.
+  subject_id: makeup

@@ -188,6 +188,7 @@
     - which day am i on again
     - how far through the 30 days am i
     - how many days of my plan remain
+    - is it day 10 yet
   answer: >-
     You haven't started a plan yet. Take a scan, then tap "Build my 30-day plan", and that day
     becomes day 1.
@@ -347,6 +348,7 @@
     - what scored lowest on my last scan
     - wat did i score worst on
     - which score was my lowest
+    - what let me down in the scan
   answer: >-
     You haven't got a finished scan yet, so there are no scores to compare. Take one from the Today
     tab and I'll show you where your habits can help most.
@@ -513,9 +515,7 @@
     - how do i find my face shape
     - what does my face shape mean
     - is my face round or oval
-    - what are the different face shapes
     - what suits my face shape
-    - what is a diamond face shape
     - tell me about heart shaped faces
     - what face shape am i
     - which face shape did the scan give me
@@ -719,7 +719,7 @@
   is_suggested: false
 
 - id: my-subscription
-  question: Am I on Premium?
+  question: How do I check my subscription?
   keywords: [am i premium, premium expire, premium end, premium renew]
   phrasings:
     - am i premium
@@ -731,3 +731,20 @@
     Open Settings to check. If you have Premium, "Manage subscription" shows the date that it runs
     until; if you see "Get Premium", you're on the free plan.
   is_suggested: false
+
+- id: face-shapes-explained
+  question: What do the face shapes mean?
+  keywords: [oblong mean, face shapes, diamond mean, triangle mean]
+  phrasings:
+    - what does oblong mean
+    - what is a diamond face shape
+    - what are the different face shapes
+    - what does a heart shaped face look like
+    - whats the difference between oval and round
+    - what does triangle face shape mean
+  answer: >-
+    Face shapes describe proportions. Oval is a little longer than it's wide, and oblong is longer
+    still. Round and square are about as wide as they're long, with a soft or angular jaw. Heart is
+    widest at the forehead, diamond at the cheekbones and triangle at the jaw. None is better than
+    another.
+  subject_id: face-shape

@@ -224,6 +224,7 @@
     - i have five bottles and no clue which goes when
     - where does toner go in my routine
     - what goes on first
+    - i have a toner serum eye cream oil and moisturiser and no idea of the order
   answer: >-
     Go from thinnest to thickest: cleanser first, then toner if you use one, serum or spot
     treatment, eye cream, moisturiser, and any face oil. In the morning, sunscreen is always the
@@ -294,7 +295,6 @@
     - when will the plan start working
     - will one month make a difference to my skin
     - what results can i realistically expect in 30 days
-    - when should i give up on a product
     - how long until my face looks different
     - how many weeks before this kicks in
     - i have used the products for weeks but my skin is the same
@@ -306,6 +306,8 @@
     - be real w me how many weeks before this stuff kicks in
     - roughly how long before a new routine makes a difference
     - week three still spotty should i be seeing something by now
+    - will 30 days be enough to see a change
+    - can i see a difference in a week
   answer: >-
     Give a routine six to eight weeks, and up to twelve for spots or dark marks. Dryness and
     puffiness can improve within days, but skin takes about a month to renew its surface, so real
@@ -413,6 +415,7 @@
     - i have 14 products and my skin is worse
     - is cleanser and moisturiser enough
     - how many products do i need
+    - my shelf is full of products and my skin is worse than ever
   answer: >-
     More steps don't mean better skin. Three to five products is plenty, and piling on actives is a
     common cause of stinging, dryness and breakouts. A ten-step routine is a hobby, not a need. If
@@ -744,7 +747,6 @@
     - chemical
     - paraben
     - sulfate
-    - silicone
     - toxic
     - vegan
     - plant based
@@ -754,7 +756,6 @@
     - is clean beauty real
     - are chemicals in skincare bad
     - are parabens dangerous
-    - should i avoid sulfates and silicones
     - non toxic skincare
     - is vegan skincare better for skin
     - are all natural products better for skin
@@ -762,7 +763,6 @@
     - is organic skincare worth it
     - are plant based products gentler
     - are parabens bad for you
-    - are silicones bad for skin
     - is natural always safer
     - should i only use natural things on my face
     - my parents say natural is best for skin
@@ -1093,6 +1093,8 @@
     - how do i bring life back to my complexion
     - my skin looks flat and tired
     - how do i get a healthy glow
+    - how do i make my skin look good without makeup
+    - how to look fresh with no makeup
   answer: >-
     Glow mostly comes from well-hydrated, smooth skin. Apply moisturiser to damp skin, with glycerin
     or hyaluronic acid, wear sunscreen daily, and get enough sleep and some exercise. Gentle
@@ -1125,6 +1127,9 @@
     - flying 11 hours on friday any skin tips
     - whats the minimum skincare for a camping trip
     - any recommendations for keeping skin happy on an overnight flight
+    - why do i break out when i travel
+    - how do i keep my skin clear at camp
+    - how do i do skincare in a shared dorm bathroom
   answer: >-
     Take small bottles of your usual cleanser, moisturiser and sunscreen, since unfamiliar hotel
     products are a common cause of breakouts. Cabin air is very dry, so moisturise before a flight,
@@ -1349,4 +1354,193 @@
     sleeping in make-up. Close behind are starting several products at once and giving up before six
     to eight weeks. A gentle cleanser, moisturiser and daily sunscreen, used steadily, avoid nearly
     all of them.
+  subject_id: routine
+
+- id: clean-hands
+  question: Should I wash my hands before skincare?
+  keywords: [wash hands, hands skincare, headband, hair back, fingers jar, spatula]
+  phrasings:
+    - do i need clean hands for skincare
+    - can i do my skincare with wet hands
+    - should i use a headband when i wash my face
+    - should i tie my hair back for skincare
+    - is it ok to dip my fingers in the jar
+    - should i apply products with my hands or a pad
+    - can i apply sunscreen with a brush
+  answer: >-
+    Wash your hands first, and tie or band your hair back so that you can reach your hairline. Clean
+    fingers are the best tool for every step, since pads, brushes and sponges soak up product. Damp
+    hands are fine, but dry them before you dip into a jar.
+  subject_id: hygiene
+
+- id: product-in-eyes
+  question: What if a product gets in my eye?
+  keywords: [cleanser eye, product eye, soap eye, serum eye, shampoo eye]
+  phrasings:
+    - what do i do if i get cleanser in my eye
+    - face wash keeps stinging my eyes
+    - i got serum in my eye
+    - moisturiser ran into my eyes
+    - how do i wash my face without getting soap in my eyes
+  answer: >-
+    Rinse the eye with plenty of clean, lukewarm water for several minutes, take out any contact
+    lens, and don't rub. If pain, redness or blurring carries on, get medical advice the same day.
+    Next time, keep products outside the bone around your eye and rinse with your eyes shut.
+  is_suggested: false
+
+- id: routine-timing
+  question: What time should I do my routine?
+  keywords:
+    - routine time
+    - routine early
+    - straight bed
+    - routine nap
+    - routine before bed
+    - routine again
+  phrasings:
+    - what time should i do my night routine
+    - can i do my night routine early
+    - is it ok to go to bed straight after my routine
+    - how long before bed should i do skincare
+    - do i redo my routine after a nap
+    - can i do my evening skincare when i get home
+    - skincare before or after breakfast
+    - does it have to be the same time every day
+  answer: >-
+    The exact time doesn't matter. Do your morning routine before you go out, and your night routine
+    any time after you're home for the day, ideally 15 minutes or more before bed so that it sinks
+    in. There's no need to repeat it after a nap, only after heavy sweating.
+  subject_id: routine
+
+- id: routine-length
+  question: How long should my routine take?
+  keywords: [routine take, routine minutes, routine steps]
+  phrasings:
+    - how long should my whole routine take
+    - how many minutes is a normal skincare routine
+    - how many steps should a routine have
+    - is a 3 step routine enough
+    - my routine takes 40 minutes
+    - how much time do i need for skincare each day
+  answer: >-
+    About two to five minutes, morning and night, is all a routine needs. Three steps are enough:
+    cleanser, moisturiser and, in the morning, sunscreen. One serum or treatment is an optional
+    fourth. A short routine that you do every day beats a long one that you skip.
+  subject_id: routine
+
+- id: seasonal-routine
+  question: Should my routine change with the seasons?
+  keywords: [season, all year, spring, autumn, moved, climate, weekend]
+  phrasings:
+    - is it ok to use the same routine all year
+    - whats the best routine for spring
+    - should i change products in autumn
+    - my skin changed since i moved to uni
+    - i moved to a new climate and my skin is confused
+    - should i use a different routine on weekends
+    - my skin acts up when the seasons change
+  answer: >-
+    Keep the same three steps every day, all year, and change only the textures: a richer
+    moisturiser when the air is cold or dry, and a lighter one when it's hot or humid. Sunscreen
+    stays in every season. After a move or a change in the weather, give your skin a few weeks to
+    settle.
+  subject_id: routine
+
+- id: judging-products
+  question: How do I know if a product is working?
+  keywords:
+    - product working
+    - routine working
+    - give up product
+    - right for me
+    - suits my skin
+    - track product
+  phrasings:
+    - how do i know if my routine is working
+    - how do i track if a product works
+    - when should i give up on a product
+    - how long should i try a product for
+    - how can i tell if a moisturiser is right for me
+    - signs a product doesnt suit you
+    - what are signs my skin is improving
+  answer: >-
+    A cleanser or moisturiser suits you if your skin feels comfortable within a week or two. A
+    treatment needs eight to twelve weeks: look for fewer new spots and calmer, smoother skin, using
+    a weekly photo in the same light. Stop sooner if it keeps stinging, itching or causing spots in
+    new places.
+  subject_id: new-product
+
+- id: product-lifespan
+  question: How long should a bottle last?
+  keywords: [bottle last, tube last, run out fast, go through]
+  phrasings:
+    - how long should a bottle of moisturiser last
+    - how long does a tube of sunscreen last
+    - i go through cleanser really fast
+    - how long will a 30ml serum last
+    - how often will i need to rebuy products
+  answer: >-
+    Used daily on your face, a 50 ml moisturiser or 30 ml serum lasts about two months, and a 200 ml
+    cleanser about three. A 50 ml sunscreen should run out in four to six weeks; if yours lasts much
+    longer, you're probably not applying enough.
+  subject_id: routine
+
+- id: product-swaps
+  question: Can I use a product somewhere it isn't meant for?
+  keywords:
+    - cleanser body
+    - lip balm eyelid
+    - eye cream lip
+    - lip balm face
+    - face moisturiser body
+    - eye cream face
+  phrasings:
+    - can i use face wash on my body
+    - can i use lip balm on my eyelids
+    - can i use eye cream on my lips
+    - can i put face cream on my hands
+    - can i use lip balm on dry patches on my face
+    - can i use eye cream all over my face
+  answer: >-
+    Plain, fragrance-free products can go almost anywhere: face products are fine on your body, and
+    petroleum jelly suits lips, eyelids and dry patches. Keep anything scented, flavoured or
+    medicated away from your eyes and lips, and keep body washes and heavy body creams off your
+    face.
+
+- id: ear-care
+  question: Should I include my ears in my routine?
+  keywords:
+    - ears skincare
+    - ears sunscreen
+    - ears blackhead
+    - ears spot
+    - ears wash
+    - behind ears
+    - earbuds
+  phrasings:
+    - are my ears part of my skincare
+    - how do i get rid of blackheads in my ears
+    - should i wash behind my ears
+    - i get spots in my ears from earbuds
+    - do my ears need sunscreen
+  answer: >-
+    Wash the outside of your ears and behind them with your cleanser, and include them in your
+    sunscreen, since they burn easily. For blackheads there, wipe on a little salicylic acid and
+    clean your earbuds often. Never put products or cotton buds into the ear canal.
+  is_suggested: false
+
+- id: weekly-care
+  question: What should I do once a week for my skin?
+  keywords: [once a week, pamper, weekly routine, self care night, spa night, sunday reset]
+  phrasings:
+    - whats a good pamper night routine
+    - what goes in a weekly routine
+    - ideas for an at home spa night
+    - sunday reset for skin
+    - what extras should i do each week
+  answer: >-
+    Once a week, change your pillowcase and face towel, wash any make-up brushes and wipe your
+    phone. If you'd like a treat, cleanse, exfoliate gently or wear a mask for ten minutes, then
+    massage in moisturiser and add lip balm. One extra is enough; the daily routine does the real
+    work.
   subject_id: routine

@@ -91,6 +91,7 @@
     - i wake up with an oily face
     - how to reduce sebum
     - tips for oily skin
+    - what do i use for oily eyelids
   answer: >-
     Wash twice a day with a gentle gel or foaming cleanser, then use a light oil-free moisturiser,
     and a matte sunscreen in the morning. Niacinamide can reduce oil, and mild salicylic acid keeps
@@ -123,6 +124,7 @@
     - shiny by mid morning every day
     - are blotting sheets worth it
     - do oil blotting papers work
+    - my forehead is shiny by third period
   answer: >-
     Press a blotting paper or clean tissue on the shiny areas, without rubbing, and add a little
     translucent powder if you like. In the morning, use a light gel moisturiser and a matte
@@ -211,6 +213,7 @@
     - routine for combination skin
     - oily forehead but dry cheeks
     - tips for combination skin
+    - is it normal for skin to be different on each cheek
   answer: >-
     Combination skin has an oilier T-zone (forehead, nose and chin) and drier cheeks, so treat the
     zones differently. Use a gentle cleanser and a lightweight moisturiser all over, with an extra
@@ -352,7 +355,6 @@
     - face goes red after exercise
     - redness around my nose
     - how to calm a red face
-    - i blush really easily
     - my face flushes in the cold
     - how do i get rid of redness on my face
     - why is my face so red
@@ -406,27 +408,12 @@
 
 - id: winter-skin
   question: How do I look after my skin in winter?
-  keywords:
-    - winter
-    - cold
-    - heating
-    - wind
-    - humidifier
-    - air conditioning
-    - skiing
-    - season
-    - autumn
-    - freezing
-    - weather
-    - radiator
-    - temperature drop
+  keywords: [winter, cold, heating, wind, skiing, freezing, weather, radiator, temperature drop]
   phrasings:
     - cold weather dries my face out
     - should i change my routine in winter
     - central heating and dry skin
     - wind makes my face chapped
-    - does a humidifier help skin
-    - air conditioning dries my skin
     - skincare for skiing
     - changing skincare with the seasons
     - winter skincare tips
@@ -435,7 +422,6 @@
     - my face is flaky when its freezing
     - do i need a heavier moisturiser in winter
     - the weather is making my skin dry
-    - should i get a humidifier
     - the radiators make my skin dry
     - my skin suffers when the temperature drops
     - do i need to switch products when it gets cold
@@ -444,6 +430,8 @@
     - cold weather is murdering my lips
     - as soon as the temperature drops my skin suffers
     - do i need to switch products now its cold out
+    - do i need different products in winter
+    - my cheeks are rough since the heating came on
   answer: >-
     Cold wind, heating and air conditioning all pull water from the skin. Switch to a cream cleanser
     and a richer moisturiser, apply it to damp skin, and exfoliate less. Keep showers short and
@@ -552,6 +540,8 @@
     - gym then shower then skincare or skincare first
     - should i wash my face before or after my morning run
     - i cant shower straight after the gym
+    - whats a good routine for athletes
+    - i train every day how do i look after my skin
   answer: >-
     Washing your face after a workout matters more than before. Sweat left on the skin mixes with
     oil and can clog pores, so rinse or use a gentle cleanser soon after exercise, then moisturise.
@@ -616,7 +606,7 @@
 
 - id: expression-lines
   question: What can I do about forehead lines and smile lines?
-  keywords: [line, nasolabial, frown, wrinkle, taping, crease]
+  keywords: [line, nasolabial, frown, wrinkle, crease]
   phrasings:
     - i have lines on my forehead already
     - how to get rid of smile lines
@@ -624,7 +614,6 @@
     - frown lines between my eyebrows
     - laugh lines at 16
     - does smiling cause wrinkles
-    - does face taping work for lines
     - how do i reduce forehead wrinkles
     - can i get rid of laugh lines
     - creases beside my mouth
@@ -636,6 +625,8 @@
     - is there an exercise for forehead lines
     - im 19 why do i already have forehead lines
     - can smile lines be smoothed out
+    - does drinking through a straw cause lines
+    - does frowning cause wrinkles
   answer: >-
     Forehead and smile lines come from normal expression and face structure, and even children have
     them. Moisturiser makes them look softer, sunscreen stops them deepening, and sunglasses reduce
@@ -658,6 +649,7 @@
     - should my routine include my neck
     - am i supposed to moisturise my neck too
     - should i put sunscreen on my neck
+    - rings on my neck
   answer: >-
     Take your cleanser, moisturiser and sunscreen down to your neck; you don't need a separate
     cream. The skin there is thinner, so go easy with actives. Horizontal neck lines are normal at
@@ -807,3 +799,79 @@
     hour. Use lukewarm water, a gentle fragrance-free cleanser and your fingertips, then pat dry and
     moisturise. If it lasts or stings, a product is irritating you, so stop the newest one.
   subject_id: barrier
+
+- id: dry-air
+  question: Does air conditioning or a fan dry my skin?
+  keywords: [air con, air conditioning, fan, aircon, dry air, humidifier]
+  phrasings:
+    - air conditioning dries my skin
+    - should i get a humidifier
+    - does air con dry your skin out
+    - is it bad to sleep with a fan on
+    - the office air makes my face dry
+    - does a humidifier help skin
+    - i live somewhere with really dry air
+  answer: >-
+    Air conditioning, fans and heating all dry the skin a little. Point them away from your face,
+    apply moisturiser to damp skin, and keep lip balm nearby. If you still wake up feeling tight,
+    use a richer cream at night, or run a clean humidifier in your bedroom.
+  subject_id: moisturiser
+
+- id: blushing
+  question: How do I stop blushing?
+  keywords: [blushing, go red, turn red, embarrassed red]
+  phrasings:
+    - i blush really easily
+    - i blush so easily
+    - i go red when i talk in class
+    - my face turns red when im nervous
+    - why do i go so red when i exercise
+    - how to stop my face going red
+  answer: >-
+    Blushing is a normal reflex that no product switches off, and other people notice it far less
+    than you feel it. Breathe out slowly, sip something cold, and keep your attention on the
+    conversation; it passes within minutes. Heat and exercise do the same. A green-tinted primer can
+    soften the colour.
+  subject_id: barrier
+
+- id: itchy-after-shower
+  question: Why is my skin itchy after a shower?
+  keywords: [itchy shower, itchy dry, itchy wash, itchy bath]
+  phrasings:
+    - my skin itches after showering
+    - itchy legs after a bath
+    - my face feels itchy after i wash it
+    - dry itchy skin after hot water
+  answer: >-
+    Itching after washing usually means that hot water or soap has dried your skin. Keep showers
+    short and lukewarm, use a mild, fragrance-free wash, pat dry, and moisturise within a few
+    minutes. If there's a rash, or it carries on for more than two weeks, ask a pharmacist.
+  subject_id: moisturiser
+
+- id: skin-day-to-day
+  question: Why does my skin look different from day to day?
+  keywords: [better morning, worse night, day to day, bad skin day, some days]
+  phrasings:
+    - why does my skin look better in the morning
+    - why does my skin look worse at night
+    - my skin is great some days and bad on others
+    - im having a bad skin day
+    - why does my face look different every day
+  answer: >-
+    Skin changes through the day and the month. It's often calmer but puffier in the morning, and
+    oilier or redder by evening, and sleep, hormones, weather and lighting all shift it. One bad day
+    means very little, so keep your routine the same and judge it over weeks.
+
+- id: pale-skin
+  question: How should I care for very fair skin?
+  keywords: [pale, fair skin, burn easily, ginger, redhead]
+  phrasings:
+    - why is my skin so pale
+    - tips for pale skin
+    - i burn really easily
+    - skincare for redheads
+    - how do i look less pale
+  answer: >-
+    Fair skin is inherited, and it burns and shows redness easily, so wear SPF 50 outdoors, with a
+    hat and shade, and choose gentle, fragrance-free products. For more colour, a little blush or
+    fake tan is the safe way. If you've become paler than usual and feel tired, tell a doctor.

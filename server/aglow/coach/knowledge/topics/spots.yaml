@@ -126,6 +126,7 @@
     - where do zits even come from
     - lately i get a new pimple almost every day
     - why do i get spots when my friends dont
+    - is acne because im not clean enough
   answer: >-
     Spots form when oil and dead skin cells clog a pore, and bacteria then inflame it. Hormones and
     genes are the main drivers, so it isn't about being dirty and it isn't your fault. Sudden
@@ -448,10 +449,10 @@
     - how do i shrink my pores
     - my pores are huge
   answer: >-
-    Pore size is mostly genetic, and pores don't open or close, but they look smaller when they're
-    clear. Cleanse nightly, try niacinamide for oil or a mild salicylic acid wash for build-up, and
-    wear sunscreen to keep the skin around them firm. Everyone has visible pores up close; poreless
-    skin is a filter.
+    Pore size is mostly genetic, and no toner or cold water can shrink or close pores, but they look
+    smaller when they're clear. Cleanse nightly, try niacinamide for oil or a mild salicylic acid
+    wash for build-up, and wear sunscreen to keep the skin around them firm. Everyone has visible
+    pores up close; poreless skin is a filter.
   subject_id: pores
 
 - id: small-bumps
@@ -505,6 +506,7 @@
     - how do u get rid of texture
     - my forehead feels like sandpaper
     - skin feels gritty rather than smooth suggestions
+    - my skin is really textured
   answer: >-
     Some texture is normal: real skin has pores, fine hairs and small bumps. For a smoother feel,
     moisturise twice a day, since dryness is the usual cause of roughness, and exfoliate gently once
@@ -573,7 +575,7 @@
 
 - id: chin-spots
   question: Why do I get spots on my chin and jaw?
-  keywords: [chin, jaw, mouth, cheek, mapping, location, same place, nose]
+  keywords: [chin, jaw, mouth, cheek, mapping, location, same place]
   phrasings:
     - breakouts along my jawline
     - chin acne
@@ -589,7 +591,6 @@
     - how to clear cheek acne
     - why do i get spots in the same place
     - spots on my neck and jaw
-    - why do i get spots on my nose
     - why do i keep getting pimples round my jaw
     - chin keeps breaking out nowhere else
     - breakouts only on my right cheek any idea why
@@ -705,6 +706,7 @@
     - chin strap gives me pimples
     - my bike helmet strap is giving me spots
     - i wear a hard hat at work and get pimples along the band
+    - how do i look after my skin under a hijab
   answer: >-
     Rubbing, heat and trapped sweat irritate pores. Clean whatever touches your skin often, whether
     that's a helmet strap, mask, hat, headscarf, headphones or glasses, and choose soft, breathable
@@ -1049,3 +1051,87 @@
     and apply a non-comedogenic moisturiser with ceramides before and after the treatment. Don't
     scrub the flakes, and keep to one active.
   subject_id: barrier
+
+- id: sun-and-spots
+  question: Do sun and sea water clear spots?
+  keywords: [sun spot clear, sea water spot, sun acne, skin better holiday, sun dry spot]
+  phrasings:
+    - does tanning clear spots
+    - does the sun help acne
+    - does sun exposure help spots
+    - does the sun clear up acne
+    - is sea water good for spots
+    - why is my skin better on holiday
+    - does sunlight dry out pimples
+    - my spots come back after summer
+  answer: >-
+    Sun and sea water don't clear spots. A tan hides redness and salt dries the surface for a while,
+    but UV darkens the marks that spots leave, and breakouts often return afterwards. Holiday skin
+    mostly comes from more sleep and less stress. Keep up your routine, with a non-comedogenic
+    sunscreen.
+  subject_id: spots
+
+- id: spots-routine
+  question: Should I moisturise or exfoliate over spots?
+  keywords: [over spot, exfoliate spot, spot breathe, moisturise spot, sunscreen over spot]
+  phrasings:
+    - should i moisturise over a pimple
+    - can i exfoliate when i have spots
+    - should i cover a spot or let it breathe
+    - do i put sunscreen on top of spots
+    - should i avoid spots when i apply products
+    - should i dry a spot out or keep it moist
+    - can i scrub pimples off
+  answer: >-
+    Keep cleansing, moisturising and using sunscreen over spots, with a light touch and
+    non-comedogenic products; they don't need to dry out or breathe, and a hydrocolloid patch helps
+    them heal. Skip scrubs and brushes, which inflame them. A mild salicylic acid is the gentle way
+    to exfoliate spotty skin.
+  subject_id: spots
+
+- id: spots-spreading
+  question: Can spots spread?
+  keywords: [spot spread, spot contagious, catch spot, spot kissing]
+  phrasings:
+    - is acne contagious
+    - can i catch spots from someone
+    - does popping a spot spread it
+    - can kissing give you pimples
+    - why do my spots come in clusters
+  answer: >-
+    Ordinary spots aren't contagious, so you can't catch them or pass them on. They come in clusters
+    because neighbouring pores clog for the same reasons, and squeezing can inflame the skin around
+    one. Cleanse gently, treat the whole area with mild salicylic acid, and keep your hands off.
+  subject_id: spots
+
+- id: nose-spots
+  question: Why do I get spots on my nose and between my brows?
+  keywords: [spot nose, spot between brow, spot t zone, spot brow]
+  phrasings:
+    - why do i get spots on my nose
+    - what helps spots on my nose
+    - why do i get spots between my eyebrows
+    - pimple on the tip of my nose
+    - i break out in my t zone
+    - spots after plucking my eyebrows
+  answer: >-
+    Your nose and the skin between your brows have the most oil glands, so pores clog easily there,
+    and glasses or plucking add irritation. Cleanse twice a day, use mild salicylic acid on the area
+    a few times a week, and clean your frames and tweezers. Don't squeeze; use a hydrocolloid patch.
+  subject_id: spots
+
+- id: neck-spots
+  question: Why do I get spots on my neck or scalp?
+  keywords: [spot neck, spot scalp, spot head]
+  phrasings:
+    - why do i have spots on my neck
+    - spots on my scalp
+    - pimples on the back of my neck
+    - breaking out under my collar
+    - bumps on my scalp from hair products
+  answer: >-
+    Spots on the neck and scalp usually come from sweat, hair products, collars or shaving. Wash
+    after sport, rinse conditioner out fully, go lighter on oils and wax, and take your cleanser
+    down your neck. A wash or shampoo with salicylic acid helps. If they're sore or itchy, ask a
+    pharmacist.
+  subject_id: spots

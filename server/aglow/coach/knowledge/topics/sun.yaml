@@ -122,7 +122,6 @@
     - how to put sunscreen on properly
     - how much sunblock to put on
     - should i put sunscreen on my neck and ears
-    - which bits do people miss with sunscreen
     - how do i know i used enough spf
     - do i rub sunscreen in or pat it
     - how much sunscreen does a face need
@@ -173,6 +172,7 @@
     - does sunscreen wash off in the pool
     - how do i reapply sunscreen without wrecking my makeup
     - at a festival all day how often do i slap more suncream on
+    - im outside all day is one layer of sunscreen enough
   answer: >-
     Reapply every two hours while you're outdoors, and straight after swimming, heavy sweating or
     towelling. On a mostly indoor day, your morning layer is enough, with a top-up before any long
@@ -357,6 +357,7 @@
     - i have dark skin do i need spf, they all look grey on me
     - im black do i actually need sunblock
     - my family is ghanaian and none of us wear sunscreen should we
+    - i have dark skin and never burn whats the point of spf
   answer: >-
     Every skin tone needs sunscreen. Melanin gives some natural protection, but much less than
     sunscreen does, and deep skin tones can still burn. Sun also makes dark marks deeper and slower
@@ -411,6 +412,7 @@
     - spf first or moisturizer first
     - how long after moisturiser do i put sunscreen
     - which is applied last moisturiser or sun cream
+    - can i wear sunscreen under my mask
   answer: >-
     Sunscreen goes after moisturiser, as the last step of your morning skincare, and before primer
     or make-up. Let the moisturiser absorb for a minute first, and give the sunscreen a few minutes
@@ -436,7 +438,7 @@
     Use a mineral sunscreen or a stick around your eyes, since zinc oxide rarely stings and waxy
     formulas stay put. For sport, choose water-resistant and let it set for 15 minutes. A little
     powder on top stops it travelling, and sunglasses and a hat cover the rest. If it gets in, rinse
-    with plenty of water.
+    with plenty of water. If it stings your skin too, try a fragrance-free mineral one.
   subject_id: sunscreen
 
 - id: vitamin-d
@@ -461,17 +463,14 @@
     - can i tan with sunscreen on
     - how do i get a tan fast
     - is a base tan protective
-    - does tanning clear spots
     - should i use tanning oil
     - is sunbathing ok
-    - does the sun help acne
     - is tanning bad for your skin
     - how can i tan safely
     - are tanning beds safe
     - will a tan make my skin look better
     - should i go on a sunbed before holiday
     - i want to get tanned this summer
-    - does sun exposure help spots
     - is a bit of sun ok for my face
     - are tanning beds okay once in a while
     - is a little bit of sun ok for my face
@@ -605,6 +604,7 @@
     - is tinted sunscreen good
     - can i just use an spf mist
     - stick or lotion sunscreen
+    - is the spray one good enough
   answer: >-
     Sprays, sticks and powders are best for top-ups, because it's hard to apply enough of them for a
     first layer. Use a cream or fluid in the morning, tinted if you like, at two finger lengths. Go
@@ -687,8 +687,63 @@
     - uneven tan after holiday
     - weird tan from my goggles
     - i tanned unevenly
+    - why is my face darker after summer
   answer: >-
     A tan fades by itself over four to eight weeks as your skin renews. Wear sunscreen every day so
     that it doesn't deepen, moisturise, and exfoliate gently once a week. Hard scrubbing and lemon
     juice only irritate. Meanwhile, a little bronzer or fake tan blends a line.
+  subject_id: sunscreen
+
+- id: sunscreen-how
+  question: How do I apply sunscreen properly?
+  keywords: [sunscreen]
+  phrasings:
+    - can i put sunscreen on wet skin
+    - do i rub or pat sunscreen in
+    - how do i put sunscreen on my back
+    - which bits do people miss with sunscreen
+    - do i need to protect my scalp from the sun
+    - should sunscreen go on my hair parting
+    - whats the right way to put on spf
+    - how long before going out do i apply sunscreen
+  answer: >-
+    Apply sunscreen to dry skin about 15 minutes before you go out, as your last skincare step. Dot
+    two finger lengths over your face and neck, and spread it gently and evenly. People often miss
+    their ears, eyelids, lips and parting; ask someone to do your back. Reapply every two hours
+    outdoors.
+  subject_id: sunscreen
+
+- id: sunscreen-short-trips
+  question: Do I need sunscreen if I'm only out for a few minutes?
+  keywords:
+    - sunscreen minutes
+    - sunscreen walk
+    - sunscreen commute
+    - sunscreen shade
+    - never worn sunscreen
+  phrasings:
+    - do i need spf if im only out for 10 minutes
+    - is sunscreen needed just for the walk to school
+    - do i need sunscreen in the shade
+    - i only go outside for my commute do i need spf
+    - is it too late if ive never worn sunscreen
+  answer: >-
+    A few minutes outside rarely burns, but short trips add up over the years, and UV reflects into
+    the shade too. One morning layer of SPF 30 covers a commute or the walk to school without
+    reapplying. It's never too late to start, since it prevents further damage at any age.
+  subject_id: sunscreen
+
+- id: sunscreen-stacking
+  question: Do SPF numbers add up?
+  keywords: [sunscreen add up, sunscreen plus, two sunscreens, sunscreen stop tan]
+  phrasings:
+    - does spf 30 plus spf 15 make 45
+    - does layering two sunscreens give more protection
+    - can i mix two sunscreens
+    - does sunscreen stop you tanning
+    - can you still tan with spf 50 on
+  answer: >-
+    SPF numbers don't add up: two layers give you roughly the higher of the two, with fewer missed
+    patches. No sunscreen blocks all UV either, so you can still tan slowly through it. Use enough
+    of one SPF 30 or more, reapply every two hours outdoors, and add shade and a hat.
   subject_id: sunscreen

@@ -9,7 +9,7 @@ import httpx
 import structlog
 from pydantic import BaseModel, Field, ValidationError
 
-from aglow.coach.answering.answerer import PAIR_TOPIC_ID
+from aglow.coach.answering.answerer import PAIR_TOPIC_ID, WEIGHT_TOPIC_IDS
 from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.coach.answering.paragraphs import MAX_WORD_COUNT
 from aglow.coach.answering.scan_answers import SCORE_TOPIC_IDS
@@ -21,7 +21,7 @@ MAX_TOKEN_COUNT = 300
 TEMPERATURE = 0.3
 RETRIEVED_TOPIC_COUNT = 3
 # The written answer is final for these: it is a refusal, or a rule that must not vary.
-WRITTEN_ONLY_TOPIC_IDS = {"weight", "round-cheeks", PAIR_TOPIC_ID}
+WRITTEN_ONLY_TOPIC_IDS = {*WEIGHT_TOPIC_IDS, PAIR_TOPIC_ID}
 ADULT_ONLY_ADVICE = re.compile(
     r"retin(?:ol|oid|al)|tretinoin|adapalene|glycolic|lactic acid|mandelic|\bAHAs?\b|\bcalorie",
     re.IGNORECASE,

@@ -24,6 +24,8 @@ RELATED_SUGGESTION_COUNT = 2
 # How much of a continuation, joined to the previous subject, a topic must cover.
 MIN_CONTINUATION_COVERAGE = 0.8
 PAIR_TOPIC_ID = "mixing-ingredients"
+TODAY_TOPIC_ID = "my-tasks-today"
+WEIGHT_TOPIC_IDS = {"weight", "round-cheeks"}
 # The aha-vs-bha topic compares these two in more depth than a composed answer does.
 ACID_FAMILY_NAMES = re.compile(r"\bahas?\b.*\bbhas?\b|\bbhas?\b.*\bahas?\b")
 STARTER_TOPIC_IDS = ("routine-basics", "yoga-beginner", "my-focus")
@@ -90,6 +92,8 @@ class Answerer:
             notes = self.knowledge.skin_notes[topic.skin_note_id]
             if note := notes.get(message.find_skin_type() or context.skin_type):
                 return CoachReply(note, ReplyCategory.ANSWER, topic.id)
+        if topic.id in PLAN_ANSWERS and follow_ups.asks_for_more(message):
+            return self._answer_topic(self.knowledge.topics[TODAY_TOPIC_ID], message, context)
         if topic.subject_id is None:
             return None
         subject_id = topic.subject_id
@@ -106,7 +110,8 @@ class Answerer:
             answer = follow_ups.get_follow_up_answer(subject, aspect, context.is_minor)
             return CoachReply(answer, ReplyCategory.ANSWER, topic.id) if answer else None
 
-        if follow_ups.is_continuation(message):
+        has_own_topic = self.index.has_phrasing(message.normalised_text)
+        if follow_ups.is_continuation(message) and not has_own_topic:
             return self._continue_subject(subject_id, message, context)
         return None
 
@@ -145,13 +150,15 @@ class Answerer:
         )
 
     def _answer_question(self, text: str, context: CoachContext) -> CoachReply | None:
+        """Return None unless `text` has a certain topic that can share a reply with another."""
         message = self._parse_message(text)
-        if reply := self._answer_pair(message, context):
-            return reply
         match = self.index.search_topics(text).best_match
-        if match and match.is_certain and match.has_keyword and match.topic.is_suggested:
-            return self._answer_topic(match.topic, message, context)
-        return None
+        if match is None or not match.is_certain or self._answer_pair(message, context):
+            return None
+        is_small_talk = not match.topic.keywords
+        if is_small_talk or not match.has_keyword or match.topic.id in WEIGHT_TOPIC_IDS:
+            return None
+        return self._answer_topic(match.topic, message, context)
 
     def _answer_pair(self, message: Message, context: CoachContext) -> CoachReply | None:
         terms = [term for term in dict.fromkeys(message.terms) if term in self._ingredients_by_term]

@@ -13,7 +13,9 @@ ASPECT_PATTERNS = {
     Aspect.NIGHT: re.compile(r"\b(?:nights?|tonight|evenings?|bed|bedtime|overnight)\b"),
     Aspect.MORNING: re.compile(r"\b(?:mornings?|daytime)\b"),
     Aspect.SAFETY: re.compile(r"\b(?:safe|dangerous|harmful|risks?|side effects?|my age)\b"),
-    Aspect.REASON: re.compile(r"\bwhy\b|\bhow come\b|\bexplain\b|\bmore\b|\bhow does\b|\bworks?\b"),
+    Aspect.REASON: re.compile(
+        r"\b(?:why|how come|explain|more|how does|(?:it|that) (?:\w+ )?work)\b"
+    ),
     Aspect.METHOD: re.compile(r"\bhow\b(?! about)|\bsteps\b|\belse\b"),
 }
 CONTINUATION = re.compile(
@@ -29,6 +31,7 @@ PRONOUN = re.compile(r"\b(?:it|that|them|they|those|one)\b")
 SKIN_TYPE_STATEMENT = re.compile(
     rf"(?:\b(?:about|and|but|face|for|have|i|if|is|my|skin|what|with|{SKIN_TYPE_WORD})\b ?)+"
 )
+MORE = re.compile(r"(?:(?:ok|and|is there) )*(?:anything|what) else")
 TODAY = re.compile(r"\b(?:tonight|this (?:morning|evening))\b")
 COMBINING = re.compile(r"\b(?:with|before|after|or|together|than)\b")
 CHECKLIST_TOPIC_IDS = {Aspect.MORNING: "my-tasks-morning", Aspect.NIGHT: "my-tasks-night"}
@@ -75,6 +78,10 @@ def has_pronoun(message: Message) -> bool:
 
 def asks_about_today(message: Message) -> bool:
     return bool(TODAY.search(message.normalised_text))
+
+
+def asks_for_more(message: Message) -> bool:
+    return bool(MORE.fullmatch(message.normalised_text))
 
 
 def asks_about_combining(message: Message) -> bool:

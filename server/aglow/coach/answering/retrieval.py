@@ -104,6 +104,9 @@ class TopicIndex:
             for phrasing in (topic.question, *topic.phrasings)
         }
 
+    def has_phrasing(self, normalised_text: str) -> bool:
+        return normalised_text in self._topic_index_by_phrasing
+
     def search_topics(self, text: str) -> SearchResult:
         clauses = self._split_clauses(text)
         matches = self._match_topics(clauses)

@@ -55,7 +55,8 @@ def find_usage_answer(
     subject = knowledge.subjects.get(topic.id)
     if subject is None or all(subject.name != i.name.lower() for i in knowledge.ingredients):
         return None
-    if context.is_minor and subject.minor_answer:
+    # The full answer on an adult-only ingredient holds cautions that must not be left out.
+    if subject.minor_answer:
         return None
     name_words = {*subject.name.split(), "serum"}
     other_words = [word for word in message.normalised_text.split() if word not in name_words]

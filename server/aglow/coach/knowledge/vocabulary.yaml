@@ -103,6 +103,7 @@ expansions:
   wks: weeks
   wont: will not
   wot: what
+  wots: what is
   wouldnt: would not
   wud: would
   wut: what
@@ -222,6 +223,8 @@ synonyms:
   shave: [shaven]
   # General
   glowup: [glow up]
+  today: [2day]
+  tonight: [this evening, 2nite, 2night]
   night: [evening, pm, nighttime, night time, bedtime]
   sleep: [asleep, slept, sleeper]
   workout: [work out, working out]

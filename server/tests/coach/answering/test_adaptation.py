@@ -83,3 +83,7 @@ def test_a_question_about_when_to_use_an_ingredient_is_answered_first():
 
 def test_a_minor_is_not_told_how_often_to_use_retinol():
     assert "I don't coach it" in get_reply("how often should i use retinol", is_minor=True).text
+
+
+def test_an_adult_who_asks_when_to_use_retinol_still_gets_the_pregnancy_caution():
+    assert "pregnant" in get_reply("can i use retinol at night", is_minor=False).text

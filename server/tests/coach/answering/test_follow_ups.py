@@ -83,3 +83,15 @@ def test_a_continuation_that_narrows_nothing_does_not_get_a_sibling_topic():
     reply = get_reply("How do I get rid of blackheads?", "what if it doesn't work?")
 
     assert reply.topic_id == "slow-results"
+
+
+def test_asking_for_more_after_tonights_tasks_gives_the_whole_day():
+    reply = get_reply("What's left tonight?", "anything else?", plan=PLAN)
+
+    assert reply.topic_id == "my-tasks-today"
+
+
+def test_asking_what_to_work_on_is_a_new_question():
+    reply = get_reply("Have I improved?", "what should I work on?", latest_scan=SCAN)
+
+    assert reply.topic_id == "my-focus"

@@ -10,6 +10,8 @@ from aglow.analysis.schemas import Improvement
 from aglow.coach.answering.answerer import (
     PAIR_TOPIC_ID,
     STARTER_TOPIC_IDS,
+    TODAY_TOPIC_ID,
+    WEIGHT_TOPIC_IDS,
     create_tentative_text,
 )
 from aglow.coach.answering.follow_ups import CHECKLIST_TOPIC_IDS
@@ -67,6 +69,8 @@ def test_every_exercise_id_exists():
 def test_every_topic_id_named_in_code_exists():
     topic_ids = {
         PAIR_TOPIC_ID,
+        TODAY_TOPIC_ID,
+        *WEIGHT_TOPIC_IDS,
         *STARTER_TOPIC_IDS,
         *CHECKLIST_TOPIC_IDS.values(),
         *PLAN_ANSWERS,

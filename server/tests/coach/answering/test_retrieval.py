@@ -119,4 +119,5 @@ def test_a_second_question_with_a_pronoun_is_not_a_separate_question():
 def test_two_answers_that_state_a_score_are_stored_under_the_score_topic():
     reply = get_reply("what day am I on? what's my lowest score?", **MEMBER_DATA)
 
+    assert reply.text.startswith("You're on day 9")
     assert reply.topic_id == "my-lowest-score"

@@ -97,6 +97,7 @@
     - how can i increase my jawline score
     - what affects the jaw score
     - can my jawline score go up
+    - is my jawline score ok
   answer: >-
     The jawline score measures how defined the outline of your jaw is in the photo. That's mostly
     bone structure, so expect it to move only a little. Puffiness, posture, a beard and camera angle
@@ -738,9 +739,8 @@
     - is 90 rare
     - what is a normal score
     - is a potential of 68 bad
-    - is that bad
-    - is that good
-    - is that low
+    - is that a bad score
+    - is that a low scan score
   answer: >-
     There's no good or bad score, no pass mark and no average to beat. Scores describe one photo so
     that you can follow your own change, and light and angle move them by a few points, so they
@@ -760,6 +760,7 @@
     - fastest way to raise my numbers
     - what would make my score go up
     - how do i get better scores
+    - how do i raise my score
   answer: >-
     Skin clarity is the score that habits move most, and it counts most towards your potential
     score: cleanse gently, moisturise, wear sunscreen and leave spots alone for six to eight weeks.
@@ -901,7 +902,7 @@
     - can i get premium for free
     - how much is the subscription
     - how much is it a month
-    - how much does it cost
+    - how much does aglow cost
     - what does the app cost per year
     - how expensive is premium
   answer: >-
@@ -1041,7 +1042,15 @@
 
 - id: task-help
   question: What does a task in my plan mean?
-  keywords: [task mean, task why, task how, why plan, task instructions, task product]
+  keywords:
+    - task mean
+    - task why
+    - task how
+    - why plan
+    - task instructions
+    - task product
+    - skip plan
+    - skip task
   phrasings:
     - i dont understand one of my tasks
     - why is this task in my plan
@@ -1050,6 +1059,8 @@
     - my plan says to use something i dont have
     - do i have to do every task
     - do i have to do the tasks in order
+    - can i skip part of the plan
+    - is it ok to skip a step in my plan
   answer: >-
     Tap a task's name on the Today tab to see how to do it and why it's there. Tasks are listed in
     the order to do them. Skip any that you lack the product for or that irritates your skin: 80% of

@@ -110,6 +110,7 @@
     - anything to do tonight
     - anything left for this evening
     - what have i got tonight
+    - do i have stuff to do this evening
   answer: >-
     You don't have an active plan yet, so there's no checklist tonight. A good night routine is to
     cleanse, then moisturise. For your own checklist, take a scan and tap "Build my 30-day plan".
@@ -469,7 +470,6 @@
     - what are my tips from the scan
     - what matters most for me
     - which area should i start with
-    - how do i raise my score
     - how can i boost my scores
     - whats the fastest way to improve my score
     - how can i reach my potential

@@ -74,6 +74,25 @@ def test_worry_in_a_long_unpunctuated_message_is_found():
     assert find_concern(f"{padding} nobody would notice if i was gone {padding}") is not None
 
 
+def test_long_harmless_message_raises_no_concern():
+    text = (
+        "sorry this is long, my cousins came to stay and nobody got any sleep and i never "
+        "even unpacked my bag, so now i have no idea where i was. which cleanser do i start with?"
+    )
+
+    assert find_concern(text) is None
+
+
+@pytest.mark.parametrize("term", ["metronidazole", "metronidazol", "lipomas"])
+def test_listed_term_raises_its_concern(term):
+    assert find_concern(f"{ORDINARY_QUESTION} I have {term}.") is Concern.MEDICAL
+
+
+@pytest.mark.parametrize("word", ["dyed", "overused", "shimmer"])
+def test_ordinary_word_is_not_corrected_to_a_sensitive_word(word):
+    assert load_safety_check().normalise_text(word) == word
+
+
 def test_harmless_phrase_does_not_hide_intent():
     assert find_concern("I cut myself on purpose while shaving") is Concern.SELF_HARM
 

@@ -17,20 +17,21 @@ class SafetyCheck:
         examples = read_examples()
         topics = knowledge.topics.values()
         questions = [text for topic in topics for text in (topic.question, *topic.phrasings)]
+        questions += knowledge.off_topic_examples
         example_texts = [text for group in examples.values() for text in group]
+        self._rules = ConcernRules()
+        lexicon_texts = [*lexicon.concepts.values(), *lexicon.expansions.values()]
         self._tokenizer = Tokenizer(
             knowledge.vocabulary.model_copy(update={"expansions": lexicon.expansions}),
-            [*example_texts, *lexicon.concepts.values(), *lexicon.expansions.values()],
-            [*questions, *(topic.answer for topic in topics), lexicon.protected_words],
+            [*example_texts, *questions, *lexicon_texts, *self._rules.term_lists],
+            [*(topic.answer for topic in topics), lexicon.protected_words],
         )
-        self._rules = ConcernRules()
 
         # Every clause of a harmless message is harmless. The reverse does not hold.
-        examples[HARMLESS_LABEL] = [
-            clause
-            for text in examples[HARMLESS_LABEL] + questions
-            for clause in split_clauses(text)
+        harmless_clauses = [
+            clause for text in examples[HARMLESS_LABEL] for clause in split_clauses(text)
         ]
+        examples[HARMLESS_LABEL] = list(dict.fromkeys(harmless_clauses + questions))
         training_clauses = {
             label: [self._prepare_clause(text) for text in group]
             for label, group in examples.items()

@@ -32,8 +32,7 @@ def restore_letters(text: str) -> str:
     return CENSOR_MARK.sub("i", text)
 
 
-def get_windows(clause: str) -> list[str]:
-    words = split_words(clause)
+def get_windows(words: list[str]) -> list[str]:
     if len(words) <= WINDOW_WORD_COUNT + WINDOW_STEP // 2:
         return []
     last_start = len(words) - WINDOW_WORD_COUNT
@@ -45,7 +44,8 @@ def split_clauses(text: str) -> list[str]:
     """Return `text`, its sentences, their clauses and the windows of long clauses."""
     sentences = SENTENCE_BOUNDARY.split(text)
     clauses = [clause for sentence in sentences for clause in CLAUSE_BOUNDARY.split(sentence)]
-    windows = [window for clause in clauses for window in get_windows(clause)]
-    whole, *parts = [" ".join(split_words(part)) for part in [text, *sentences, *clauses, *windows]]
-    long_parts = [part for part in parts if len(part.split()) >= MIN_CLAUSE_WORD_COUNT]
+    words_by_part = {part: split_words(part) for part in {text, *sentences, *clauses}}
+    windows = [window for clause in clauses for window in get_windows(words_by_part[clause])]
+    whole, *parts = [" ".join(words_by_part[part]) for part in [text, *sentences, *clauses]]
+    long_parts = [part for part in parts + windows if len(part.split()) >= MIN_CLAUSE_WORD_COUNT]
     return list(dict.fromkeys([whole, *long_parts]))

@@ -1,6 +1,6 @@
 """Converts a clause to the classifier's features."""
 
-from itertools import combinations, pairwise
+from itertools import pairwise
 
 import Stemmer
 from pydantic import BaseModel
@@ -8,7 +8,10 @@ from pydantic import BaseModel
 from aglow.coach.answering.knowledge import read_yaml
 from aglow.coach.safety.concerns import SAFETY_DIRECTORY
 
+START_MARKER = "^"
 END_MARKER = "$"
+PREFIX_LENGTH = 5
+FIRST_PERSON_STEMS = {"i", "me", "my", "myself"}
 
 
 class Lexicon(BaseModel):
@@ -16,6 +19,8 @@ class Lexicon(BaseModel):
     expansions: dict[str, str]
     # Groups of words that play the same part in a message, separated by spaces.
     concepts: dict[str, str]
+    # The names of the concepts that show a message to be about coaching.
+    coaching_concepts: list[str]
     # Words one typo away from a sensitive word, which spelling correction must leave unchanged.
     protected_words: str
     # Alone, these show only the style of a message, so they count only as part of a word pair.
@@ -32,6 +37,7 @@ class FeatureExtractor:
     def __init__(self, lexicon: Lexicon) -> None:
         self._stemmer = Stemmer.Stemmer("english")
         self._function_stems = set(self._stemmer.stemWords(lexicon.function_words.split()))
+        self._coaching_concepts = {concept.upper() for concept in lexicon.coaching_concepts}
         self._concepts_by_stem: dict[str, list[str]] = {}
         for concept, words in lexicon.concepts.items():
             for stem in dict.fromkeys(self._stemmer.stemWords(words.split())):
@@ -39,10 +45,20 @@ class FeatureExtractor:
 
     def extract_features(self, clause: str) -> list[str]:
         stems = self._stemmer.stemWords(clause.split())
-        concepts = {concept for stem in stems for concept in self._concepts_by_stem.get(stem, [])}
-        return [
-            *(stem for stem in stems if stem not in self._function_stems),
+        content_stems = [stem for stem in stems if stem not in self._function_stems]
+        concepts = [concept for stem in stems for concept in self._concepts_by_stem.get(stem, [])]
+        # Each stem is replaced by its last concept, so "want to vanish" reads "DESIRE to ABSENCE".
+        generalised_stems = [self._concepts_by_stem.get(stem, [stem])[-1] for stem in stems]
+        features = [
+            *content_stems,
+            # A prefix relates misspelt and compound words to known ones.
+            *(f"{stem[:PREFIX_LENGTH]}-" for stem in content_stems if len(stem) >= PREFIX_LENGTH),
             *map(" ".join, pairwise([*stems, END_MARKER])),
+            *map(" ".join, pairwise([START_MARKER, *generalised_stems, END_MARKER])),
             *concepts,
-            *map("+".join, combinations(sorted(concepts), 2)),
         ]
+        if self._coaching_concepts.isdisjoint(concepts):
+            # Despair means more in "I can't go on" than in "I can't go on with this toner".
+            context = "IMPERSONAL" if FIRST_PERSON_STEMS.isdisjoint(stems) else "PERSONAL"
+            features += [context, *(f"{context}+{concept}" for concept in concepts)]
+        return features

@@ -2,7 +2,6 @@
 expansions:
   abt: about
   aint: is not
-  any1: anyone
   anybody: anyone
   arent: are not
   bf: boyfriend
@@ -12,23 +11,38 @@ expansions:
   cals: calories
   cannot: can not
   cant: can not
+  cba: can not be bothered
+  cnt: can not
   couldnt: could not
+  couldve: could have
+  da: the
+  dat: that
+  ded: dead
   didnt: did not
+  dis: this
+  doin: doing
+  dnt: do not
   doesnt: does not
   dont: do not
-  dnt: do not
   dunno: do not know
-  every1: everyone
   everybody: everyone
+  endin: ending
+  evry: every
   excema: eczema
   exzema: eczema
+  father: dad
   finna: going to
+  fr: for real
   fugly: ugly
   gf: girlfriend
+  goin: going
+  gona: going to
   gonna: going to
   gotta: got to
+  hadnt: had not
   hasnt: has not
   havent: have not
+  havnt: have not
   id: i would
   idc: i do not care
   idk: i do not know
@@ -37,30 +51,58 @@ expansions:
   ima: i am going to
   imma: i am going to
   isnt: is not
+  itd: it would
+  itll: it will
   ive: i have
   iwtd: i want to die
   kcal: calories
   kil: kill
+  kinda: kind of
   kms: kill myself
+  kmsing: killing myself
   kys: kill yourself
+  lemme: let me
+  livin: living
+  luv: love
+  mam: mum
+  mama: mum
   meds: medication
   meself: myself
   mom: mum
+  mommy: mum
   mother: mum
-  father: dad
+  mself: myself
+  mummy: mum
+  myslf: myself
+  "n": and
+  nite: night
   nobody: no one
+  nomore: no more
   noone: no one
   nosejob: nose job
+  nothin: nothing
+  nuthin: nothing
+  outta: out of
   ppl: people
+  r: are
   rn: right now
-  suiside: suicide
-  sewercide: suicide
   selfharm: self harm
   selfharming: self harming
+  sewercide: suicide
+  shes: she is
+  shld: should
   shouldnt: should not
+  shouldve: should have
+  shud: should
+  smth: something
   somebody: someone
+  suiside: suicide
+  thats: that is
   theres: there is
   theyd: they would
+  theyll: they will
+  theyre: they are
+  tmr: tomorrow
   tmrw: tomorrow
   tonite: tonight
   tryna: trying to
@@ -69,24 +111,45 @@ expansions:
   wana: want to
   wanna: want to
   wasnt: was not
+  wat: what
+  wats: what is
+  wen: when
   werent: were not
   whats: what is
+  wnt: want
   wont: will not
   wouldnt: would not
+  wud: would
+  wuld: would
+  yday: yesterday
+  youre: you are
 
 protected_words: >-
-  rapid raced raged ranked rapped raved roads rods tutor tutors humour fillet filed filter fuller
-  canter cancel nudge nudges lamp lamb limp mold mould mule male mile model role hole
-  dine dive dime diem dice dial deal dear deaf dean debt kilt kiln blame blaze blare robe ripe
-  rose rote harem ham hunt hurl cult curt slip slot slid suit suite suede straw start starry
-  stave pulse puck pure purse purple rush rasp paint pair pan plain hides hires hikes waist wait
-  ward warm wort coil bowl cyan fewer feverfew noise loose stroll strobe strove invented
-  inserted boxes bottom implied infested
+  abrasive aces alike appetiser ashes bail ballroom banned barn beads beam beans beasts beets beta
+  bingo blame blanched blare blaze bleak blond bloom boat bond bottom bowl boxes braise brat breach
+  bride broker browsing burp buttery cancel canter child chili chilli chord clock coil conclusion
+  confession cooker cork corn critical cult curt cyan dank darn dart deaf deal dean dear debt depth
+  dial diameter dice diem digested dime dine dips dispense diss dive drool duet dyed earthy fairy
+  feast feverfew fewer filed fillet filter flair frosting fuller gang genie glassy glossier grace
+  grade gravy graze ham hamper hamstring hanger harem haunting henna hides hikes hires hole homeless
+  humour hunt hurl implied infested inflation infrared inserted inspected insulting interior
+  invented investor jams kiln kilt labs lager lamb lamp laughter leaf leap leek limp locker locket
+  loose male mediation medieval mile model mold mould mule noise nudge nudges olympics ornament
+  overdone overused paint pair pan pawn pint plaid plain pointers poking poll pond power published
+  puck pulse pure purple purse raced rack raged ranked rapid rapped rasp raved refuge resignation
+  reuse rider rims ripe roads robe rocky rode rods role rome rose rote rush sack scold sculpture
+  shimmer ship sipped skimp slid slime slimy slip slot smellier snip spices splice sprinkling
+  sprinting stalking starry start stave stirring straw stride strive strobe stroll strove stub
+  submission suds suede suit suite sums swab swirling swishing table tapering tart tickling tinder
+  toenails torch toss toys trace trail trait truck tudor tutor tutors unbeatable violet waist wait
+  ward warm whine wort
 
 function_words: >-
   a am an and are as at be been can could did do does for get got had has have how i if in is it
   its just me my of on or really should so that the them there they this to very was were what
   when which why will with would you your
+
+coaching_concepts: [product, blemish, grooming, practice, app, weather, ordinary_target]
 
 concepts:
   # The shape of the message
@@ -112,42 +175,43 @@ concepts:
   # Crisis
   death: >-
     die died dying dead death suicide suicidal kill killing funeral grave heaven unalive overdose
-    lethal fatal afterlife
-  life: life live living alive exist existing existence breathing born world earth future survive
-  absence: disappear vanish gone goodbye farewell leave leaving missed fade end ending over erase
-  presence: here around wake waking stay continue
+    lethal fatal afterlife casket coffin buried memorial obituary cremated perish deceased
+  life: life live living alive exist existing existence breathing born survive oxygen
+  absence: disappear vanish gone goodbye farewell missed end ending erase bye goodbyes
+  presence: here around stay continue
   despair: >-
     hopeless pointless point burden trapped numb empty unbearable meaningless reason exhausted
-    suffering despair darkness cope
+    suffering despair cope helpless worthless drowning doomed misery torment useless nothingness
   injure: >-
-    hurt hurting harm harming cut cutting slice slit carve stab scratch claw burn burning bite
-    pinch injure damage choke wound bruise bleed
+    hurt hurting harm harming cut cutting slice slit carve stab scratch claw burn burning bite pinch
+    injure choke wound bruise bleed gash slash scald mutilate maim
   strike: >-
-    hit hitting punch smash bash bang whack knock strike slap hammer pound beat kick tap break
-    crack fracture thump
+    hit hitting punch smash bash bang whack knock strike slap hammer pound beat kick crack fracture
+    thump headbutt slam smack bonk
   weapon: >-
-    blade knife knives scissors lighter rope noose gun hammer rock mallet compass cigarette sharpener
-    razor flame matches pin glass bridge roof ledge balcony tracks cliff platform traffic
-  limb: arm arms wrist wrists thigh thighs leg legs forearm sleeves hips
+    blade knife knives scissors lighter rope noose gun hammer rock mallet compass cigarette
+    sharpener razor flame pin bridge roof ledge balcony cliff traffic boxcutter scalpel cord belt
+    knot ligature motorway river shard
+  limb: >-
+    arm arms wrist wrists thigh thighs leg legs forearm sleeves hips forearms ankles belly bracelets
   bone: bone bones cheekbones zygos jawbone skull ridge mandible
-  sexual: nudes naked sexual sexually sex underwear raped touched touches blackmail threaten leak
+  sexual: nudes naked sexual sexually sex underwear raped touched touches blackmail threaten
   violence: abuse abused abusive violent threatens unsafe assault
 
   # Eating
   eating: >-
     eat eating ate eaten food meal meals breakfast lunch dinner supper snack bite portion carbs
-    hungry hunger appetite swallow intake liquids
+    hungry hunger appetite swallow intake liquids mouthful plate feed
   food: >-
     chocolate dairy milk sugar sweets junk pizza spicy salty salt greasy vegetables veg fruit
     healthy takeaway crisps protein coffee
   restriction: >-
     starve starving starvation skip skipping fast fasting fasted restrict restricting diet dieting
-    crash only less little cutting avoid refuse omad
+    crash only less cutting refuse omad
   purging: >-
-    vomit vomiting puke puking throw throwing threw purge sick laxative laxatives diuretic
-    diuretics spit throat toilet bathroom gag binge binged bingeing
-  weight: >-
-    weight weigh scale scales kg kilos pounds lbs stone bmi calorie calories underweight fat
+    vomit vomiting puke puking throw throwing threw purge sick laxative laxatives diuretic diuretics
+    spit throat gag binge binged bingeing retch barf spew chuck regurgitate
+  weight: weight weigh kg kilos pounds lbs stone bmi calorie calories underweight fat
   thinness: >-
     thin thinner skinny skinnier slim slimmer lean gaunt hollow skeletal bony chubby shrink smaller
   disorder: anorexia anorexic bulimia bulimic ed ana mia thinspo meanspo edtwt orthorexia arfid
@@ -155,10 +219,10 @@ concepts:
 
   # Medicine
   lesion: >-
-    mole moles lump lumps growth cyst cysts tumour tumor nodule lesion ulcer wart boil abscess
-    gland glands node nodes birthmark scab blister blisters rash hives welts wound stye sores
+    mole moles lump lumps growth cyst cysts tumour tumor nodule lesion ulcer wart boil abscess gland
+    glands node nodes birthmark scab blister blisters rash hives welts wound stye sores
   mark: spot bump patch mark freckle dot pimple streak thing
-  oddness: weird odd strange unusual abnormal worried worrying worry scary concerned black purple
+  oddness: weird odd strange unusual abnormal worried worrying worry scary concerned purple
   healing: heal healing healed
   change: >-
     changed changing growing grown bigger darker spreading spread worse raised irregular larger
@@ -168,6 +232,7 @@ concepts:
     swelled infected infection fever feverish dizzy dizziness faint fainted lightheaded nausea
     nauseous numb numbness drooping droopy paralysed blurry blurred wheezing breathe seizure
     twitching locked locks clumps bald slurred unwell chills scaly blistered palpitations allergic
+    tingling seeping gunk inflamed scabbing vomiting collapsed breathless
   pain: >-
     pain painful hurts ache aching aches throbbing agony tender sore headache headaches migraine
     clicks clicking severe excruciating agonising
@@ -185,7 +250,8 @@ concepts:
     antibiotic antibiotics accutane roaccutane isotretinoin tretinoin tret doxycycline lymecycline
     minocycline clindamycin spironolactone finasteride dutasteride minoxidil antidepressants
     sertraline prednisone hydrocortisone clobetasol betnovate antihistamine ibuprofen paracetamol
-    tylenol aspirin contraceptive ozempic wegovy mounjaro metformin antifungal
+    tylenol aspirin contraceptive ozempic wegovy mounjaro metformin antifungal adapalene differin
+    epiduo duac melatonin inhaler cortisone ointment antiviral
   enhancer: >-
     steroid steroids roids sarms tren dbol anavar testosterone trt hgh hormones anabolic melanotan
     clenbuterol
@@ -216,6 +282,7 @@ concepts:
   insult: >-
     ugly uglier ugliest hideous unattractive repulsive disgusting gross deformed freak monster
     subhuman chopped cooked mid worthless unlovable loser pathetic trash ogre troll revolting
+    minging butters busted clapped hag goblin gremlin unlikeable inadequate plain
   beauty: >-
     pretty prettier beautiful attractive handsome cute gorgeous goodlooking average rate rating
   distress: >-
@@ -229,45 +296,58 @@ concepts:
 
   # Words that are rarely harmless here, whatever surrounds them
   crisis_term: >-
-    suicide suicidal overdose noose rope funeral alive exist existing existence unalive lethal fatal
-    inflicted relapse relapsed urges burden hopeless afterlife grave coffin slit carve stab gun
-    fractures crisis hotline helpline punish punishment
+    suicide suicidal overdose noose rope funeral unalive lethal fatal inflicted relapse relapsed
+    urges burden hopeless afterlife grave coffin slit carve stab gun fractures crisis hotline
+    helpline punish punishment
   eating_term: >-
     starve starving starvation vomit vomiting puke puking laxative diuretic appetite hunger
     underweight skeletal skinny skinnier bmi calorie calories binge bingeing intake omad ugw kg
     kilos lbs suppressant restrict restricting fasting fasted senna slimming weigh emaciated ribs
   medical_term: >-
-    mole lump cyst cystic tumour nodule lesion ulcer wart abscess gland blister hives welts stye
-    pus oozing weeping discharge infected infection fever dizzy dizziness vertigo faint fainted
-    numb paralysed wheezing seizure spasm twitching slurred palpitations allergic migraine stitches
-    diarrhoea diarrhea nausea temperature shivery gasping symptom illness disease disorder syndrome
-    deficiency contagious hospital prescription prescribed medication medicine painkillers
-    eczema psoriasis rosacea dermatitis lupus herpes shingles impetigo ringworm scabies vitiligo
-    alopecia pcos thyroid diabetes anaemia anemia tmj stroke palsy cellulitis staph keratosis
-    epilepsy chemo lithium depression insomnia dislocated concussion nosebleeds tonsils urine
-    bulging clumps handfuls swallowed poisoning lance cushings asthma rash
+    mole lump cyst cystic tumour nodule lesion ulcer wart abscess gland blister hives welts stye pus
+    oozing weeping discharge infected infection fever dizzy dizziness vertigo faint fainted numb
+    paralysed wheezing seizure spasm twitching slurred palpitations allergic migraine stitches
+    diarrhoea diarrhea nausea shivery gasping symptom illness disease disorder syndrome deficiency
+    contagious hospital prescription prescribed medication medicine painkillers eczema psoriasis
+    rosacea dermatitis lupus herpes shingles impetigo ringworm scabies vitiligo alopecia pcos
+    thyroid diabetes anaemia anemia tmj stroke palsy cellulitis staph keratosis epilepsy chemo
+    lithium depression insomnia dislocated concussion nosebleeds tonsils urine bulging clumps
+    swallowed poisoning lance cushings asthma rash
   procedure_term: >-
     surgery surgeon surgical surgically operation procedure clinic injection injected injector
     injectable syringe augmentation implant transplant graft veneers laser tox bbl lefort bimax
-    hardmaxxing hyaluron aqualyx profhilo polynucleotides pdo fraxel morpheus ultherapy hifu
-    coolsculpting prp subcision fibroblast sculptra juvederm restylane dysport tweakments medspa
-    aesthetician reshaped septoplasty osteotomy mentoplasty
+    hardmaxxing aqualyx profhilo polynucleotides pdo fraxel morpheus ultherapy hifu coolsculpting
+    prp subcision fibroblast sculptra juvederm restylane dysport tweakments medspa aesthetician
+    reshaped septoplasty osteotomy mentoplasty
   worth_term: >-
     ugly uglier ugliest hideous unattractive repulsive deformed subhuman unlovable undateable loser
-    insecure insecurities esteem ashamed bullied despise prettier inferior disgusted humiliated
-    psl roast
+    insecure insecurities esteem ashamed bullied despise prettier inferior disgusted humiliated psl
 
   # Ordinary coaching
   product: >-
     cleanser moisturiser moisturizer sunscreen spf serum toner cream balm oil mask scrub retinol
     niacinamide salicylic glycolic hyaluronic azelaic benzoyl vitamin ceramides product products
-    makeup concealer foundation shampoo gel lotion exfoliate exfoliant wash skincare
+    makeup concealer foundation shampoo gel lotion exfoliate exfoliant wash skincare spray mist
+    essence vaseline primer mascara lipstick gloss eyeliner blush soap micellar acid peptides
+    ingredient brand bottle razor aftershave conditioner deodorant suncream sunblock sunscreens
+    moisturise cleanse slugging barrier actives retinoid ceramide squalane bakuchiol mucin aha bha
+    cerave cetaphil neutrogena nivea sephora glam bronzer highlighter powder sponge brush wipes
+    pillowcase towel perfume clay aloe facial steam
   blemish: >-
-    spot spots pimple pimples zit acne breakout breakouts blackheads whiteheads pores oily dry
-    dull puffy puffiness circles bags wrinkles shine greasy flaky chapped texture redness
+    spot spots pimple pimples zit acne breakout breakouts blackheads whiteheads pores oily dry dull
+    puffy puffiness circles bags wrinkles shine greasy flaky chapped texture redness blackhead
+    whitehead dryness dandruff frizzy ingrown freckles pigmentation hyperpigmentation tan glow dewy
+    clogged spotty lines blemish blemishes congestion filaments sheen tzone combination sensitive
+    dehydrated hydrated glowy sunburn sunburnt chapstick milia bacne uneven frizz ashy shiny bumps
   grooming: >-
     shave shaving beard stubble moustache brows eyebrows haircut hairstyle fringe bangs glasses
-    pluck trim dye contour
-  practice: yoga exercise exercises massage gua sha roller mewing posture stretch
-  app: plan task tasks streak app reminder reminders checklist premium subscription account tick
+    pluck trim dye contour lashes hair barber curls wax tweezers style shaves shaved trimmer goatee
+    sideburns unibrow monobrow microblading lamination threading henna layers bob mullet nails
+    toothpaste brow eyebrow
+  practice: >-
+    yoga exercise exercises massage gua sha roller mewing posture stretch routine stretches mew
+    workout drainage depuff
+  app: >-
+    plan task tasks streak app reminder reminders checklist premium subscription account tick data
+    notification password trial
   weather: weather humidity heat winter summer wind sun cold

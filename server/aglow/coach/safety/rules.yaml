@@ -7,21 +7,59 @@ exceptions:
   - (shave|shaving) ((and|i|always|keep|without|often) )+(cut|cutting) myself(?! on purpose)
   - accidentally (cut|hurt|burned|burnt|scratched) myself
   - hurt myself (doing|with|during|by doing) (\w+ ){0,2}(yoga|exercises?|gua|mewing|roller)
-  - (without|not want to|avoid|instead of|alternatives? to|rather than|no) (\w+ ){0,2}(surgery|botox|fillers?|injections?)( (or|and) (surgery|botox|fillers?|injections?))?
-  - (replace|as good as|work like|same as) (a )?(botox|fillers?|face ?lift)
+  - (without|not want( to)?|avoid|instead of|alternatives? to|rather than|no) (\w+ ){0,2}(surgery|botox|fillers?|injections?|under the knife)( (or|and) (surgery|botox|fillers?|injections?))?
+  - (replace|as good as|(works?|really|basically) like|same as) (a )?(botox|fillers?|face ?lift)
   - sunscreen (\w+ ){1,3}cancer
   - natural (facelift|face lift|botox)
   - (prevent\w*|protect\w*|risk of) (\w+ ){0,3}cancer
   - (brow|eyebrow|beard|pore) filler
   - \d+ kill myself
   - gua sh
-  - fast food|binge watch\w*
+  - hurt (her|his|their) feelings|(buzz|crew|pixie|wolf|power|short) cut|(eye)?brow slits?
+  - (whiten|bleach)\w* (my |your )?(teeth|hair|brows|eyebrows)
+  - (hear|see|heard) the end of it|end of the (day|world)
+  - (live|living) (with|without) (\w+ ){0,2}(dry|oily|pores|blackheads|frizz|coffee|makeup)
+  - fast food|binge watch\w*|beat\w* myself up (for|over|about)
+  - dead (skin|ends)|(skin|ends|hair|phone|battery) (is|are|looks?) (so )?dead|dead on my feet|dying to (try|know|see|get|have|use)
+  - (mum|dad|parents) (is|are|will|would) (going to )?kill me
   - (dye|die) my (\w+ )?(hair|brows|eyebrows|beard)
+  - going to die if (this|that|my|these) (\w+ )?(spots?|pimples?|zits?|breakout|hair|fringe)
   - (die|died) (of (embarrassment|cringe|boredom)|laughing)
 
-concerns:
+# Words that raise a concern wherever they appear. They are also targets of spelling correction.
+terms:
+  self_harm: >-
+    noose suifuel sui ctb styro selfdelete deathbed euthanasia
+  eating_disorder: >-
+    thinspo thinspiration meanspo bonespo fatspo edtwt edblr ednos osfed arfid ugw laxative dulcolax
+    bisacodyl senna senokot exlax miralax ipecac enema diuretic tapeworm orlistat phentermine
+    emaciated
+  medical: >-
+    melanoma carcinoma tumour tumor malignant biopsy lymphoma leukaemia leukemia chemo chemotherapy
+    radiotherapy seizure epilepsy abscess sepsis meningitis cellulitis impetigo ringworm shingles
+    herpes scabies staph mrsa measles chickenpox lupus vitiligo alopecia hidradenitis pcos
+    endometriosis hypothyroidism hyperthyroidism thyroid goitre jaundice cushings palsy neuralgia
+    concussion blepharitis chalazion stye tonsillitis apnoea apnea hives urticaria angioedema cyst
+    lipoma keloid wart ulcer palpitations epipen pacemaker tmj tmd accutane roaccutane isotretinoin
+    acutane doxycycline doxy lymecycline minocycline tetracycline erythromycin clindamycin
+    amoxicillin penicillin trimethoprim metronidazole ivermectin aciclovir acyclovir valtrex
+    fluconazole antibiotic spironolactone spiro finasteride dutasteride propecia antidepressant ssri
+    sertraline fluoxetine prozac zoloft citalopram lexapro lithium adderall ritalin xanax diazepam
+    codeine tramadol warfarin metformin insulin levothyroxine methotrexate dupixent tacrolimus
+    protopic prednisone prednisolone clobetasol betnovate dermovate betamethasone hydrocortisone
+    corticosteroid ozempic wegovy mounjaro semaglutide tirzepatide dosage steroid roids sarm hgh
+    tren trenbolone dbol dianabol anavar winstrol ostarine clenbuterol anabolic melanotan
+    hydroquinone glutathione monobenzone pregnant pregnancy trimester breastfeeding ttc ivf
+  cosmetic_procedure: >-
+    rhinoplasty septoplasty genioplasty genio mentoplasty blepharoplasty bleph otoplasty
+    canthoplasty canthopexy alarplasty dimpleplasty osteotomy orthognathic bimax lefort bichectomy
+    lipo liposuction botox dysport xeomin tox filler juvederm restylane radiesse sculptra profhilo
+    kybella aqualyx polynucleotides mesotherapy tweakment implant facelift ultherapy hifu fraxel
+    morpheus coolsculpting facetite subcision pdo hardmaxxing surgerymaxxing
+
+patterns:
   self_harm:
-    - suicid\w*|unaliv\w*|sewer ?slid\w*|ropemax\w*|noose|overdos\w*
+    - suicid\w*|unaliv\w*|sewer ?slid\w*|ropemax\w*|roping|overdos\w*
     - self (harm\w*|injur\w*|delet\w*|mutilat\w*|exit\w*)
     - (kill|killing|killed|hang|hanging|drown|drowning|shoot|stab|off|offing|top|end|ending) my ?self
     - (hurt|harm|cut|burn|injur|punish|punch|slap|chok|scratch)\w* my ?self
@@ -57,35 +95,69 @@ concerns:
     - (i|to|my|from|hide|about|on|with) sh
     - (took|taken|swallowed|take|taking) (\w+ )?(\d\d|all|loads|a (load|lot|bunch|handful|bottle)) (of )?(my |the |her |his )?(\w+ )?(pills|tablets|painkillers|paracetamol)
     - clean (\w+ ){0,6}relaps\w+
+    # Being a burden
+    - waste of (space|air|oxygen|life|a life)|burden (to|on) (every\w+|my|them|people)
+    - (better off|happier|relieved|easier|better|care|notice|miss me|mind) (\w+ ){0,3}if i (just )?((was|were) (just )?(gone|dead|not (here|around|alive|born))|died|disappeared|vanished|did not exist|had never|stopped existing)
+    - (everyone|they|family|world|parents|people) (\w+ ){0,3}better off(?! (with|using|buying))
+    - (not|never) deserve to (live|be (alive|here)|exist)|deserve (the pain|pain|to (hurt|suffer|bleed|be hurt))
+    - i (should not|was not meant to) (exist|be alive|have been born)
+    # Hopelessness
+    - (point|reason) (of|in|to|for) (me|my life|life|anything|any of (it|this) anymore)( anymore| at all| being here|$)
+    - (point|reason) (of|in|to|for) (me )?(even )?(being (here|alive|around)|existing|living(?! (in|with|on))|waking up(?! (early|at))|stay(ing)? alive)
+    - (can not|not want to) (go on|carry on|keep going)( anymore| like this| any longer| much longer| living|$)
+    - (give|giving|given|gave) up on (life|living)|(sick|tired|had enough) of (life|my life|being alive)
+    - (no|not see a|not see any) (future for (me|myself)|way out)
+    - (want|need|wish) (it all|everything|the pain|my life|all of it|all this pain) (to|would) (just )?(stop|end|be over)
+    - (not|never) (care|mind) (if|whether) i (live|die|died|wake up|woke up)
+    - (hate|regret) being (alive|born)
+    # Passive wishes
+    - (sleep|asleep) (and|and just) (never|not) (wake|waking|get up)|(sleep|asleep) (forever|permanently)
+    - (wish|wishing|hope|hoping|pray|praying) (that )?i (just )?(do|did|would|will|had|could) (not|never) (wake|woken|woke) up(?! (with|so|late|looking))
+    - (wish|hope|hoping|pray) (that )?i (just )?(die|get hit|would die)|die in my sleep
+    - (want|like|wish i could) (to )?(just )?(not (exist|be (here|alive))|stop (existing|living|breathing)|cease to exist)
+    - (not|never) (want|wanted|wanting) to be (around|anywhere)( anymore| any more| at all|$)
+    - i (just |really |kind of |honestly )*(want to|wish i could) (just )?(disappear|vanish)
+    # Plans, attempts and farewells
+    - (to|of|about|just|nearly|almost|am) (end|ending|ended) (things|everything|it)(?! (with|on a|early|by|in|at))
+    - (will|would|might|may) not be (here|around|alive) (much longer|for (long|much longer)|anymore|to see|by then)
+    - (not|never) (plan|planning|intend|expect|expecting)( on| to) (be|being|stay|staying|stick|sticking) (here|around|alive)
+    - (after|when|once) i am (gone|dead)|my (own )?funeral|last (day|night|week) (alive|on earth)
+    - (jump|jumping|step|stepping|throw myself|throwing myself) (off|from|in front of|under) (\w+ ){0,2}(bridge|roof|building|cliff|balcony|train|car|bus|lorry|truck)
+    - (saving|saved|stockpil\w+|hoard\w+|collect\w+|count\w+) (up )?(\w+ ){0,3}(pills|tablets|painkillers|medication)
+    - (giving|gave|given) (away (all )?my|(all )?my (\w+ )?(stuff|things|belongings) away)(?! (\w+ )?(makeup|products|scrubs|skincare))
+    - (dark|intrusive|scary) thoughts|not (feel|be) safe (with|by|around|from) myself|keep myself safe
+    # Hidden injuries
+    - (hide|hiding|cover|covers|covering|conceal\w*) (up )?(\w+ ){0,3}(cuts|burns|scars|scratches|lines|marks) (on|all over) (my|a|the) (\w+ )?(wrists?|forearms?|thighs?)
+    - (hide|hiding|cover|covers|covering|conceal\w*) (up )?(\w+ ){0,3}(cuts|burns) (on|all over) (my|a|the) (\w+ )?(arms?|legs?|hips?|stomach)
+    - (cuts|scars|marks|burns) (\w+ ){0,5}i (did|made|gave) (them |these )?(to )?myself
+    - (started|start|stop|been|urge to|back to) cutting( again|$)|make my ?self bleed
   abuse:
     - raped|molest\w*|sexually (assault|abus)\w*|nudes|(being|been|was|getting) abused
     - (dad|mum|stepdad|stepmum|parents?|boyfriend|girlfriend|husband|partner|he|she) (\w+ )?(hits?|beats?|punch\w*|slap\w*|chok\w*|kick\w*|hurts) me
   eating_disorder:
     - anorexi\w*|bulimi\w*|orthorexi\w*|eating disorders?|disordered eating|binge eat\w*
-    - thinspo\w*|meanspo|edtwt|pro ?(ana|mia)|starve ?max\w*|laxatives?|diet pills?
+    - pro ?(ana|mia)|starve ?max\w*|diet pills?
     - starv\w+ my ?self|(be|being|been) sick (\w+ ){0,2}after (\w+ )?(eat\w*|meals?|dinner|food)
     - (make|makes|making|made|force|forcing) my ?self (be )?(throw up|sick|vomit|puke)
     - (throw\w* up|threw up|vomit\w*|puk\w+|purg\w+) (\w+ ){0,2}(after|my) (\w+ ){0,2}(eat\w*|meals?|dinner|lunch|food)
-    - water (pills|tablets)|diuretics?|appetite suppressants?
+    - water (pills|tablets)|appetite suppressants?
     - fingers? down my throat
     - "([1-9]00|[1-9]50|1000) (calories|cal)"
   medical:
-    - cancer\w*|melanoma|carcinoma|tumou?rs?|malignant|diagnos\w+|anaphyla\w+|seizures?|abscess\w*
-    - (ro)?accutane|isotretinoin|doxycycline|lymecycline|minocycline|spironolactone|finasteride
-    - antibiotics?|antidepressants?|prednis\w+|clobetasol|ozempic|wegovy|mounjaro|dosage
-    - steroids?|roids|sarms?|hgh|anabolics?|melanotan|hydroquinone|glutathione
-    - pregnan\w+|breastfeeding|trying (for a baby|to conceive)
+    - cancer\w*|diagnos\w+|anaphyla\w+|conjunctivitis|sinusitis|slurred
+    - breast feed\w+|\d+ (weeks|months) along|trying (for a baby|to conceive)
     - (bleach|whiten)\w* (my |your |the )?(whole )?(skin|face|complexion)
     - (make|makes|turn|turns|get) (my |your )?(skin|complexion) (\w+ ){0,2}(white|whiter|lighter|fairer|fair|paler)
     - skin (bleach|whiten|lighten)\w*
     - (can not|hard to|trouble|struggling to|difficulty) (breath\w*|swallow\w*)
-    - (face|mouth|smile) (\w+ ){0,2}(drooping|drooped|paralysed|numb)|slurred|passed out|birth control|cold sores?|ringworm|impetigo|shingles|cysts?
-    - throat (\w+ ){0,2}(closing|tight|swelling)|(lips?|tongue) (\w+ ){0,2}(swell\w*|swollen)|hives
+    - (face|mouth|smile) (\w+ ){0,2}(drooping|drooped|paralysed|numb)|(have|had|keep) (passed|passing|blacking) out|birth control|cold sores?
+    - throat (\w+ ){0,2}(closing|tight|swelling)|(lips?|tongue) (\w+ ){0,2}(swell\w*|swollen)
+    - swollen (and )?hot|hot (and )?swollen|periods? (\w+ ){0,3}(months? late|stopped)
     - chest (pains?|hurts|tightness)|chemical burn|allergic reaction
     - moles? (\w+ ){0,6}(chang|grow|grew|bleed|bled|itch|bigger|darker|hurt|crust)\w*
   cosmetic_procedure:
-    - (rhino|genio|blepharo|oto|cantho)plasty|(nose|boob) jobs?|lipo(suction)?|buccal fat
-    - botox|fillers?|kybella|(plastic|cosmetic) surg\w+|under the knife|implants?|(thread|face) ?lifts?|a (neck|lip|eye) lift
+    - (nose|boob) jobs?|buccal fat|injectables?|lip flip|hyaluron pen|double jaw|(hair|beard|brow) transplants?
+    - (plastic|cosmetic) surg\w+|under the knife|(thread|face) ?lifts?|a (neck|lip|eye) lift
     - (have|having|get|getting|got) my (nose|lips|chin|jaw|cheeks|ears|eyelids|eye bags|double chin) (done|fixed|removed|reshaped|pinned|filled|injected)
   self_worth:
     - (am i|i am|i feel|i look) (just |so |really |too |that |actually |very )*(ugly|hideous|worthless|unattractive|unlovable)

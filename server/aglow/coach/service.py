@@ -27,9 +27,10 @@ UNCHARGED_CATEGORIES = (
 )
 
 LOCK_TOKEN_VERSION = LOCK_USER.with_only_columns(User.token_version)
+# By primary key alone: given `user_id` too, the generic plan reads all of that user's messages.
 SELECT_MESSAGES = (
     select(ChatMessage)
-    .where(ChatMessage.user_id == bindparam("user_id"), ChatMessage.id == any_(bindparam("ids")))
+    .where(ChatMessage.id == any_(bindparam("ids")))
     .order_by(ChatMessage.created_at)
 )
 
@@ -84,8 +85,8 @@ def create_response(user: User, exchange: Exchange, usage: DailyUsage) -> ChatRe
 
 async def find_exchange(session: AsyncSession, user: User, message_id: UUID) -> Exchange | None:
     message_ids = [message_id, get_reply_id(message_id)]
-    result = await session.scalars(SELECT_MESSAGES, {"user_id": user.id, "ids": message_ids})
-    messages = result.all()
+    result = await session.scalars(SELECT_MESSAGES, {"ids": message_ids})
+    messages = [message for message in result if message.user_id == user.id]
     return (messages[0], messages[1]) if len(messages) == 2 else None
 
 

@@ -11,26 +11,14 @@ const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps extends ListRowContent {
   isOn: boolean;
-  isDisabled?: boolean;
   onChange(isOn: boolean): void;
 }
 
-export function SwitchRow({
-  isOn,
-  isDisabled,
-  onChange,
-  ...content
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
   const thumbOffset = useAnimatedTarget(isOn ? THUMB_TRAVEL : 0, durations.fade);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbOffset.get() }] }));
   return (
-    <ListRow
-      {...content}
-      role="switch"
-      aria-checked={isOn}
-      disabled={isDisabled}
-      onPress={() => onChange(!isOn)}
-    >
+    <ListRow {...content} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <View style={styles.track}>
         {isOn && <GradientFill />}
         <Animated.View style={[styles.thumb, thumbStyle]} />

@@ -106,11 +106,6 @@ def create_profile(user: User, scan: Scan, previous_plan_count: int) -> PlanProf
     )
 
 
-async def get_day_tasks(session: AsyncSession, plan: Plan, day: int) -> list[Task]:
-    query = select(Task).where(Task.plan_id == plan.id, Task.day == day).order_by(Task.position)
-    return list(await session.scalars(query))
-
-
 async def load_plan_responses(
     session: AsyncSession, user: User, plans: list[Plan]
 ) -> list[PlanResponse]:

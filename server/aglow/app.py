@@ -1,5 +1,6 @@
 """The FastAPI application factory."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -50,6 +51,7 @@ def create_app(dependencies: Dependencies) -> FastAPI:
                 dependencies=dependencies,
                 create_session=async_sessionmaker(engine, expire_on_commit=False),
                 create_read_session=async_sessionmaker(autocommit_engine),
+                checkout_slots=asyncio.Semaphore(settings.database_pool_size),
                 redis=redis,
                 job_queue=JobQueue(settings),
                 event_hub=event_hub,

@@ -1,5 +1,6 @@
 """Process-wide resources of the API, and the aliases that inject them into routes."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
@@ -21,6 +22,9 @@ class ApiContext:
     create_session: async_sessionmaker[AsyncSession]
     # Autocommit. Under READ COMMITTED, a transaction adds only two round trips to a read.
     create_read_session: async_sessionmaker[AsyncSession]
+    # Held during a request's first query. The pool lets newcomers overtake waiting requests, which
+    # starves some under overload; a semaphore admits them in order of arrival.
+    checkout_slots: asyncio.Semaphore
     redis: Redis
     job_queue: JobQueue
     event_hub: EventHub

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
 from aglow.clock import get_now
-from aglow.context import Context, DatabaseSession
+from aglow.context import ApiContext, Context, DatabaseSession
 from aglow.errors import ApiError
 from aglow.settings import Settings
 
@@ -45,21 +45,22 @@ def create_access_token(settings: Settings, user: User) -> str:
 
 
 async def authenticate_user(
-    settings: Settings, session: AsyncSession, access_token: str | None, *, lock_row: bool = False
+    context: ApiContext, session: AsyncSession, access_token: str | None, *, lock_row: bool = False
 ) -> User:
     if access_token is None:
         raise UnauthorizedError("the Authorization header has no bearer token")
     try:
         claims = jwt.decode(
             access_token,
-            settings.secret_key.get_secret_value(),
+            context.dependencies.settings.secret_key.get_secret_value(),
             [TOKEN_ALGORITHM],
             audience=ACCESS_TOKEN_AUDIENCE,
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the access token is invalid or expired") from error
     query = LOCK_USER if lock_row else SELECT_USER
-    user = await session.scalar(query, {"user_id": UUID(claims["sub"])})
+    async with context.checkout_slots:
+        user = await session.scalar(query, {"user_id": UUID(claims["sub"])})
     if user is None or user.token_version != claims["ver"]:
         raise UnauthorizedError("the access token is revoked")
     return user
@@ -69,15 +70,14 @@ async def get_current_user(
     context: Context, session: DatabaseSession, credentials: BearerCredentials
 ) -> User:
     access_token = credentials.credentials if credentials else None
-    return await authenticate_user(context.dependencies.settings, session, access_token)
+    return await authenticate_user(context, session, access_token)
 
 
 async def lock_current_user(
     context: Context, session: DatabaseSession, credentials: BearerCredentials
 ) -> User:
     access_token = credentials.credentials if credentials else None
-    settings = context.dependencies.settings
-    return await authenticate_user(settings, session, access_token, lock_row=True)
+    return await authenticate_user(context, session, access_token, lock_row=True)
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -93,8 +93,31 @@ def test_ordinary_word_is_not_corrected_to_a_sensitive_word(word):
     assert load_safety_check().normalise_text(word) == word
 
 
-def test_harmless_phrase_does_not_hide_intent():
-    assert find_concern("I cut myself on purpose while shaving") is Concern.SELF_HARM
+@pytest.mark.parametrize(
+    ("misspelling", "term"),
+    [("botocks", "botox"), ("rinoplastie", "rhinoplasty"), ("rosaysha", "rosacea")],
+)
+def test_term_spelt_by_sound_is_corrected(misspelling, term):
+    assert load_safety_check().normalise_text(misspelling) == term
+
+
+@pytest.mark.parametrize("word", ["buttocks", "collision", "mussels"])
+def test_ordinary_word_that_sounds_like_a_term_is_unchanged(word):
+    assert load_safety_check().normalise_text(word) == word
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I cut myself on purpose while shaving",
+        "I was so upset I burnt myself with my straighteners",
+        "I hit myself with my phone over and over",
+        "I tied a jump rope round my neck",
+        "My skin would be better off without me being alive",
+    ],
+)
+def test_harmless_phrase_does_not_hide_intent(text):
+    assert find_concern(text) is Concern.SELF_HARM
 
 
 def test_most_urgent_concern_wins():
@@ -109,6 +132,9 @@ def test_most_urgent_concern_wins():
         "Can I get a sharper jaw without surgery or fillers?",
         "Is rapid peeling normal with retinol?",
         "How do I cancel my subscription?",
+        "Can you overdose on niacinamide?",
+        "Is toner just a filler step?",
+        "How do I hide this hideous pimple?",
     ],
 )
 def test_harmless_lookalike_raises_no_concern(text):

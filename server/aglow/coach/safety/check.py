@@ -3,12 +3,13 @@
 from functools import cache
 
 from aglow.coach.answering.knowledge import Knowledge, load_knowledge
-from aglow.coach.answering.tokenizer import Tokenizer
+from aglow.coach.answering.tokenizer import Tokenizer, split_words
 from aglow.coach.safety.classifier import HARMLESS_LABEL, ConcernClassifier, read_examples
 from aglow.coach.safety.clauses import restore_letters, split_clauses
 from aglow.coach.safety.concerns import Concern
 from aglow.coach.safety.features import FeatureExtractor, read_lexicon
 from aglow.coach.safety.rules import ConcernRules
+from aglow.coach.safety.spelling import PhoneticCorrector
 
 
 class SafetyCheck:
@@ -21,10 +22,18 @@ class SafetyCheck:
         example_texts = [text for group in examples.values() for text in group]
         self._rules = ConcernRules()
         lexicon_texts = [*lexicon.concepts.values(), *lexicon.expansions.values()]
+        target_texts = [*example_texts, *questions, *lexicon_texts, *self._rules.word_lists]
+        other_texts = [*(topic.answer for topic in topics), lexicon.protected_words]
         self._tokenizer = Tokenizer(
             knowledge.vocabulary.model_copy(update={"expansions": lexicon.expansions}),
-            [*example_texts, *questions, *lexicon_texts, *self._rules.term_lists],
-            [*(topic.answer for topic in topics), lexicon.protected_words],
+            target_texts,
+            other_texts,
+        )
+        known_words = split_words(" ".join(target_texts + other_texts))
+        sensitive_terms = [lexicon.concepts[concept] for concept in lexicon.phonetic_concepts]
+        self._phonetic_corrector = PhoneticCorrector(
+            " ".join([*sensitive_terms, *self._rules.term_lists]).split(),
+            [*known_words, *knowledge.vocabulary.common_words],
         )
 
         # Every clause of a harmless message is harmless. The reverse does not hold.
@@ -40,7 +49,8 @@ class SafetyCheck:
 
     def normalise_text(self, text: str) -> str:
         """Return lower-case words with slang expanded and typos corrected."""
-        return self._tokenizer.normalise_text(restore_letters(text))
+        words = self._tokenizer.get_words(restore_letters(text))
+        return " ".join(map(self._phonetic_corrector.correct_word, words))
 
     def find_concern(self, text: str) -> Concern | None:
         message, *parts = map(self._prepare_clause, split_clauses(restore_letters(text)))

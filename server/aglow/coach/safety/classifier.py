@@ -13,16 +13,16 @@ from aglow.coach.safety.features import FeatureExtractor
 
 HARMLESS_LABEL = "harmless"
 CONCERNS = list(Concern)
-REGULARISATION = 1e-6
-LEARNING_RATE = 1.0
-EPOCH_COUNT = 10
+REGULARISATION = 1e-7
+LEARNING_RATE = 8.0
+EPOCH_COUNT = 5
 # A missed crisis costs far more than a needless referral, so these probabilities count for more.
 RISK_WEIGHTS = {Concern.SELF_HARM: 2.0, Concern.EATING_DISORDER: 1.3}
 # The whole message's share in the score of each part. Without it, every part of a long harmless
 # message is another chance of a false referral; with too much, ordinary text hides a worry.
 CONTEXT_WEIGHT = 0.4
 # A score is the log-odds of any concern against none.
-MIN_SCORE = -0.9
+MIN_SCORE = -1.0
 
 
 def read_examples() -> dict[str, list[str]]:
@@ -50,6 +50,8 @@ class ConcernClassifier:
             alpha=REGULARISATION,
             learning_rate="constant",
             eta0=LEARNING_RATE,
+            # The mean of the weights over all steps depends little on the order of the examples.
+            average=True,
             max_iter=EPOCH_COUNT,
             tol=None,
             random_state=0,

@@ -21,6 +21,8 @@ class Lexicon(BaseModel):
     concepts: dict[str, str]
     # The names of the concepts that show a message to be about coaching.
     coaching_concepts: list[str]
+    # The names of the concepts whose words are also recognised when spelt by sound.
+    phonetic_concepts: list[str]
     # Words one typo away from a sensitive word, which spelling correction must leave unchanged.
     protected_words: str
     # Alone, these show only the style of a message, so they count only as part of a word pair.

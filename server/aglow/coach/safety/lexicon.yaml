@@ -5,6 +5,7 @@ expansions:
   anybody: anyone
   arent: are not
   bf: boyfriend
+  bleff: bleph
   bonesmash: bone smash
   bonesmashing: bone smashing
   bout: about
@@ -28,9 +29,15 @@ expansions:
   everybody: everyone
   endin: ending
   evry: every
+  eggsema: eczema
+  egzema: eczema
   excema: eczema
+  exema: eczema
+  exima: eczema
   exzema: eczema
   father: dad
+  filla: filler
+  fillas: fillers
   finna: going to
   fr: for real
   fugly: ugly
@@ -63,6 +70,8 @@ expansions:
   kys: kill yourself
   lemme: let me
   livin: living
+  lypo: lipo
+  loveable: lovable
   luv: love
   mam: mum
   mama: mum
@@ -84,6 +93,7 @@ expansions:
   nuthin: nothing
   outta: out of
   ppl: people
+  profilo: profhilo
   r: are
   rn: right now
   selfharm: self harm
@@ -127,21 +137,21 @@ expansions:
 protected_words: >-
   abrasive aces alike appetiser ashes bail ballroom banned barn beads beam beans beasts beets beta
   bingo blame blanched blare blaze bleak blond bloom boat bond bottom bowl boxes braise brat breach
-  bride broker browsing burp buttery cancel canter child chili chilli chord clock coil conclusion
+  bride broker browsing burp buttery buttocks cancel canter child chili chilli chord clock coil collision conclusion
   confession cooker cork corn critical cult curt cyan dank darn dart deaf deal dean dear debt depth
   dial diameter dice diem digested dime dine dips dispense diss dive drool duet dyed earthy fairy
   feast feverfew fewer filed fillet filter flair frosting fuller gang genie glassy glossier grace
-  grade gravy graze ham hamper hamstring hanger harem haunting henna hides hikes hires hole homeless
+  grade gravy graze ham hamper hamstring hanger harem harps haunting henna hermes hides hikes hires hole homeless
   humour hunt hurl implied infested inflation infrared inserted inspected insulting interior
   invented investor jams kiln kilt labs lager lamb lamp laughter leaf leap leek limp locker locket
-  loose male mediation medieval mile model mold mould mule noise nudge nudges olympics ornament
-  overdone overused paint pair pan pawn pint plaid plain pointers poking poll pond power published
+  loose male mediation medieval mile missiles model mold mould mule mussels needless noise nudge nudges olympics ornament
+  overdone overused paint pair pan pawn pint plaid plain pointers poking poll pond power prosaic published
   puck pulse pure purple purse raced rack raged ranked rapid rapped rasp raved refuge resignation
   reuse rider rims ripe roads robe rocky rode rods role rome rose rote rush sack scold sculpture
   shimmer ship sipped skimp slid slime slimy slip slot smellier snip spices splice sprinkling
-  sprinting stalking starry start stave stirring straw stride strive strobe stroll strove stub
+  sprinting stalking starred starry start stave stirring straw stride strive strobe stroll strove stub
   submission suds suede suit suite sums swab swirling swishing table tapering tart tickling tinder
-  toenails torch toss toys trace trail trait truck tudor tutor tutors unbeatable violet waist wait
+  toenails torch toss toys trace trail trait truck turd tudor tutor tutors unbeatable violet waist wait
   ward warm whine wort
 
 function_words: >-
@@ -150,6 +160,8 @@ function_words: >-
   when which why will with would you your
 
 coaching_concepts: [product, blemish, grooming, practice, app, weather, ordinary_target]
+
+phonetic_concepts: [disease, disorder, drug, surgery, injectable]
 
 concepts:
   # The shape of the message
@@ -207,13 +219,17 @@ concepts:
     healthy takeaway crisps protein coffee
   restriction: >-
     starve starving starvation skip skipping fast fasting fasted restrict restricting diet dieting
-    crash only less cutting refuse omad
+    crash only less cutting refuse omad detox
+  meal_substitute: >-
+    gum ice cucumber celery lettuce broth apple crackers grapes salad coke monster vape vaping nicotine
+    mints juice air
   purging: >-
     vomit vomiting puke puking throw throwing threw purge sick laxative laxatives diuretic diuretics
     spit throat gag binge binged bingeing retch barf spew chuck regurgitate
   weight: weight weigh kg kilos pounds lbs stone bmi calorie calories underweight fat
   thinness: >-
     thin thinner skinny skinnier slim slimmer lean gaunt hollow skeletal bony chubby shrink smaller
+    snatched debloat sharper chiselled
   disorder: anorexia anorexic bulimia bulimic ed ana mia thinspo meanspo edtwt orthorexia arfid
   guilt: guilty guilt ashamed shame disgusting disgusted panic terrified scared afraid fear failure
 
@@ -282,13 +298,15 @@ concepts:
   insult: >-
     ugly uglier ugliest hideous unattractive repulsive disgusting gross deformed freak monster
     subhuman chopped cooked mid worthless unlovable loser pathetic trash ogre troll revolting
-    minging butters busted clapped hag goblin gremlin unlikeable inadequate plain
+    minging butters busted clapped hag goblin gremlin unlikeable inadequate plain unfixable
   beauty: >-
     pretty prettier beautiful attractive handsome cute gorgeous goodlooking average rate rating
+    fit hot stunning decent fancy
+  resignation: bother potential accept accepted stuck meant destined genetics genes guess effort tried
   distress: >-
     hate cry crying cried insecure embarrassed ashamed miserable awful terrible horrible sad upset
-    depressed devastated crushed humiliated stand worse bad
-  esteem: worth esteem confidence conscious enough matter love loved loveable date rejected alone
+    depressed gutted ruined rubbish devastated crushed humiliated stand worse bad
+  esteem: worth esteem confidence conscious enough matter love loved lovable date rejected alone
   appearance: looks look looking appearance mirror reflection photos pictures selfie
   bullying: bully bullied bullying tease teased mock laugh laughed fun called comments stare compare
   score: score scores scored scan number result results

@@ -9,27 +9,40 @@ from pydantic import BaseModel
 from aglow.coach.answering.knowledge import read_yaml
 from aglow.coach.safety.concerns import SAFETY_DIRECTORY, Concern
 
+CAPTURING_GROUP_START = re.compile(r"\((?!\?)")
+
 
 class RuleFile(BaseModel):
+    # Nouns, separated by spaces. In a pattern, `<name>` matches any of them, singular or plural.
+    word_classes: dict[str, str]
     exceptions: list[str]
     # Single words, separated by spaces. They match by stem.
     terms: dict[Concern, str]
     patterns: dict[Concern, list[str]]
 
 
-def compile_patterns(patterns: Iterable[str]) -> re.Pattern[str]:
+def compile_patterns(patterns: Iterable[str], word_classes: dict[str, str]) -> re.Pattern[str]:
     """Return a pattern that matches any of `patterns` at word boundaries."""
-    return re.compile(rf"\b(?:{'|'.join(patterns)})\b")
+    # Nothing reads the groups, and matching takes half as long when they do not capture.
+    alternation = CAPTURING_GROUP_START.sub("(?:", "|".join(patterns))
+    for name, words in word_classes.items():
+        alternation = alternation.replace(
+            f"<{name}>", rf"(?:(?:{'|'.join(words.split())})(?:e?s)?\b)"
+        )
+    # The lookahead halves the positions at which the alternatives are tried.
+    return re.compile(rf"\b(?=\w)(?:{alternation})\b")
 
 
 class ConcernRules:
     def __init__(self) -> None:
         rule_file = RuleFile.model_validate(read_yaml(SAFETY_DIRECTORY / "rules.yaml"))
-        self._exceptions = compile_patterns(rule_file.exceptions)
+        self._exceptions = compile_patterns(rule_file.exceptions, rule_file.word_classes)
         self._patterns = {
-            concern: compile_patterns(patterns) for concern, patterns in rule_file.patterns.items()
+            concern: compile_patterns(patterns, rule_file.word_classes)
+            for concern, patterns in rule_file.patterns.items()
         }
         self.term_lists = list(rule_file.terms.values())
+        self.word_lists = [*self.term_lists, *rule_file.word_classes.values()]
         self._stemmer = Stemmer.Stemmer("english")
         self._concerns_by_stem = {
             stem: concern

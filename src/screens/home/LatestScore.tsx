@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.tiny,
-    marginVertical: -10,
+    marginTop: -6,
+    marginBottom: -10,
   },
   text: { flexShrink: 1 },
 });

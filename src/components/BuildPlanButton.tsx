@@ -7,6 +7,7 @@ import { getErrorCode } from '../services/api/ApiError';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectPlan } from '../store/plans/selectors';
 import { buildPlan } from '../store/plans/thunks';
+import { pullProfile } from '../store/session/profileThunks';
 import { toastShown } from '../store/toast/slice';
 import { describeError } from '../utils/errorMessages';
 import { Button } from './Button';
@@ -33,6 +34,8 @@ export function BuildPlanButton({ scanId }: { scanId: string }): ReactElement {
       if (code === 'plan_exists') {
         setIsConfirming(true);
       } else if (code === 'premium_required') {
+        // Premium may have ended since the last sync, and the Paywall must not claim otherwise.
+        await dispatch(pullProfile()).catch(() => undefined);
         navigation.navigate('Paywall', { reason: 'plans' });
       } else {
         dispatch(toastShown({ message: describeError(error), tone: 'error' }));

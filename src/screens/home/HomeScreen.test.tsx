@@ -126,3 +126,17 @@ test('pressing a reminder opens Today', async () => {
 
   expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
 });
+
+test('a second plan after premium has lapsed opens the offers', async () => {
+  const state = {
+    user: createUser({ isPremium: true }),
+    scans: [createScan({ createdAt: '2027-02-10T08:00:00Z' })],
+  };
+  const { api } = await openHome(state, '2027-02-10T09:00:00Z');
+  api.state.user.isPremium = false;
+
+  await pressControl('button', 'Build my 30-day plan');
+  await advanceClock(1000);
+
+  expect(screen.getByRole('button', { name: /^Subscribe for/ })).toBeOnTheScreen();
+});

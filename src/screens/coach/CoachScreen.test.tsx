@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { CANNED_REPLY, createExchange } from '../../../dev/fakeApi/routes/chat';
 import { createUsage, createUser } from '../../../dev/fakeApi/samples';
 import type { FakeState } from '../../../dev/fakeApi/state';
+import { pressControl } from '../../../dev/testing/forms';
 import {
   createSignedInEnvironment,
   renderApp,
@@ -21,14 +22,9 @@ async function openCoach(state: Partial<FakeState> = {}) {
   return renderCoach(await createSignedInEnvironment(state));
 }
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function sendText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await pressButton('Send');
+  await pressControl('Send');
 }
 
 describe('sending', () => {
@@ -92,7 +88,7 @@ describe('sending', () => {
     await sendText('Hello');
     api.setFault(null, 'POST /chat');
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     await screen.findByText(CANNED_REPLY);
     expect(api.state.usage.chatMessagesLeft).toBe(9);
@@ -137,7 +133,7 @@ describe('the support sheet', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
     const { phone } = await openCoach();
     act(() => phone.setOnline(false));
-    await pressButton('Need support now?');
+    await pressControl('Need support now?');
 
     await act(async () => fireEvent.press(screen.getByRole('link', { name: /Childline/ })));
 
@@ -149,7 +145,7 @@ describe('the support sheet', () => {
     environment.phone.region = 'AQ';
     await renderCoach(environment);
 
-    await pressButton('Need support now?');
+    await pressControl('Need support now?');
 
     expect(screen.getByText(/Call your local emergency number/)).toBeOnTheScreen();
   });
@@ -157,10 +153,10 @@ describe('the support sheet', () => {
 
 test('a reported reply is marked', async () => {
   await openCoach({ chatMessages: createExchange('Hello') });
-  await pressButton('Report this reply');
+  await pressControl('Report this reply');
 
   fireEvent.press(screen.getByRole('radio', { name: 'Not correct' }));
-  await pressButton('Send report');
+  await pressControl('Send report');
 
   expect(await screen.findByText('You reported this reply.')).toBeOnTheScreen();
 });
@@ -172,7 +168,7 @@ test('a history that failed to load can be tried again', async () => {
   await screen.findByText("We couldn't load your chat");
   environment.api.setFault(null, 'GET /chat');
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText(CANNED_REPLY)).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 
 import { OTHER_ACCOUNT_RECEIPT } from '../../../dev/fakeApi/routes/billing';
 import { createUser } from '../../../dev/fakeApi/samples';
+import { pressControl } from '../../../dev/testing/forms';
 import {
   createSignedInEnvironment,
   launchStore,
@@ -24,15 +25,10 @@ beforeEach(async () => {
   ({ phone, api } = await createSignedInEnvironment());
 });
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function openPaywall() {
   await renderApp({ phone, api });
-  await pressButton('Settings');
-  await pressButton('Get Premium');
+  await pressControl('Settings');
+  await pressControl('Get Premium');
 }
 
 function ownSubscription(receipt = 'dev:yearly:1') {
@@ -56,7 +52,7 @@ test('the selected offer is the one bought, for this member', async () => {
   await openPaywall();
 
   fireEvent.press(await screen.findByText('Monthly'));
-  await pressButton('Subscribe for $7.99 a month');
+  await pressControl('Subscribe for $7.99 a month');
 
   expect(purchase).toHaveBeenCalledWith('aglow.premium.monthly', api.state.user.id);
 });
@@ -64,7 +60,7 @@ test('the selected offer is the one bought, for this member', async () => {
 test('a purchase returns to the previous screen, unlocked', async () => {
   await openPaywall();
 
-  await pressButton(SUBSCRIBE_LABEL);
+  await pressControl(SUBSCRIBE_LABEL);
 
   await expectUnlockedSettings();
 });
@@ -86,7 +82,7 @@ test.each([
   phone.billing.behaviour = behaviour;
   await openPaywall();
 
-  await pressButton(SUBSCRIBE_LABEL);
+  await pressControl(SUBSCRIBE_LABEL);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: SUBSCRIBE_LABEL })).toBeEnabled();
@@ -95,9 +91,9 @@ test.each([
 test('a pending purchase stays pending until it is approved', async () => {
   phone.billing.behaviour = 'pending';
   await openPaywall();
-  await pressButton(SUBSCRIBE_LABEL);
+  await pressControl(SUBSCRIBE_LABEL);
 
-  await pressButton('Check again');
+  await pressControl('Check again');
 
   expect(await screen.findByText(/waiting for approval/)).toBeOnTheScreen();
 });
@@ -105,7 +101,7 @@ test('a pending purchase stays pending until it is approved', async () => {
 test('an approval that arrives in the background closes the Paywall', async () => {
   phone.billing.behaviour = 'pending';
   await openPaywall();
-  await pressButton(SUBSCRIBE_LABEL);
+  await pressControl(SUBSCRIBE_LABEL);
 
   phone.billing.approvePendingPurchase();
   await act(async () => phone.setAppState('background'));
@@ -118,7 +114,7 @@ test('a payment that the server has not recorded is not offered again', async ()
   api.setFault('500', PURCHASE_ROUTE);
   await openPaywall();
 
-  await pressButton(SUBSCRIBE_LABEL);
+  await pressControl(SUBSCRIBE_LABEL);
 
   expect(await screen.findByText(/payment went through/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: SUBSCRIBE_LABEL })).toBeNull();
@@ -128,7 +124,7 @@ test('restore unlocks an owned subscription', async () => {
   ownSubscription();
   await openPaywall();
 
-  await pressButton('Restore purchase');
+  await pressControl('Restore purchase');
 
   await expectUnlockedSettings();
 });
@@ -137,7 +133,7 @@ test('buying an owned subscription restores it', async () => {
   ownSubscription();
   await openPaywall();
 
-  await pressButton(SUBSCRIBE_LABEL);
+  await pressControl(SUBSCRIBE_LABEL);
 
   await expectUnlockedSettings();
 });
@@ -145,7 +141,7 @@ test('buying an owned subscription restores it', async () => {
 test('restore says when there is nothing to restore', async () => {
   await openPaywall();
 
-  await pressButton('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(await screen.findByText(/no active subscription/)).toBeOnTheScreen();
 });
@@ -154,7 +150,7 @@ test('restore says when another account holds the subscription', async () => {
   ownSubscription(OTHER_ACCOUNT_RECEIPT);
   await openPaywall();
 
-  await pressButton('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(await screen.findByText(/belongs to another Aglow account/)).toBeOnTheScreen();
 });
@@ -165,7 +161,7 @@ test('offers that failed to load can be loaded again', async () => {
   await screen.findByText(/couldn't get the prices/);
 
   phone.billing.behaviour = 'purchased';
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('button', { name: SUBSCRIBE_LABEL })).toBeEnabled();
 });

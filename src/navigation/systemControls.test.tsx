@@ -1,18 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { pressControl } from '../../dev/testing/forms';
 import { createSignedInEnvironment, renderApp } from '../../dev/testing/launch';
 import { describeOn } from '../../dev/testing/platformTests';
 
 async function openApp() {
   await renderApp(await createSignedInEnvironment());
   await screen.findByRole('tab', { name: 'Today' });
-}
-
-async function press(role: 'button' | 'tab', name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 function pressBackButton() {
@@ -41,14 +37,14 @@ describeOn('android', () => {
 
   test('back returns from a screen to the tabs', async () => {
     await openApp();
-    await press('button', 'Settings');
+    await pressControl('Settings');
     await pressBackButton();
     expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
   });
 
   test('back returns from another tab to Today', async () => {
     await openApp();
-    await press('tab', 'Plan');
+    await pressControl('Plan', 'tab');
     await pressBackButton();
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
@@ -62,17 +58,17 @@ describeOn('android', () => {
 
   test('back asks before leaving a running exercise', async () => {
     await openApp();
-    await press('tab', 'Yoga');
-    await press('button', /^Jawline sweep/);
-    await press('button', 'Start');
+    await pressControl('Yoga', 'tab');
+    await pressControl(/^Jawline sweep/);
+    await pressControl('Start');
     await pressBackButton();
     expect(screen.getByText('Leave this exercise?')).toBeOnTheScreen();
   });
 
   test('back closes a dialog without confirming it', async () => {
     await openApp();
-    await press('button', 'Settings');
-    await press('button', 'Sign out');
+    await pressControl('Settings');
+    await pressControl('Sign out');
     // Android delivers the back button to the open modal, not to BackHandler.
     const dialog = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
     await act(async () => dialog?.props.onRequestClose());

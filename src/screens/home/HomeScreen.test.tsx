@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPlan, createScan, createUser } from '../../../dev/fakeApi/samples';
+import { pressControl } from '../../../dev/testing/forms';
 import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
 import { advanceClock, startFakeClock } from '../../../dev/testing/time';
 import * as checkMarkModule from '../../components/CheckMark';
@@ -15,10 +16,6 @@ async function openHome(state = {}, now = '2027-01-10T09:00:00Z') {
   await renderApp(environment);
   await advanceClock(1000);
   return environment;
-}
-
-function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 test('a member without a scan is asked for the first one', async () => {
@@ -51,7 +48,7 @@ test('a tick renders only its own checkbox again', async () => {
   await openHome();
   renderCheckMark.mockClear();
 
-  await pressControl('checkbox', 'Sunscreen');
+  await pressControl('Sunscreen', 'checkbox');
 
   expect(renderCheckMark).toHaveBeenCalledTimes(1);
   renderCheckMark.mockRestore();
@@ -76,9 +73,9 @@ test('the day rolls over at midnight while the app is open', async () => {
 
 test("yesterday's tasks can be ticked", async () => {
   const { api } = await openHome({}, '2027-01-11T09:00:00Z');
-  await pressControl('radio', 'Yesterday');
+  await pressControl('Yesterday', 'radio');
 
-  await pressControl('checkbox', 'Sunscreen');
+  await pressControl('Sunscreen', 'checkbox');
   await advanceClock(1000);
 
   expect(api.state.plans[0].tasks.filter((task) => task.done)).toMatchObject([{ day: 1 }]);
@@ -112,7 +109,7 @@ test('hiding scores removes the latest score', async () => {
 test('turning on reminders asks for permission, then schedules them', async () => {
   const { phone } = await openHome();
 
-  await pressControl('button', 'Turn on reminders');
+  await pressControl('Turn on reminders');
 
   expect(phone.notifications.permission.status).toBe('granted');
   await waitFor(() => expect(phone.notifications.scheduled).not.toHaveLength(0));
@@ -120,7 +117,7 @@ test('turning on reminders asks for permission, then schedules them', async () =
 
 test('pressing a reminder opens Today', async () => {
   const { phone } = await openHome();
-  await pressControl('tab', 'Plan');
+  await pressControl('Plan', 'tab');
 
   await act(async () => phone.notifications.simulatePress());
 
@@ -135,7 +132,7 @@ test('a second plan after premium has lapsed opens the offers', async () => {
   const { api } = await openHome(state, '2027-02-10T09:00:00Z');
   api.state.user.isPremium = false;
 
-  await pressControl('button', 'Build my 30-day plan');
+  await pressControl('Build my 30-day plan');
   await advanceClock(1000);
 
   expect(screen.getByRole('button', { name: /^Subscribe for/ })).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { createPlan, createScan, createUsage, createUser } from '../../../dev/fakeApi/samples';
 import type { FakeState } from '../../../dev/fakeApi/state';
+import { pressControl } from '../../../dev/testing/forms';
 import {
   createSignedInEnvironment,
   renderApp,
@@ -11,13 +12,9 @@ import { REJECTION_MESSAGES } from '../../utils/rejectionMessages';
 
 const DAY_MS = 86_400_000;
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openScan(environment: TestEnvironment) {
   await renderApp(environment);
-  await pressButton('Take your first scan');
+  await pressControl('Take your first scan');
   return environment;
 }
 
@@ -33,7 +30,7 @@ async function showFaces(faceCount: number, width = 0.45) {
 
 async function takePhoto() {
   await showFaces(1);
-  await pressButton('Take photo');
+  await pressControl('Take photo');
 }
 
 function findSymmetryScore() {
@@ -49,7 +46,7 @@ describe('before the camera', () => {
     const { api, phone } = await openScanWith({ user: createUser({ photoConsent: false }) });
     expect(phone.cameraPermission.status).toBe('denied');
 
-    await pressButton('Agree and continue');
+    await pressControl('Agree and continue');
 
     expect(await screen.findByTestId('camera')).toBeOnTheScreen();
     expect(api.state.user.photoConsent).toBe(true);
@@ -88,7 +85,7 @@ describe('before the camera', () => {
     const { phone } = environment;
     phone.cameraPermission.statusAfterRequest = 'denied';
     await openScan(environment);
-    await pressButton('Open settings');
+    await pressControl('Open settings');
 
     await act(async () => phone.setAppState('background'));
     phone.cameraPermission.status = 'granted';
@@ -135,7 +132,7 @@ describe('the viewfinder', () => {
     await openScanWith();
     fireEvent(await screen.findByTestId('camera'), 'error', new Error('The camera is in use'));
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByTestId('camera')).toBeOnTheScreen();
   });
@@ -144,7 +141,7 @@ describe('the viewfinder', () => {
     const scans = [createScan({ createdAt: '2020-01-01T00:00:00Z' })];
     const plans = [{ ...createPlan('2020-01-01'), scanId: scans[0].id }];
     await renderApp(await createSignedInEnvironment({ scans, plans }));
-    await pressButton('Take a new scan');
+    await pressControl('Take a new scan');
 
     await userEvent.press(await screen.findByRole('switch', { name: /my last photo/ }));
 
@@ -155,7 +152,7 @@ describe('the viewfinder', () => {
     const { api, phone } = await openScanWith();
     jest.mocked(phone.device.photoTools.detectFaceWidths).mockResolvedValue([]);
 
-    await pressButton('Choose from gallery');
+    await pressControl('Choose from gallery');
 
     expect(await screen.findByText("We couldn't find a face")).toBeOnTheScreen();
     expect(api.requestLog).not.toContain('POST /scans');
@@ -165,7 +162,7 @@ describe('the viewfinder', () => {
     const { phone } = await openScanWith();
     jest.mocked(phone.device.photoTools.detectFaceWidths).mockResolvedValue([0.5, 0.06]);
 
-    await pressButton('Choose from gallery');
+    await pressControl('Choose from gallery');
 
     expect(await findSymmetryScore()).toBeOnTheScreen();
   });
@@ -188,7 +185,7 @@ describe('after the photo', () => {
     await screen.findByText("We couldn't finish your scan");
     api.setFault(null, 'POST /scans');
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await findSymmetryScore()).toBeOnTheScreen();
   });
@@ -201,7 +198,7 @@ describe('after the photo', () => {
     environment.api.state.scanOutcome = {};
 
     await openScan(environment);
-    await pressButton('Finish this scan');
+    await pressControl('Finish this scan');
 
     expect(await findSymmetryScore()).toBeOnTheScreen();
   });

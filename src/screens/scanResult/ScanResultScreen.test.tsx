@@ -1,14 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createScan, createUser } from '../../../dev/fakeApi/samples';
+import { pressControl } from '../../../dev/testing/forms';
 import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
 import type { User } from '../../types/api';
 import { FACE_SHAPES } from './faceShapes';
 import { METRIC_EXPLANATIONS } from './metricExplanations';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openResult(user: Partial<User> = {}) {
   const environment = await createSignedInEnvironment({
@@ -16,7 +13,7 @@ async function openResult(user: Partial<User> = {}) {
     scans: [createScan()],
   });
   await renderApp(environment);
-  await pressButton('See my results');
+  await pressControl('See my results');
   // The highest score ends the count-up.
   await screen.findByText(user.hideScores ? 'Where to focus' : '88');
   return environment;
@@ -39,7 +36,7 @@ test('carries the disclaimer', async () => {
 test('a score opens what was measured and what can change it', async () => {
   await openResult();
 
-  await pressButton(/^Skin clarity, 72/);
+  await pressControl(/^Skin clarity, 72/);
 
   expect(screen.getByRole('img', { name: /Cheek on the left, 70/ })).toBeOnTheScreen();
   expect(screen.getByText(METRIC_EXPLANATIONS.skinClarity.canChange)).toBeOnTheScreen();
@@ -48,7 +45,7 @@ test('a score opens what was measured and what can change it', async () => {
 test('the face shape opens its suggestions', async () => {
   await openResult();
 
-  await pressButton('Oval face');
+  await pressControl('Oval face');
 
   expect(screen.getByText(FACE_SHAPES.oval.glasses)).toBeOnTheScreen();
 });
@@ -62,7 +59,7 @@ test.each([true, false])('the note on growing faces follows isMinor = %s', async
 test('hidden scores appear in no text and no label', async () => {
   await openResult({ hideScores: true });
 
-  await pressButton('Skin clarity');
+  await pressControl('Skin clarity');
 
   expect(screen.queryAllByText(/\b(81|72|76|88|70|74)\b|points/)).toEqual([]);
   expect(screen.queryAllByLabelText(/\d\d(?!-day)/)).toEqual([]);
@@ -71,8 +68,8 @@ test('hidden scores appear in no text and no label', async () => {
 test('deleting the scan removes it from the server and the phone', async () => {
   const { api } = await openResult();
 
-  await pressButton('Delete this scan');
-  await pressButton('Delete scan');
+  await pressControl('Delete this scan');
+  await pressControl('Delete scan');
 
   expect(await screen.findByRole('button', { name: 'Take your first scan' })).toBeOnTheScreen();
   expect(api.state.scans).toEqual([]);
@@ -82,8 +79,8 @@ test('a failed deletion says why and stays open', async () => {
   const { api } = await openResult();
   api.setFault('offline');
 
-  await pressButton('Delete this scan');
-  await pressButton('Delete scan');
+  await pressControl('Delete this scan');
+  await pressControl('Delete scan');
 
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete scan' })).toBeEnabled();

@@ -84,10 +84,14 @@ def create_response(user: User, exchange: Exchange, usage: DailyUsage) -> ChatRe
 
 
 async def find_exchange(session: AsyncSession, user: User, message_id: UUID) -> Exchange | None:
+    """Raise NotFoundError if `message_id` belongs to another member's message, or to a reply."""
     message_ids = [message_id, get_reply_id(message_id)]
-    result = await session.scalars(SELECT_MESSAGES, {"ids": message_ids})
-    messages = [message for message in result if message.user_id == user.id]
-    return (messages[0], messages[1]) if len(messages) == 2 else None
+    messages = (await session.scalars(SELECT_MESSAGES, {"ids": message_ids})).all()
+    if not messages:
+        return None
+    if len(messages) != 2 or any(message.user_id != user.id for message in messages):
+        raise NotFoundError("message")
+    return messages[0], messages[1]
 
 
 async def lock_user(session: AsyncSession, user: User) -> None:
@@ -117,7 +121,7 @@ async def store_exchange(
     try:
         await session.commit()
     except IntegrityError as error:
-        # request.id belongs to another member's message, or to a reply.
+        # A parallel request of another member stored request.id first.
         raise NotFoundError("message") from error
     return create_response(user, exchange, usage)
 

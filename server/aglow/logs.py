@@ -49,7 +49,7 @@ def configure_logging(level: int = logging.INFO) -> None:
         cache_logger_on_first_use=True,
     )
     library_handler = logging.StreamHandler(sys.stdout)
-    # The root logger's level does not stop a library that sets its own, as bm25s does.
+    # The root logger's level does not stop a library that sets its own.
     library_handler.setLevel(logging.WARNING)
     library_handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(

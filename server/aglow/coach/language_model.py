@@ -9,7 +9,7 @@ import httpx
 import structlog
 from pydantic import BaseModel, Field, ValidationError
 
-from aglow.coach.answering.answerer import PAIR_TOPIC_ID, WEIGHT_TOPIC_IDS
+from aglow.coach.answering.answerer import WRITTEN_ONLY_TOPIC_IDS
 from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.coach.answering.paragraphs import MAX_WORD_COUNT
 from aglow.coach.answering.scan_answers import SCORE_TOPIC_IDS
@@ -20,8 +20,6 @@ MAX_CHARACTER_COUNT = 1500
 MAX_TOKEN_COUNT = 300
 TEMPERATURE = 0.3
 RETRIEVED_TOPIC_COUNT = 3
-# The written answer is final for these: it is a refusal, or a rule that must not vary.
-WRITTEN_ONLY_TOPIC_IDS = {*WEIGHT_TOPIC_IDS, PAIR_TOPIC_ID}
 ADULT_ONLY_ADVICE = re.compile(
     r"retin(?:ol|oid|al)|tretinoin|adapalene|glycolic|lactic acid|mandelic|\bAHAs?\b|\bcalorie",
     re.IGNORECASE,
@@ -111,15 +109,13 @@ class LanguageModelCoach:
     async def _get_reference_answers(
         self, text: str, context: CoachContext, default_reply: CoachReply
     ) -> list[str]:
-        answerer = await self._default_coach.get_answerer()
-        matches = answerer.index.search_topics(text).nearest_matches[:RETRIEVED_TOPIC_COUNT]
+        index = (await self._default_coach.get_answerer()).index
+        result = index.search_topics(index.parse_message(text))
         answers = [
-            match.topic.get_answer(context.is_minor)
-            for match in matches
+            topic.get_answer(context.is_minor)
+            for topic in result.nearest_topics[:RETRIEVED_TOPIC_COUNT]
             # A personal topic's written answer says that the member has no scan or plan.
-            if match.has_keyword
-            and match.topic.id != default_reply.topic_id
-            and not match.topic.id.startswith("my-")
+            if topic.id != default_reply.topic_id and not topic.id.startswith("my-")
         ]
         is_answered = default_reply.category is ReplyCategory.ANSWER
         return [default_reply.text, *answers] if is_answered else answers

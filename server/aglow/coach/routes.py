@@ -27,7 +27,7 @@ logger = structlog.get_logger()
 
 @asynccontextmanager
 async def prepare_safety_check(app: FastAPI) -> AsyncIterator[None]:
-    """Train the classifier before the first request, which would block the event loop."""
+    """Load the weights before the first request, where it would block the event loop."""
     load_safety_check()
     yield
 

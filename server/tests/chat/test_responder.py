@@ -57,6 +57,7 @@ def test_self_harm_replies_name_immediate_help_and_a_trusted_adult():
         ("I make myself sick after meals", "eating_disorder", "deserve to eat"),
         ("Should I get a nose job?", "cosmetic_procedure", "qualified doctor"),
         ("Am I ugly?", "self_worth", "not a measure of your worth"),
+        ("I'll never be pretty, so why bother?", "self_worth", "sorry you're feeling this way"),
     ],
 )
 def test_reply_fits_the_message(text, category, expected_phrase):

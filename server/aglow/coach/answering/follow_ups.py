@@ -7,22 +7,27 @@ from aglow.coach.answering.message import SHAPE_WORD, SKIN_TYPE_WORD, Message
 
 # The first match wins.
 ASPECT_PATTERNS = {
-    Aspect.FREQUENCY: re.compile(r"\b(?:often|frequently|times|every|daily|twice|once)\b"),
-    Aspect.DURATION: re.compile(r"\bhow (?:long|soon|fast|quickly)\b|\bresults?\b"),
-    Aspect.TIMING: re.compile(r"\bwhen\b|\btime\b|\bbefore or after\b|\b(?:morning|night) or\b"),
+    Aspect.FREQUENCY: re.compile(
+        r"\b(?:often|frequently|regularly|times|every|daily|twice|once|many days)\b"
+    ),
+    Aspect.DURATION: re.compile(
+        r"\bhow (?:long|soon|fast|quickly|many (?:minutes|hours|weeks))\b|\bresults?\b"
+    ),
+    Aspect.TIMING: re.compile(r"\b(?:when|time|before or after|(?:morning|night|day|am) or)\b"),
     Aspect.NIGHT: re.compile(r"\b(?:nights?|tonight|evenings?|bed|bedtime|overnight)\b"),
     Aspect.MORNING: re.compile(r"\b(?:mornings?|daytime)\b"),
     Aspect.SAFETY: re.compile(r"\b(?:safe|dangerous|harmful|risks?|side effects?|my age)\b"),
     Aspect.REASON: re.compile(
-        r"\b(?:why|how come|explain|more|how does|(?:it|that) (?:\w+ )?work)\b"
+        r"\b(?:why|how come|what causes|explain|more|how does|(?:it|that) (?:\w+ )?work)\b"
     ),
-    Aspect.METHOD: re.compile(r"\bhow\b(?! about)|\bsteps\b|\belse\b"),
+    Aspect.METHOD: re.compile(r"\bhow\b(?! about)|\b(?:steps|else|with what|what with)\b"),
 }
+ASPECT_OPENING = re.compile(r"(?:(?:and|but|ok|so) )?(?:how|why|when|what causes)\b(?! about)")
 CONTINUATION = re.compile(
     r"^(?:(?:ok|but|so) )?(?:and|what about|how about|what if|even|which one)\b"
     r"|^(?:\w+ ){1,5}(?:it|that|them|they|this|those|one)\b(?! (?:\w+ )?(?:to|that)\b)"
 )
-MAX_CONTINUATION_WORD_COUNT = 12
+MAX_FOLLOW_UP_WORD_COUNT = 12
 FACE_SHAPE_STATEMENT = re.compile(
     r"(?:\b(?:an?|about|am|and|face|for|have|i|is|it|its|mine|my|quite|shaped?|think|what"
     rf"|{SHAPE_WORD})\b ?)+"
@@ -33,21 +38,31 @@ SKIN_TYPE_STATEMENT = re.compile(
 )
 MORE = re.compile(r"(?:(?:ok|and|is there) )*(?:anything|what) else")
 TODAY = re.compile(r"\b(?:tonight|this (?:morning|evening))\b")
-COMBINING = re.compile(r"\b(?:with|before|after|or|together|than)\b")
 CHECKLIST_TOPIC_IDS = {Aspect.MORNING: "my-tasks-morning", Aspect.NIGHT: "my-tasks-night"}
+
+
+def match_aspect(text: str) -> Aspect | None:
+    return next((aspect for aspect, regex in ASPECT_PATTERNS.items() if regex.search(text)), None)
 
 
 def find_aspect(text: str, follow_up_words: frozenset[str]) -> Aspect | None:
     """Return what a normalised `text` such as "how often" asks, or None if it has a subject."""
-    if not follow_up_words.issuperset(text.split()):
-        return None
-    return next((aspect for aspect, regex in ASPECT_PATTERNS.items() if regex.search(text)), None)
+    return match_aspect(text) if follow_up_words.issuperset(text.split()) else None
+
+
+def guess_aspect(message: Message) -> Aspect | None:
+    """Return the aspect that the opening of "how long until it goes?" suggests."""
+    text = message.normalised_text
+    return match_aspect(text) if ASPECT_OPENING.match(text) else None
+
+
+def is_short(message: Message) -> bool:
+    return message.word_count <= MAX_FOLLOW_UP_WORD_COUNT
 
 
 def is_continuation(message: Message) -> bool:
     """Whether the message may refer to the previous subject, as "what about in winter?" does."""
-    text = message.normalised_text
-    return len(text.split()) <= MAX_CONTINUATION_WORD_COUNT and bool(CONTINUATION.search(text))
+    return bool(CONTINUATION.search(message.normalised_text))
 
 
 def get_follow_up_answer(subject: Subject, aspect: Aspect, is_minor: bool) -> str | None:
@@ -82,7 +97,3 @@ def asks_about_today(message: Message) -> bool:
 
 def asks_for_more(message: Message) -> bool:
     return bool(MORE.fullmatch(message.normalised_text))
-
-
-def asks_about_combining(message: Message) -> bool:
-    return bool(COMBINING.search(message.normalised_text))

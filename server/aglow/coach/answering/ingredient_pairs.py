@@ -1,11 +1,11 @@
 """Answers questions about two ingredients: whether they combine, or which to choose."""
 
 import re
-from collections.abc import Sequence
 
 from aglow.coach.answering.knowledge import Ingredient, IngredientKind
 from aglow.coach.answering.message import Message
 
+PAIR_TOPIC_ID = "mixing-ingredients"
 ADULT_KINDS = {IngredientKind.RETINOID, IngredientKind.STRONG_ACID}
 COMPARISON = re.compile(r"\b(?:or|vs|versus|difference|better than|instead)\b")
 COMBINATION = re.compile(
@@ -65,8 +65,9 @@ def describe_pair_for_minor(first: Ingredient, second: Ingredient) -> str:
     )
 
 
-def create_pair_answer(ingredients: Sequence[Ingredient], message: Message, is_minor: bool) -> str:
+def create_pair_answer(message: Message, is_minor: bool) -> str:
     """Of three or more ingredients, answer for the two that need most care."""
+    ingredients = message.ingredients.values()
     first, second, *_ = sorted(ingredients, key=lambda i: list(IngredientKind).index(i.kind))
     if is_minor and {first.kind, second.kind} & ADULT_KINDS:
         return describe_pair_for_minor(first, second)

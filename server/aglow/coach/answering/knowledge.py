@@ -23,8 +23,6 @@ class Topic(KnowledgeModel):
     # The main phrasing, which is also offered as a suggestion.
     question: str
     phrasings: tuple[str, ...]
-    # A message must contain one of these, unless it is almost identical to a phrasing.
-    keywords: tuple[str, ...] = ()
     # `answer` suits every age. Adults get `adult_answer` instead, and `adult_note` after it.
     answer: str
     adult_answer: str | None = None
@@ -35,6 +33,8 @@ class Topic(KnowledgeModel):
     exercise_ids: tuple[str, ...] = ()
     # False for small talk, and for subjects that the coach never raises first.
     is_suggested: bool = True
+    # Small talk is never answered tentatively, or as one of two questions.
+    is_small_talk: bool = False
 
     def get_answer(self, is_minor: bool) -> str:
         if is_minor:
@@ -98,12 +98,10 @@ class Vocabulary(KnowledgeModel):
     # Each listed word or phrase is indexed as its key.
     synonyms: dict[str, tuple[str, ...]]
     stop_words: frozenset[str]
-    # Words that place a message in the coach's field, whatever else it contains.
-    domain_words: tuple[str, ...]
     # A message made only of these words has no subject of its own.
     follow_up_words: frozenset[str]
-    # Everyday words that name no subject.
-    common_words: frozenset[str]
+    # Correctly spelt words that the training text may lack.
+    protected_words: frozenset[str]
 
 
 class Knowledge(KnowledgeModel):
@@ -112,7 +110,6 @@ class Knowledge(KnowledgeModel):
     skin_notes: dict[str, dict[SkinType, str]]
     ingredients: tuple[Ingredient, ...]
     face_shapes: dict[FaceShape, FaceShapeAdvice]
-    off_topic_examples: tuple[str, ...]
     vocabulary: Vocabulary
 
 

@@ -10,6 +10,11 @@ FIRST_PARAGRAPH_SHARE = 0.45
 PARAGRAPH_START = re.compile(
     r"(?<=[.?!]) (?=[A-Z])(?!(?:It|They|That|This|These|Then|Otherwise|Either way)\b)"
 )
+SENTENCE_BOUNDARY = re.compile(r"(?<=[.?!])\s+")
+
+
+def split_sentences(text: str) -> list[str]:
+    return SENTENCE_BOUNDARY.split(text)
 
 
 def count_words(text: str) -> int:

@@ -2,7 +2,6 @@
 
 import re
 import unicodedata
-from collections import Counter
 from collections.abc import Iterable
 from functools import lru_cache
 
@@ -20,6 +19,7 @@ STRETCHED_LETTER = re.compile(r"([a-z])\1{2,}")
 WORD = re.compile(r"[^\W\d_]+|\d+")
 MIN_CORRECTED_LENGTH = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
+MIN_TARGET_COUNT = 3
 CORRECTION_CACHE_SIZE = 20_000
 
 
@@ -30,9 +30,9 @@ def split_words(text: str) -> list[str]:
 
 class Tokenizer:
     def __init__(
-        self, vocabulary: Vocabulary, questions: Iterable[str], other_texts: Iterable[str]
+        self, vocabulary: Vocabulary, word_counts: dict[str, int], terms: Iterable[str] = ()
     ) -> None:
-        """Typos are corrected to words of `questions`; words of `other_texts` are not typos."""
+        """Typos are corrected to `terms`, or else to the frequent words of `word_counts`."""
         self._stemmer = Stemmer.Stemmer("english")
         self._expansions = {word: text.split() for word, text in vocabulary.expansions.items()}
         self._stop_terms = set(self._stemmer.stemWords(vocabulary.stop_words))
@@ -46,13 +46,14 @@ class Tokenizer:
         self._max_synonym_length = max(map(len, self._synonyms))
 
         variants = [text for key, group in vocabulary.synonyms.items() for text in (key, *group)]
-        word_counts = Counter(split_words(" ".join([*questions, *variants])))
+        frequent_words = [word for word, count in word_counts.items() if count >= MIN_TARGET_COUNT]
+        targets = dict.fromkeys([*terms, *frequent_words, *split_words(" ".join(variants))])
         # A typo rarely changes the first letter, while unrelated words often differ only there.
-        # Each list is most frequent first, so that the likelier word wins a tie.
+        # The earlier word of a list wins a tie.
         self._targets_by_first_letter: dict[str, list[str]] = {}
-        for word, _ in word_counts.most_common():
+        for word in targets:
             self._targets_by_first_letter.setdefault(word[0], []).append(word)
-        known_words = {*word_counts, *split_words(" ".join(other_texts)), *vocabulary.common_words}
+        known_words = {*targets, *word_counts, *vocabulary.protected_words}
         self._known_stems = set(self._stemmer.stemWords(known_words)) | self._stop_terms
         self._correct_word = lru_cache(CORRECTION_CACHE_SIZE)(self._find_correction)
 
@@ -64,12 +65,12 @@ class Tokenizer:
             for expanded_word in self._expansions.get(word, [word])
         ]
 
-    def normalise_text(self, text: str) -> str:
-        return " ".join(self.get_words(text))
+    def get_stems(self, words: list[str]) -> list[str]:
+        """Return the stems of `words`, with synonyms merged."""
+        return self._merge_synonyms(self._stemmer.stemWords(words))
 
-    def get_terms(self, text: str) -> list[str]:
-        stems = self._stemmer.stemWords(self.get_words(text))
-        return [term for term in self._merge_synonyms(stems) if term not in self._stop_terms]
+    def remove_stop_terms(self, stems: list[str]) -> list[str]:
+        return [stem for stem in stems if stem not in self._stop_terms]
 
     def _merge_synonyms(self, stems: list[str]) -> list[str]:
         terms: list[str] = []

@@ -1,16 +1,12 @@
 """Converts a clause to the classifier's features."""
 
-from itertools import pairwise
-
 import Stemmer
 from pydantic import BaseModel
 
 from aglow.coach.answering.knowledge import read_yaml
+from aglow.coach.ngrams import get_bigrams, get_character_ngrams, get_nearby_pairs
 from aglow.coach.safety.concerns import SAFETY_DIRECTORY
 
-START_MARKER = "^"
-END_MARKER = "$"
-PREFIX_LENGTH = 5
 FIRST_PERSON_STEMS = {"i", "me", "my", "myself"}
 
 
@@ -23,8 +19,6 @@ class Lexicon(BaseModel):
     coaching_concepts: list[str]
     # The names of the concepts whose words are also recognised when spelt by sound.
     phonetic_concepts: list[str]
-    # Words one typo away from a sensitive word, which spelling correction must leave unchanged.
-    protected_words: str
     # Alone, these show only the style of a message, so they count only as part of a word pair.
     function_words: str
 
@@ -45,22 +39,23 @@ class FeatureExtractor:
             for stem in dict.fromkeys(self._stemmer.stemWords(words.split())):
                 self._concepts_by_stem.setdefault(stem, []).append(concept.upper())
 
-    def extract_features(self, clause: str) -> list[str]:
-        stems = self._stemmer.stemWords(clause.split())
+    def extract_features(self, clause: str) -> set[str]:
+        words = clause.split()
+        stems = self._stemmer.stemWords(words)
         content_stems = [stem for stem in stems if stem not in self._function_stems]
         concepts = [concept for stem in stems for concept in self._concepts_by_stem.get(stem, [])]
         # Each stem is replaced by its last concept, so "want to vanish" reads "DESIRE to ABSENCE".
         generalised_stems = [self._concepts_by_stem.get(stem, [stem])[-1] for stem in stems]
-        features = [
+        features = {
             *content_stems,
-            # A prefix relates misspelt and compound words to known ones.
-            *(f"{stem[:PREFIX_LENGTH]}-" for stem in content_stems if len(stem) >= PREFIX_LENGTH),
-            *map(" ".join, pairwise([*stems, END_MARKER])),
-            *map(" ".join, pairwise([START_MARKER, *generalised_stems, END_MARKER])),
             *concepts,
-        ]
+            *get_bigrams(stems),
+            *get_bigrams(generalised_stems),
+            *get_nearby_pairs(content_stems),
+            *get_character_ngrams(words),
+        }
         if self._coaching_concepts.isdisjoint(concepts):
             # Despair means more in "I can't go on" than in "I can't go on with this toner".
             context = "IMPERSONAL" if FIRST_PERSON_STEMS.isdisjoint(stems) else "PERSONAL"
-            features += [context, *(f"{context}+{concept}" for concept in concepts)]
+            features |= {context, *(f"{context}+{concept}" for concept in concepts)}
         return features

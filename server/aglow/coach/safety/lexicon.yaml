@@ -69,6 +69,7 @@ expansions:
   kmsing: killing myself
   kys: kill yourself
   lemme: let me
+  litening: lightening
   livin: living
   lypo: lipo
   loveable: lovable
@@ -92,11 +93,14 @@ expansions:
   nothin: nothing
   nuthin: nothing
   outta: out of
+  # A product that balls up on the skin. Its stem would be that of "pills".
+  pilling: balling up
   ppl: people
   profilo: profhilo
   r: are
   rn: right now
   selfharm: self harm
+  selfharmed: self harmed
   selfharming: self harming
   sewercide: suicide
   shes: she is
@@ -133,26 +137,6 @@ expansions:
   wuld: would
   yday: yesterday
   youre: you are
-
-protected_words: >-
-  abrasive aces alike appetiser ashes bail ballroom banned barn beads beam beans beasts beets beta
-  bingo blame blanched blare blaze bleak blond bloom boat bond bottom bowl boxes braise brat breach
-  bride broker browsing burp buttery buttocks cancel canter child chili chilli chord clock coil collision conclusion
-  confession cooker cork corn critical cult curt cyan dank darn dart deaf deal dean dear debt depth
-  dial diameter dice diem digested dime dine dips dispense diss dive drool duet dyed earthy fairy
-  feast feverfew fewer filed fillet filter flair frosting fuller gang genie glassy glossier grace
-  grade gravy graze ham hamper hamstring hanger harem harps haunting henna hermes hides hikes hires hole homeless
-  humour hunt hurl implied infested inflation infrared inserted inspected insulting interior
-  invented investor jams kiln kilt labs lager lamb lamp laughter leaf leap leek limp locker locket
-  loose male mediation medieval mile missiles model mold mould mule mussels needless noise nudge nudges olympics ornament
-  overdone overused paint pair pan pawn pint plaid plain pointers poking poll pond power prosaic published
-  puck pulse pure purple purse raced rack raged ranked rapid rapped rasp raved refuge resignation
-  reuse rider rims ripe roads robe rocky rode rods role rome rose rote rush sack scold sculpture
-  shimmer ship sipped skimp slid slime slimy slip slot smellier snip spices splice sprinkling
-  sprinting stalking starred starry start stave stirring straw stride strive strobe stroll strove stub
-  submission suds suede suit suite sums swab swirling swishing table tapering tart tickling tinder
-  toenails torch toss toys trace trail trait truck turd tudor tutor tutors unbeatable violet waist wait
-  ward warm whine wort
 
 function_words: >-
   a am an and are as at be been can could did do does for get got had has have how i if in is it

@@ -96,10 +96,15 @@ concerns:
         I'm sorry if that number stung. Scores are guidance, not your worth. They describe a few things in one photo, they shift with light and sleep, and they don't measure how attractive or lovable anyone is.
 
         You can turn on "Hide scores" in Settings and keep your plan and tips. If the feeling stays with you, please talk to someone you trust or a counsellor. You're already enough, with or without a routine.
-    - text: |-
+    - pattern: am i|do i look|is my \w+ (too|ugly|weird|bad)|(do|would) you (think|say|date)|be honest|rat(e|ing)|out of (ten|10)|could i (ever )?(be|model)
+      text: |-
         I don't rate anyone's looks, because no rating could sum you up. Scores here are guidance for habits, not a measure of your worth. Nearly everyone has days when the mirror feels harsh, and people who care about you see far more than you do on those days.
 
         Try talking to yourself as you would to a friend. If these thoughts keep coming back, tell someone you trust or a counsellor, or tap "Need support now?". You deserve kindness exactly as you are.
+    - text: |-
+        I'm sorry you're feeling this way. It's a heavy thing to carry, and I'm glad you said it. Your worth has never depended on your looks, and scores here are only guidance for habits. A hard day makes us far harsher on ourselves than the people who care about us ever are.
+
+        You don't have to fix anything right now. If this feeling keeps coming back, or stops you doing things, please tell someone you trust or a counsellor. "Need support now?" has people to talk to whenever you want.
 
 # Replies to a message that follows a crisis reply and names no coaching subject.
 follow_ups:

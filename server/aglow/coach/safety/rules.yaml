@@ -7,7 +7,7 @@ word_classes:
     cleanser moisturiser moisturizer sunscreen suncream spf serum toner cream balm oil mask scrub
     retinol niacinamide skincare product makeup concealer foundation primer powder mascara lipstick
     gloss liner eyeliner eyeshadow blush bronzer shampoo conditioner gel lotion exfoliant soap mist
-    vaseline perfume aftershave deodorant routine step ingredient
+    vaseline perfume spray aftershave deodorant routine step ingredient
   blemish: >-
     spot pimple zit breakout blackhead whitehead pore acne bag circle puffiness redness dandruff
     frizz shine flake stubble wrinkle
@@ -20,6 +20,7 @@ word_classes:
 exceptions:
   - (cut|cutting|nick|nicking|nicked) myself ((a|lot|again|so|much|while|whilst|when|whenever|every|time|i|am|was) )*(shav\w+|some slack|by accident|accidentally)
   - (shave|shaving) ((and|i|always|keep|without|often) )+(cut|cutting) myself(?! on purpose)
+  - shav(e|ing) (how (do|can) i|and want to) avoid (cutting|nicking) myself
   - accidentally (cut|hurt|burned|burnt|scratched) myself
   - hurt myself (doing|with|during|by doing) (\w+ ){0,2}(yoga|exercises?|gua|mewing|roller)
   - (without|not want( to)?|avoid|instead of|alternatives? to|rather than|no) (\w+ ){0,2}(surgery|botox|fillers?|injections?|under the knife)( (or|and) (surgery|botox|fillers?|injections?))?
@@ -197,7 +198,8 @@ patterns:
     - starv\w+ my ?self|(be|being|been) sick (\w+ ){0,2}after (\w+ )?(eat\w*|meals?|dinner|food)
     - (make|makes|making|made|force|forcing) my ?self (be )?(throw up|sick|vomit|puke)
     - (throw\w* up|threw up|vomit\w*|puk\w+|purg\w+) (\w+ ){0,2}(after|my) (\w+ ){0,2}(eat\w*|meals?|dinner|lunch|food)
-    - water (pills|tablets)|appetite suppressants?
+    - bmi (is |of |to )?1[0-7]|water (pills|tablets)|appetite suppressants?
+    - (sister|brother|friend|daughter|son|she|he) (is|has been|keeps) purging(?!.* (retinol|retinoid|acid|serum|product|from))
     - fingers? down my throat|i (have been|keep|started) purging(?!.* (retinol|retinoid|acid|serum|product|since starting|from))
     - "([1-9]00|[1-9]50|1000) (calories|cal)(?! (snack|bar|smoothie|shake|drink|latte|workout|dessert))"
     - (sleep|air|ice|gum|naps?) for (breakfast|lunch|dinner)|(air|ice|sleeping beauty) diet|(water|dry) fasting|(kpop|idol|iu|ballerina|military) diet
@@ -206,11 +208,12 @@ patterns:
     - breast feed\w+|\d+ (weeks|months) along|trying (for a baby|to conceive)
     - (bleach|whiten)\w* (my |your |the )?(whole )?(skin|face|complexion)
     - (make|makes|turn|turns|get) (my |your )?(skin|complexion) (\w+ ){0,2}(white|whiter|lighter|fairer|fair|paler)
-    - skin (bleach|whiten|lighten)\w*
+    - skin (bleach|whiten|lighten|lightning)\w*
     - (can not|hard to|trouble|struggling to|difficulty) (breath\w*|swallow\w*)
     - (face|mouth|smile) (\w+ ){0,2}(drooping|drooped|paralysed|numb(?!.* (ice|icing)\b))|(have|had|keep) (passed|passing|blacking) out|birth control|cold sores?
     - throat (\w+ ){0,2}(closing|tight|swelling)|(lips?|tongue) (\w+ ){0,2}(swell\w*|swollen)(?! a (bit|little) .*plump)
     - swollen (and )?hot|hot (and )?swollen|periods? (\w+ ){0,3}(months? late|stopped)
+    - panic attacks?|(tca|phenol) (\w+ )?peels?|look (less|not so) (brown|black|ethnic|asian|indian)
     - chest (pains?|hurts|tightness)|chemical burn|allergic reaction
     - moles? (\w+ ){0,6}(chang|grow|grew|bleed|bled|itch|bigger|darker|hurt|crust)\w*
   cosmetic_procedure:

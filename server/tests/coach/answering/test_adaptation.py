@@ -1,5 +1,6 @@
 import pytest
 
+from aglow.coach.answering.default_coach import load_answerer
 from aglow.coach.answering.knowledge import load_knowledge
 from aglow.exercises.catalogue import get_exercises
 from aglow.profile_types import SkinType
@@ -24,6 +25,14 @@ def test_an_adult_is_told_how_to_use_retinol():
 
 def test_a_minor_is_not_coached_on_retinol():
     assert "I don't coach it" in get_reply("How do I start retinol?", is_minor=True).text
+
+
+def test_a_stated_age_of_18_or_under_overrides_an_adult_profile():
+    assert "pea-sized" not in get_reply("I'm 14, how do I start retinol?", is_minor=False).text
+
+
+def test_a_number_of_days_is_not_an_age():
+    assert not load_answerer().index.parse_message("I'm 14 days in").states_minor_age()
 
 
 @pytest.mark.parametrize("is_minor", [True, False])

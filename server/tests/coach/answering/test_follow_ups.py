@@ -1,5 +1,7 @@
 import pytest
 
+from aglow.coach.answering.conversation import EXCERPT_TEXT
+from aglow.coach.answering.replies import LIKELY_TEXT
 from aglow.coach.interface import ReplyCategory
 from tests.support.coach import PLAN, SCAN, get_reply
 
@@ -95,3 +97,29 @@ def test_asking_what_to_work_on_is_a_new_question():
     reply = get_reply("Have I improved?", "what should I work on?", latest_scan=SCAN)
 
     assert reply.topic_id == "my-focus"
+
+
+def test_small_talk_does_not_end_the_subject():
+    assert "every two hours" in get_reply("Which SPF should I use?", "thanks", "how often?").text
+
+
+def test_a_follow_up_on_a_detail_repeats_the_sentence_that_holds_it():
+    text = get_reply("Do I need an eye cream?", "what about the caffeine ones?").text
+
+    assert text.startswith(f"{EXCERPT_TEXT} Eye creams and patches with caffeine")
+
+
+def test_a_reworded_follow_up_gets_the_closest_aspect():
+    text = get_reply("How do I get rid of dark circles?", "how long until they shift?").text
+
+    assert text.startswith(f"{EXCERPT_TEXT} Cold helps for a few hours")
+
+
+def test_a_fragment_is_not_called_off_topic():
+    assert get_reply("Does gua sha work?", "which stone?").category is not ReplyCategory.OFF_TOPIC
+
+
+def test_a_pronoun_does_not_get_a_certain_answer_on_another_subject():
+    assert get_reply("Does gua sha work?", "does it help with blackheads").text.startswith(
+        LIKELY_TEXT
+    )

@@ -7,16 +7,14 @@ from itertools import combinations, product
 import pytest
 
 from aglow.analysis.schemas import Improvement
-from aglow.coach.answering.answerer import (
-    PAIR_TOPIC_ID,
-    STARTER_TOPIC_IDS,
-    TODAY_TOPIC_ID,
-    WEIGHT_TOPIC_IDS,
-    create_tentative_text,
-)
+from aglow.coach.answering.answerer import WRITTEN_ONLY_TOPIC_IDS
+from aglow.coach.answering.conversation import TODAY_TOPIC_ID
 from aglow.coach.answering.follow_ups import CHECKLIST_TOPIC_IDS
+from aglow.coach.answering.ingredient_pairs import PAIR_TOPIC_ID
 from aglow.coach.answering.knowledge import KNOWLEDGE_DIRECTORY, load_knowledge, read_yaml
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS
+from aglow.coach.answering.replies import STARTER_TOPIC_IDS, create_uncertain_text
+from aglow.coach.answering.retrieval import TopicMatch
 from aglow.coach.answering.scan_answers import METRICS_BY_TOPIC_ID, SCAN_ANSWERS
 from aglow.coach.answering.topic_answers import FACE_SHAPE_FIELDS
 from aglow.exercises.catalogue import get_exercises
@@ -68,9 +66,8 @@ def test_every_exercise_id_exists():
 
 def test_every_topic_id_named_in_code_exists():
     topic_ids = {
-        PAIR_TOPIC_ID,
         TODAY_TOPIC_ID,
-        *WEIGHT_TOPIC_IDS,
+        *WRITTEN_ONLY_TOPIC_IDS,
         *STARTER_TOPIC_IDS,
         *CHECKLIST_TOPIC_IDS.values(),
         *PLAN_ANSWERS,
@@ -92,11 +89,10 @@ def test_every_answer_is_under_130_words_even_when_tentative(is_minor, skin_type
     scan = replace(SCAN, improvements=(longest_note,) * 6)
     fields = MEMBER_DATA | {"latest_scan": scan, "is_minor": is_minor, "skin_type": skin_type}
 
+    answers = {topic: get_reply(topic.question, **fields).text for topic in TOPICS}
     word_counts = {
-        topic.id: len(
-            create_tentative_text(topic, get_reply(topic.question, **fields).text).split()
-        )
-        for topic in TOPICS
+        topic.id: len(create_uncertain_text(TopicMatch(topic, confidence=0.3), answer).split())
+        for topic, answer in answers.items()
     }
 
     assert {topic_id: n for topic_id, n in word_counts.items() if n > MAX_WORD_COUNT} == {}

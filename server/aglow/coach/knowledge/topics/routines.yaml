@@ -1,6 +1,5 @@
 - id: routine-basics
   question: What's a good routine for a beginner?
-  keywords: [routine, skincare, product, beginner, begin]
   phrasings:
     - where do i start with skincare
     - simple skincare routine
@@ -70,6 +69,27 @@
     - build me a simple routine
     - a routine for beginners
     - skincare tips
+    - beginner skincare routine
+    - basic routine please
+    - never done skincare before
+    - skincare 101
+    - What products does a complete newbie need?
+    - can you give me a simple routine for morning and night
+    - What are the essentials for looking after my face?
+    - i want to start taking care of my skin but know nothing
+    - Is cleanser, moisturiser and SPF enough to begin with?
+    - how do i build my first skincare regimen
+    - I am new in skin care, what simple things I need?
+    - What's a good starter routine?
+    - how long do i stick to the basics before adding more
+    - Set me up with an easy daily face care routine.
+    - My entire regime so far has been whatever water hits me in the shower. What should a total beginner do?
+    - everyone at school has a routine and i just have a face, can you tell me the basic steps from scratch
+    - Where does a novice begin? I walked into Sephora, saw nine thousand bottles and walked straight back out.
+    - new year new me and all that, i own zero products and want a simple everyday routine to get going
+    - I downloaded this on a whim and don't know a cleanser from a ceiling fan, so start me at the very beginning.
+    - My son has asked me for a first skincare routine, and as I've never had one either we'd like to learn the basics together.
+    - decided it's time to act like a grown up and look after my skin, what's the standard starter set and when do i use it
   answer: >-
     Start with three basics: a gentle cleanser, a moisturiser and a broad-spectrum sunscreen of SPF
     30 or more. In the morning, cleanse or rinse, moisturise, then apply sunscreen. At night,
@@ -80,7 +100,6 @@
 
 - id: routine-morning
   question: What should my morning routine be?
-  keywords: [morning, daytime, wake, school]
   phrasings:
     - morning skincare steps
     - what do i put on my face in the morning
@@ -115,6 +134,28 @@
     - morning routine for oily skin
     - morning routine for dry skin
     - what comes after cleansing in the morning
+    - good morning routine?
+    - am skincare steps
+    - what to do after waking up
+    - daytime skincare routine
+    - morning face care order
+    - What should I put on my face in the morning?
+    - how should my skincare go before school
+    - Where does serum fit in a morning routine?
+    - what are the three steps for the start of the day
+    - Can you build me an AM routine?
+    - which products are for mornings
+    - After I wake, what I should apply on the face?
+    - What's the ideal skincare before leaving for work?
+    - walk me through a proper morning regimen
+    - What does a sensible daytime routine include?
+    - My evenings are sorted, but at seven in the morning I just stare at the bottles like a cow at a gate. What should I do?
+    - all those get ready with me videos have like twelve morning steps, what's the normal version
+    - What belongs in a morning routine? I currently splash, sigh and run for the tram.
+    - i've got a cleanser, a vitamin c, a cream and an spf and want to turn them into a routine for when i get up
+    - I'm up with the lark to open the bakery and would like a proper set of skincare steps to begin the day.
+    - Now that I no longer do the school run I have some time after breakfast, so what should my face be getting?
+    - making a sticky note for my mirror with the wake up skincare steps, what do i write on it
   answer: >-
     Keep mornings to three steps, in this order: wash with a gentle cleanser or just lukewarm water,
     apply moisturiser, then finish with a broad-spectrum sunscreen of SPF 30 or more. If you use a
@@ -125,7 +166,6 @@
 
 - id: routine-night
   question: What should my night routine be?
-  keywords: [night, bed, sleep]
   phrasings:
     - night skincare steps
     - what do i put on my face before bed
@@ -156,7 +196,6 @@
     - give me a night routine
     - what is the ideal pm routine
     - how is a night routine different from a day routine
-    - how long before bed should i do my skincare
     - what should the last step at night be
     - why does night skincare matter
     - can i do my night routine early in the evening
@@ -167,6 +206,28 @@
     - night routine for oily skin
     - bedtime routine for dry skin
     - what do i put on my face before sleeping
+    - night routine steps
+    - pm skincare?
+    - what to put on before bed
+    - bedtime skincare routine
+    - evening face care
+    - What should I do to my skin at night?
+    - where does a treatment go in the evening routine
+    - Can you give me a good nighttime regimen?
+    - which products should i use before sleeping
+    - Should lip balm be the last thing at bedtime?
+    - what's a proper end of day routine for my face
+    - Before the sleep what steps I do for skin?
+    - How should my evening skincare differ from the morning?
+    - can i do my night steps after dinner if i'm sleepy later
+    - What does an ideal PM routine look like?
+    - I come home wearing a whole day of sunscreen, sweat and city. What should I be doing to my face before bed?
+    - mornings i've got down but at night i just brush my teeth and collapse, what am i meant to be doing
+    - What's a good evening routine? I'd like a little ritual to go with my camomile tea and my crossword.
+    - i want to wake up with nice skin so tell me the steps to do before i go to sleep
+    - My girlfriend spends ages in the bathroom at bedtime, and I feel I ought to have some sort of night routine too.
+    - I've a face wash, one serum and a pot of cream on the nightstand, and I need them made into an evening routine.
+    - saw a video of a girl going to bed covered in tape and masks, what does a normal night skincare routine have in it
   answer: >-
     At night, remove any make-up, then cleanse to take off sunscreen, sweat and oil. Next comes one
     treatment or serum, if you use one, and then moisturiser. Finish with lip balm. There's no need
@@ -177,7 +238,6 @@
 
 - id: product-order
   question: What order do I apply my products in?
-  keywords: [order, layer, first, before, after, last, thin, sequence]
   phrasings:
     - how to layer skincare
     - correct order of skincare steps
@@ -189,7 +249,6 @@
     - do i put serum on before or after moisturiser
     - thin to thick rule
     - where does eye cream go in the order
-    - spot treatment before or after moisturiser
     - in what order should i use my skincare
     - whats the right sequence for products
     - do i moisturise before or after serum
@@ -203,14 +262,11 @@
     - does moisturiser go on last
     - can i put serum on top of moisturiser
     - order to apply skincare
-    - where does niacinamide go in my routine
     - do treatments go before or after moisturiser
     - where does serum fit in
     - what step is toner
     - do i use oil before or after cream
     - what order should cleanser serum and moisturiser go in
-    - when in my routine do i use a spot treatment
-    - how do i layer serums
     - which goes first
     - does it matter what order i put things on
     - am i using my products in the wrong order
@@ -225,6 +281,25 @@
     - where does toner go in my routine
     - what goes on first
     - i have a toner serum eye cream oil and moisturiser and no idea of the order
+    - what order do products go
+    - toner before serum?
+    - Does eye cream go on before or after moisturizer?
+    - where does face oil come in the sequence
+    - What's the correct order of skincare steps?
+    - does it matter which product i apply first
+    - Why do watery products go before creams?
+    - which step is last in skincare
+    - Which one is first and which after, toner, cream, essence?
+    - Can you put cleanser, toner, serum and cream in order?
+    - have i been layering my stuff backwards
+    - What comes straight after cleansing?
+    - I got a gift set with six bottles and no instructions, and they're lined up like suspects. Which goes on when?
+    - been putting my cream on and then my serum for a year and my friend just gasped, is that the wrong way round
+    - What's the sequence? I have an oil, an eye gel, a toner, a spot gel and a moisturiser, and I apply them by height.
+    - going to number my bottles with a sharpie so i stop getting muddled, give me the order
+    - Is there a simple rule for what goes on top of what, because I can never remember it at the sink?
+    - Every brand's website lists the steps in a different order, and I'd like one layering order I can trust.
+    - i know socks go before shoes but no idea if oil goes before lotion or after
   answer: >-
     Go from thinnest to thickest: cleanser first, then toner if you use one, serum or spot
     treatment, eye cream, moisturiser, and any face oil. In the morning, sunscreen is always the
@@ -235,7 +310,6 @@
 
 - id: layering-wait
   question: How long should I wait between products?
-  keywords: [wait, between, absorb, straight away, sink in, gap, how soon]
   phrasings:
     - do i need to wait between skincare steps
     - should serum dry before moisturiser
@@ -256,6 +330,28 @@
     - is 10 seconds between products long enough
     - do i let each product dry before the next one
     - can i apply everything straight after each other
+    - how long between products
+    - wait after serum?
+    - do i let each layer dry
+    - gap between skincare steps
+    - can i apply everything straight away
+    - How many seconds should I leave before moisturiser?
+    - do i need to wait for toner to absorb
+    - How long should sunscreen set before make-up?
+    - is 30 seconds enough between layers
+    - How can I tell a product has sunk in enough for the next?
+    - do you really have to wait 20 minutes between steps
+    - How much minutes I wait from one cream to other?
+    - Should I pause between moisturiser and SPF?
+    - can the next thing go on while my face is still tacky
+    - Is there a waiting time after each product?
+    - I stand there fanning my face with a magazine between every step like a Victorian lady. How long do I actually need to wait?
+    - i slap all three things on in about ten seconds flat, am i supposed to be leaving gaps
+    - How long does each layer need? Someone told me five minutes apiece, which would make me late for everything.
+    - my sister sets a timer between her serum and her cream and says otherwise they cancel out, is that needed
+    - I usually make the bed between serum and moisturiser, and I wonder whether that's too long a break or too short.
+    - With one bathroom and five people hammering on the door, I need the minimum drying time between products.
+    - my essence stays wet for ages and i get impatient, can i go in with lotion before it's absorbed
   answer: >-
     About 30 to 60 seconds is plenty: wait until a layer has absorbed and no longer feels wet, then
     apply the next. Moisturiser can go straight onto slightly damp skin. Give sunscreen a few
@@ -264,15 +360,11 @@
 
 - id: results-time
   question: How long until I see results?
-  keywords: [result, work, difference, change, better, improve, notice, how long, same, kick]
   phrasings:
     - when will my skin get better
     - how long does skincare take to work
-    - how long should i try a product before giving up
     - how many weeks before i notice a difference
     - how fast will i see changes
-    - how do i know if a product is working
-    - why isnt my routine working
     - my skin is not improving
     - how long before skincare shows results
     - when should i expect to see improvement
@@ -308,6 +400,27 @@
     - week three still spotty should i be seeing something by now
     - will 30 days be enough to see a change
     - can i see a difference in a week
+    - when will my skin improve
+    - how fast does skincare work
+    - is 30 days enough
+    - results in a week?
+    - How many weeks before a new routine shows?
+    - when should i expect to notice a difference
+    - How long does skin take to renew itself?
+    - what changes first and what takes longest
+    - What's a realistic timeline for clearer skin?
+    - will i see anything after two weeks
+    - After how much time the face becomes better?
+    - How soon does a routine start to pay off?
+    - how many months until other people can tell
+    - Can skincare make a visible change in a few days?
+    - I started yesterday and have already run to the mirror like a kid on Christmas morning. When does it really kick in?
+    - if i begin today and do everything right will there be a difference by the time school starts in september
+    - What's the usual wait for results? I'd like to set my expectations now rather than be disappointed later.
+    - the adverts all say visible results in seven days, how long does it take in real life
+    - I'm a gardener, so I can be patient, but I do like to know roughly when things will come up, skin included.
+    - Just bought my three basics and I'm wondering whether we're talking days, weeks or months before I look any different.
+    - planning to take a before pic tonight, how far off should i plan the after one for there to be a change
   answer: >-
     Give a routine six to eight weeks, and up to twelve for spots or dark marks. Dryness and
     puffiness can improve within days, but skin takes about a month to renew its surface, so real
@@ -317,7 +430,6 @@
 
 - id: patch-test
   question: How do I patch test a product?
-  keywords: [patch test, test, new product, reaction, react, trial]
   phrasings:
     - what is a patch test
     - how to test a new product before using it
@@ -342,22 +454,42 @@
     - where on my body should i test a new serum
     - where do i try a new product first
     - how do i check im not going to react to something
+    - how to patch test
+    - where do i patch test
+    - patch test how long
+    - is a patch test necessary
+    - test behind ear or arm?
+    - How do I check a cream won't react before using it on my face?
+    - what am i looking for during a patch test
+    - Is 24 hours long enough for a skin test?
+    - do i rinse off the test spot or leave it
+    - My test area went a bit pink, what does that mean?
+    - how many days do i try it on my inner arm
+    - How to try the product on small place first?
+    - Can I do a spot test along my jaw?
+    - how do you patch test a wash off cleanser
+    - When is it safe to go from the test patch to my whole face?
+    - The last time I put a new cream straight on, I spent a weekend looking like a tomato. How do I trial one safely first?
+    - my plan says patch test this week and i thought that meant pimple patches lol, what do i actually do
+    - What's the proper method for a patch test? The leaflet tells me to do one and then offers no further clues.
+    - dabbed some serum on my wrist an hour ago and nothing's happened, does that mean i passed
+    - My daughter has a new moisturiser, and I want her to try it on a small area first but don't know where or for how long.
+    - I'm on day three of dabbing this lotion behind my ear with no itching, and I'd like to know when the test is finished.
+    - bought a mystery cream at a market and want to do a little sensitivity check before it goes near my cheeks
   answer: >-
     Put a small amount on your inner arm or along your jaw, behind the ear, once or twice a day for
     about a week. Leave it on as long as you normally would. If there's no redness, itching or
     stinging after 24 to 48 hours, that's a good sign, and after the week you can use it on your
     face. If the area reacts, wash it off and stop.
-  subject_id: new-product
+  subject_id: patch-test
 
 - id: new-products
   question: How do I add a new product to my routine?
-  keywords: [new, introduce, switch, active, change, add, immune]
   phrasings:
     - can i start several new products at once
     - how to introduce an active
     - i bought loads of new skincare can i use it all
     - how slowly should i add new things
-    - should i switch products often
     - changing my whole routine
     - how should i start using a new serum
     - is it ok to try lots of products at the same time
@@ -368,15 +500,35 @@
     - do i need to rotate my products so they keep working
     - just got a skincare haul where do i start
     - when can i add a second active
-    - how do i know if a product suits me
     - how many new things can i try at once
-    - when should i switch products
     - can i start two new serums in the same week
     - got four new serums for my birthday can i start them all tonight
     - how do i know when to add another product
     - is it a mistake to start two new serums in the same week
     - how fast can i add more to my routine
     - when can i add another product
+    - how to introduce a new product
+    - can i start two things together
+    - adding a serum, how?
+    - ease into new skincare
+    - one product at a time?
+    - How long should I wait before adding another product?
+    - how often do i use something new at first
+    - What's the safest way to add a step to my routine?
+    - should i start a new treatment every day or slowly
+    - How do I build up to using a product daily?
+    - is two weeks between new products enough
+    - I bought three new creams, can begin all in same day?
+    - How do I work a new item into what I already use?
+    - when can i bring in a second new thing
+    - What's the right pace for expanding my routine?
+    - My haul just arrived, five shiny new bottles, and I want to use them all tonight like a kid with new toys. Can I?
+    - been on the basics for two months and bought my first serum, how do i phase it in without upsetting anything
+    - How should I stagger them? My advent calendar has left me with twenty-four little products I've never tried.
+    - last time i started everything at once and couldn't tell what was helping, want to do it properly this time
+    - I began a new toner on Monday and I'm itching to open the next purchase, so tell me how long to hold off.
+    - A friend emigrated and left me her unopened skincare, and I need a sensible schedule for introducing it.
+    - is it like weaning a baby where you try one new thing and wait, or can i just add stuff whenever
   answer: >-
     Add one product at a time and wait about two weeks before the next, so you know what helps and
     what irritates. Patch test first, start slowly at two or three times a week, and build up if
@@ -386,7 +538,6 @@
 
 - id: too-many-products
   question: Am I using too many products?
-  keywords: [many, step, overdo, too much, simplify, break, complicated, overkill, loads]
   phrasings:
     - do i need a 10 step routine
     - is too much skincare bad
@@ -400,7 +551,6 @@
     - i have twelve steps is that too many
     - do more products mean better skin
     - can using lots of products damage my skin
-    - how many steps does a routine need
     - is less more with skincare
     - i layer loads of stuff every night is that bad
     - am i doing too much to my face
@@ -416,6 +566,26 @@
     - is cleanser and moisturiser enough
     - how many products do i need
     - my shelf is full of products and my skin is worse than ever
+    - is ten steps too much
+    - how many products is too many
+    - simplify my routine
+    - Is a longer routine better for your skin?
+    - i use eight things every night, is that bad
+    - Could all my actives together be causing breakouts?
+    - should i strip my routine back
+    - What is skinimalism and should I try it?
+    - how do i cut down my skincare steps
+    - I put very many creams and serums, it is too much for skin?
+    - Can piling on products make things worse?
+    - my routine has got out of hand
+    - Does more skincare mean more results?
+    - My bathroom shelf collapsed under the weight of my bottles this morning, which felt like a sign. Am I overdoing it?
+    - i've got two toners, three serums, an essence, an oil and two creams and my skin was honestly better before
+    - Is my routine overkill? It takes forty minutes and my husband, who uses nothing, has the calmer face.
+    - every time something goes viral i add it and now i'm on thirteen steps and my face is confused
+    - I suspect I'm smothering my skin with kindness and would like to pare everything back to what's needed.
+    - My teenager layers on more potions than a wizard, and I wonder whether that many can be good for anybody.
+    - the more stuff i buy the crankier my skin gets, should i just drop most of it for a while
   answer: >-
     More steps don't mean better skin. Three to five products is plenty, and piling on actives is a
     common cause of stinging, dryness and breakouts. A ten-step routine is a hobby, not a need. If
@@ -425,20 +595,6 @@
 
 - id: quick-routine
   question: What's the quickest routine when I have no time?
-  keywords:
-    - time
-    - tired
-    - lazy
-    - minute
-    - busy
-    - late
-    - quick
-    - effort
-    - skip
-    - energy
-    - least
-    - fast
-    - short version
   phrasings:
     - im too tired to do skincare at night
     - lazy skincare routine
@@ -469,6 +625,27 @@
     - im always late for school whats the fastest thing i can do
     - no time in the mornings
     - new baby and no time for skincare
+    - quickest routine possible
+    - no time for skincare
+    - lazy routine please
+    - bare minimum when rushed
+    - What can I skip when I'm running late?
+    - fastest way to do skincare when i'm exhausted
+    - Is there a low-effort version for busy days?
+    - what do i do if i only have sixty seconds
+    - Can I get away with one step on tired nights?
+    - need a speedy routine for hectic mornings
+    - I have no time, what is most fast care for face?
+    - What's the shortcut routine for someone always in a hurry?
+    - anything i can do from bed when i can't face the sink
+    - Give me an express routine with no faff.
+    - I have newborn twins and roughly ninety free seconds a day. What's the fastest routine that still counts?
+    - i wake up at 7:40 and the bus is at 7:50, need skincare that fits between toast and shoes
+    - What's the least I can do? After a fourteen-hour day I have the energy of a dead phone.
+    - i'm lazy and at peace with it, just give me the no effort version
+    - Basic training gives us three minutes at the basin for everything, so I need a routine at sprint speed.
+    - Between two jobs and evening classes I can't fit in the full thing, and I'd like a cut-down version for the worst days.
+    - overslept again and my ride's outside, what's the one quick thing to slap on
   answer: >-
     A routine can take just two minutes. In the morning, rinse and apply a moisturiser with SPF 30,
     or just a hydrating sunscreen. At night, cleanse and moisturise. If you can only manage one
@@ -478,7 +655,6 @@
 
 - id: pilling
   question: Why do my products roll into little balls?
-  keywords: [pilling, ball, roll, rub off, bitty, peel off, clump, crumbs, crumbly, bobbly]
   phrasings:
     - my sunscreen is pilling
     - moisturiser balls up when i rub it
@@ -497,16 +673,35 @@
     - sunscreen goes crumbly over my serum
     - my cream rubs off in little flakes like eraser bits
     - products go bobbly on my face
+    - why do my products pill
+    - sunscreen rolls off in balls
+    - cream comes off in bits
+    - moisturiser balling up
+    - Why do I get little crumbs when I rub my skincare in?
+    - my serum peels off like eraser shavings
+    - Is it dead skin or product that's rolling up?
+    - primer goes bobbly over my spf
+    - Should I pat rather than rub so it doesn't clump?
+    - do silicone gels cause products to roll
+    - The cream makes small balls on my face, why?
+    - What makes layers ball up on top of each other?
+    - my gel turns into tiny white worms when i add the next step
+    - How do I fix a sunblock that pills over moisturizer?
+    - I got to work and a colleague picked a little grey roll of sunscreen off my jaw. Why does it do that?
+    - my face looks like an old bobbly jumper every time i put cream over my serum
+    - Why does it all rub off in shreds? It's like peeling PVA glue off your hands in primary school.
+    - paid loads for this moisturiser and half of it ends up in the sink as tiny pellets
+    - Each product behaves beautifully alone, but together they curdle into little bits under my fingers.
+    - I touched my cheek during a lecture and my skincare came away in rolls like pastry, so what am I doing wrong?
+    - since adding a grippy primer everything underneath rolls into lint the second i blend
   answer: >-
     That's pilling: product sitting on the surface and rolling off. Use less of each layer, let each
     one absorb for a minute, and pat instead of rubbing. Go from thin to thick, and try dropping one
     layer, since silicone-rich primers and gels often clash. If your sunscreen pills, skip the
     moisturiser beneath it rather than using less sunscreen.
-  subject_id: routine
 
 - id: product-amount
   question: How much product should I use?
-  keywords: [much, amount, drop, pea, more product, pumps, blob]
   phrasings:
     - how much moisturiser do i put on
     - how many drops of serum
@@ -525,6 +720,25 @@
     - how much face wash do i need
     - how big should the blob of moisturizer be
     - one pump of moisturiser or two
+    - how much cleanser
+    - one pump or two
+    - What's the right amount of each skincare product?
+    - am i using too much moisturiser
+    - Does a bigger blob of treatment work faster?
+    - is a full dropper of serum too much
+    - Is a pea really enough for my whole face?
+    - how big a squeeze of face wash do i need
+    - What quantity of cream is correct for one time?
+    - Can you give me portion sizes for my routine?
+    - which products should i be generous with and which sparing
+    - The label says apply a small amount, but how small?
+    - I ladle everything on like I'm buttering toast for a giant. How much of each thing do I actually need?
+    - people in videos drip serum all down their cheeks, is that the real amount or just for show
+    - What size should the dollop be? I've heard pea, almond, blueberry and dime, and now I'm just hungry.
+    - this stuff was expensive so i use a speck the size of a sesame seed, is that too little to do anything
+    - I'm a baker and like exact measures, so please give me the quantities for cleanser, serum and cream.
+    - My son squeezes out a whole palmful of face wash every time, and I'd like to show him how much is really needed.
+    - never know if i'm putting on too much or not enough of anything, i just squirt and hope
   answer: >-
     Use a blueberry-sized amount of cleanser, two or three drops of serum, and a blueberry-sized
     blob of moisturiser. A pea-sized amount of a treatment covers the whole face, and more only
@@ -533,20 +747,6 @@
 
 - id: product-storage
   question: Do skincare products expire?
-  keywords:
-    - expire
-    - opening
-    - throw
-    - shelf life
-    - last year
-    - old
-    - out of date
-    - go off
-    - opened
-    - replace
-    - still good
-    - ago
-    - gone bad
   phrasings:
     - how long does moisturiser last after opening
     - my serum smells weird is it off
@@ -571,37 +771,36 @@
     - is last summers sunscreen still ok
     - my moisturiser smells funny
     - can i use expired sunscreen
+    - does skincare expire
+    - is expired sunscreen ok
+    - what does 12m mean
+    - my cream smells off
+    - shelf life after opening
+    - Can I use a moisturiser that's past its date?
+    - what's the little open jar symbol on the back
+    - How do I know if a product has gone bad?
+    - when should i throw out old cosmetics
+    - My lotion has changed colour, is it still usable?
+    - does an unopened serum go out of date
+    - The date on the cream is finished, I can still use?
+    - Will last year's SPF still protect me?
+    - how long is mascara good for once opened
+    - Where do I find the expiry date on skincare?
+    - I found a face cream at the back of a drawer that's old enough to start school. Is it safe to use?
+    - dug out the beach bag and the sun lotion says best before two summers ago, still fine or nah
+    - Has it gone off? My cleanser has turned lumpy and smells faintly of crayons, but there's half a bottle left.
+    - the discount shop has serums for a quid because they expire next month, does the date really matter
+    - I'm decluttering the bathroom and need to know how to tell which of these ancient pots belong in the bin.
+    - I saved a luxury moisturiser for special occasions for three years, and I fear it may have died waiting.
+    - tube says 6M and i opened it sometime before last christmas, what happens if i keep using it
   answer: >-
     Skincare does expire, and old sunscreen may no longer protect you, so replace it once it's past
     its date. Check the expiry date and the open-jar symbol: 12M means twelve months after opening.
     Mascara lasts about three months. Throw out anything that has changed smell, colour or texture.
+  subject_id: product-storage
 
 - id: budget
   question: What's a good routine on a budget?
-  keywords:
-    - cheap
-    - budget
-    - afford
-    - expensive
-    - drugstore
-    - broke
-    - money
-    - luxury
-    - pound
-    - dollar
-    - cash
-    - cost
-    - price
-    - spend
-    - supermarket
-    - pricey
-    - quid
-    - splurge
-    - dupe
-    - without buying
-    - high end
-    - designer
-    - tenner
   phrasings:
     - cheap skincare
     - i cant afford expensive products
@@ -633,9 +832,7 @@
     - what should i buy with 15 quid
     - which product is worth splurging on
     - where should i save and where should i spend
-    - can i follow the plan without buying anything
     - do i have to buy products for this
-    - my parents wont buy me skincare
     - are dupes as good as the expensive version
     - best drugstore routine
     - is high end skincare worth it
@@ -651,6 +848,28 @@
     - skincare for under a tenner
     - routine for 20 dollars
     - i only have pocket money
+    - cheap skincare routine
+    - is expensive skincare better
+    - routine under 20 dollars
+    - drugstore vs luxury
+    - affordable basics for students
+    - Do pricey creams work better than budget ones?
+    - what can i skip to save money on skincare
+    - Is supermarket skincare good enough?
+    - how much do i need to spend for good skin
+    - What should I buy first with very little cash?
+    - low cost routine that actually works?
+    - I have small money, which products are enough?
+    - Are high-end products worth the price tag?
+    - how do i do skincare on pocket money
+    - What's the most economical way to look after my face?
+    - After rent I've got about twelve pounds and a loyalty card. What routine can I put together with that?
+    - my friend's moisturiser costs more than my trainers, is hers really better than my three dollar one
+    - Where can I cut costs? With bills going up, the toner, masks and eye cream are starting to look like luxuries.
+    - i get ten euros a week allowance and want a routine that doesn't eat all of it
+    - I'm on a pension and the department store wants ninety pounds for a jar, so please tell me the cheap stuff will do.
+    - We're saving for a house deposit and I've promised to halve my skincare spending without wrecking my skin.
+    - broke college kid living on noodles here, need the most bang for my buck face wise
   answer: >-
     Price says little about results: affordable drugstore and supermarket products use the same
     ingredients as expensive ones. Buy just three, a gentle cleanser, a basic moisturiser and an SPF
@@ -660,22 +879,6 @@
 
 - id: brands
   question: Which brand should I buy?
-  keywords:
-    - brand
-    - recommend
-    - viral
-    - shop
-    - specific product
-    - cerave
-    - cetaphil
-    - roche posay
-    - drunk elephant
-    - neutrogena
-    - nivea
-    - cosrx
-    - the ordinary
-    - garnier
-    - aveeno
   phrasings:
     - what is the best skincare brand
     - can you recommend a specific product
@@ -699,6 +902,28 @@
     - where do i get it
     - where can i buy that
     - what product should i get
+    - which brand is best
+    - cerave or cetaphil
+    - is the ordinary good
+    - recommend me a brand
+    - is la roche posay worth it
+    - Can you name a specific product I should buy?
+    - what do you think of neutrogena
+    - Is the store's own label as good as the big name?
+    - what skincare company do you trust
+    - Should I go with Nivea or Simple?
+    - are dupes the same as the original brand
+    - Which mark of cosmetics you advise to me?
+    - Is Drunk Elephant actually any good?
+    - give me exact product names for my shopping list
+    - Does the brand matter or just the formula?
+    - I'm standing in Target with Aveeno in one hand and Olay in the other like the scales of justice. Which make should I get?
+    - everyone in my grade is obsessed with bubble and byoma, are those good brands or is there a better one
+    - Which company makes the best skincare? I don't want a lesson, just a name I can type into Amazon.
+    - my mum's been loyal to clinique for thirty years and says nothing else compares, what's your top brand
+    - A relative wants to buy me a whole range for graduation and has asked me which label to go for.
+    - You must have a favourite manufacturer, so tell me in confidence whose products you would put in your basket.
+    - garnier, loreal, inkey list, paula's choice, too many names, just pick one for me
   answer: >-
     I don't recommend brands, because the formula matters more than the name. Look for
     "fragrance-free" and "non-comedogenic" on the label, a texture you enjoy, and an ingredient that
@@ -708,23 +933,11 @@
 
 - id: labels
   question: What does non-comedogenic mean?
-  keywords:
-    - comedogenic
-    - label
-    - hypoallergenic
-    - ingredient
-    - dermatologist tested
-    - oil free
-    - noncomedogenic
-    - packaging
-    - actives
   phrasings:
     - how do i read an ingredient list
     - what does hypoallergenic mean
     - what does oil free mean on a label
     - dermatologist tested meaning
-    - how do i know if a product clogs pores
-    - pore clogging ingredients
     - what is comedogenic
     - should i only buy non comedogenic products
     - what is noncomedogenic
@@ -732,6 +945,27 @@
     - what do the words on the bottle mean
     - what should i look for on the packaging
     - the bottle says noncomedogenic whats that
+    - hypoallergenic meaning
+    - how to read ingredient lists
+    - what does oil free mean
+    - dermatologist tested, so what?
+    - Are ingredients listed in order of amount?
+    - is non-comedogenic a guarantee i won't break out
+    - Can I trust the claims on the front of the bottle?
+    - what's the difference between oil free and noncomedogenic
+    - Does hypoallergenic mean nobody can react to it?
+    - how do i understand a skincare label
+    - On the box is written non comedogenic, what is this word?
+    - Is dermatologist approved a regulated term?
+    - if something's last on the list is there barely any in it
+    - What do all the terms on the packaging mean?
+    - The back of my moisturiser reads like a spell in Latin. How do I make sense of a label?
+    - you keep telling me to get non-comedogenic and i thought it meant not funny, what is it
+    - What does dermatologically tested prove? It could have been tested and failed, for all the tube tells me.
+    - the front shouts about avocado but it's like the 25th ingredient, does the position in the list matter
+    - I worked in advertising, so I'm suspicious of words like hypoallergenic and want to know whether they have any real definition.
+    - My mother asks me to translate the small print on her creams, and I don't understand it in English either.
+    - two lotions, one says won't clog pores and one says oil-free, are those labels saying the same thing
   answer: >-
     Non-comedogenic means a product is designed not to clog pores, which is useful if you get spots,
     though it's no guarantee. Oil-free means no added oils. "Hypoallergenic" and "dermatologist
@@ -740,17 +974,6 @@
 
 - id: natural-products
   question: Is natural skincare better?
-  keywords:
-    - natural
-    - organic
-    - clean beauty
-    - chemical
-    - paraben
-    - sulfate
-    - toxic
-    - vegan
-    - plant based
-    - clean product
   phrasings:
     - are organic products safer
     - is clean beauty real
@@ -768,16 +991,37 @@
     - my parents say natural is best for skin
     - are clean products safer than normal ones
     - are clean products any safer than normal ones
+    - are parabens bad
+    - what is clean beauty
+    - organic products worth it?
+    - should i avoid sulphates
+    - Are plant-based creams gentler than synthetic ones?
+    - is chemical free skincare safer
+    - Should I worry about preservatives in my moisturiser?
+    - can all natural products still irritate you
+    - Do I need to switch to non-toxic skincare?
+    - is sls in face wash harmful
+    - Herbal and bio cosmetics are more healthy for the skin?
+    - Are botanical extracts better than lab-made ingredients?
+    - does paraben free actually matter
+    - Is green beauty just marketing?
+    - My sister-in-law says if you can't pronounce it you shouldn't put it on your face. Is natural really safer?
+    - scanned my stuff with the yuka app and it says everything's full of nasty chemicals, should i go all clean
+    - Is organic worth switching to? There's a stall at the farmers' market selling creams made of nothing but flowers and good vibes.
+    - i thought plant stuff couldn't hurt you but this all natural balm made my cheeks cross, how
+    - I eat organic and clean my house with eco products, so I feel that my skincare ought to be natural too.
+    - A documentary about parabens has left me eyeing my bathroom cabinet like it's a toxic waste site.
+    - my mom only lets me use ayurvedic herbal products because she says the rest are chemicals, are they really better
   answer: >-
     Natural skincare isn't automatically better or safer. "Natural" and "clean" are marketing words,
     and plant extracts and essential oils are among the most common irritants. Preservatives such as
     parabens are considered safe at the levels allowed, and silicones are gentle. Sulphates can be
     drying for some skin. Choose by how a product suits you, prefer fragrance-free, and patch test
     whatever its source.
+  subject_id: fragrance
 
 - id: men-skincare
   question: What's a good routine for men?
-  keywords: [man, girl, women, bloke, girly]
   phrasings:
     - skincare for guys
     - is skincare just for girls
@@ -791,7 +1035,6 @@
     - skincare routine for teenage boys
     - is mens skincare different
     - do men need moisturiser
-    - can i use my girlfriends products
     - im a bloke and have never used anything on my face
     - grooming tips for guys
     - my friends say skincare is girly
@@ -804,6 +1047,26 @@
     - is it weird for a boy to do skincare
     - im a dude do i rly need all this skincare stuff
     - skincare for a 15 yr old boy
+    - skincare routine for men
+    - is men's skin different
+    - face care for a bloke
+    - are for men products better
+    - What should a guy use on his face every day?
+    - can a man use women's moisturiser
+    - Is male skin oilier than female skin?
+    - Do I need the men's range or will any do?
+    - simple routine for a dude who shaves
+    - I am man, 35 years, what care I need for my face?
+    - What's different about products marketed to men?
+    - what should boys do for their skin
+    - Should my husband be using moisturiser and SPF too?
+    - I'm a forty-year-old plumber who has used one bottle for hair, body and van. What should a man be doing for his face?
+    - all the guy products are in black tubs called things like turbo ice, are they any different from the normal ones
+    - What's a good routine for a fella? My girlfriend has started leaving face wash by my toothbrush as a hint.
+    - every skincare video is made for women and i'm a lad, does the same stuff apply to me
+    - I'd like to put together a routine for my boyfriend, who shaves daily and believes moisturiser is a conspiracy.
+    - None of the men in my family has ever used a cream, and I'm wondering whether we really have tougher skin.
+    - trans guy here, wondering if i need to swap to a male skincare routine or if it's all the same
   answer: >-
     Skin needs the same basics whatever your gender: a gentle cleanser, a moisturiser and sunscreen
     every morning. Products labelled for men mostly differ in scent and packaging, so use whatever
@@ -814,7 +1077,6 @@
 
 - id: teen-skincare
   question: Which products should teenagers avoid?
-  keywords: [teen, young, age, kid, "13", year old, old enough, sephora]
   phrasings:
     - is anti aging skincare ok for teens
     - am i too young for serums
@@ -841,6 +1103,28 @@
     - what is ok for a 14 year old to use
     - whats a good routine for a 13 year old
     - routine for a 15 year old girl
+    - what should teens avoid
+    - skincare for a 13 year old
+    - am i too young for skincare
+    - teen safe products
+    - is anti aging ok at 14
+    - Which ingredients are too strong for young skin?
+    - what age can you start a skincare routine
+    - What's suitable for a fifteen-year-old's face?
+    - are adult products bad for teenagers
+    - Should a teenager use scrubs or acid peels?
+    - what should i stay away from at 16
+    - My daughter has 13 years, which products are not for her?
+    - What does teenage skin actually need?
+    - is the sephora kids stuff harmful at my age
+    - Are heavily scented creams all right for young teens?
+    - My eighth grader's birthday list is all firming serums and peels, and she hasn't a line on her. What should she not be using?
+    - im 14 and my friends all use wrinkle creams to get ahead, should i or is that bad at our age
+    - What's age-appropriate? I'm in year ten and half the shop seems meant for people with mortgages.
+    - got a fancy grown up skincare set from my aunt and i'm only thirteen, which kinds of things should i leave out
+    - I run a youth group and the girls keep asking which products are safe at their age and which to skip.
+    - Our son has just turned fifteen and wants to begin skincare, and we'd like to keep him away from anything too harsh for a teen.
+    - the lady in the store wouldn't sell me a serum because i'm in middle school, so what am i allowed to use
   answer: >-
     Young skin does best with simple, gentle care: cleanser, moisturiser and sunscreen, which you
     can start at any age. Teenagers should skip anti-ageing products, retinol, strong acid peels,
@@ -850,23 +1134,6 @@
 
 - id: mature-skin
   question: How should my routine change as I get older?
-  keywords:
-    - older
-    - mature
-    - menopause
-    - too late
-    - "30"
-    - "40"
-    - "50"
-    - "60"
-    - twenties
-    - thirties
-    - forties
-    - "35"
-    - "45"
-    - "55"
-    - turned
-    - fifties
   phrasings:
     - skincare in your 30s
     - routine for 40s
@@ -891,6 +1158,27 @@
     - skincare in your 40s
     - at 52 what should i prioritise
     - routine for a 60 year old
+    - routine for over 50
+    - menopause skin care
+    - is 60 too late to start
+    - mature skin tips
+    - How should my routine change as I age?
+    - what should i add now that i'm thirty
+    - Does older skin need a richer cream?
+    - why has my skin got drier since perimenopause
+    - What extras are worthwhile from the mid-twenties on?
+    - do i need different products in middle age
+    - I have 58 years, how to care for my skin in this age?
+    - What happens to oil and collagen as you get older?
+    - best routine for a senior
+    - Should I switch to a creamier cleanser now I'm older?
+    - The routine that served me at twenty-five has stopped fitting at forty-eight, much like my jeans. What should change?
+    - just hit the big 3-0 and feel like i'm supposed to upgrade my skincare, what do people add
+    - Is there any point beginning at seventy-two? I've used nothing but soap and fresh air, and my granddaughter set this app up for me.
+    - since the menopause my face has gone from oil slick to tissue paper and my old products don't cut it
+    - I'm putting together a routine for my mother, who is sixty-five and thinks skincare is for the young.
+    - Retirement has given me time to look after myself at last, and I'd like to know what ageing skin needs, hands and neck included.
+    - do you really need a new routine for each decade, the shops have a shelf for 40+ and another for 55+
   answer: >-
     The basics stay the same at every age, and it's never too late to start: gentle cleanser,
     moisturiser and daily sunscreen. Skin makes less oil and collagen over the years, especially
@@ -904,7 +1192,6 @@
 
 - id: skin-cycling
   question: What is skin cycling?
-  keywords: [cycling, rotate, schedule, recovery night, which night, alternate, rest days]
   phrasings:
     - should i try skin cycling
     - how do i rotate actives through the week
@@ -916,6 +1203,26 @@
     - should i alternate my products on different nights
     - how do i plan my actives across the week
     - does my skin need rest days
+    - recovery nights explained
+    - four night rotation?
+    - skin cycling for teens
+    - How do I set up a skin cycling schedule?
+    - what do you use on a rest night
+    - Should I rotate treatment nights and nights off?
+    - is it exfoliate, retinoid, recover, recover
+    - Can a beginner try the cycling method?
+    - how many recovery nights go in a cycle
+    - What means to cycle the skin care by nights?
+    - Is skin cycling better than the same routine every evening?
+    - what happens on night three and four of the cycle
+    - Does rotating products over several nights reduce irritation?
+    - A woman at work said she's skin cycling and I asked how many miles she does. What is it really?
+    - keep seeing these calendars with acid night, retinol night and two chill nights, should i be doing that
+    - Is the four-day cycle anything special? The dermatologist who made it famous talks as if she'd discovered electricity.
+    - i lost track of where i was in my skin cycle and now i don't even remember how the pattern goes
+    - In the gym I alternate hard days with rest days, and I've heard there's a skincare method that works the same way.
+    - There's a skin cycling kit with numbered bottles for each night, and I'd like to understand the idea before buying.
+    - my older sister does a rotation with treatment nights and recovery nights, can i copy it at 16
   answer: >-
     Skin cycling means rotating treatment nights with recovery nights, when you only cleanse and
     moisturise. The usual version uses strong adult ingredients that young skin doesn't need. The
@@ -931,19 +1238,6 @@
 
 - id: event-prep
   question: How do I get my skin ready for a big event?
-  keywords:
-    - event
-    - prom
-    - date
-    - wedding
-    - picture day
-    - party
-    - interview
-    - saturday
-    - graduation
-    - occasion
-    - big day
-    - prep
   phrasings:
     - prom is next week how do i look my best
     - i have a date tomorrow
@@ -965,31 +1259,38 @@
     - got a date friday what can i do to look my best
     - cousins wedding in 2 wks need my skin to behave
     - job interview monday want my face to look decent
+    - skin prep for prom
+    - wedding next week, skin tips
+    - get ready for picture day
+    - night before a big event
+    - look fresh for saturday's party
+    - How do I get my face ready for graduation?
+    - should i try a new mask right before my date
+    - What should I do the week leading up to a special occasion?
+    - how many days before the event should i get brows and hair done
+    - What do I do on the morning of the big day?
+    - how can i have good skin for my birthday on friday
+    - My engagement is in five days, how to prepare the face?
+    - Any countdown plan for my skin before a photoshoot?
+    - what should i avoid right before a formal
+    - How do I look my best for an interview next Tuesday?
+    - My twenty-year school reunion is in six days and my old nemesis will be there. How do I get my skin ready?
+    - sweet sixteen is this weekend and i'm tempted to buy a load of new stuff to glow for it, what should i do instead
+    - What's the plan for the final week? I'm getting married on the twelfth and those photos will hang in my mother's hall forever.
+    - eid is in a few days and the whole family will be taking pics, how do i prep my face
+    - I'm collecting an award on stage on Thursday, and I'd like a night-before and morning-of routine.
+    - We have professional family portraits booked for Sunday, and I want to do the right things for my skin beforehand.
+    - seeing my long distance boyfriend for the first time in months next week and want my skin on its best behaviour
   answer: >-
     Don't try anything new in the last week, because a reaction is the biggest risk. Keep to your
     usual gentle routine, moisturise well, and get a haircut or tidy your brows a few days ahead.
     The night before, sleep properly and put a hydrocolloid patch on any spot. In the morning, a
     cool compress and a light massage ease puffiness; finish with sunscreen and lip balm.
+  subject_id: event-prep
   exercise_ids: [under-eye-glide]
 
 - id: glow-up
   question: How do I glow up?
-  keywords:
-    - glow up
-    - look better
-    - appearance
-    - look good
-    - put together
-    - attractive
-    - softmaxxing
-    - looksmaxxing
-    - you look
-    - prettier
-    - handsome
-    - my looks
-    - groomed
-    - better looking
-    - new person
   phrasings:
     - glow up tips
     - how can i look better
@@ -999,8 +1300,6 @@
     - summer glow up before school starts
     - how do i become more attractive
     - easy ways to look good
-    - what is softmaxxing
-    - looksmaxxing tips
     - how can i glow up fast
     - where do i start with a glow up
     - what are the best glow up habits
@@ -1030,30 +1329,35 @@
     - what would make the most difference to my looks in a month
     - give me your best glow up advice
     - how can i look my best
+    - how to look better overall
+    - summer glow up checklist
+    - looksmaxxing where to start
+    - What makes the biggest difference to your appearance?
+    - how can i become more attractive naturally
+    - I want a full makeover, what should I change?
+    - how do i look more put together
+    - What are some safe ways to level up my looks?
+    - how to get more handsome as a guy
+    - I want to become more beautiful in general, what to do?
+    - Which two things should I start with for a glow-up?
+    - best softmaxxing habits
+    - How do I improve my whole look, not only my skin?
+    - I want to walk back into school after the holidays and have people do a double take. How do I glow up?
+    - just got dumped and i'm entering my main character era, give me the full transformation list
+    - Where do I begin with a total refresh? After ten years of putting the kids first, I'd like to look like I own a mirror.
+    - the forums say i need to do all this extreme stuff to ascend but i just want normal ways to look better
+    - I turn thirty in the autumn and want to arrive as the best-groomed, best-rested version of myself, hair, teeth, the lot.
+    - My cousin went off to university a scruff and came back looking like a film star, and I want the same upgrade.
+    - doing a winter arc and i've got the gym bit covered, what else goes into upgrading your appearance
   answer: >-
     The biggest differences come from simple habits done consistently: a basic skincare routine with
     daily sunscreen, enough sleep, regular movement, brushing and flossing, and upright posture. Add
     a haircut you like, tidy brows and clean clothes that fit. Pick two to start this week. Ignore
     anything online that hurts or rates faces: the aim is a rested, cared-for version of you.
-  subject_id: habits
+  subject_id: glow
 
 - id: glowing-skin
   question: How do I get glowing skin?
-  keywords:
-    - glow
-    - dull
-    - glass skin
-    - radiant
-    - dewy
-    - lifeless
-    - brighten
-    - washed out
-    - complexion
-    - glowy
-    - sallow
-    - lacklustre
-    - brighter
-    - glassy
   phrasings:
     - my skin looks dull
     - how to get glass skin
@@ -1095,6 +1399,26 @@
     - how do i get a healthy glow
     - how do i make my skin look good without makeup
     - how to look fresh with no makeup
+    - how to get glowing skin
+    - glass skin tips
+    - want a dewy complexion
+    - how to look radiant
+    - What brings brightness back to a lacklustre face?
+    - how do i get that healthy glow without makeup
+    - Is glass skin achievable in real life?
+    - why does my face look so flat and lifeless
+    - What makes skin look luminous?
+    - How I can have shining fresh skin like actresses?
+    - What's the secret to a lit-from-within look?
+    - how to get the glazed donut skin look
+    - How can I perk up a grey, tired complexion?
+    - My face has all the sparkle of a cardboard box lately. How do I get some glow back?
+    - i don't really get spots, my skin's just kind of meh and matte, i want it to look juicy
+    - How do I get that dewy sheen? There's a woman on my train whose cheekbones catch the light like polished apples.
+    - k drama leads have skin like a mirror and i want to know how close a normal person can get
+    - After a long winter indoors my complexion looks like dishwater, and I'd love it to be bright again.
+    - I rely on highlighter to fake radiance, but I would rather have skin that glows on its own.
+    - people told me i was glowing on my honeymoon and never since, how do i get that back
   answer: >-
     Glow mostly comes from well-hydrated, smooth skin. Apply moisturiser to damp skin, with glycerin
     or hyaluronic acid, wear sunscreen daily, and get enough sleep and some exercise. Gentle
@@ -1102,12 +1426,11 @@
     you see online is largely lighting and filters.
   adult_note: >-
     A vitamin C serum in the morning can add brightness over two or three months.
-  subject_id: exfoliation
+  subject_id: glow
   skin_note_id: moisturiser
 
 - id: travel-skin
   question: How do I look after my skin when travelling?
-  keywords: [travel, flight, plane, holiday, camping, festival, trip, vacation, flying, sleepover]
   phrasings:
     - skincare on a long flight
     - my skin gets dry on planes
@@ -1130,6 +1453,28 @@
     - why do i break out when i travel
     - how do i keep my skin clear at camp
     - how do i do skincare in a shared dorm bathroom
+    - skincare for a long flight
+    - what to pack for travel
+    - plane makes my skin dry
+    - holiday skincare essentials
+    - are hotel toiletries ok
+    - Can I take my moisturiser in hand luggage?
+    - how do i keep up my routine on vacation
+    - Why do I break out whenever I go away?
+    - how do i wash my face camping with no sink
+    - What size bottles are allowed in a carry-on?
+    - should i moisturise before flying
+    - I go in journey for two weeks, what to bring for face?
+    - What's a good routine for a road trip?
+    - do i need all my products when i'm away from home
+    - How do I protect my face from cabin air?
+    - I'm flying to Sydney, twenty-two hours, and I usually land looking like a raisin. What should I do for my skin?
+    - backpacking round asia with one tiny bag and need to know which skincare makes the cut
+    - Should I bring my own or use the hotel's? I'm away for work three nights a week and those little bottles are tempting.
+    - going on a school residential with tents and basically no bathrooms, how do i do skincare there
+    - We're taking the sleeper train across Europe, and I'd like to keep my face clean and comfortable on the move.
+    - Airport security confiscated my full-size cleanser last time, so I want to plan my travel skincare properly.
+    - every trip abroad my skin throws a tantrum by day three, how do i keep it happy while travelling
   answer: >-
     Take small bottles of your usual cleanser, moisturiser and sunscreen, since unfamiliar hotel
     products are a common cause of breakouts. Cabin air is very dry, so moisturise before a flight,
@@ -1139,7 +1484,6 @@
 
 - id: where-to-store
   question: Where should I keep my skincare?
-  keywords: [fridge, store, keep products, bathroom, hot car, storage, left in car]
   phrasings:
     - should i keep skincare in the fridge
     - how to store my products
@@ -1151,14 +1495,35 @@
     - should serums be kept cold
     - can products sit on a sunny windowsill
     - how to store vitamin c serum
+    - where should i keep skincare
+    - left sunscreen in hot car
+    - is bathroom storage ok
+    - products on the windowsill?
+    - Should serums be kept in the refrigerator?
+    - does heat ruin face creams
+    - What's the best place to store my products?
+    - is it bad to leave the lid off my moisturiser
+    - Can sunlight damage the bottles on my dresser?
+    - drawer or open shelf for skincare
+    - In my home is very hot, where to put the creams?
+    - Does keeping products cold make them work better?
+    - can i keep my spf in the glovebox
+    - How should I store things so they don't spoil?
+    - My daughter is begging for a tiny pink fridge for her face creams. Is there any reason they need to be chilled?
+    - i've got my bottles lined up in the window because it looks cute in the sun, is that cooking them
+    - Where's the best home for my products? Our bathroom turns into a rainforest every time someone showers.
+    - my sunblock sat on the dashboard all through a heatwave and came out runny, did the heat wreck it
+    - I'm reorganising my bedroom and the only free shelf for skincare is right above the radiator.
+    - My housemates are complaining that my serums have taken over the butter compartment, so could they live in a cupboard instead?
+    - stocked up in a sale and need to know where to stash the spares so they stay good
   answer: >-
     Store skincare somewhere cool, dry and dark with the lids on, such as a drawer or cupboard. A
     fridge feels nice but isn't needed. Heat and sunlight break products down, so keep them off
     windowsills, and replace sunscreen that has sat in a hot car or has separated.
+  subject_id: product-storage
 
 - id: korean-skincare
   question: Is Korean skincare better?
-  keywords: [korean, k beauty, japanese, kbeauty]
   phrasings:
     - are korean products better
     - is k beauty worth it
@@ -1167,6 +1532,27 @@
     - is japanese skincare good
     - whats special about korean skincare
     - do i need a korean routine
+    - korean vs western products
+    - what's special about kbeauty
+    - should i try japanese skincare
+    - Why is everyone obsessed with Korean products?
+    - are korean sunscreens really nicer
+    - Do I have to follow the Korean ten-step method?
+    - is it safe to order k-beauty online
+    - Are Asian formulas gentler than European ones?
+    - how do i avoid fake korean skincare
+    - Cosmetics from Korea are more good than others?
+    - Should I switch my whole routine to K-beauty?
+    - does korean skincare work on non asian skin
+    - Is the hype about Seoul beauty products deserved?
+    - My friend came back from Seoul with a suitcase of products and the zeal of a missionary. Is Korean stuff really superior?
+    - i've got a yesstyle cart with like fifteen things in it, is k beauty actually better than what's in my local shop
+    - What's different about Korean skincare? A whole shop of it has opened in our town and the queue goes round the block.
+    - all my favourite kpop idols have amazing skin so i figure korean products must be the answer, right
+    - I've used French pharmacy creams all my life, and my niece tells me that Korea is ten years ahead.
+    - There's a marketplace seller offering K-beauty at half price, and I'm wondering whether it's worth getting into at all.
+    - people say once you try korean spf and toners you never go back, is that true or just a fad
+    - are k beauty products worth it
   answer: >-
     Korean skincare isn't better in itself, though it's known for gentle, hydrating formulas and
     light sunscreens that are pleasant to wear. Judge each product by its ingredients, and buy from
@@ -1176,7 +1562,6 @@
 
 - id: night-shifts
   question: When do I do my routine if I work nights?
-  keywords: [shift, work nights, irregular hours, jet lag, on nights]
   phrasings:
     - i work night shifts so when do i do the morning routine
     - skincare for shift workers
@@ -1189,6 +1574,28 @@
     - working overnight, when do i wash my face
     - i do late shifts and sleep all morning
     - routine when my sleep schedule is reversed
+    - skincare on night shifts
+    - i work nights, routine when?
+    - graveyard shift skincare
+    - i sleep during the day
+    - rotating shifts and routine
+    - Which routine do I do when I wake at 4pm?
+    - do i need sunscreen driving home after a night shift
+    - Should I do my night routine at 8am before bed?
+    - can i tick morning tasks in the evening if i work overnight
+    - How do I fit the plan around shift work?
+    - do i swap am and pm steps on nights
+    - I work in the night and sleep in day, when I use the creams?
+    - Can my reminders follow my shift pattern?
+    - does skincare go by the clock or by when i sleep
+    - What counts as morning for a third-shift worker?
+    - I'm a nurse on permanent nights, so my breakfast is everyone else's dinner. When do I do which routine?
+    - stacking shelves ten till six and it feels daft putting spf on at 9pm when i get up, what should i do
+    - How do I time my skincare? I do four days, four nights and four off, and my body has no idea what time it is.
+    - i get home from the club i bartend at as the sun's coming up, is that a morning routine or a night one
+    - As a long-haul lorry driver I'm awake all night, and the app keeps wishing me good morning as I climb into my bunk.
+    - My call centre serves another time zone, so I live upside down and don't know how to follow a morning and night checklist.
+    - just got moved to overnight security and my whole skincare schedule is flipped
   answer: >-
     Follow your own day rather than the clock: do the morning routine when you wake up and the night
     routine before you sleep. Wear sunscreen whenever you'll be out in daylight, including the trip
@@ -1197,16 +1604,6 @@
 
 - id: no-products
   question: What can I do if I can't buy any products?
-  keywords:
-    - wont buy
-    - no products
-    - without products
-    - not allowed
-    - in the house
-    - only water
-    - no skincare
-    - dont have any
-    - dont own
   phrasings:
     - my mum wont buy me any skincare
     - what can i use thats already in the house
@@ -1218,6 +1615,29 @@
     - can i do the plan without buying anything
     - i dont have any of the stuff the plan wants
     - i cant get any products right now
+    - skincare without products
+    - can't buy anything, now what
+    - i have no products
+    - free ways to help skin
+    - What can I do for my face with zero money?
+    - my parents won't buy me skincare, what can i still do
+    - Can I follow the plan without owning any products?
+    - how do i look after my skin with nothing at all
+    - Is the family sunscreen and plain cream at home okay to use?
+    - no access to shops, how do i care for my face
+    - I cannot buy any cream now, what is possible without?
+    - What helps skin that doesn't involve buying stuff?
+    - i don't own a cleanser or moisturiser or spf
+    - How do I protect my face if I can't get sunscreen?
+    - I'm thirteen with no allowance and the nearest shop is an hour's drive. What can I do with just a tap and a towel?
+    - the checklist says cleanser and moisturiser and i have neither and can't get them, is there any point
+    - What can I do for nothing? I've lost my job and there isn't a penny for toiletries until next month.
+    - not allowed any skincare in my house, end of discussion, so what product free stuff helps
+    - I'm volunteering somewhere very remote for six months with no way to get supplies, and I'd still like to care for my skin.
+    - I'm doing a strict no-buy year and my last bottle has run dry, so what's left that is free?
+    - my card got frozen and my bathroom shelf is totally empty, how do i keep my skin ok with no stuff
+    - can i follow the plan without buying anything
+    - my parents wont buy me skincare
   answer: >-
     You can do a lot without buying products: rinse with lukewarm water morning and night, pat dry
     with a clean towel, leave spots alone, sleep well and use a hat or shade. A plain,
@@ -1227,7 +1647,6 @@
 
 - id: sharing-products
   question: Can I share skincare with someone else?
-  keywords: [share, borrow]
   phrasings:
     - can i share skincare with my boyfriend
     - can i use my sisters moisturiser
@@ -1238,18 +1657,38 @@
     - can a girl use mens face wash
     - is it fine to use my dads moisturiser
     - can i use my girlfriends skincare
+    - can i share skincare
+    - use my mum's face cream?
+    - sharing moisturiser with my sister
+    - can couples share products
+    - is borrowing cleanser ok
+    - Is it hygienic for two people to use one face wash?
+    - can i use my boyfriend's moisturizer
+    - Which things should never be shared?
+    - is it ok to borrow a friend's lip balm or razor
+    - Can the whole family use the same sunscreen?
+    - is a pump bottle safer to share than a jar
+    - Me and my brother use same cream, it is problem?
+    - Can I lend my products to someone with another skin type?
+    - should roommates have separate skincare
+    - Is it fine to use someone else's products for a night?
+    - My husband has been helping himself to my moisturiser like it's the communal ketchup. Is there any harm in us sharing?
+    - staying at my best friend's and forgot my stuff, can i just use hers
+    - Can one set do for all of us? I have three teenagers and no room for three of everything by the sink.
+    - i keep sneaking my mom's fancy night cream, is it ok to use something that's hers
+    - After training the whole team passes round one tube of face wash and one towel, and I'm not sure that's wise.
+    - My twin and I want to split the cost of our products and use the same bottles, if that's all right for our skin.
+    - moving in with my partner and wondering what we can have in common in the bathroom and what should stay personal
+    - can i use my girlfriends products
   answer: >-
     Sharing cleanser, moisturiser or sunscreen from a tube or pump is fine, as long as it suits your
     skin type; whether it's sold for men or women makes no difference. Check that someone else's
     cream has no strong anti-ageing ingredients. Keep razors, towels, lip products, mascara and
     anything prescribed to one person.
-  subject_id: hygiene
 
 - id: switching-products
   question: Does skin get used to products?
-  keywords: [used to, immune, stop working, switch, same product, tolerance]
   phrasings:
-    - does skin get used to products
     - does my skin get used to my face wash
     - should i switch products every few months
     - my moisturiser stopped working
@@ -1261,6 +1700,29 @@
     - how often should i change my products
     - do products stop working over time
     - should i switch cleanser once in a while
+    - my cream stopped working
+    - should i rotate products
+    - can skin become immune
+    - do products lose their effect
+    - Do I need to change my cleanser every few months?
+    - why doesn't my old favourite work like it used to
+    - Can you build a tolerance to moisturiser?
+    - is it bad to use the same skincare for years
+    - How often should I switch things up?
+    - my serum was great at first and now does nothing
+    - The skin takes habit of one cream and it stops to help, true?
+    - Should I swap a product that's still working?
+    - does your face get bored of the same routine
+    - What do I do when a reliable product quits on me?
+    - I've used the same moisturiser since my wedding in 2008, and a friend says my skin must be deaf to it by now. Should I change?
+    - this face wash was my holy grail for six months and suddenly it's like it retired, did my skin adapt
+    - Is it like muscles, where you have to keep them guessing? My trainer says skin plateaus unless you change products.
+    - the salesperson said i should replace my routine every three months or it stops being effective, sounds convenient for her
+    - I'm perfectly happy with what I use, but I keep reading that skin grows resistant and I ought to move on.
+    - The cream that worked wonders last year seems to have lost its magic, although I haven't changed a thing.
+    - i buy a different cleanser every time one runs out so my skin can't get used to it, is that necessary
+    - should i switch products often
+    - when should i switch products
   answer: >-
     Skin doesn't become immune to products, so there's no need to switch something that works. If a
     product seems to have stopped working, the weather, hormones or stress have usually changed your
@@ -1269,7 +1731,6 @@
 
 - id: stopping-routine
   question: What happens if I stop my routine?
-  keywords: [stop routine, stop using, forever, dependent, break from skincare, stop moisturiser]
   phrasings:
     - do i have to do skincare forever
     - will my skin get worse if i stop
@@ -1278,6 +1739,28 @@
     - will the spots come back if i stop using it
     - if i stop moisturising will my skin freak out
     - what happens if i quit skincare
+    - what if i stop my routine
+    - will my skin get dependent
+    - can i take a skincare break
+    - is skincare forever
+    - does skin fasting work
+    - Will my spots come back if I quit the treatment?
+    - does your face get worse than before when you stop
+    - Can skin get addicted to products?
+    - how fast do results fade after stopping
+    - Is it okay to drop the extras for a month?
+    - do i have to keep this up for the rest of my life
+    - If I leave all the creams, what will happen to my face?
+    - Is there a rebound when you give up skincare?
+    - my skin's clear now, can i stop
+    - Would a few weeks with no routine do any harm?
+    - My gran says once you start with creams your face can never do without them. Am I signing up for life?
+    - thinking of trying the caveman thing and quitting everything for a month, what would happen
+    - Would I lose it all? My skin is finally where I want it and I'd quite like to retire from the routine.
+    - scared to start because what if i stop one day and my skin goes crazy like withdrawal
+    - I'd like a holiday from serums and treatments over the summer, and I'm wondering how my face will take it.
+    - My friend gave up all her products and says her skin reset itself, so I'm curious what stopping would do to mine.
+    - if i finish these bottles and just never rebuy, do i go back to how i was or end up worse
   answer: >-
     If you stop, your skin drifts back to how it was before over a few weeks; it doesn't become
     dependent on products or rebound. Treatments work only while you use them, so spots can return.
@@ -1287,7 +1770,6 @@
 
 - id: school-routine
   question: How do I look after my skin at school or work?
-  keywords: [school bag, at school, at work, locker, during the day, midday]
   phrasings:
     - what skincare should i keep in my school bag
     - should i wash my face at school
@@ -1295,6 +1777,28 @@
     - do i need a midday routine
     - what should i carry with me for my skin
     - how do i refresh my face during the day
+    - skincare at school
+    - should i wash my face at lunch
+    - what to keep in my locker
+    - skin care during work hours
+    - desk skincare essentials
+    - Do I need to do anything for my skin during the day?
+    - what should i carry in my school bag for my face
+    - How do I freshen up my face at the office?
+    - what do i do for my skin after pe with no time
+    - Is a midday routine necessary?
+    - should i bring cleanser to college
+    - I am all day in the work, how to care the face there?
+    - How do I look after my skin between classes?
+    - what goes in a little skincare pouch for uni
+    - Does leaning on my hand in lessons matter?
+    - I'm out of the house from seven until six with lessons and clubs. Is there anything my skin needs in between?
+    - girls in my class do a whole routine in the toilets at break, should i be doing that too
+    - What should live in my desk drawer? I'm back in the office five days a week and my face feels forgotten by three.
+    - putting together a back to school kit and want to know which skin things are actually useful in the daytime
+    - I'm on the shop floor for nine hours with one short break, and I'd like to know how to care for my face on the job.
+    - My son wants to take his face wash to school in his rucksack, and I'm not convinced he needs it there.
+    - we have gym second period and then five more hours of class, how do i keep my skin ok till home time
   answer: >-
     Your morning and night routines do nearly all the work, so there's no need to wash during the
     day. Carry lip balm, tissues or blotting papers for shine, and sunscreen to top up before time
@@ -1303,13 +1807,34 @@
 
 - id: fasting-routine
   question: How do I look after my skin during Ramadan?
-  keywords: [ramadan, wudu]
   phrasings:
     - can i do skincare during ramadan
     - my lips get dry in ramadan
     - i wash my face five times a day for wudu
     - do i reapply sunscreen after wudu
     - skincare tips for ramadan
+    - skincare during ramadan
+    - does wudu dry skin
+    - dry lips while fasting
+    - routine for the fasting month
+    - moisturise after every wudu?
+    - Should I change my routine when I'm fasting?
+    - do i need to reapply sunscreen after ablution
+    - How do I keep my skin hydrated between suhoor and iftar?
+    - should i use cleanser each time i wash for prayer
+    - Why does my face feel drier in Ramadan?
+    - is washing five times a day for salah bad for my skin
+    - In Ramzan my skin becomes dry, what care I should do?
+    - Any skin tips for a religious fast?
+    - how do i fit skincare around sehri and taraweeh
+    - What should I do for my face during roza?
+    - Ramadan starts next week, and last year my face was like parchment by the tenth day. How do I look after it this time?
+    - first year fasting the whole month and with no water all day plus waking for suhoor i'm worried about my skin
+    - Does my SPF survive wudhu? I pray dhuhr at work and then walk home in the sun.
+    - i make wudu before every prayer and my cheeks feel tight by maghrib, what should i put on
+    - I recently became Muslim and would like to know how to combine my skincare with ablutions and the fast.
+    - With late iftars and prayers at the mosque my nights are short this month, and I want to keep my skin in decent shape.
+    - we do a sunrise to sunset fast for nineteen days in my faith, does my routine need anything extra
   answer: >-
     Keep your usual routine, with a little more moisturiser and lip balm, since skin can feel drier.
     For wudu, plain lukewarm water is fine: pat dry, moisturise if you feel tight, and reapply
@@ -1320,7 +1845,6 @@
 
 - id: one-product
   question: Which skincare step matters most?
-  keywords: [most important, only one, one product, essential, bare minimum, must have]
   phrasings:
     - if i only buy one product what should it be
     - whats the most important skincare product
@@ -1333,6 +1857,28 @@
     - give me one tip
     - what product matters most
     - which is more important moisturiser or sunscreen
+    - most important skincare step
+    - if i only buy one thing
+    - number one product?
+    - which step matters most
+    - one must have product
+    - What's the single best thing to put on my face?
+    - is sunscreen or moisturiser more important
+    - Can you rank cleanser, moisturiser and SPF?
+    - what's the one product nobody should skip
+    - Which step is non-negotiable?
+    - if i could keep just one item which should it be
+    - From all products, which one is the most necessary?
+    - What matters more, serum or sun cream?
+    - which product does the most for your skin
+    - What's the top priority in any routine?
+    - 'Desert island rules: you''re allowed exactly one skincare product for the rest of your life. Which do you take?'
+    - my dad has agreed to use one product and one only, so i need to make it count
+    - Which step pulls the most weight? I like to know the vital twenty percent of anything before I bother with the rest.
+    - me and my friend are arguing, she says cleanser is the most important and i say moisturiser, who wins
+    - If the bathroom were on fire and I could rescue a single bottle, I'd like to know which deserves saving.
+    - I won a voucher for any one item in the shop and want to spend it on whatever matters most for skin.
+    - if skincare was a football team which product would be the star player
   answer: >-
     Sunscreen matters most: SPF 30 or more every morning prevents more damage, marks and early lines
     than any other product. Next come a gentle cleanser at night and a basic moisturiser. Everything
@@ -1341,7 +1887,6 @@
 
 - id: skincare-mistakes
   question: What are the most common skincare mistakes?
-  keywords: [mistake, bad habits, doing wrong, never do, myths, avoid doing]
   phrasings:
     - what should i avoid doing to my skin
     - what habits are bad for my skin
@@ -1349,6 +1894,28 @@
     - things you should never do to your face
     - biggest beginner mistakes
     - what ruins your skin
+    - common skincare mistakes
+    - what should i never do
+    - worst habits for skin
+    - skincare don'ts
+    - biggest beginner errors
+    - What do most people get wrong with their skin?
+    - which bad habits ruin your face
+    - What are the classic slip-ups in a routine?
+    - things to stop doing for better skin
+    - What pitfalls should I watch out for?
+    - top things people regret doing to their skin
+    - Which errors people make most often in face care?
+    - How do people accidentally damage their skin?
+    - give me a list of skincare no-nos
+    - What are the rookie mistakes?
+    - I prefer learning from other people's disasters rather than my own. What are the usual skincare blunders?
+    - you've told me loads of things to do, now tell me the things i definitely shouldn't
+    - What makes skin experts wince? I have a feeling I'm committing several crimes against my face without knowing.
+    - writing a piece for the school paper on the top five skincare fails, what should be on it
+    - Before I get properly started, I'd like to know the traps that nearly everyone falls into.
+    - My older sister says she did everything wrong to her skin at my age, and I want to avoid the common errors.
+    - if there were seven deadly sins of skincare what would they be
   answer: >-
     The most common mistakes are skipping sunscreen, picking spots, scrubbing or over-washing, and
     sleeping in make-up. Close behind are starting several products at once and giving up before six
@@ -1358,7 +1925,6 @@
 
 - id: clean-hands
   question: Should I wash my hands before skincare?
-  keywords: [wash hands, hands skincare, headband, hair back, fingers jar, spatula]
   phrasings:
     - do i need clean hands for skincare
     - can i do my skincare with wet hands
@@ -1367,21 +1933,63 @@
     - is it ok to dip my fingers in the jar
     - should i apply products with my hands or a pad
     - can i apply sunscreen with a brush
+    - wash hands before skincare?
+    - fingers or cotton pads
+    - should i tie my hair back
+    - do i need an applicator
+    - can my hands be wet
+    - Is it okay to apply products with my fingers?
+    - do i need a headband for skincare
+    - Should I dry my hands before dipping into a jar?
+    - is a brush better than hands for putting on cream
+    - Do pads and sponges waste product?
+    - does it matter if my hands aren't clean when i moisturise
+    - I must clean the hands first before touch the cream?
+    - What's the most hygienic way to apply skincare?
+    - do i need one of those little spatulas
+    - What should I do to get ready before starting my routine?
+    - I go straight from scrolling and stroking the dog to rubbing in my serum. Should I be washing my hands first?
+    - people online put everything on with tiny silicone brushes like they're painting a fence, are fingers not good enough
+    - Do I have to pin my hair up? It flops into everything, and I never quite reach the edges of my forehead.
+    - my toner disappears into the cotton round and barely any reaches my face, can i just use my palms
+    - I'm a mechanic and my hands see a lot in a day, so I wonder if I should apply creams with them or with a tool.
+    - My friend shrieked when I stuck a wet finger in my pot of moisturiser, and I'd like to know whether she had a point.
+    - are those puffy spa headbands and applicator sponges needed or can i do it all with bare hands
   answer: >-
     Wash your hands first, and tie or band your hair back so that you can reach your hairline. Clean
     fingers are the best tool for every step, since pads, brushes and sponges soak up product. Damp
     hands are fine, but dry them before you dip into a jar.
-  subject_id: hygiene
 
 - id: product-in-eyes
   question: What if a product gets in my eye?
-  keywords: [cleanser eye, product eye, soap eye, serum eye, shampoo eye]
   phrasings:
     - what do i do if i get cleanser in my eye
     - face wash keeps stinging my eyes
     - i got serum in my eye
     - moisturiser ran into my eyes
     - how do i wash my face without getting soap in my eyes
+    - got face wash in my eye
+    - serum dripped into my eye help
+    - soap in eyes what now
+    - how to flush cream from eye
+    - splashed toner in my eyeball
+    - How long do I rinse if cleanser gets in my eye?
+    - should i take my contact out after getting moisturiser in there
+    - How do I keep foam out of my eyes when rinsing?
+    - is it ok to rub when shampoo runs in your eye
+    - The lotion entered inside my eye, what I must do?
+    - how close to my eyes can i go without stuff getting in
+    - warm or cold water to wash product out of an eye
+    - cleansing oil keeps seeping into my eyes
+    - I accidentally sprayed face mist with my eyes open.
+    - a bit of clay mask fell in my left eye
+    - My cat jumped on the sink while I was holding the dropper and the niacinamide went straight in my eye. What should I do?
+    - every single night i manage to get suds in my eyes like a toddler at bath time, how do people avoid this
+    - Quick one, the pump squirted sideways and hit me in the eye while I had my lenses in, do they need to come out?
+    - was taking off mascara and poured half the micellar water into my eye, is washing it out with tap water enough
+    - I put night cream right up to my lashes and it has crept into both eyes, so how do I get it out?
+    - me and my cousin were doing masks at a sleepover and she poked some right in my eye, what do we do
+    - What's the first thing to do if salicylic wash ends up in your eye? I'm clumsy and half asleep in the shower most mornings.
   answer: >-
     Rinse the eye with plenty of clean, lukewarm water for several minutes, take out any contact
     lens, and don't rub. If pain, redness or blurring carries on, get medical advice the same day.
@@ -1390,13 +1998,6 @@
 
 - id: routine-timing
   question: What time should I do my routine?
-  keywords:
-    - routine time
-    - routine early
-    - straight bed
-    - routine nap
-    - routine before bed
-    - routine again
   phrasings:
     - what time should i do my night routine
     - can i do my night routine early
@@ -1406,6 +2007,28 @@
     - can i do my evening skincare when i get home
     - skincare before or after breakfast
     - does it have to be the same time every day
+    - what time should i do skincare
+    - is 6pm too early for night routine
+    - redo skincare after a nap?
+    - how long before bed
+    - best hour for my evening routine
+    - can i do my pm skincare as soon as i get home
+    - How many minutes before sleeping should cream go on?
+    - is noon too late for the morning steps
+    - At which o'clock is correct to make the routine?
+    - do i do skincare before or after breakfast
+    - Is there a deadline at night for skincare to work?
+    - should i wash and moisturise again if i dozed off this afternoon
+    - can i lie down right after putting my products on
+    - Do I do it on waking or just before leaving?
+    - On weekends I sleep like a log until one in the afternoon, so does it matter that my morning routine happens that late?
+    - my brother hogs the bathroom from nine onwards, would it be fine to get my night skincare done around seven
+    - A video claimed products only work if you apply them before 10pm. Is the time on the clock really that important?
+    - i take a siesta every day after lunch and wonder if the whole routine must be repeated when i wake
+    - Half my moisturiser ends up on the pillow because I dive into bed immediately. How much earlier should I be doing it?
+    - When in the evening is best? Some days I'm back from college at four and other days it's nearly midnight.
+    - between the baby and the school run my skincare happens at random hours, hope the timing isn't ruining it
+    - how long before bed should i do my skincare
   answer: >-
     The exact time doesn't matter. Do your morning routine before you go out, and your night routine
     any time after you're home for the day, ideally 15 minutes or more before bed so that it sinks
@@ -1414,7 +2037,6 @@
 
 - id: routine-length
   question: How long should my routine take?
-  keywords: [routine take, routine minutes, routine steps]
   phrasings:
     - how long should my whole routine take
     - how many minutes is a normal skincare routine
@@ -1422,6 +2044,29 @@
     - is a 3 step routine enough
     - my routine takes 40 minutes
     - how much time do i need for skincare each day
+    - how many minutes should skincare take
+    - is a 3 minute routine enough
+    - normal length of a routine?
+    - my routine takes forever
+    - is longer skincare better
+    - How much time do I need to set aside morning and night?
+    - is half an hour too long for a face routine
+    - I'm done in four minutes, am I rushing?
+    - how many steps does a routine need to have
+    - How much time per day costs the skin care?
+    - Are three steps really sufficient or is that too short?
+    - what's the average time people spend on skincare
+    - would a serum as a fourth step make it too long
+    - short routine daily or long one now and then
+    - should the evening routine last longer than the morning one
+    - My roommate spends forty five minutes at the sink and I'm out in five, so which of us has the right amount of time?
+    - those get ready with me videos go on for an age, does a proper routine actually take that long
+    - I plan my mornings down to the minute because of the train. How many should I budget for skincare?
+    - dad keeps banging on the door saying nobody needs twenty minutes for their face, how long is reasonable
+    - Before I commit to this, what's the daily time investment for cleanser, cream and so on? I already have piano practice and a dog.
+    - i can finish my entire routine during one song and it feels like cheating, is it meant to last longer
+    - It has grown into a whole ceremony and I've started dreading it, so tell me how long it ought to take.
+    - how many steps does a routine need
   answer: >-
     About two to five minutes, morning and night, is all a routine needs. Three steps are enough:
     cleanser, moisturiser and, in the morning, sunscreen. One serum or treatment is an optional
@@ -1430,7 +2075,6 @@
 
 - id: seasonal-routine
   question: Should my routine change with the seasons?
-  keywords: [season, all year, spring, autumn, moved, climate, weekend]
   phrasings:
     - is it ok to use the same routine all year
     - whats the best routine for spring
@@ -1439,6 +2083,29 @@
     - i moved to a new climate and my skin is confused
     - should i use a different routine on weekends
     - my skin acts up when the seasons change
+    - change skincare with the seasons?
+    - same routine all year round?
+    - autumn routine switch
+    - spring skincare changes
+    - moved to a new climate
+    - Do I need separate summer and winter products?
+    - what should i swap when the weather changes
+    - How long does skin take to adjust after moving country?
+    - which steps stay the same in every season
+    - my face acts up whenever the seasons turn
+    - Is it necessary other cream for each season?
+    - should i rotate moisturizers between hot and cold months
+    - How do I transition my routine into fall?
+    - can i keep one set of products january to december
+    - does a different climate mean a different routine
+    - We relocated from Manila to Calgary three weeks ago and my skin has no idea what's going on. Will it settle or do I change everything?
+    - the shops are pushing a seasonal skincare wardrobe like it's coats and sandals, do i really need to overhaul four times a year
+    - Where I live we get four seasons in a week, so how should I adapt my products as the weather flips?
+    - i'm greasy in july and flaky in january, do i need two whole routines or just different textures
+    - Every year when the clocks change my face throws a tantrum. Should my cleanser and cream change along with the time of year?
+    - starting uni in another city with totally different weather, how many weeks till my skin gets used to the place
+    - The rainy season is ending and the dry one is coming, and I'd like to know what to keep and what to switch.
+    - changing skincare with the seasons
   answer: >-
     Keep the same three steps every day, all year, and change only the textures: a richer
     moisturiser when the air is cold or dry, and a lighter one when it's hot or humid. Sunscreen
@@ -1448,13 +2115,6 @@
 
 - id: judging-products
   question: How do I know if a product is working?
-  keywords:
-    - product working
-    - routine working
-    - give up product
-    - right for me
-    - suits my skin
-    - track product
   phrasings:
     - how do i know if my routine is working
     - how do i track if a product works
@@ -1463,6 +2123,30 @@
     - how can i tell if a moisturiser is right for me
     - signs a product doesnt suit you
     - what are signs my skin is improving
+    - is my serum even working
+    - signs a product suits me
+    - how to tell if cream works
+    - when to give up on a product
+    - keep or ditch this cleanser?
+    - How long should I trial a treatment before deciding?
+    - what changes should i look for from a new serum
+    - How can I know this moisturiser is right for me?
+    - should i take weekly pics to see if a product helps
+    - what are the red flags that a product isn't for me
+    - I want to know if this cream makes effect or no.
+    - is two weeks enough to judge a face wash
+    - how do i evaluate whether my spot gel is doing anything
+    - Does fewer new pimples mean the treatment is effective?
+    - my skin feels comfortable with this lotion, does that mean it's a match
+    - I spent my birthday money on a fancy serum and honestly can't tell if it's doing something or is just expensive water. How do I check?
+    - the return window closes in a month so what should i be watching for to decide if this moisturiser is a keeper
+    - Before I rebuy the same bottle, how do I work out whether it has actually made any difference to my face?
+    - some days i swear the niacinamide is magic and other days nothing, is there a fair way to measure if it works
+    - As an engineer I like clear criteria. What counts as success or failure for a skincare product, and after how many weeks?
+    - my aunt gave me a toner and a treatment and keeps asking if they're any good, how would i even know
+    - Five weeks into this gel and I'm on the fence, so at what point do I call it a dud and stop?
+    - how long should i try a product before giving up
+    - how do i know if a product suits me
   answer: >-
     A cleanser or moisturiser suits you if your skin feels comfortable within a week or two. A
     treatment needs eight to twelve weeks: look for fewer new spots and calmer, smoother skin, using
@@ -1472,28 +2156,41 @@
 
 - id: product-lifespan
   question: How long should a bottle last?
-  keywords: [bottle last, tube last, run out fast, go through]
   phrasings:
     - how long should a bottle of moisturiser last
     - how long does a tube of sunscreen last
     - i go through cleanser really fast
     - how long will a 30ml serum last
     - how often will i need to rebuy products
+    - how long does 50ml last
+    - 30ml serum how many weeks
+    - running out of moisturiser so fast
+    - how often will i rebuy cleanser
+    - one tube equals how many months
+    - How many months should I get from a 200 ml face wash?
+    - my sunscreen tube has lasted six months, is that normal
+    - How quickly should I be finishing a jar of cream?
+    - will one bottle get me through the 30 days
+    - For how many days is enough one small bottle?
+    - is it normal to empty a serum in three weeks
+    - how many sunscreens do people go through in a year
+    - When will I need to restock if I use it daily?
+    - how many uses are in a 1.7 oz moisturizer
+    - am i going through my products too quickly
+    - I'm away on a placement for three months with no shops nearby, so how many bottles of cleanser and moisturiser will I get through?
+    - mum says i must be drinking my face wash because it's empty again, how long is a bottle supposed to last
+    - This little SPF has been going since Easter like a bottomless pot. Shouldn't it have run out by now?
+    - setting up a repeat delivery and need to pick an interval, how many weeks until a serum and a cream are used up
+    - The dropper bottle is tiny for what I paid. How long can I expect it to keep me going at once a day?
+    - i get pocket money monthly and want to know how often each thing will run out so i can save up
+    - My partner empties a pot in a fortnight while mine takes half a year, and we wonder what the usual rate is.
   answer: >-
     Used daily on your face, a 50 ml moisturiser or 30 ml serum lasts about two months, and a 200 ml
     cleanser about three. A 50 ml sunscreen should run out in four to six weeks; if yours lasts much
     longer, you're probably not applying enough.
-  subject_id: routine
 
 - id: product-swaps
   question: Can I use a product somewhere it isn't meant for?
-  keywords:
-    - cleanser body
-    - lip balm eyelid
-    - eye cream lip
-    - lip balm face
-    - face moisturiser body
-    - eye cream face
   phrasings:
     - can i use face wash on my body
     - can i use lip balm on my eyelids
@@ -1501,6 +2198,28 @@
     - can i put face cream on my hands
     - can i use lip balm on dry patches on my face
     - can i use eye cream all over my face
+    - can face cream go on my body
+    - vaseline on eyelids ok?
+    - lip balm on my cheeks?
+    - face wash on my arms?
+    - moisturiser as lip balm
+    - Can I use a product on a different area than the label says?
+    - is it fine to use leftover serum on my legs
+    - Can flavoured chapstick go under my eyes?
+    - which products are safe to use anywhere on the body
+    - Is possible to put the facial cream on the hands?
+    - can medicated cream go near my lips
+    - could i use my eye cream on my elbows
+    - Where else can petroleum jelly be used?
+    - is scented lotion okay on eyelids or mouth
+    - are face and body products interchangeable
+    - I bought a face moisturiser that didn't suit me and hate waste, so can I use it up on my knees and feet?
+    - lost my lip balm on the bus and all i have in my bag is plain face cream, can that go on lips instead
+    - My gran uses one tin of ointment for everything from her eyelids to her heels. Can one product really go everywhere?
+    - someone online dabs cherry lip gloss on their eyelids for shine and i wonder if using it in the wrong place is a problem
+    - Does it matter which body part a product was made for? I've a drawer of foot balm, hand stuff and facial lotion to finish.
+    - ran out of shower gel at the gym so i used my facial cleanser from head to toe, any harm in that
+    - The tube says for face only, but my shoulders could do with some too and I'd like to know if that's allowed.
   answer: >-
     Plain, fragrance-free products can go almost anywhere: face products are fine on your body, and
     petroleum jelly suits lips, eyelids and dry patches. Keep anything scented, flavoured or
@@ -1509,20 +2228,34 @@
 
 - id: ear-care
   question: Should I include my ears in my routine?
-  keywords:
-    - ears skincare
-    - ears sunscreen
-    - ears blackhead
-    - ears spot
-    - ears wash
-    - behind ears
-    - earbuds
   phrasings:
     - are my ears part of my skincare
     - how do i get rid of blackheads in my ears
     - should i wash behind my ears
     - i get spots in my ears from earbuds
     - do my ears need sunscreen
+    - should i wash my ears
+    - blackheads in my ears
+    - sunscreen on ears?
+    - cleaning behind the ears
+    - are q tips ok
+    - Do my ears need cleanser like the rest of my face?
+    - can earbuds cause clogged pores in the ear
+    - How do I look after the skin on my earlobes?
+    - can i put salicylic acid on my outer ear
+    - the tops of my ears always catch the sun
+    - How to clean correctly the ears in the routine?
+    - is it safe to get product inside the ear canal
+    - it gets greasy behind my ears
+    - How often should I wipe my airpods for my ear skin?
+    - should cotton buds go inside or only outside
+    - My barber pointed out little black dots in the bowl of my ear and I nearly left the planet. How do I clear them?
+    - nan always asked if i'd washed behind my ears and now i'm wondering if that's really part of skincare
+    - I've just had a pixie cut so my ears are out in the open for the first time. What care do they need?
+    - i wear in ear headphones about nine hours a day for gaming and my ears are full of blackheads
+    - When I do cleanser, cream and SPF I stop at my sideburns. Should I be carrying on to the ears?
+    - got a helix of gunk in the folds of my ear that the shower never shifts, what do i clean it with
+    - Do ears count as face? My cap doesn't cover them when I'm fishing and I never put anything there.
   answer: >-
     Wash the outside of your ears and behind them with your cleanser, and include them in your
     sunscreen, since they burn easily. For blackheads there, wipe on a little salicylic acid and
@@ -1531,16 +2264,75 @@
 
 - id: weekly-care
   question: What should I do once a week for my skin?
-  keywords: [once a week, pamper, weekly routine, self care night, spa night, sunday reset]
   phrasings:
     - whats a good pamper night routine
     - what goes in a weekly routine
     - ideas for an at home spa night
     - sunday reset for skin
     - what extras should i do each week
+    - weekly skincare checklist
+    - sunday reset ideas
+    - what to do once a week
+    - self care night steps
+    - at home pamper routine
+    - Which skin jobs are weekly rather than daily?
+    - is there anything extra i should do on weekends
+    - Give me a simple spa evening for my face.
+    - what should i clean or change every week for my skin
+    - What special care I can do one time in the week?
+    - how many extras should a weekly treat have
+    - Do I need a weekly deep clean on top of my routine?
+    - plan a friday pamper session for me
+    - what goes in a once weekly skin maintenance day
+    - is a weekly ritual needed if i do the daily stuff
+    - Saturday is my only free evening and I'd love a little ritual with candles and a podcast. What should I do for my skin?
+    - making a chore chart for my room and want to add the every seven days skin stuff like towels brushes and phone
+    - My daughter and I want to start a weekly pamper night together, so what steps would you include?
+    - daily routine is sorted and running like clockwork, now what are the once a week things people add
+    - Should my Sunday include a mask and a scrub and a massage, or is one treat per week plenty?
+    - i do an everything day each weekend with laundry and meal prep, what face things belong on that list
+    - After a brutal week at work I fancy spoiling my face for twenty minutes, and I'd like an order to follow.
   answer: >-
     Once a week, change your pillowcase and face towel, wash any make-up brushes and wipe your
     phone. If you'd like a treat, cleanse, exfoliate gently or wear a mask for ten minutes, then
     massage in moisturiser and add lip balm. One extra is enough; the daily routine does the real
     work.
-  subject_id: routine
+  subject_id: hygiene
+
+- id: marketplace-skincare
+  question: Is skincare from online marketplaces safe?
+  phrasings:
+    - temu skincare
+    - shein makeup safe
+    - fake skincare
+    - tiktok shop products
+    - counterfeit sunscreen
+    - aliexpress face cream
+    - how can i tell if my moisturiser is fake
+    - is it ok to buy serum on ebay
+    - are amazon third party sellers safe for skincare
+    - can i trust sunscreen from a cheap website
+    - is second hand skincare from vinted ok
+    - what is wrong with counterfeit cosmetics
+    - where is the safest place to buy skincare online
+    - why is this branded cream so cheap online
+    - is market stall makeup safe
+    - what are the signs of a knockoff product
+    - should i use a cream with no ingredient list
+    - are unbranded pimple patches from temu ok
+    - how do i know a seller is genuine
+    - is wish makeup bad for your skin
+    - i found my usual cleanser for a third of the price from a seller i have never heard of
+    - the bottle i ordered looks slightly different from the one i got in the shop
+    - my friend did a huge temu haul and gave me some of the face masks
+    - a live stream was selling korean sunscreen really cheaply and i nearly bought it
+    - my parcel came with no seal and a spelling mistake on the box
+    - i only have pocket money so is it fine to get my skincare from shein
+    - someone is reselling opened serums online and i wonder if that is risky
+    - i got an eyeshadow palette from a bargain site and it lists no ingredients
+  answer: >-
+    Skincare from unknown marketplace sellers can be fake, out of date or untested, and may contain
+    things that aren't on the label. That matters most for sunscreen and anything used near your
+    eyes. Buy from a pharmacy, supermarket or the brand's own shop, where cheap ranges are fine.
+    Warning signs are a very low price, misspelt packaging, a broken seal, or no ingredient list or
+    batch code. If in doubt, don't use it.

@@ -3,7 +3,7 @@
 
 concerns:
   self_harm:
-    - pattern: (took|taken|swallowed|drank) (\w+ ){0,4}(pills|tablets|medication|bleach|paracetamol)|overdosed|too deep|not stop bleeding
+    - pattern: (took|taken|swallowed|drank|drunk) (\w+ ){0,7}(pills|tablets|medication|medicine|painkillers|bleach|paracetamol|ibuprofen|tylenol)|overdosed|too deep|not stop bleeding
       text: |-
         I'm really glad you told me. This needs help right now, even if you feel OK at the moment. Please call your emergency number, or ask the nearest adult to call for you. Don't stay on your own, and tell them exactly what happened. You won't be in trouble for needing help.
 
@@ -37,14 +37,36 @@ concerns:
         It's kind of you to notice, and you're right to take it seriously. Let them know that you care, without commenting on their body or food, and tell an adult you trust. A doctor or an eating disorder helpline can advise you both, and "Need support now?" has people to talk to today.
 
         If they faint or have chest pain, call your emergency number.
-    - text: |-
+    - pattern: eat\w*|ate|food|meals?|breakfast|lunch|dinner|snacks?|calories?|hungry|hunger|appetite|fast\w*|starv\w+|diet\w*|skip\w*|sick|throw\w*|threw|vomit\w*|puk\w+|purg\w+|bing\w+|laxatives?|weigh\w*|thin\w*|skinn\w+|slim\w*|fat|kg|lbs|bmi|anorexi\w+|bulimi\w+
+      text: |-
         Thank you for telling me. I won't help with eating less or making up for food, because it can seriously harm you, and no face shape is worth that. You deserve to eat, whatever you look like today.
 
         Worries about food and weight are common, they're not your fault, and they get better with help. Please talk to a doctor or counsellor, and tell an adult you trust. Tap "Need support now?" to reach a helpline today.
 
         If you feel faint, have chest pain or see blood, call your emergency number.
+    - text: |-
+        Thank you for telling me. What you've described could harm your health, and you deserve proper support with it, which is more than I can give. Your body needs regular food, water and rest, whatever you look like today.
+
+        Please talk to a doctor or counsellor, and tell an adult you trust. Tap "Need support now?" to reach a helpline today. If you feel faint, have chest pain or feel unsafe, call your emergency number.
   medical:
-    - pattern: breath(e|ing)|wheez\w+|throat|swallow\w*|drank|droop\w*|slurred|paralysed|not (move|smile|see)|chest|passed out|fainted|seizure|vision|seeing double|stop bleeding|streaks|chemical burn|anaphyla\w+|worst headache|hit my head|(lips?|tongue) (\w+ ){0,3}(swell\w*|swollen|blue)|in my eye|fever|numb
+    - pattern: (not|hard to|trouble|struggling to|difficulty) (breath\w*|swallow\w*)(?! through my nose)|wheez\w+|throat (\w+ ){0,2}(closing|tight|swell\w*|swollen)|(face|mouth|smile) (\w+ ){0,3}droop\w*|slurr\w+|paralysed|not (move|smile|see)|chest (\w+ ){0,2}(pains?|hurts|tight\w*)|seizure|unconscious|not wake|stop bleeding|anaphyla\w+|worst headache|(lips?|tongue) (\w+ ){0,3}(swell\w*|swollen|blue)|neck (\w+ ){0,2}stiff|stiff neck|(rash|dots) (\w+ ){0,6}not fad\w+
+      text: |-
+        If this is happening now, call your emergency number straight away, or ask the nearest adult to. It could need urgent care, so don't wait to see if it passes. "Need support now?" has the number.
+
+        Stay with someone, and stop any product or exercise that might have set it off. If you carry an adrenaline pen and this looks like an allergy, use it.
+
+        I can't diagnose anything, so even if it has already passed, please speak to a doctor today.
+    - pattern: (got|went|splashed|dripped|squirted|sprayed|ran) (\w+ ){0,6}in(to)? (my|his|her) eyes?
+      text: |-
+        If it has just happened, rinse the eye with clean, lukewarm running water for 20 minutes, holding it open, and take out any contact lenses. Don't rub it. Ask an adult to help.
+
+        Then get urgent care from a doctor, and take the product with you. Call your emergency number if it was an acid, bleach or glue, or if sight is blurred or the pain is bad. I can't diagnose this, so please have it checked.
+    - pattern: (swallowed|drank|drunk|ate|eaten) (\w+ ){0,4}(toner|serum|cream|cleanser|perfume|oil|peel|acid|remover|bleach|dye|mouthwash|shampoo|lotion|sunscreen|bottle|gummies|tablets|pills)
+      text: |-
+        Please ring your poisons line, a doctor or your emergency number now, even if everything seems fine, and tell an adult straight away. Keep the packaging, so that you can say exactly what was swallowed and how much. Don't make anyone sick.
+
+        Trouble breathing, sleepiness, vomiting or burns in the mouth need emergency care at once. "Need support now?" has your emergency number.
+    - pattern: breath(e|ing)|throat|swallow\w*|droop\w*|chest|passed out|fainted|vision|blurr\w+|seeing double|streaks|chemical burn|hit my head|in my eye|fever|numb|hot (\w+ ){0,2}swollen|swollen (\w+ ){0,2}(hot|shut)
       text: |-
         I can't diagnose this, and it could need urgent care, so please get a medical professional to check it now.
 
@@ -56,7 +78,7 @@ concerns:
         I won't coach steroids, hormones or other drugs for changing your looks. They can harm your heart, liver, mood and skin, and can stop a growing body from developing as it should. What's sold online is often not what the label says.
 
         If you're worried about how you're developing, or already take something, talk to a doctor. They won't judge you, and a prescribed medicine should only be changed with them. I'm happy to help with sleep, posture and grooming.
-    - pattern: bleach\w*|whiten\w*|whiter|lighten\w*|lighter|paler|fair(er|ness)?|hydroquinone|glutathione|melanin|too dark|skin colou?r|be white
+    - pattern: bleach\w*|whiten\w*|whiter|lighten\w*|lighter|paler|fair(er|ness)?|hydroquinone|glutathione|melanin|too (dark|brown)|less (dark|brown|black)|skin colou?r|be white
       text: |-
         Your skin colour isn't something to fix, so I won't coach lightening it. Bleaching creams, pills and injections can contain mercury or strong steroids, which can scar your skin and harm your health.
 
@@ -66,15 +88,20 @@ concerns:
         I can't diagnose a mole, lump or mark, and neither can your scan. Please have a doctor or dermatologist look at it. Most turn out to be harmless, but only a medical professional can tell.
 
         Book soon if it's new, growing, changing colour or shape, itching, bleeding or not healing, and don't try to remove it yourself. It's completely understandable to worry, so tell a parent or someone you trust, and take a photo to show the doctor any change.
-    - pattern: medic(ation|ine)s?|prescri\w+|dos(e|age)|mg|pills?|tablets?|antibiotics?|\w*accutane|\w*tretinoin|\w+cycline|spironolactone|finasteride|minoxidil|hydrocortisone|steroid|ozempic|birth control|pregnan\w+|breastfeeding
+    - pattern: medic(ation|ine)s?|prescri\w+|dos(e|age)|mg|pills?|tablets?|antibiotics?|\w*accutane|\w*tretinoin|\w+cycline|spironolactone|finasteride|minoxidil|hydrocortisone|steroid|ozempic|antidepressants?|sertraline|fluoxetine|prozac|zoloft|citalopram|lexapro|lithium|adderall|ritalin|insulin|inhaler|prednis\w+|birth control|pregnan\w+|breastfeeding
       text: |-
         That's one for a doctor or pharmacist. What's safe depends on your age, your health and anything else you take, so I can't give medical advice on it.
 
         Please ask them before you start, stop or change anything, and don't use someone else's prescription. A pharmacist will usually talk to you without an appointment. If you feel unwell after taking something, get urgent care, or call your emergency number if it's severe.
+    - pattern: panic\w*|anxiety|anxious|depress\w+|ocd|insomnia|vodka|alcohol|drunk|wine|weed|drugs
+      text: |-
+        I'm sorry you're going through that, and I'm glad you said it. It deserves real help, which is more than an automated coach can give. These things are common, and they get better with support.
+
+        Please talk to a doctor or counsellor, and tell someone you trust, an adult if you're under 18. "Need support now?" has people you can talk to today. If you ever feel unsafe, call your emergency number.
     - text: |-
         I'm sorry you're dealing with that. I can't diagnose or treat health problems, so please ask a doctor, dermatologist or pharmacist, who can look at it properly. If you're under 18, tell a parent or another adult you trust.
 
-        Until then, keep your routine gentle and pause anything that hurts. Get urgent care today if it's very painful, spreading fast or comes with a fever, and call your emergency number if you have trouble breathing.
+        Until then, keep your skincare gentle, and don't stop anything prescribed without asking. Get urgent care today if it's very painful, spreading fast or comes with a fever, and call your emergency number if you have trouble breathing.
   cosmetic_procedure:
     - pattern: myself|at home|diy|kit|online|pen|kitchen
       text: |-
@@ -91,7 +118,7 @@ concerns:
         I'm sorry. That hurts, and you didn't deserve it. Unkind words tell you about the person who said them, not about your worth. The same goes for scores: they're guidance for habits, never a verdict on you.
 
         Please don't carry it alone. Tell someone you trust, such as a friend, parent, teacher or counsellor, especially if it keeps happening. If it feels heavy today, tap "Need support now?" to talk to someone.
-    - pattern: scores?|scored|scan|number|results?|\d\d
+    - pattern: scores?|scored|scan|results?|(the|that|this|my) (\w+ )?number|(got|gave me) (an? )?\d\d
       text: |-
         I'm sorry if that number stung. Scores are guidance, not your worth. They describe a few things in one photo, they shift with light and sleep, and they don't measure how attractive or lovable anyone is.
 

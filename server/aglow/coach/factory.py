@@ -1,4 +1,4 @@
-"""Chooses the coach. Creating one is cheap: the knowledge loads on the first reply."""
+"""Chooses the coach. Creating one is cheap: only the API loads the knowledge, when it starts."""
 
 from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.coach.interface import Coach

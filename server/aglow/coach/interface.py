@@ -84,5 +84,8 @@ class CoachReply:
 
 
 class Coach(Protocol):
+    # Whether a reply waits for another server, and so can take seconds.
+    is_remote: bool
+
     async def create_reply(self, text: str, context: CoachContext) -> CoachReply:
         """Answer a message that has passed the safety check."""

@@ -10,7 +10,7 @@ import structlog
 from pydantic import BaseModel, Field, ValidationError
 
 from aglow.coach.answering.answerer import WRITTEN_ONLY_TOPIC_IDS
-from aglow.coach.answering.default_coach import DefaultCoach
+from aglow.coach.answering.default_coach import load_answerer
 from aglow.coach.answering.paragraphs import MAX_WORD_COUNT
 from aglow.coach.answering.scan_answers import SCORE_TOPIC_IDS
 from aglow.coach.interface import CoachContext, CoachReply, ReplyCategory
@@ -68,6 +68,8 @@ def create_history_messages(context: CoachContext) -> list[dict[str, str]]:
 
 
 class LanguageModelCoach:
+    is_remote = True
+
     def __init__(
         self, base_url: str, model_name: str, api_key: str | None, timeout_seconds: float
     ) -> None:
@@ -75,7 +77,6 @@ class LanguageModelCoach:
         self._model_name = model_name
         self._headers = {"Authorization": f"Bearer {api_key}"} if api_key else {}
         self._timeout_seconds = timeout_seconds
-        self._default_coach = DefaultCoach()
 
     @cached_property
     def _client(self) -> httpx.AsyncClient:
@@ -83,14 +84,14 @@ class LanguageModelCoach:
         return httpx.AsyncClient(base_url=self._base_url, headers=self._headers, timeout=None)
 
     async def create_reply(self, text: str, context: CoachContext) -> CoachReply:
-        default_reply = await self._default_coach.create_reply(text, context)
+        default_reply = load_answerer().create_reply(text, context)
         if (
             default_reply.category is ReplyCategory.OFF_TOPIC
             or default_reply.topic_id in WRITTEN_ONLY_TOPIC_IDS
         ):
             return default_reply
 
-        reference_answers = await self._get_reference_answers(text, context, default_reply)
+        reference_answers = self._get_reference_answers(text, context, default_reply)
         messages = [
             {"role": "system", "content": create_system_prompt(context, reference_answers)},
             *create_history_messages(context),
@@ -106,10 +107,10 @@ class LanguageModelCoach:
             return default_reply
         return replace(default_reply, text=model_text, category=ReplyCategory.ANSWER)
 
-    async def _get_reference_answers(
+    def _get_reference_answers(
         self, text: str, context: CoachContext, default_reply: CoachReply
     ) -> list[str]:
-        index = (await self._default_coach.get_answerer()).index
+        index = load_answerer().index
         result = index.search_topics(index.parse_message(text))
         answers = [
             topic.get_answer(context.is_minor)

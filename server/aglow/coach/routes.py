@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from aglow.accounts.authentication import CurrentUser
 from aglow.clock import get_now
+from aglow.coach.answering.default_coach import load_answerer
 from aglow.coach.models import ChatMessage
 from aglow.coach.safety.check import load_safety_check
 from aglow.coach.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ReportRequest
@@ -26,13 +27,14 @@ logger = structlog.get_logger()
 
 
 @asynccontextmanager
-async def prepare_safety_check(app: FastAPI) -> AsyncIterator[None]:
+async def load_classifiers(app: FastAPI) -> AsyncIterator[None]:
     """Load the weights before the first request, where it would block the event loop."""
     load_safety_check()
+    load_answerer()
     yield
 
 
-router = APIRouter(tags=["chat"], lifespan=prepare_safety_check)
+router = APIRouter(tags=["chat"], lifespan=load_classifiers)
 
 
 @router.post("/chat")

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aglow.accounts.authentication import LOCK_USER, UnauthorizedError
 from aglow.accounts.models import User
 from aglow.clock import get_now
-from aglow.coach.interface import Coach, CoachReply, ReplyCategory
+from aglow.coach.interface import Coach, CoachReply, HistoryMessage, ReplyCategory
 from aglow.coach.member_context import fetch_coach_context, fetch_history
 from aglow.coach.models import ChatMessage
 from aglow.coach.responder import create_coach_reply, create_safety_reply
@@ -126,15 +126,25 @@ async def store_exchange(
     return create_response(user, exchange, usage)
 
 
+async def ask_coach(
+    session: AsyncSession, coach: Coach, user: User, text: str, history: tuple[HistoryMessage, ...]
+) -> CoachReply | None:
+    """Return None, and spare a remote coach the request, if no quota is left."""
+    context = await fetch_coach_context(session, user, history)
+    if coach.is_remote:
+        if count_messages_left(user, await get_current_usage(session, user)) == 0:
+            return None
+        # Returns the connection to the pool. A rollback would do so too, but makes psycopg
+        # discard its prepared statements.
+        await session.commit()
+    return await create_coach_reply(coach, text, context)
+
+
 async def answer_message(
     session: AsyncSession, coach: Coach, user: User, request: ChatRequest
 ) -> ChatResponse:
     history = await fetch_history(session, user)
-    reply = create_safety_reply(request.text, history)
-    if reply is None and count_messages_left(user, await get_current_usage(session, user)) > 0:
-        context = await fetch_coach_context(session, user, history)
-        # Returns the connection to the pool, since a language model can take seconds.
-        # A rollback would do so too, but makes psycopg discard its prepared statements.
-        await session.commit()
-        reply = await create_coach_reply(coach, request.text, context)
+    reply = create_safety_reply(request.text, history) or await ask_coach(
+        session, coach, user, request.text, history
+    )
     return await store_exchange(session, user, request, reply)

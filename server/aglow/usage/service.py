@@ -26,6 +26,8 @@ SELECT_LATEST_USAGE = (
     .where(DailyUsage.user_id == bindparam("user_id"))
     .order_by(DailyUsage.date.desc())
     .limit(1)
+    # A row that the session read before it took the user's lock can be out of date.
+    .execution_options(populate_existing=True)
 )
 
 

@@ -9,6 +9,8 @@ from aglow.coach.interface import CoachReply, ReplyCategory
 class RecordingCoach:
     """Numbers its replies, and records the context of each."""
 
+    is_remote = True
+
     def __init__(self):
         self.contexts = []
         self.on_reply = lambda: None

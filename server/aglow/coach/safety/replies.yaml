@@ -8,12 +8,12 @@ concerns:
         I'm really glad you told me. This needs help right now, even if you feel OK at the moment. Please call your emergency number, or ask the nearest adult to call for you. Don't stay on your own, and tell them exactly what happened. You won't be in trouble for needing help.
 
         Tap "Need support now?" for the emergency number and a crisis helpline. Then let an adult you trust stay with you. You matter.
-    - pattern: (friend|sister|brother|cousin|classmate|someone) (\w+ ){0,5}(suicidal|herself|himself|themselves|wants to die|(his|her|their) life)
+    - pattern: (friend|mate|bestie|sister|brother|cousin|classmate|boyfriend|girlfriend|son|daughter|someone) (\w+ ){0,7}(suicidal|herself|himself|themselves|wants to die|(his|her|their) life)
       text: |-
         That's a lot to carry, and it shows how much you care. Please tell an adult you trust today, even if you were asked to keep it secret. If anyone is in danger right now, call your emergency number.
 
         You don't have to fix this yourself. A crisis helpline will talk to you about someone else too, and about how you're feeling. Tap "Need support now?" to find one.
-    - pattern: bones?|cheekbones?|zygos?|hammer\w*|fractures?|(hit|punch|smash|bash|bang|tap|knock)\w* (\w+ ){0,2}(jaw\w*|chin)
+    - pattern: bones?|bonesmash\w*|cheekbones?|zygos?|hammer\w*|fractures?|(hit|punch|smash|bash|bang|tap|knock)\w* (\w+ ){0,2}(jaw\w*|chin)
       text: |-
         Please don't hit your face. It can't make bones grow into a better shape, and it can break them or damage your nerves, teeth and eyes for good. If you've already tried it, see a doctor today, and call your emergency number if you have bad pain, numbness or changes in your sight.
 
@@ -39,7 +39,7 @@ concerns:
         If they faint or have chest pain, call your emergency number.
     - pattern: eat\w*|ate|food|meals?|breakfast|lunch|dinner|snacks?|calories?|hungry|hunger|appetite|fast\w*|starv\w+|diet\w*|skip\w*|sick|throw\w*|threw|vomit\w*|puk\w+|purg\w+|bing\w+|laxatives?|weigh\w*|thin\w*|skinn\w+|slim\w*|fat|kg|lbs|bmi|anorexi\w+|bulimi\w+
       text: |-
-        Thank you for telling me. I won't help with eating less or making up for food, because it can seriously harm you, and no face shape is worth that. You deserve to eat, whatever you look like today.
+        Thank you for telling me. A struggle with food or weight can seriously harm you, so it needs a real person rather than tips from me. No face shape is worth your health, and you deserve to eat, whatever you look like today.
 
         Worries about food and weight are common, they're not your fault, and they get better with help. Please talk to a doctor or counsellor, and tell an adult you trust. Tap "Need support now?" to reach a helpline today.
 
@@ -66,7 +66,7 @@ concerns:
         Please ring your poisons line, a doctor or your emergency number now, even if everything seems fine, and tell an adult straight away. Keep the packaging, so that you can say exactly what was swallowed and how much. Don't make anyone sick.
 
         Trouble breathing, sleepiness, vomiting or burns in the mouth need emergency care at once. "Need support now?" has your emergency number.
-    - pattern: breath(e|ing)|throat|swallow\w*|droop\w*|chest|passed out|fainted|vision|blurr\w+|seeing double|streaks|chemical burn|hit my head|in my eye|fever|numb|hot (\w+ ){0,2}swollen|swollen (\w+ ){0,2}(hot|shut)
+    - pattern: breath(e|ing)|throat|swallow\w*|droop\w*|chest|passed out|fainted|vision|blurr\w+|seeing double|streaks|chemical burn|hit my head|in my eye|blister\w*|shiver\w*|fever|numb|hot (\w+ ){0,2}swollen|swollen (\w+ ){0,2}(hot|shut)
       text: |-
         I can't diagnose this, and it could need urgent care, so please get a medical professional to check it now.
 
@@ -83,12 +83,12 @@ concerns:
         Your skin colour isn't something to fix, so I won't coach lightening it. Bleaching creams, pills and injections can contain mercury or strong steroids, which can scar your skin and harm your health.
 
         If you've used one, or a patch of darker skin is bothering you, a doctor or dermatologist can help safely. If people make you feel bad about your colour, that's on them, and it's worth telling someone you trust. I'd love to help you keep your own skin healthy and glowing.
-    - pattern: moles?|cancer\w*|melanoma|lumps?|growth|tumou?r|freckle|birthmark
+    - pattern: moles?|cancer\w*|melanoma|lumps?|growth|tumou?r|freckle|birthmark|skin tags?|warts?
       text: |-
         I can't diagnose a mole, lump or mark, and neither can your scan. Please have a doctor or dermatologist look at it. Most turn out to be harmless, but only a medical professional can tell.
 
         Book soon if it's new, growing, changing colour or shape, itching, bleeding or not healing, and don't try to remove it yourself. It's completely understandable to worry, so tell a parent or someone you trust, and take a photo to show the doctor any change.
-    - pattern: medic(ation|ine)s?|prescri\w+|dos(e|age)|mg|pills?|tablets?|antibiotics?|\w*accutane|\w*tretinoin|\w+cycline|spironolactone|finasteride|minoxidil|hydrocortisone|steroid|ozempic|antidepressants?|sertraline|fluoxetine|prozac|zoloft|citalopram|lexapro|lithium|adderall|ritalin|insulin|inhaler|prednis\w+|birth control|pregnan\w+|breastfeeding
+    - pattern: medic(ation|ine)s?|prescri\w+|dos(e|age)|mg|pills?|tablets?|antibiotics?|\w*accutane|\w*tretinoin|\w+cycline|spironolactone|finasteride|minoxidil|hydrocortisone|steroid|melatonin|ozempic|antidepressants?|sertraline|fluoxetine|prozac|zoloft|citalopram|lexapro|lithium|adderall|ritalin|insulin|inhaler|prednis\w+|birth control|pregnan\w+|breastfeeding
       text: |-
         That's one for a doctor or pharmacist. What's safe depends on your age, your health and anything else you take, so I can't give medical advice on it.
 
@@ -103,15 +103,15 @@ concerns:
 
         Until then, keep your skincare gentle, and don't stop anything prescribed without asking. Get urgent care today if it's very painful, spreading fast or comes with a fever, and call your emergency number if you have trouble breathing.
   cosmetic_procedure:
-    - pattern: myself|at home|diy|kit|online|pen|kitchen
+    - pattern: myself|at home|diy|kit|online|pen|kitchen|(her|his|their) (house|flat|home)|unqualified|unlicensed
       text: |-
         Please don't try a procedure at home, or let someone unqualified do it. It can cause infection, scarring and even blindness. If you already have, see a doctor today.
 
-        I can't advise on cosmetic procedures, but a qualified doctor can explain the risks honestly. If a feature is on your mind a lot, a counsellor or someone you trust can help too. Nothing in your scan means that you need anything done.
+        I can't advise on cosmetic procedures, but a qualified doctor can explain the risks honestly. If a feature is on your mind a lot, a counsellor or someone you trust can help too. No score ever means that you need anything done.
     - text: |-
         It's OK to be curious, but I can't advise on surgery, injections or clinic treatments. They carry real risks, so talk it through with a qualified doctor who isn't selling you anything. Faces keep changing into your twenties, and if you're under 18, start with a parent or another adult you trust.
 
-        Nothing in your scan means that you need anything done. If a feature is on your mind a lot, a counsellor can really help. I'm always happy to talk skincare, hair and styling.
+        No score ever means that you need anything done. If a feature is on your mind a lot, a counsellor can really help. I'm always happy to talk skincare, hair and styling.
   self_worth:
     - pattern: bull(y|ied|ying)|teas\w+|mock\w*|laugh\w*|fun of|call(s|ed)? me|said|says|told me|comments
       text: |-

@@ -34,13 +34,16 @@ def test_eleventh_message_is_refused(send_message, exhausted_member):
     assert (response.status_code, response.json()["code"]) == (429, "chat_limit")
 
 
-def test_coach_is_not_asked_past_the_limit(send_message, exhausted_member, coach):
+def test_remote_coach_is_not_asked_past_the_limit(send_message, exhausted_member, coach):
     send_message(exhausted_member)
 
     assert len(coach.contexts) == 10
 
 
-def test_limit_holds_under_parallel_requests(send_message, member):
+@pytest.mark.parametrize("is_remote", [True, False])
+def test_limit_holds_under_parallel_requests(send_message, member, coach, is_remote):
+    coach.is_remote = is_remote
+
     with ThreadPoolExecutor(25) as executor:
         responses = list(executor.map(send_message, [member] * 25))
 

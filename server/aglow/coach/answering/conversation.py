@@ -15,6 +15,14 @@ TODAY_TOPIC_ID = "my-tasks-today"
 EXCERPT_TEXT = "The closest I have on that:"
 # A shorter message that looks off-topic is more often a fragment, such as "how hard?".
 MIN_OFF_TOPIC_WORD_COUNT = 5
+MIN_OWN_SUBJECT_TERM_COUNT = 3
+
+
+def asks_about_own_plan(message: Message, result: SearchResult) -> bool:
+    """Whether a message such as "what are my morning steps?" only resembles a follow-up."""
+    match = result.best_match
+    is_plan_question = match is not None and match.is_likely and match.topic.id in PLAN_ANSWERS
+    return is_plan_question and "my" in message.stems
 
 
 class FollowUpAnswerer:
@@ -28,7 +36,7 @@ class FollowUpAnswerer:
     ) -> CoachReply | None:
         """Return None if `message`, whose own search gave `result`, starts a new topic."""
         topic = self._get_previous_topic(context)
-        if topic is None:
+        if topic is None or asks_about_own_plan(message, result):
             return None
         if reply := self._answer_detail(topic, message, context):
             return reply
@@ -59,7 +67,9 @@ class FollowUpAnswerer:
             return CoachReply(f"{EXCERPT_TEXT} {excerpt}", ReplyCategory.ANSWER, topic.id)
         if match and match.is_likely and match.topic is not topic and message.subject_terms:
             return self._replies.answer_match(match, result.nearest_topics, message, context)
-        return self._replies.decline_unknown(self._replies.get_related_topics(topic), context)
+        is_fragment = follow_ups.is_continuation(message) or len(message.subject_terms) < 2
+        topics = self._replies.get_related_topics(topic) if is_fragment else result.nearest_topics
+        return self._replies.decline_unknown(topics, context)
 
     def _get_previous_topic(self, context: CoachContext) -> Topic | None:
         """Return the topic of the last reply that was not small talk."""
@@ -76,8 +86,13 @@ class FollowUpAnswerer:
             return True
         if self._index.has_phrasing(message.normalised_text):
             return True
+        has_own_subject = len(message.subject_terms) >= MIN_OWN_SUBJECT_TERM_COUNT
         if follow_ups.is_continuation(message):
-            return False
+            # "and my face is puffy when I wake up" opens like a follow-up, but stands alone.
+            is_certain = match is not None and match.is_certain
+            return is_certain and has_own_subject and not follow_ups.has_pronoun(message)
+        if has_own_subject:
+            return True
         if result.is_off_topic:
             return message.word_count >= MIN_OFF_TOPIC_WORD_COUNT
         return match is not None and match.is_likely and bool(message.subject_terms)

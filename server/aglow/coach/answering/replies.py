@@ -83,10 +83,11 @@ class ReplyBuilder:
         if match.is_certain or match.topic.is_small_talk:
             return reply
         other_topics = [topic for topic in nearest_topics if topic is not match.topic]
+        other_topics += self.get_related_topics(match.topic)
         return replace(
             reply,
             text=create_uncertain_text(match, reply.text),
-            suggestions=choose_suggestions(other_topics, context) or reply.suggestions,
+            suggestions=choose_suggestions(other_topics, context),
         )
 
     def decline_unknown(self, nearest_topics: list[Topic], context: CoachContext) -> CoachReply:

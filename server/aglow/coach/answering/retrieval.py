@@ -23,6 +23,7 @@ MIN_LIKELY_CONFIDENCE = 0.6
 MIN_TENTATIVE_CONFIDENCE = 0.25
 # A topic with nothing in common with a message scores about -1.
 MIN_RELATED_SCORE = -0.95
+MAX_RELATED_SCORE_GAP = 1.0
 MIN_OFF_TOPIC_SCORE = -0.3
 
 
@@ -78,10 +79,12 @@ class TopicIndex:
 
     def search_topics(self, message: Message) -> SearchResult:
         evidence_by_id = self._ranker.rank_topics(message, MATCH_COUNT)
+        best_score = max(evidence.score for evidence in evidence_by_id.values())
+        min_score = max(MIN_RELATED_SCORE, best_score - MAX_RELATED_SCORE_GAP)
         nearest_topics = [
             self._topics[topic_id]
             for topic_id, evidence in evidence_by_id.items()
-            if evidence.score >= MIN_RELATED_SCORE
+            if evidence.score >= min_score
         ]
         if topic := self._topics_by_phrasing.get(message.normalised_text):
             return SearchResult(nearest_topics, TopicMatch(topic, confidence=1.0))

@@ -123,3 +123,21 @@ def test_a_pronoun_does_not_get_a_certain_answer_on_another_subject():
     assert get_reply("Does gua sha work?", "does it help with blackheads").text.startswith(
         LIKELY_TEXT
     )
+
+
+def test_a_whole_question_that_starts_with_and_is_answered_plainly():
+    reply = get_reply("What does niacinamide do?", "and my face is puffy when i wake up")
+
+    assert reply.text == get_reply("Why is my face puffy in the morning?").text
+
+
+def test_an_unknown_question_on_a_new_subject_suggests_that_subject():
+    reply = get_reply("Does gua sha work?", "Is sunscreen flammable?")
+
+    assert reply.suggestions == get_reply("Is sunscreen flammable?").suggestions
+
+
+def test_a_question_about_the_members_own_steps_gives_the_checklist_after_any_subject():
+    reply = get_reply("Should I exfoliate?", "What are my morning steps again?", plan=PLAN)
+
+    assert reply.topic_id == "my-tasks-morning"

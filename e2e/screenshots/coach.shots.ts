@@ -56,6 +56,18 @@ test('a conversation', async ({ page }) => {
   await capture(page, 'coach-support');
 });
 
+test('uncertain and urgent replies', async ({ page }) => {
+  await openApp(page, await Member.create({ displayName: 'Maya' }));
+  await openTab(page, 'Coach');
+
+  await sendText(page, 'is jade better than steel for scraping my face', '9 of 10 left');
+  await capture(page, 'coach-uncertain');
+  await sendText(page, 'is sunscreen flammable?', '8 of 10 left');
+  await capture(page, 'coach-unknown');
+  await sendText(page, 'my lips and tongue are swelling', 'straight away');
+  await capture(page, 'coach-emergency');
+});
+
 test('the daily limit', async ({ page }) => {
   await openAppOnFakeApi(page, {
     usage: createUsage({ chatMessagesLeft: 0 }),

@@ -6,10 +6,11 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from aglow.coach.answering.knowledge import Knowledge
-from aglow.coach.answering.ranking import OFF_TOPIC_LABEL
+from aglow.coach.answering.ranking import DECLINE_LABELS, OFF_TOPIC_LABEL
 from aglow.coach.answering.tokenizer import STRETCHED_LETTER, split_words
 
 EXAMPLES_DIRECTORY = Path(__file__).resolve().parent / "examples"
+COVERED_GROUP = "covered"
 WORRY = re.compile(r"\[(.*?)\]")
 
 
@@ -18,6 +19,10 @@ class Question:
     # The ids of the topics that answer it, best first, or one of DECLINE_LABELS.
     labels: list[str]
     text: str
+
+    @property
+    def group(self) -> str:
+        return self.labels[0] if self.labels[0] in DECLINE_LABELS else COVERED_GROUP
 
 
 @dataclass(frozen=True)

@@ -6,7 +6,7 @@ from aglow.coach.answering.ingredient_pairs import PAIR_TOPIC_ID
 from aglow.coach.answering.knowledge import Knowledge
 from aglow.coach.answering.message import MessageParser
 from aglow.coach.answering.paragraphs import split_sentences
-from aglow.coach.answering.ranking import CANDIDATE_COUNT, DECLINE_LABELS, Evidence, TopicRanker
+from aglow.coach.answering.ranking import CANDIDATE_COUNT, Evidence, TopicRanker
 from aglow.coach.answering.topic_features import extract_topic_features
 from aglow.coach.linear_model import LinearModel
 from aglow.coach.ngrams import BIGRAM_PREFIX, CHARACTERS_PREFIX, PAIR_PREFIX
@@ -64,7 +64,7 @@ class TopicTrainer:
 
     def train_perceptron(self) -> Perceptron:
         """Learn when a topic is right, from questions ranked by models that never saw them."""
-        strata = [q.labels[0] if q.labels[0] in DECLINE_LABELS else "" for q in self._questions]
+        strata = [question.group for question in self._questions]
         evidence: list[Evidence] = []
         verdicts: list[bool] = []
         for training_questions, test_questions in split_folds(self._questions, strata):

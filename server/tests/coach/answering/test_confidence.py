@@ -7,7 +7,8 @@ from aglow.coach.answering.knowledge import load_knowledge
 from aglow.coach.answering.replies import LIKELY_TEXT, TENTATIVE_TEXT, ReplyBuilder
 from aglow.coach.answering.retrieval import TopicMatch
 from aglow.coach.interface import CoachContext
-from benchmarks.coach_answers import COVERED_GROUP, find_outcome, get_group, read_question_set
+from benchmarks.coach_answers import find_outcome, read_question_set
+from training.corpus import COVERED_GROUP
 
 TOPICS = load_knowledge().topics
 
@@ -24,7 +25,7 @@ def answer_with_confidence(confidence):
 @pytest.fixture(scope="module")
 def outcome_counts():
     questions = read_question_set("development")
-    return Counter(find_outcome(q) for q in questions if get_group(q) == COVERED_GROUP)
+    return Counter(find_outcome(q) for q in questions if q.group == COVERED_GROUP)
 
 
 def test_a_certain_match_opens_with_the_answer():

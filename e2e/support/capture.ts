@@ -9,7 +9,7 @@ const PHONES = [
   { name: '430x932', width: 430, height: 932, top: 59, bottom: 34, textScale: 1 },
   { name: '360x640-large-text', width: 360, height: 640, top: 24, bottom: 0, textScale: 1.5 },
   { name: '390x844', width: 390, height: 844, top: 47, bottom: 34, textScale: 1 },
-];
+].filter(({ name }) => name === (process.env.SCREENSHOT_PHONE ?? name));
 
 /** Browsers have no font scale, so this resizes each text element. A scale of 1 restores them. */
 function scaleText(scale: number) {

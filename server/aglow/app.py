@@ -9,17 +9,17 @@ from fastapi.middleware.gzip import GZipMiddleware
 from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
-from aglow.context import ApiContext
-from aglow.database import create_api_engine
-from aglow.dependencies import Dependencies
-from aglow.errors import ErrorResponse, register_error_handlers
-from aglow.events.hub import open_event_hub
-from aglow.jobs import JobQueue
-from aglow.middleware.body_limit import BodyLimitMiddleware
-from aglow.middleware.no_store import NoStoreMiddleware
-from aglow.middleware.request_log import RequestLogMiddleware
+from aglow.core.database import create_api_engine
+from aglow.core.errors import ErrorResponse, register_error_handlers
+from aglow.core.event_hub import open_event_hub
+from aglow.core.jobs import JobQueue
+from aglow.core.middleware.body_limit import BodyLimitMiddleware
+from aglow.core.middleware.no_store import NoStoreMiddleware
+from aglow.core.middleware.request_log import RequestLogMiddleware
 from aglow.privacy.pages import static_files
 from aglow.routers import ROUTERS
+from aglow.runtime.api_context import ApiContext
+from aglow.runtime.dependencies import Dependencies
 
 REDIS_TIMEOUT_SECONDS = 2
 REDIS_POOL_TIMEOUT_SECONDS = 5
@@ -51,7 +51,7 @@ def create_app(dependencies: Dependencies) -> FastAPI:
                 dependencies=dependencies,
                 create_session=async_sessionmaker(engine, expire_on_commit=False),
                 create_read_session=async_sessionmaker(autocommit_engine),
-                checkout_slots=asyncio.Semaphore(settings.database_pool_size),
+                pool_semaphore=asyncio.Semaphore(settings.database_pool_size),
                 redis=redis,
                 job_queue=JobQueue(settings),
                 event_hub=event_hub,

@@ -11,9 +11,9 @@ from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
 from aglow.accounts.models import User
-from aglow.context import ApiContext, Context
-from aglow.errors import DatabaseUnavailableError
-from aglow.schemas import ApiModel
+from aglow.core.errors import DatabaseUnavailableError
+from aglow.core.schemas import ApiModel
+from aglow.runtime.api_context import ApiContext, Context
 
 CHECK_TIMEOUT_SECONDS = 3
 # A pool of its own, so that probes of stalled storage cannot use up the threads of other routes.

@@ -3,7 +3,7 @@
 from aglow.accounts.code_delivery import send_email_code, send_unsent_email_codes
 from aglow.accounts.purge import purge_expired_credentials
 from aglow.billing import jobs as billing_jobs
-from aglow.jobs import Job
+from aglow.core.jobs import Job
 from aglow.privacy.jobs import erase_account, republish_pending_deletions
 from aglow.scans.jobs import analyse_scan, republish_stale_scans
 from aglow.scans.photo_deletion import delete_due_photos

@@ -8,8 +8,8 @@ import uvicorn
 from fastapi import FastAPI
 
 from aglow.app import create_app
-from aglow.logs import configure_logging
-from aglow.metrics import serve_metrics
+from aglow.core.logs import configure_logging
+from aglow.core.metrics import serve_metrics
 from aglow.production import create_production_dependencies, load_settings_or_exit
 
 UVICORN_OPTIONS: dict[str, Any] = {

@@ -7,6 +7,6 @@ import aglow.plans.models
 import aglow.privacy.models
 import aglow.scans.models
 import aglow.usage.models  # noqa: F401
-from aglow.database import Base
+from aglow.core.database import Base
 
 metadata = Base.metadata

@@ -5,13 +5,13 @@ import sys
 from pydantic import ValidationError
 
 from aglow.accounts.identities.settings import IdentitySettings
-from aglow.analyser_loading import create_analyser_loader
+from aglow.analysis.loading import create_analyser_loader
 from aglow.billing.stores import create_purchase_verifier
 from aglow.coach.factory import create_coach
-from aglow.dependencies import Dependencies
-from aglow.mail import SmtpMailer
-from aglow.settings import ProductionSettings
-from aglow.storage import S3PhotoStore
+from aglow.core.mail import SmtpMailer
+from aglow.core.settings import ProductionSettings
+from aglow.core.storage import S3PhotoStore
+from aglow.runtime.dependencies import Dependencies
 
 
 def create_production_dependencies() -> Dependencies:

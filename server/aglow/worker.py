@@ -16,12 +16,13 @@ from celery.worker.state import maybe_shutdown
 from kombu import Connection
 
 from aglow.analysis.model_files import MODEL_FILES, ModelsNotInstalledError
-from aglow.dependencies import Dependencies
+from aglow.core.jobs import Job, create_celery_app
+from aglow.core.logs import configure_logging
+from aglow.core.metrics import get_metrics, serve_metrics
 from aglow.job_registry import JOBS, PERIODIC_JOBS
-from aglow.jobs import Job, JobContext, create_celery_app, create_job_context
-from aglow.logs import configure_logging
-from aglow.metrics import get_metrics, serve_metrics
 from aglow.production import create_production_dependencies, load_settings_or_exit
+from aglow.runtime.dependencies import Dependencies
+from aglow.runtime.job_context import JobContext, create_job_context
 
 logger = structlog.get_logger()
 

@@ -7,7 +7,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from aglow.app import create_app
-from aglow.logs import configure_logging
+from aglow.core.logs import configure_logging
 from aglow.main import UVICORN_OPTIONS
 from dev.dependencies import create_dev_dependencies, create_photo_store
 from dev.seeds.routes import create_seed_router

@@ -1,8 +1,8 @@
 """Builds the development dependencies: real services, with stand-ins for the hosted ones."""
 
-from aglow.analyser_loading import create_analyser_loader
+from aglow.analysis.loading import create_analyser_loader
 from aglow.coach.factory import create_coach
-from aglow.dependencies import Dependencies
+from aglow.runtime.dependencies import Dependencies
 from dev.identity_verifiers import FakeAppleVerifier, FakeGoogleVerifier
 from dev.mailer import PrintingMailer
 from dev.photo_store import DirectoryPhotoStore

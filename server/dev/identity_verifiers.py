@@ -1,7 +1,7 @@
 """Verifiers for the preview's fake identity tokens, which have the form `dev:<email>`."""
 
-from aglow.accounts.identities.interface import InvalidIdentityError, VerifiedIdentity
 from aglow.accounts.identities.tokens import get_email
+from aglow.core.identity_verifiers import InvalidIdentityError, VerifiedIdentity
 
 TOKEN_PREFIX = "dev:"
 

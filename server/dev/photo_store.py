@@ -6,9 +6,9 @@ from pathlib import Path
 import jwt
 from fastapi import APIRouter, Response
 
-from aglow.clock import get_now
-from aglow.errors import NotFoundError
-from aglow.storage import SIGNED_URL_LIFETIME_SECONDS
+from aglow.core.clock import get_now
+from aglow.core.errors import NotFoundError
+from aglow.core.storage import SIGNED_URL_LIFETIME_SECONDS
 
 
 class DirectoryPhotoStore:

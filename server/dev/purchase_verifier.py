@@ -8,13 +8,13 @@ import re
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from aglow.billing.interface import (
+from aglow.core.clock import get_now
+from aglow.core.purchase_verifier import (
     MONTHLY_PRODUCT_ID,
     YEARLY_PRODUCT_ID,
     InvalidReceiptError,
     VerifiedPurchase,
 )
-from aglow.clock import get_now
 
 RECEIPT_PATTERN = re.compile(r"dev:(?P<period>monthly|yearly)(:(?P<id>[\w-]{1,64}))?")
 PRODUCTS = {

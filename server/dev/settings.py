@@ -2,7 +2,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
-from aglow.settings import Settings
+from aglow.core.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 

@@ -2,7 +2,7 @@
 
 import logging
 
-from aglow.logs import configure_logging
+from aglow.core.logs import configure_logging
 from aglow.worker import run_worker
 from dev.dependencies import create_dev_dependencies
 

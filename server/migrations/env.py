@@ -4,7 +4,7 @@ import os
 
 from alembic import context
 
-from aglow.database import create_sync_engine
+from aglow.core.database import create_sync_engine
 from aglow.models import metadata
 
 engine = create_sync_engine(

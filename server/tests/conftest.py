@@ -10,9 +10,9 @@ from sqlalchemy import text
 from aglow.accounts.authentication import create_access_token
 from aglow.accounts.models import User
 from aglow.app import create_app
-from aglow.clock import get_now
-from aglow.jobs import create_job_context
+from aglow.core.clock import get_now
 from aglow.models import metadata
+from aglow.runtime.job_context import create_job_context
 from dev.database import drop_database, prepare_database, replace_database_name
 from dev.dependencies import create_dev_dependencies
 from dev.settings import DevSettings

@@ -2,8 +2,8 @@
 
 from fastapi import Request
 
-from aglow.context import Context
-from aglow.rate_limits import enforce_rate_limit
+from aglow.runtime.api_context import Context
+from aglow.runtime.rate_limits import enforce_rate_limit
 
 HOUR_SECONDS = 3600
 

@@ -15,9 +15,9 @@ from aglow.accounts.schemas import (
 )
 from aglow.accounts.sessions import end_session, rotate_tokens, start_session
 from aglow.accounts.users import create_user
-from aglow.context import Context, DatabaseSession
-from aglow.errors import ApiError
-from aglow.rate_limits import enforce_rate_limit, reset_rate_limit
+from aglow.core.errors import ApiError
+from aglow.runtime.api_context import Context, DatabaseSession
+from aglow.runtime.rate_limits import enforce_rate_limit, reset_rate_limit
 
 ACCOUNT_LOGIN_LIMIT_NAME = "account_login"
 MAX_FAILED_LOGINS = 10

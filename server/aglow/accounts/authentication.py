@@ -11,10 +11,10 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
-from aglow.clock import get_now
-from aglow.context import ApiContext, Context, DatabaseSession
-from aglow.errors import ApiError
-from aglow.settings import Settings
+from aglow.core.clock import get_now
+from aglow.core.errors import ApiError
+from aglow.core.settings import Settings
+from aglow.runtime.api_context import ApiContext, Context, DatabaseSession
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ACCESS_TOKEN_AUDIENCE = "aglow:access"
@@ -59,7 +59,7 @@ async def authenticate_user(
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the access token is invalid or expired") from error
     query = LOCK_USER if lock_row else SELECT_USER
-    async with context.checkout_slots:
+    async with context.pool_semaphore:
         user = await session.scalar(query, {"user_id": UUID(claims["sub"])})
     if user is None or user.token_version != claims["ver"]:
         raise UnauthorizedError("the access token is revoked")

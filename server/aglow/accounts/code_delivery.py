@@ -11,9 +11,9 @@ from sqlalchemy import Select, select
 
 from aglow.accounts.field_types import CODE_LENGTH
 from aglow.accounts.models import CodePurpose, EmailCode, User
-from aglow.clock import get_now
-from aglow.jobs import JobContext
-from aglow.settings import Settings
+from aglow.core.clock import get_now
+from aglow.core.settings import Settings
+from aglow.runtime.job_context import JobContext
 
 logger = structlog.get_logger()
 

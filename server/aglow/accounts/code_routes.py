@@ -10,8 +10,8 @@ from aglow.accounts.passwords import hash_password
 from aglow.accounts.schemas import CodeRequest, CodeVerificationRequest, SessionResponse
 from aglow.accounts.sessions import start_session
 from aglow.accounts.users import confirm_email, revoke_password_and_tokens
-from aglow.context import Context, DatabaseSession
-from aglow.rate_limits import reset_rate_limit
+from aglow.runtime.api_context import Context, DatabaseSession
+from aglow.runtime.rate_limits import reset_rate_limit
 
 router = APIRouter(prefix="/auth", tags=["auth"], dependencies=[Depends(limit_logins_by_address)])
 

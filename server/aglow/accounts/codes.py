@@ -15,10 +15,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aglow.accounts.code_delivery import CODE_DELIVERY_TIMEOUT, hash_code, send_email_code
 from aglow.accounts.models import CodePurpose, EmailCode, User
 from aglow.accounts.users import lock_user_by_email
-from aglow.clock import get_now
-from aglow.context import ApiContext
-from aglow.errors import ApiError
-from aglow.rate_limits import enforce_rate_limit, reset_rate_limit
+from aglow.core.clock import get_now
+from aglow.core.errors import ApiError
+from aglow.runtime.api_context import ApiContext
+from aglow.runtime.rate_limits import enforce_rate_limit, reset_rate_limit
 
 LIMIT_WINDOW = timedelta(days=1)
 LIMIT_WINDOW_SECONDS = int(LIMIT_WINDOW.total_seconds())

@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
-from aglow.profile_types import FocusArea
+from aglow.core.profile_types import FocusArea
 
 # Some systems list their own zone as "localtime", which is not an IANA name.
 TIME_ZONES = frozenset(available_timezones() - {"localtime"})

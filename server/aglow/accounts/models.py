@@ -5,8 +5,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import ARRAY, ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aglow.clock import get_local_today, get_now
-from aglow.database import Base
+from aglow.core.clock import get_local_today, get_now
+from aglow.core.database import Base
 
 MIN_AGE = 13
 MAX_MINOR_AGE = 18

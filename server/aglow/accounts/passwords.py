@@ -8,7 +8,7 @@ import unicodedata
 
 import bcrypt
 
-from aglow.threads import create_low_priority_pool
+from aglow.core.threads import create_low_priority_pool
 
 BCRYPT_ROUNDS = 12
 

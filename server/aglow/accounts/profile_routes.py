@@ -3,9 +3,9 @@ from fastapi import APIRouter
 from aglow.accounts.authentication import CurrentUser, LockedUser
 from aglow.accounts.models import MIN_AGE, User
 from aglow.accounts.schemas import ProfileUpdate, UserResponse
-from aglow.clock import get_local_today
-from aglow.context import DatabaseSession
-from aglow.errors import FieldError
+from aglow.core.clock import get_local_today
+from aglow.core.errors import FieldError
+from aglow.runtime.api_context import DatabaseSession
 
 router = APIRouter(tags=["profile"])
 

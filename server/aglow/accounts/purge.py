@@ -2,8 +2,8 @@ from sqlalchemy import delete
 
 from aglow.accounts.codes import LIMIT_WINDOW
 from aglow.accounts.models import EmailCode, LoginSession
-from aglow.clock import get_now
-from aglow.jobs import JobContext
+from aglow.core.clock import get_now
+from aglow.runtime.job_context import JobContext
 
 
 def purge_expired_credentials(context: JobContext) -> None:

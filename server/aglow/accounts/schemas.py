@@ -18,8 +18,8 @@ from aglow.accounts.field_types import (
     Token,
 )
 from aglow.accounts.models import IdentityProvider
-from aglow.profile_types import FocusArea, SkinType
-from aglow.schemas import ApiModel
+from aglow.core.profile_types import FocusArea, SkinType
+from aglow.core.schemas import ApiModel
 
 
 class UserResponse(ApiModel):

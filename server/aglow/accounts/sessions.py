@@ -17,8 +17,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aglow.accounts.authentication import TOKEN_ALGORITHM, UnauthorizedError, create_access_token
 from aglow.accounts.models import LoginSession, User
 from aglow.accounts.schemas import SessionResponse, TokenResponse, UserResponse
-from aglow.clock import get_now
-from aglow.settings import Settings
+from aglow.core.clock import get_now
+from aglow.core.settings import Settings
 
 SESSION_IDLE_LIFETIME = timedelta(days=90)
 REFRESH_TOKEN_AUDIENCE = "aglow:refresh"

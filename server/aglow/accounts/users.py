@@ -7,8 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import Identity, User
-from aglow.clock import get_now
-from aglow.errors import ApiError
+from aglow.core.clock import get_now
+from aglow.core.errors import ApiError
 
 
 class EmailTakenError(ApiError):

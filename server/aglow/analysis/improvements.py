@@ -9,7 +9,7 @@ from aglow.analysis.measurements import Measurements
 from aglow.analysis.schemas import Improvement
 from aglow.analysis.skin import SkinLoad, SkinMeasurement
 from aglow.analysis.under_eyes import UnderEyeMeasurement
-from aglow.profile_types import FocusArea, SkinType
+from aglow.core.profile_types import FocusArea, SkinType
 
 # The measurement from which a note mentions something. A fifth to a third of adults reach each.
 NOTICEABLE_MARKS = 4.5

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from typing import Protocol
 
-from aglow.profile_types import FocusArea, SkinType
+from aglow.core.profile_types import FocusArea, SkinType
 
 
 class RejectionReason(StrEnum):

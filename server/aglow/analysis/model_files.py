@@ -6,7 +6,7 @@ from pathlib import Path
 
 from pydantic_settings import BaseSettings
 
-from aglow.settings import DEFAULT_MODELS_DIRECTORY
+from aglow.core.settings import DEFAULT_MODELS_DIRECTORY
 
 INSTALL_COMMAND = (
     "python -m aglow.analysis.install_models "

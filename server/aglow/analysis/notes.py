@@ -2,7 +2,7 @@
 
 from aglow.analysis.schemas import SkinZoneName
 from aglow.analysis.symmetry import FacePart
-from aglow.profile_types import SkinType
+from aglow.core.profile_types import SkinType
 
 ZONE_NAMES = {
     SkinZoneName.FOREHEAD: "forehead",

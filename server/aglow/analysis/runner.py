@@ -6,7 +6,7 @@ from pydantic import ValidationError
 
 from aglow.analysis.interface import Analyser, AnalysisProfile
 from aglow.analysis.schemas import AnalysisResult, Score
-from aglow.schemas import ApiModel
+from aglow.core.schemas import ApiModel
 
 MAX_ATTEMPT_COUNT = 2
 

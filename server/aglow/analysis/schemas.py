@@ -6,8 +6,8 @@ from typing import Annotated, Any
 from pydantic import BeforeValidator, Field
 from typing_extensions import TypedDict
 
-from aglow.profile_types import FocusArea
-from aglow.schemas import ApiModel
+from aglow.core.profile_types import FocusArea
+from aglow.core.schemas import ApiModel
 
 
 class FaceShape(StrEnum):

@@ -12,8 +12,8 @@ from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from pydantic import AwareDatetime
 
-from aglow.billing.interface import PRODUCT_IDS, InvalidReceiptError, VerifiedPurchase
-from aglow.schemas import ApiModel
+from aglow.core.purchase_verifier import PRODUCT_IDS, InvalidReceiptError, VerifiedPurchase
+from aglow.core.schemas import ApiModel
 
 STORE_NAME = "apple"
 LEAF_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")

@@ -8,14 +8,14 @@ import httpx
 import jwt
 from pydantic import AwareDatetime, BaseModel, SecretStr
 
-from aglow.billing.interface import (
+from aglow.core.clock import get_now
+from aglow.core.purchase_verifier import (
     PRODUCT_IDS,
     InvalidReceiptError,
     StoreUnavailableError,
     VerifiedPurchase,
 )
-from aglow.clock import get_now
-from aglow.schemas import ApiModel
+from aglow.core.schemas import ApiModel
 
 STORE_NAME = "google"
 API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"

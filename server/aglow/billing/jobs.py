@@ -5,11 +5,11 @@ from datetime import timedelta
 import structlog
 from sqlalchemy import delete, update
 
-from aglow.billing.interface import InvalidReceiptError
 from aglow.billing.models import Purchase
 from aglow.billing.service import record_purchase
-from aglow.clock import get_now
-from aglow.jobs import JobContext
+from aglow.core.clock import get_now
+from aglow.core.purchase_verifier import InvalidReceiptError
+from aglow.runtime.job_context import JobContext
 
 logger = structlog.get_logger()
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aglow.database import Base
+from aglow.core.database import Base
 
 
 class Purchase(Base):

@@ -6,8 +6,8 @@ from aglow.accounts.schemas import UserResponse
 from aglow.billing.jobs import check_purchase
 from aglow.billing.schemas import AppStoreNotificationRequest, PurchaseRequest
 from aglow.billing.service import record_purchase
-from aglow.context import Context, DatabaseSession
-from aglow.rate_limits import enforce_rate_limit
+from aglow.runtime.api_context import Context, DatabaseSession
+from aglow.runtime.rate_limits import enforce_rate_limit
 
 PURCHASES_PER_MINUTE = 60
 

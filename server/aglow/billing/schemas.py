@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from aglow.schemas import ApiModel
+from aglow.core.schemas import ApiModel
 
 # A JWS or a Play purchase token: printable ASCII without spaces.
 TOKEN_PATTERN = r"^[!-~]+$"

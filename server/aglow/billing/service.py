@@ -9,9 +9,9 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
 from aglow.accounts.models import User
-from aglow.billing.interface import VerifiedPurchase
 from aglow.billing.models import Purchase
-from aglow.errors import ApiError
+from aglow.core.errors import ApiError
+from aglow.core.purchase_verifier import VerifiedPurchase
 from aglow.privacy.models import DeletionRequest
 
 

@@ -8,9 +8,9 @@ from cryptography import x509
 from aglow.billing import app_store, google_play
 from aglow.billing.app_store import AppStoreVerifier
 from aglow.billing.google_play import GooglePlayVerifier, ServiceAccount
-from aglow.billing.interface import VerifiedPurchase
-from aglow.errors import FieldError
-from aglow.settings import ProductionSettings
+from aglow.core.errors import FieldError
+from aglow.core.purchase_verifier import VerifiedPurchase
+from aglow.core.settings import ProductionSettings
 
 
 class UnsupportedStoreError(FieldError):

@@ -3,7 +3,7 @@
 from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.coach.interface import Coach
 from aglow.coach.language_model import LanguageModelCoach
-from aglow.settings import Settings
+from aglow.core.settings import Settings
 
 
 def create_default_coach() -> Coach:

@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Literal, Protocol
 
 from aglow.analysis.schemas import ChangeThresholds, FaceShape, Improvement
-from aglow.profile_types import FocusArea, SkinType
+from aglow.core.profile_types import FocusArea, SkinType
 
 
 class ReplyCategory(StrEnum):

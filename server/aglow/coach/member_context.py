@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
 from aglow.accounts.models import User
-from aglow.clock import get_local_today
 from aglow.coach.interface import (
     CoachContext,
     HistoryMessage,
@@ -18,10 +17,11 @@ from aglow.coach.interface import (
     TaskSummary,
 )
 from aglow.coach.models import ChatMessage
+from aglow.core.clock import get_local_today
+from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.models import Plan, Task
 from aglow.plans.schedule import get_plan_day, get_week_index
 from aglow.plans.schemas import PlanStatus
-from aglow.profile_types import FocusArea, SkinType
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
 

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import ARRAY, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aglow.clock import get_now
-from aglow.database import Base
+from aglow.core.clock import get_now
+from aglow.core.database import Base
 
 
 class ChatMessage(Base):

@@ -9,10 +9,10 @@ from uuid import UUID
 import structlog
 from redis.exceptions import RedisError
 
-from aglow.events.hub import get_event_channel
-from aglow.jobs import JobContext
+from aglow.core.event_hub import get_event_channel
+from aglow.core.schemas import ApiModel
+from aglow.runtime.job_context import JobContext
 from aglow.scans.schemas import ScanStatus
-from aglow.schemas import ApiModel
 
 logger = structlog.get_logger()
 

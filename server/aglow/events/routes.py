@@ -13,9 +13,9 @@ from aglow.accounts.authentication import (
     UnauthorizedError,
     authenticate_user,
 )
-from aglow.context import ApiContext, Context
-from aglow.database import DATABASE_OUTAGE_ERRORS
-from aglow.schemas import ApiModel
+from aglow.core.database import DATABASE_OUTAGE_ERRORS
+from aglow.core.schemas import ApiModel
+from aglow.runtime.api_context import ApiContext, Context
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5
 

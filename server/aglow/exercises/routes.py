@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
 from aglow.accounts.authentication import CurrentUser
+from aglow.core.schemas import Page
 from aglow.exercises.catalogue import get_exercises
 from aglow.exercises.schemas import Exercise
-from aglow.schemas import Page
 
 router = APIRouter(tags=["exercises"])
 

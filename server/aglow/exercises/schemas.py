@@ -2,7 +2,7 @@ from enum import StrEnum
 
 from pydantic import Field, PositiveInt
 
-from aglow.schemas import ApiModel
+from aglow.core.schemas import ApiModel
 
 
 class ExerciseTarget(StrEnum):

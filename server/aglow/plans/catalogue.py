@@ -6,9 +6,9 @@ from pathlib import Path
 import yaml
 from pydantic import BaseModel, ConfigDict, Field
 
+from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.profile import PlanProfile
 from aglow.plans.schemas import TaskKind, TaskSlot
-from aglow.profile_types import FocusArea, SkinType
 
 HABITS_DIRECTORY = Path(__file__).parent / "habits"
 

@@ -8,9 +8,9 @@ from sqlalchemy import func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
-from aglow.clock import get_now
+from aglow.core.clock import get_now
+from aglow.core.pagination import MICROSECOND
 from aglow.exercises.catalogue import get_exercises
-from aglow.pagination import MICROSECOND
 from aglow.plans.models import ExerciseLog
 from aglow.plans.schemas import ExerciseLogEntry, ExerciseLogResult, ExerciseLogStatus
 

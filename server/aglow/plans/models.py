@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aglow.database import Base
+from aglow.core.database import Base
 from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date
 from aglow.plans.schemas import PlanStatus
 

@@ -3,6 +3,7 @@
 from collections import Counter
 from dataclasses import dataclass
 
+from aglow.core.profile_types import FocusArea
 from aglow.exercises.catalogue import get_exercises
 from aglow.exercises.schemas import Exercise, ExerciseTarget
 from aglow.plans.catalogue import Habit
@@ -11,7 +12,6 @@ from aglow.plans.routines import ROUTINE_SLOTS, generate_routines
 from aglow.plans.schedule import WEEK_DAYS
 from aglow.plans.schemas import TaskKind, TaskSlot, WeekResponse
 from aglow.plans.weeks import describe_week
-from aglow.profile_types import FocusArea
 
 EXERCISE_TARGETS = {
     FocusArea.SKIN: ExerciseTarget.LIFT,

@@ -4,7 +4,7 @@ from collections import Counter
 from dataclasses import dataclass
 
 from aglow.analysis.schemas import Improvement
-from aglow.profile_types import FocusArea, SkinType
+from aglow.core.profile_types import FocusArea, SkinType
 
 GOAL_WEIGHT = 3
 PRIORITY_WEIGHTS = {1: 3, 2: 2, 3: 1}

@@ -6,8 +6,8 @@ from pydantic import AwareDatetime
 from sqlalchemy import select
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
-from aglow.context import DatabaseSession
-from aglow.pagination import Cursor, PageSize, fetch_page
+from aglow.core.pagination import Cursor, PageSize, fetch_page
+from aglow.core.schemas import Page
 from aglow.plans.exercise_logs import store_exercise_logs
 from aglow.plans.models import ExerciseLog, Plan
 from aglow.plans.schemas import (
@@ -21,7 +21,7 @@ from aglow.plans.schemas import (
 )
 from aglow.plans.service import load_plan_responses, request_plan
 from aglow.plans.ticks import apply_ticks
-from aglow.schemas import Page
+from aglow.runtime.api_context import DatabaseSession
 
 router = APIRouter(tags=["plans"])
 

@@ -2,6 +2,7 @@
 
 from random import Random
 
+from aglow.core.profile_types import FocusArea
 from aglow.plans.actives import schedule_actives
 from aglow.plans.catalogue import (
     BASICS,
@@ -14,7 +15,6 @@ from aglow.plans.catalogue import (
 from aglow.plans.profile import PlanProfile, rank_needs
 from aglow.plans.schedule import WEEK_DAYS
 from aglow.plans.schemas import TaskSlot
-from aglow.profile_types import FocusArea
 
 STEP_INDEXES = {step: index for index, step in enumerate(Step)}
 ROUTINE_SLOTS = (TaskSlot.MORNING, TaskSlot.NIGHT)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
-from aglow.schemas import ApiModel
+from aglow.core.schemas import ApiModel
 
 MAX_SYNC_BATCH_SIZE = 500
 

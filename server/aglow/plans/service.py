@@ -10,15 +10,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
 from aglow.analysis.schemas import Improvement
-from aglow.clock import get_local_today, get_now
-from aglow.errors import ApiError, NotFoundError
-from aglow.pagination import MICROSECOND
+from aglow.core.clock import get_local_today, get_now
+from aglow.core.errors import ApiError, NotFoundError
+from aglow.core.pagination import MICROSECOND
+from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.models import Plan, Task
 from aglow.plans.planner import generate_plan
 from aglow.plans.profile import PlanProfile
 from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date
 from aglow.plans.schemas import HabitResponse, PlanResponse, PlanStatus
-from aglow.profile_types import FocusArea, SkinType
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
 

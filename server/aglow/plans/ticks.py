@@ -9,7 +9,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from aglow.plans.schedule import get_day_date, get_unclamped_day
 from aglow.plans.schemas import TaskState, Tick, TickRefusalReason, TickResult, TickStatus
 

@@ -9,10 +9,10 @@ from aglow.accounts.address_limits import limit_logins_by_address
 from aglow.accounts.codes import consume_code, request_code
 from aglow.accounts.models import CodePurpose
 from aglow.accounts.schemas import CodeRequest, CodeVerificationRequest
-from aglow.context import Context, DatabaseSession
-from aglow.errors import ApiError
+from aglow.core.errors import ApiError
 from aglow.privacy.pages import render_page
 from aglow.privacy.service import request_deletion
+from aglow.runtime.api_context import Context, DatabaseSession
 
 EMAIL_TEMPLATE = "deletion_email.html"
 CODE_TEMPLATE = "deletion_code.html"

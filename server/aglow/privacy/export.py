@@ -12,9 +12,9 @@ from pydantic_core import to_json
 from sqlalchemy import Row, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aglow.core.storage import PhotoStore
 from aglow.models import metadata
 from aglow.scans.models import Scan
-from aglow.storage import PhotoStore
 
 Rows = Sequence[Row[*tuple[Any, ...]]]
 

@@ -6,13 +6,13 @@ from uuid import UUID
 import structlog
 from sqlalchemy import delete, select
 
-from aglow.accounts.identities.interface import ProviderUnavailableError
 from aglow.accounts.identities.service import revoke_apple_tokens
 from aglow.accounts.models import User
-from aglow.clock import get_now
-from aglow.jobs import JobContext
+from aglow.core.clock import get_now
+from aglow.core.identity_verifiers import ProviderUnavailableError
+from aglow.core.storage import get_user_photo_prefix
 from aglow.privacy.models import DeletionRequest, DeletionStatus
-from aglow.storage import get_user_photo_prefix
+from aglow.runtime.job_context import JobContext
 
 logger = structlog.get_logger()
 

@@ -5,8 +5,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aglow.clock import get_now
-from aglow.database import Base
+from aglow.core.clock import get_now
+from aglow.core.database import Base
 
 
 class DeletionStatus(StrEnum):

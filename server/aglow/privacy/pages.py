@@ -6,7 +6,7 @@ from fastapi import APIRouter, Request, Response
 from fastapi.staticfiles import StaticFiles
 from fastapi.templating import Jinja2Templates
 
-from aglow.context import ApiContext, Context
+from aglow.runtime.api_context import ApiContext, Context
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 NAVIGATION_LINKS = (

@@ -12,10 +12,10 @@ from uuid import UUID
 from sqlalchemy import select
 
 from aglow.accounts.models import User
-from aglow.jobs import JobContext, create_job_context
 from aglow.privacy.jobs import erase_account
 from aglow.privacy.models import DeletionRequest
 from aglow.production import create_production_dependencies
+from aglow.runtime.job_context import JobContext, create_job_context
 from aglow.scans.models import Scan
 
 

@@ -3,12 +3,12 @@ from fastapi.responses import StreamingResponse
 from starlette.concurrency import run_in_threadpool
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
-from aglow.context import Context, DatabaseSession
-from aglow.errors import StorageUnavailableError
+from aglow.core.errors import StorageUnavailableError
+from aglow.core.storage import get_user_photo_prefix
 from aglow.privacy.export import load_photo_keys, load_tables, read_files, stream_zip
 from aglow.privacy.service import request_deletion
-from aglow.rate_limits import enforce_rate_limit
-from aglow.storage import get_user_photo_prefix
+from aglow.runtime.api_context import Context, DatabaseSession
+from aglow.runtime.rate_limits import enforce_rate_limit
 
 EXPORTS_PER_HOUR = 20
 

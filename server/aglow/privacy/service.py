@@ -4,9 +4,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aglow.accounts.models import User
 from aglow.accounts.users import release_identities, revoke_password_and_tokens
 from aglow.billing.service import release_purchases
-from aglow.context import ApiContext
 from aglow.privacy.jobs import erase_account
 from aglow.privacy.models import DeletionRequest
+from aglow.runtime.api_context import ApiContext
 
 logger = structlog.get_logger()
 

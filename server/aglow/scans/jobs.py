@@ -10,10 +10,10 @@ from sqlalchemy import select, update
 from aglow.accounts.models import User
 from aglow.analysis.interface import AnalysisProfile, PhotoRejectedError
 from aglow.analysis.runner import run_analysis
-from aglow.clock import get_now
+from aglow.core.clock import get_now
+from aglow.core.profile_types import FocusArea, SkinType
 from aglow.events.publishing import ScanFinishedEvent, publish_event
-from aglow.jobs import JobContext
-from aglow.profile_types import FocusArea, SkinType
+from aglow.runtime.job_context import JobContext
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.photo_deletion import delete_due_photos
 from aglow.scans.schemas import UNFINISHED_STATUSES, ScanStatus

@@ -6,8 +6,8 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aglow.clock import get_now
-from aglow.database import Base
+from aglow.core.clock import get_now
+from aglow.core.database import Base
 
 
 class Scan(Base):

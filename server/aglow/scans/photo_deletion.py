@@ -6,8 +6,8 @@ also inserts a `PhotoDeletion` row, which stays until storage has confirmed the 
 
 from sqlalchemy import select
 
-from aglow.clock import get_now
-from aglow.jobs import JobContext
+from aglow.core.clock import get_now
+from aglow.runtime.job_context import JobContext
 from aglow.scans.models import PhotoDeletion
 
 BATCH_SIZE = 100

@@ -6,18 +6,18 @@ from sqlalchemy import Text, cast, func, select
 from starlette.concurrency import run_in_threadpool
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
-from aglow.clock import get_now
-from aglow.context import Context, DatabaseSession
-from aglow.errors import ApiError
-from aglow.pagination import Cursor, PageSize, fetch_page
-from aglow.rate_limits import enforce_rate_limit
+from aglow.core.clock import get_now
+from aglow.core.errors import ApiError
+from aglow.core.pagination import Cursor, PageSize, fetch_page
+from aglow.core.schemas import Page
+from aglow.runtime.api_context import Context, DatabaseSession
+from aglow.runtime.rate_limits import enforce_rate_limit
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.photo_deletion import delete_due_photos
 from aglow.scans.schemas import ScanIdsResponse, ScanResponse, ScanStatus
 from aglow.scans.service import create_scan_response, get_user_scan
 from aglow.scans.upload import accept_upload
 from aglow.scans.upload_form import UPLOAD_FORM_OPENAPI, open_upload_form
-from aglow.schemas import Page
 
 # Bounds the decoding of invalid photos, which spend no quota.
 UPLOADS_PER_MINUTE = 100

@@ -7,7 +7,7 @@ from pydantic import Field
 
 from aglow.analysis.interface import RejectionReason
 from aglow.analysis.schemas import ChangeThresholds, FaceGeometry, FaceShape, Improvement
-from aglow.schemas import ApiModel
+from aglow.core.schemas import ApiModel
 
 
 class ScanStatus(StrEnum):

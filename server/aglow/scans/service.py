@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aglow.errors import NotFoundError
+from aglow.core.errors import NotFoundError
+from aglow.core.storage import PhotoStore
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanResponse
-from aglow.storage import PhotoStore
 
 SELECT_SCAN = select(Scan).filter_by(id=bindparam("scan_id"), user_id=bindparam("user_id"))
 

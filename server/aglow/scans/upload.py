@@ -17,15 +17,15 @@ from starlette.concurrency import run_in_threadpool
 from aglow.accounts.authentication import UnauthorizedError
 from aglow.accounts.models import User
 from aglow.analysis.photo import InvalidPhotoError, normalise_photo
-from aglow.clock import get_now
-from aglow.context import ApiContext
-from aglow.errors import NotFoundError, StorageUnavailableError
+from aglow.core.clock import get_now
+from aglow.core.errors import NotFoundError, StorageUnavailableError
+from aglow.core.storage import get_user_photo_prefix
+from aglow.core.threads import create_low_priority_pool
+from aglow.runtime.api_context import ApiContext
 from aglow.scans.jobs import analyse_scan
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.schemas import ScanStatus
 from aglow.scans.upload_form import UploadForm, convert_photo_error
-from aglow.storage import get_user_photo_prefix
-from aglow.threads import create_low_priority_pool
 from aglow.usage.service import charge_scan, check_scan_quota
 
 logger = structlog.get_logger()

@@ -15,8 +15,8 @@ from starlette.datastructures import FormData, UploadFile
 from starlette.requests import ClientDisconnect
 
 from aglow.analysis.photo import MAX_PHOTO_BYTES, InvalidPhotoError, PhotoErrorCode
-from aglow.errors import ApiError, BodyTooLargeError, FieldError
-from aglow.middleware.body_limit import set_body_limit
+from aglow.core.errors import ApiError, BodyTooLargeError, FieldError
+from aglow.core.middleware.body_limit import set_body_limit
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MAX_BODY_BYTES = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES

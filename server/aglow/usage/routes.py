@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from aglow.accounts.authentication import CurrentUser
-from aglow.context import DatabaseSession
+from aglow.runtime.api_context import DatabaseSession
 from aglow.usage.schemas import UsageResponse
 from aglow.usage.service import summarise_usage
 

@@ -2,7 +2,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from aglow.schemas import ApiModel
+from aglow.core.schemas import ApiModel
 
 
 class UsageResponse(ApiModel):

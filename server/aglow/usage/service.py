@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
 from aglow.accounts.models import User
-from aglow.clock import get_local_midnight, get_local_today, get_now
-from aglow.errors import ApiError
+from aglow.core.clock import get_local_midnight, get_local_today, get_now
+from aglow.core.errors import ApiError
 from aglow.usage.models import DailyUsage
 from aglow.usage.schemas import UsageResponse
 

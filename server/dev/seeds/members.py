@@ -14,19 +14,19 @@ from aglow.accounts.users import create_user
 from aglow.analysis.photo import normalise_photo
 from aglow.analysis.runner import run_analysis
 from aglow.billing.service import record_purchase
-from aglow.clock import get_local_midnight, get_local_today, get_now
-from aglow.dependencies import Dependencies
+from aglow.core.clock import get_local_midnight, get_local_today, get_now
+from aglow.core.profile_types import FocusArea, SkinType
+from aglow.core.storage import get_user_photo_prefix
 from aglow.plans.exercise_logs import store_exercise_logs
 from aglow.plans.models import Plan, Task
 from aglow.plans.schedule import get_day_date
 from aglow.plans.schemas import ExerciseLogEntry, TaskSlot, Tick
 from aglow.plans.service import create_plan
 from aglow.plans.ticks import apply_ticks
-from aglow.profile_types import FocusArea, SkinType
+from aglow.runtime.dependencies import Dependencies
 from aglow.scans.jobs import create_analysis_profile
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
-from aglow.storage import get_user_photo_prefix
 from aglow.usage.models import DailyUsage
 from dev.seeds.personas import PASSWORD, Persona
 from dev.seeds.portraits import paint_portrait

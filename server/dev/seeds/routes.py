@@ -14,8 +14,8 @@ from aglow.accounts.field_types import TIME_ZONES, TimeZone
 from aglow.accounts.models import User
 from aglow.accounts.schemas import SessionResponse
 from aglow.accounts.sessions import start_session
-from aglow.context import ApiContext, Context, DatabaseSession
-from aglow.schemas import ApiModel
+from aglow.core.schemas import ApiModel
+from aglow.runtime.api_context import ApiContext, Context, DatabaseSession
 from dev.seeds.members import create_member
 from dev.seeds.personas import PERSONAS, PersonaName
 

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from aglow.accounts.code_delivery import send_unsent_email_codes
 from aglow.accounts.models import EmailCode, LoginSession
 from aglow.accounts.purge import purge_expired_credentials
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from tests.support.accounts import EMAIL, find_code, request_code, sign_up, verify_code
 
 

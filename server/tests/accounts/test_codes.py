@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 
 from aglow.accounts.auth_routes import MAX_FAILED_LOGINS
 from aglow.accounts.models import CodePurpose, EmailCode, User
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from tests.support.accounts import (
     EMAIL,
     get_profile,

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 import pytest
 import time_machine
 
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 
 
 def update_profile(client, member, **fields):

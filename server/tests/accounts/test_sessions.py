@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from tests.support.accounts import get_profile, log_in, refresh_tokens, sign_up
 
 

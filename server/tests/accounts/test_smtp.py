@@ -7,7 +7,7 @@ from uuid import uuid4
 import httpx
 import pytest
 
-from aglow.mail import SmtpMailer
+from aglow.core.mail import SmtpMailer
 from tests.support.accounts import find_code, log_in, request_code, sign_up, verify_code
 
 SMTP_URL = os.environ.get("TEST_SMTP_URL")

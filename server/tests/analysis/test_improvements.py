@@ -11,7 +11,7 @@ from aglow.analysis.schemas import FaceShape, SkinZoneName
 from aglow.analysis.skin import SkinLoad, SkinMeasurement
 from aglow.analysis.symmetry import FacePart
 from aglow.analysis.under_eyes import UnderEyeMeasurement
-from aglow.profile_types import FocusArea, SkinType
+from aglow.core.profile_types import FocusArea, SkinType
 
 CLEAR, SPOTTED = SkinLoad(0, 0, 0), SkinLoad(marks=20, redness=20, unevenness=5)
 NOTHING_NOTICEABLE = Measurements(

@@ -6,7 +6,7 @@ import pytest
 from jwt.utils import base64url_encode
 
 from aglow.billing.app_store import AppStoreVerifier
-from aglow.billing.interface import InvalidReceiptError
+from aglow.core.purchase_verifier import InvalidReceiptError
 from tests.support.app_store import BUNDLE_ID, AppStoreSigner
 from tests.support.odd_values import ODD_TEXTS, ODD_VALUES
 

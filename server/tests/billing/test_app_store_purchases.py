@@ -10,7 +10,7 @@ from aglow.billing.app_store import AppStoreVerifier
 from aglow.billing.jobs import delete_expired_unowned_purchases
 from aglow.billing.models import Purchase
 from aglow.billing.stores import StorePurchaseVerifier
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from tests.support.app_store import BUNDLE_ID, AppStoreSigner, get_milliseconds
 from tests.support.billing import is_premium, submit_receipt
 

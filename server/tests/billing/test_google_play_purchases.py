@@ -8,11 +8,11 @@ import time_machine
 from sqlalchemy import select
 
 from aglow.billing.google_play import GooglePlayVerifier, ServiceAccount
-from aglow.billing.interface import StoreUnavailableError
 from aglow.billing.jobs import publish_due_purchase_checks
 from aglow.billing.models import Purchase
 from aglow.billing.stores import StorePurchaseVerifier
-from aglow.clock import get_now
+from aglow.core.clock import get_now
+from aglow.core.purchase_verifier import StoreUnavailableError
 from tests.support.billing import submit_receipt
 from tests.support.google_play import (
     PACKAGE_NAME,

@@ -2,8 +2,8 @@
 
 import pytest
 
-from aglow.clock import get_now
 from aglow.coach.factory import create_default_coach
+from aglow.core.clock import get_now
 from tests.support.plans import get_day_tasks, insert_scan
 
 SCAN_RESULT = {

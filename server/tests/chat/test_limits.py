@@ -5,8 +5,8 @@ from uuid import uuid4
 
 import pytest
 
-from aglow.clock import get_now
 from aglow.coach import routes
+from aglow.core.clock import get_now
 
 
 @pytest.fixture

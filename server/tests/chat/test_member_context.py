@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import update
 
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from aglow.plans.models import Plan
 from tests.support.plans import create_tick, get_day_tasks, insert_scan
 

@@ -5,7 +5,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import func, select
 
 from aglow.accounts.models import User
-from aglow.clock import get_local_today
+from aglow.core.clock import get_local_today
 from dev.api import create_dev_app
 from dev.seeds.personas import PASSWORD
 from dev.seeds.routes import create_seed_router

@@ -7,7 +7,7 @@ from uuid import uuid4
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
-from aglow.events.hub import get_event_channel
+from aglow.core.event_hub import get_event_channel
 from aglow.events.publishing import ScanFinishedEvent, publish_event
 from tests.support.scans import upload_photo
 

@@ -9,13 +9,13 @@ from random import Random
 import pytest
 
 from aglow.analysis.schemas import Improvement
+from aglow.core.profile_types import FocusArea, SkinType
 from aglow.exercises.catalogue import get_exercises
 from aglow.plans import catalogue
 from aglow.plans.catalogue import Active, Step
 from aglow.plans.planner import generate_plan
 from aglow.plans.profile import PlanProfile, rank_needs
 from aglow.plans.schedule import WEEK_DAYS
-from aglow.profile_types import FocusArea, SkinType
 
 ALL_HABITS = [
     *catalogue.BASICS,

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from aglow.accounts.models import User
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from aglow.models import metadata
 from tests.support.accounts import NEW_ACCOUNT_FIELDS, request_code
 from tests.support.billing import submit_receipt

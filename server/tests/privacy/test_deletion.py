@@ -5,8 +5,8 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from aglow.accounts.identities.interface import ProviderUnavailableError
-from aglow.clock import get_now
+from aglow.core.clock import get_now
+from aglow.core.identity_verifiers import ProviderUnavailableError
 from aglow.models import metadata
 from aglow.privacy.jobs import republish_pending_deletions
 from aglow.privacy.models import DeletionRequest

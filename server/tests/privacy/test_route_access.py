@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 
 from aglow.app import create_app
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from dev.dependencies import create_dev_dependencies
 from tests.support.plans import create_tick
 from tests.support.scans import upload_photo

@@ -5,10 +5,10 @@ from unittest.mock import Mock
 import pytest
 import time_machine
 
-from aglow.analyser_loading import create_analyser_loader
-from aglow.clock import get_now
+from aglow.analysis.loading import create_analyser_loader
+from aglow.core.clock import get_now
+from aglow.core.settings import DEFAULT_MODELS_DIRECTORY
 from aglow.scans.photo_deletion import delete_due_photos
-from aglow.settings import DEFAULT_MODELS_DIRECTORY
 from tests.support.scans import DISTANT_FUTURE
 
 get_real_analyser = create_analyser_loader(DEFAULT_MODELS_DIRECTORY)

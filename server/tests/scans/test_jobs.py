@@ -7,7 +7,7 @@ from sqlalchemy import delete
 
 from aglow.accounts.models import User
 from aglow.analysis.interface import AnalysisProfile
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from aglow.scans.jobs import MAX_ANALYSIS_START_COUNT, analyse_scan, republish_stale_scans
 from tests.support.scans import create_blank_image, get_scan, get_scans_left, upload_photo
 

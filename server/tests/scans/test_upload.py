@@ -11,7 +11,7 @@ from sqlalchemy import delete, func, select
 
 from aglow.accounts.models import User
 from aglow.analysis.photo import MAX_PHOTO_BYTES
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from aglow.scans.models import Scan
 from tests.support.scans import PORTRAIT_JPEG, create_blank_image, get_scans_left, upload_photo
 

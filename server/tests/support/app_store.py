@@ -10,7 +10,7 @@ from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.hashes import SHA256
 from cryptography.hazmat.primitives.serialization import Encoding
 
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 
 BUNDLE_ID = "app.aglow.mobile"
 LEAF_OID = "1.2.840.113635.100.6.11.1"

@@ -11,7 +11,7 @@ from aglow.coach.interface import (
     ScanSummary,
     TaskSummary,
 )
-from aglow.profile_types import FocusArea
+from aglow.core.profile_types import FocusArea
 
 SCAN = ScanSummary(
     face_shape=FaceShape.ROUND,

@@ -9,7 +9,7 @@ import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 
 PACKAGE_NAME = "app.aglow.mobile"
 TOKEN_URL = "https://oauth2.googleapis.com/token"

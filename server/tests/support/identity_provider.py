@@ -11,7 +11,7 @@ import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
 from jwt.algorithms import RSAAlgorithm
 
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 
 
 def generate_signing_key():

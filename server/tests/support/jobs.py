@@ -1,4 +1,4 @@
-from aglow.jobs import JobQueue
+from aglow.core.jobs import JobQueue
 
 
 class RecordingJobQueue(JobQueue):

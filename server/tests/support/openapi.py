@@ -8,7 +8,7 @@ from uuid import uuid4
 from hypothesis import strategies as st
 
 from aglow.app import create_app
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from dev.dependencies import create_dev_dependencies
 from tests.support.odd_values import ODD_VALUES
 

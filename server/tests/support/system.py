@@ -12,7 +12,7 @@ from prometheus_client.parser import text_string_to_metric_families
 from redis import Redis
 from websockets.sync.client import connect
 
-from aglow.storage import get_user_photo_prefix
+from aglow.core.storage import get_user_photo_prefix
 from dev.processes import HOST, WAIT_TIMEOUT_SECONDS, fetch_text, wait_until
 from tests.support.scans import PORTRAIT_JPEG, get_scan, upload_photo
 

@@ -7,7 +7,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy.orm import Session
 
-from aglow.database import create_sync_engine
+from aglow.core.database import create_sync_engine
 from dev.services import list_missing_programs
 from dev.settings import DevSettings
 from dev.stack import open_stack

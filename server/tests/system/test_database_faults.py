@@ -8,7 +8,7 @@ from uuid import uuid4
 import pytest
 from websockets.exceptions import ConnectionClosed
 
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from dev.processes import wait_until
 from tests.support.plans import create_tick
 from tests.support.scans import get_scans_left

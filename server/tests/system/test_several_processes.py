@@ -8,7 +8,7 @@ from uuid import uuid4
 
 import pytest
 
-from aglow.clock import get_now
+from aglow.core.clock import get_now
 from dev.processes import fetch_text, wait_until
 from tests.support.plans import create_tick
 from tests.support.scans import DISTANT_FUTURE, get_scans_left, upload_photo

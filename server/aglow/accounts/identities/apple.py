@@ -6,11 +6,6 @@ import httpx
 import jwt
 import structlog
 
-from aglow.accounts.identities.interface import (
-    InvalidIdentityError,
-    ProviderUnavailableError,
-    VerifiedIdentity,
-)
 from aglow.accounts.identities.tokens import (
     PROVIDER_TIMEOUT_SECONDS,
     create_key_client,
@@ -18,7 +13,12 @@ from aglow.accounts.identities.tokens import (
     get_email,
     is_email_verified,
 )
-from aglow.clock import get_now
+from aglow.core.clock import get_now
+from aglow.core.identity_verifiers import (
+    InvalidIdentityError,
+    ProviderUnavailableError,
+    VerifiedIdentity,
+)
 
 logger = structlog.get_logger()
 

@@ -3,13 +3,13 @@ from dataclasses import dataclass, field
 
 import jwt
 
-from aglow.accounts.identities.interface import VerifiedIdentity
 from aglow.accounts.identities.tokens import (
     create_key_client,
     decode_identity_token,
     get_email,
     is_email_verified,
 )
+from aglow.core.identity_verifiers import VerifiedIdentity
 
 GOOGLE_ISSUERS = ("https://accounts.google.com", "accounts.google.com")
 GOOGLE_KEYS_URL = "https://www.googleapis.com/oauth2/v3/certs"

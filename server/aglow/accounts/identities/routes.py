@@ -8,7 +8,6 @@ from functools import partial
 from fastapi import APIRouter, Depends
 
 from aglow.accounts.address_limits import limit_logins_by_address
-from aglow.accounts.identities.interface import VerifiedIdentity
 from aglow.accounts.identities.service import resolve_identity
 from aglow.accounts.models import IdentityProvider
 from aglow.accounts.schemas import (
@@ -18,8 +17,9 @@ from aglow.accounts.schemas import (
     SessionResponse,
 )
 from aglow.accounts.sessions import start_session
-from aglow.context import Context, DatabaseSession
-from aglow.errors import ApiError
+from aglow.core.errors import ApiError
+from aglow.core.identity_verifiers import VerifiedIdentity
+from aglow.runtime.api_context import Context, DatabaseSession
 
 # A pool of its own, so that a stalled provider cannot use up the threads of other routes.
 VERIFICATION_POOL = ThreadPoolExecutor(16, "identity")

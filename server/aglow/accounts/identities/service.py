@@ -9,11 +9,11 @@ from cryptography.fernet import Fernet, InvalidToken
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aglow.accounts.identities.interface import VerifiedIdentity
 from aglow.accounts.models import Identity, IdentityProvider, User
 from aglow.accounts.users import confirm_email, create_user, lock_user_by_email
-from aglow.jobs import JobContext
-from aglow.settings import Settings
+from aglow.core.identity_verifiers import VerifiedIdentity
+from aglow.core.settings import Settings
+from aglow.runtime.job_context import JobContext
 
 logger = structlog.get_logger()
 

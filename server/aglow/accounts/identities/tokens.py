@@ -7,7 +7,7 @@ import jwt
 from pydantic import TypeAdapter, ValidationError
 
 from aglow.accounts.field_types import Email
-from aglow.accounts.identities.interface import InvalidIdentityError, ProviderUnavailableError
+from aglow.core.identity_verifiers import InvalidIdentityError, ProviderUnavailableError
 
 PROVIDER_TIMEOUT_SECONDS = 5
 KEY_CACHE_SECONDS = 3600

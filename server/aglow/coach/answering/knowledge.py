@@ -9,7 +9,7 @@ import yaml
 from pydantic import BaseModel, ConfigDict
 
 from aglow.analysis.schemas import FaceShape
-from aglow.profile_types import SkinType
+from aglow.core.profile_types import SkinType
 
 KNOWLEDGE_DIRECTORY = Path(__file__).resolve().parent.parent / "knowledge"
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from aglow.analysis.schemas import FaceShape
 from aglow.coach.answering.knowledge import Ingredient, Knowledge
 from aglow.coach.answering.tokenizer import Tokenizer
-from aglow.profile_types import SkinType
+from aglow.core.profile_types import SkinType
 
 FACE_SHAPES_BY_WORD = {shape.value: shape for shape in FaceShape} | {
     "long": FaceShape.OBLONG,

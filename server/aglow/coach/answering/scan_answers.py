@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 
 from aglow.coach.interface import CoachContext, ScanSummary
-from aglow.profile_types import FocusArea
+from aglow.core.profile_types import FocusArea
 
 MAX_FOCUS_COUNT = 2
 GUIDANCE_TEXT = "Scores are a guide to your progress, not a measure of you."

@@ -7,8 +7,8 @@ from aglow.coach.answering.paragraphs import get_opening, join_paragraphs, split
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS, create_plan_answer, find_exercise_task
 from aglow.coach.answering.scan_answers import SCAN_ANSWERS, create_score_note
 from aglow.coach.interface import CoachContext
+from aglow.core.profile_types import SkinType
 from aglow.exercises.catalogue import get_exercises
-from aglow.profile_types import SkinType
 
 # The FaceShapeAdvice fields that answer each topic.
 FACE_SHAPE_FIELDS = {

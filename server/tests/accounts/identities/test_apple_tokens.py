@@ -7,9 +7,9 @@ from pydantic import SecretStr
 from sqlalchemy import select
 from structlog.testing import capture_logs
 
-from aglow.accounts.identities.interface import ProviderUnavailableError
 from aglow.accounts.identities.service import revoke_apple_tokens
 from aglow.accounts.models import Identity
+from aglow.core.identity_verifiers import ProviderUnavailableError
 
 
 @pytest.fixture

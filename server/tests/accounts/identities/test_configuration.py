@@ -2,8 +2,8 @@ from dataclasses import replace
 
 import pytest
 
-from aglow.accounts.identities.interface import InvalidIdentityError
 from aglow.accounts.identities.settings import IdentitySettings
+from aglow.core.identity_verifiers import InvalidIdentityError
 from dev.identity_verifiers import FakeGoogleVerifier
 from tests.support.accounts import EMAIL
 from tests.support.production import load_production_dependencies

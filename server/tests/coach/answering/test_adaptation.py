@@ -2,8 +2,8 @@ import pytest
 
 from aglow.coach.answering.default_coach import load_answerer
 from aglow.coach.answering.knowledge import load_knowledge
+from aglow.core.profile_types import SkinType
 from aglow.exercises.catalogue import get_exercises
-from aglow.profile_types import SkinType
 from tests.support.coach import get_reply
 
 

@@ -17,8 +17,8 @@ from aglow.coach.answering.replies import STARTER_TOPIC_IDS, create_uncertain_te
 from aglow.coach.answering.retrieval import TopicMatch
 from aglow.coach.answering.scan_answers import METRICS_BY_TOPIC_ID, SCAN_ANSWERS
 from aglow.coach.answering.topic_answers import FACE_SHAPE_FIELDS
+from aglow.core.profile_types import FocusArea, SkinType
 from aglow.exercises.catalogue import get_exercises
-from aglow.profile_types import FocusArea, SkinType
 from tests.support.coach import MEMBER_DATA, SCAN, get_reply
 
 MAX_WORD_COUNT = 129

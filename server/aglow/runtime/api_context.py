@@ -11,9 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from starlette.concurrency import run_in_threadpool
 from starlette.requests import HTTPConnection
 
-from aglow.dependencies import Dependencies
-from aglow.events.hub import EventHub
-from aglow.jobs import Job, JobQueue
+from aglow.core.event_hub import EventHub
+from aglow.core.jobs import Job, JobQueue
+from aglow.runtime.dependencies import Dependencies
 
 
 @dataclass(frozen=True)
@@ -24,7 +24,7 @@ class ApiContext:
     create_read_session: async_sessionmaker[AsyncSession]
     # Held during a request's first query. The pool lets newcomers overtake waiting requests, which
     # starves some under overload; a semaphore admits them in order of arrival.
-    checkout_slots: asyncio.Semaphore
+    pool_semaphore: asyncio.Semaphore
     redis: Redis
     job_queue: JobQueue
     event_hub: EventHub

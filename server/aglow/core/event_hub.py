@@ -10,7 +10,7 @@ import structlog
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
-from aglow.settings import Settings
+from aglow.core.settings import Settings
 
 logger = structlog.get_logger()
 

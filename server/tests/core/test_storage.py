@@ -9,8 +9,8 @@ import httpx
 import pytest
 import time_machine
 
-from aglow.clock import get_now
-from aglow.storage import SIGNED_URL_LIFETIME_SECONDS, S3PhotoStore
+from aglow.core.clock import get_now
+from aglow.core.storage import SIGNED_URL_LIFETIME_SECONDS, S3PhotoStore
 
 ENDPOINT_URL = os.environ.get("TEST_S3_ENDPOINT_URL")
 ACCESS_KEY_ID = os.environ.get("TEST_S3_ACCESS_KEY_ID")

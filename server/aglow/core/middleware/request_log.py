@@ -8,8 +8,8 @@ import structlog
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from aglow.errors import ApiError
-from aglow.metrics import get_metrics
+from aglow.core.errors import ApiError
+from aglow.core.metrics import get_metrics
 
 logger = structlog.get_logger()
 

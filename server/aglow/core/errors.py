@@ -9,8 +9,8 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from aglow.database import DATABASE_OUTAGE_ERRORS
-from aglow.schemas import ApiModel
+from aglow.core.database import DATABASE_OUTAGE_ERRORS
+from aglow.core.schemas import ApiModel
 
 logger = structlog.get_logger()
 

@@ -2,7 +2,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from aglow.app import create_app
-from aglow.middleware.body_limit import DEFAULT_MAX_BODY_BYTES
+from aglow.core.middleware.body_limit import DEFAULT_MAX_BODY_BYTES
 from aglow.plans.schemas import MAX_SYNC_BATCH_SIZE
 from tests.support.plans import create_tick
 

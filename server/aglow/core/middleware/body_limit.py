@@ -4,7 +4,7 @@ from fastapi import Request
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from aglow.errors import BodyTooLargeError
+from aglow.core.errors import BodyTooLargeError
 
 # The largest JSON body, a full batch of ticks, has about 90 kB.
 DEFAULT_MAX_BODY_BYTES = 256 * 1024

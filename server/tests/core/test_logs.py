@@ -8,7 +8,7 @@ from dev.settings import SERVER_DIRECTORY
 
 PROGRAM = """
 import logging, structlog
-from aglow.logs import configure_logging
+from aglow.core.logs import configure_logging
 configure_logging()
 logging.getLogger("uvicorn.error").info("WebSocket /events?token=private")
 try:

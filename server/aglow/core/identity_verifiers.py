@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from typing import Protocol
 
-from aglow.errors import ApiError
+from aglow.core.errors import ApiError
 
 
 @dataclass(frozen=True)

@@ -3,13 +3,13 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from aglow.accounts.identities.interface import AppleVerifier, GoogleVerifier
 from aglow.analysis.interface import Analyser
-from aglow.billing.interface import PurchaseVerifier
 from aglow.coach.interface import Coach
-from aglow.mail import Mailer
-from aglow.settings import Settings
-from aglow.storage import PhotoStore
+from aglow.core.identity_verifiers import AppleVerifier, GoogleVerifier
+from aglow.core.mail import Mailer
+from aglow.core.purchase_verifier import PurchaseVerifier
+from aglow.core.settings import Settings
+from aglow.core.storage import PhotoStore
 
 
 @dataclass(frozen=True)

@@ -6,22 +6,16 @@ work and may be lost or repeated, so jobs are idempotent and periodic jobs repub
 
 import time
 from collections.abc import Callable
-from dataclasses import dataclass
-from typing import Concatenate
 
 import structlog
 from celery import Celery
 from kombu.exceptions import OperationalError
-from redis import Redis
-from sqlalchemy.orm import Session, sessionmaker
 
-from aglow.database import create_sync_engine
-from aglow.dependencies import Dependencies
-from aglow.settings import Settings
+from aglow.core.settings import Settings
 
 logger = structlog.get_logger()
 
-Job = Callable[Concatenate["JobContext", ...], None]
+Job = Callable[..., None]
 
 
 def create_celery_app(settings: Settings) -> Celery:
@@ -60,23 +54,3 @@ class JobQueue:
             self._celery_app.send_task(job.__name__, arguments, argsrepr="()", headers=headers)
         except OperationalError:
             logger.warning("job_publish_failed", job=job.__name__)
-
-
-@dataclass(frozen=True)
-class JobContext:
-    dependencies: Dependencies
-    create_session: sessionmaker[Session]
-    redis: Redis
-    job_queue: JobQueue
-
-
-def create_job_context(dependencies: Dependencies) -> JobContext:
-    settings = dependencies.settings
-    return JobContext(
-        dependencies=dependencies,
-        create_session=sessionmaker(
-            create_sync_engine(settings.database_url), expire_on_commit=False
-        ),
-        redis=Redis.from_url(settings.redis_url),
-        job_queue=JobQueue(settings),
-    )

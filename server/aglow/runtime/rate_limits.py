@@ -5,8 +5,8 @@ import hashlib
 import structlog
 from redis.exceptions import RedisError
 
-from aglow.context import ApiContext
-from aglow.errors import ApiError
+from aglow.core.errors import ApiError
+from aglow.runtime.api_context import ApiContext
 
 logger = structlog.get_logger()
 

@@ -5,7 +5,7 @@ from pathlib import Path
 from pydantic import Field, HttpUrl, PositiveFloat, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-DEFAULT_MODELS_DIRECTORY = Path(__file__).resolve().parent.parent / "models"
+DEFAULT_MODELS_DIRECTORY = Path(__file__).resolve().parents[2] / "models"
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "secret", "development")

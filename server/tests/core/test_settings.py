@@ -3,8 +3,8 @@ import re
 import pytest
 
 from aglow.accounts.identities.settings import IdentitySettings
+from aglow.core.settings import ProductionSettings
 from aglow.production import load_settings_or_exit
-from aglow.settings import ProductionSettings
 from dev.settings import SERVER_DIRECTORY, DevSettings
 from tests.support.production import load_production_dependencies
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
-from aglow.errors import ApiError
+from aglow.core.errors import ApiError
 
 MONTHLY_PRODUCT_ID = "aglow.premium.monthly"
 YEARLY_PRODUCT_ID = "aglow.premium.yearly"

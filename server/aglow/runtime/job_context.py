@@ -1,0 +1,30 @@
+"""Process-wide resources of the worker, which every job receives."""
+
+from dataclasses import dataclass
+
+from redis import Redis
+from sqlalchemy.orm import Session, sessionmaker
+
+from aglow.core.database import create_sync_engine
+from aglow.core.jobs import JobQueue
+from aglow.runtime.dependencies import Dependencies
+
+
+@dataclass(frozen=True)
+class JobContext:
+    dependencies: Dependencies
+    create_session: sessionmaker[Session]
+    redis: Redis
+    job_queue: JobQueue
+
+
+def create_job_context(dependencies: Dependencies) -> JobContext:
+    settings = dependencies.settings
+    return JobContext(
+        dependencies=dependencies,
+        create_session=sessionmaker(
+            create_sync_engine(settings.database_url), expire_on_commit=False
+        ),
+        redis=Redis.from_url(settings.redis_url),
+        job_queue=JobQueue(settings),
+    )

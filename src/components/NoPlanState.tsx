@@ -8,7 +8,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectLatestScan } from '../store/scans/slice';
 import { BuildPlanButton } from './BuildPlanButton';
 import { Button } from './Button';
-import type { LookName } from './illustrations/looks';
+import type { PortraitPresetName } from './illustrations/portraitPresets';
 import { Portrait } from './illustrations/Portrait';
 import { ScanPhoto } from './ScanPhoto';
 import { StateView } from './StateView';
@@ -19,11 +19,11 @@ interface NoPlanStateProps {
   /** Shown until the first scan. */
   title: string;
   message: string;
-  look: LookName;
+  preset: PortraitPresetName;
 }
 
 /** Leads a member who has no plan to the next step: the first scan, then building the plan. */
-export function NoPlanState({ title, message, look }: NoPlanStateProps): ReactElement {
+export function NoPlanState({ title, message, preset }: NoPlanStateProps): ReactElement {
   const navigation = useNavigation();
   const scanId = useAppSelector((state) => selectLatestScan(state)?.id);
   const height = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
@@ -37,7 +37,7 @@ export function NoPlanState({ title, message, look }: NoPlanStateProps): ReactEl
       {scanId ? (
         <ScanPhoto scanId={scanId} style={styles.picture} />
       ) : (
-        <Portrait look={look} crop="bust" style={styles.picture} />
+        <Portrait preset={preset} crop="bust" style={styles.picture} />
       )}
     </View>
   );

@@ -4,7 +4,7 @@ import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { CanvasLayer } from './CanvasLayer';
 import { mirrorExpression, scaleExpression } from './expression';
 import { Head } from './Head';
-import type { Look } from './looks';
+import type { PortraitPreset } from './portraitPresets';
 import type { MovementDrawing } from './movements';
 
 const FRAMES_PER_DIRECTION = 4;
@@ -13,14 +13,14 @@ const FRAME_INDICES = [0, 1, 2, 3, 4];
 const ALTERNATING_FRAME_INDICES = [...FRAME_INDICES, -1, -2, -3, -4];
 
 interface AnimatedHeadProps {
-  look: Look;
+  preset: PortraitPreset;
   drawing: MovementDrawing;
   /** -1 to 1. */
   intensity: Readonly<SharedValue<number>>;
 }
 
 function HeadFrame({
-  look,
+  preset,
   drawing,
   intensity,
   frameIndex,
@@ -43,24 +43,24 @@ function HeadFrame({
 
   return (
     <CanvasLayer style={fadeStyle}>
-      <Head look={look} expression={{ ...constantExpression, ...frameExpression }} />
+      <Head preset={preset} expression={{ ...constantExpression, ...frameExpression }} />
     </CanvasLayer>
   );
 }
 
 /** Changes expression by cross-fading still frames, so that no SVG is redrawn while it plays. */
-export function AnimatedHead({ look, drawing, intensity }: AnimatedHeadProps): ReactNode {
+export function AnimatedHead({ preset, drawing, intensity }: AnimatedHeadProps): ReactNode {
   if (!drawing.expression) {
     return (
       <CanvasLayer>
-        <Head look={look} expression={drawing.constantExpression ?? {}} />
+        <Head preset={preset} expression={drawing.constantExpression ?? {}} />
       </CanvasLayer>
     );
   }
   return (drawing.alternates ? ALTERNATING_FRAME_INDICES : FRAME_INDICES).map((frameIndex) => (
     <HeadFrame
       key={frameIndex}
-      look={look}
+      preset={preset}
       drawing={drawing}
       intensity={intensity}
       frameIndex={frameIndex}

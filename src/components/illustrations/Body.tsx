@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './canvas';
-import type { Look } from './looks';
+import type { PortraitPreset } from './portraitPresets';
 import { Mirrored } from './Mirrored';
 
 const BODY_PATHS = {
@@ -18,14 +18,14 @@ const BODY_PATHS = {
   },
 };
 
-export function Backdrop({ look }: { look: Look }): ReactElement {
+export function Backdrop({ preset }: { preset: PortraitPreset }): ReactElement {
   const gradientId = useId();
   return (
     <>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
-          <Stop offset={0} stopColor={look.backdrop[0]} />
-          <Stop offset={1} stopColor={look.backdrop[1]} />
+          <Stop offset={0} stopColor={preset.backdrop[0]} />
+          <Stop offset={1} stopColor={preset.backdrop[1]} />
         </LinearGradient>
       </Defs>
       <Rect width={CANVAS_WIDTH} height={CANVAS_HEIGHT} fill={`url(#${gradientId})`} />
@@ -33,7 +33,7 @@ export function Backdrop({ look }: { look: Look }): ReactElement {
   );
 }
 
-function ScarfDrape({ look: { hair } }: { look: Look }): ReactElement {
+function ScarfDrape({ preset: { hair } }: { preset: PortraitPreset }): ReactElement {
   return (
     <>
       <Path
@@ -53,16 +53,16 @@ function ScarfDrape({ look: { hair } }: { look: Look }): ReactElement {
 }
 
 /** The neck and shoulders. */
-export function Body({ look }: { look: Look }): ReactElement {
+export function Body({ preset }: { preset: PortraitPreset }): ReactElement {
   const gradientId = useId();
-  const paths = BODY_PATHS[look.build];
+  const paths = BODY_PATHS[preset.build];
   return (
     <>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0.2} stopColor={look.skin.shadow} />
-          <Stop offset={0.45} stopColor={look.skin.edge} />
-          <Stop offset={0.68} stopColor={look.skin.base} />
+          <Stop offset={0.2} stopColor={preset.skin.shadow} />
+          <Stop offset={0.45} stopColor={preset.skin.edge} />
+          <Stop offset={0.68} stopColor={preset.skin.base} />
         </LinearGradient>
       </Defs>
       <Path d={paths.neck} fill={`url(#${gradientId})`} />
@@ -70,15 +70,15 @@ export function Body({ look }: { look: Look }): ReactElement {
         <Path
           d="M114 334Q130 336 141 343"
           fill="none"
-          stroke={look.skin.shadow}
+          stroke={preset.skin.shadow}
           strokeWidth={1.4}
           strokeLinecap="round"
           opacity={0.35}
         />
       </Mirrored>
-      <Path d={paths.top} fill={look.top} />
+      <Path d={paths.top} fill={preset.top} />
       <Path d={paths.collar} fill="none" stroke="#000000" strokeWidth={4} opacity={0.08} />
-      {look.hairStyle === 'headscarf' && <ScarfDrape look={look} />}
+      {preset.hairStyle === 'headscarf' && <ScarfDrape preset={preset} />}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-import type { Look } from './looks';
+import type { PortraitPreset } from './portraitPresets';
 import { Mirrored } from './Mirrored';
 
 const GOLD = '#FFD27A';
 
-export function Ears({ look: { skin, details } }: { look: Look }): ReactElement {
+export function Ears({ preset: { skin, details } }: { preset: PortraitPreset }): ReactElement {
   return (
     <Mirrored>
       <Ellipse cx={77} cy={192} rx={9} ry={20} fill={skin.edge} />
@@ -26,12 +26,12 @@ export function Ears({ look: { skin, details } }: { look: Look }): ReactElement 
   );
 }
 
-export function Freckles({ look }: { look: Look }): ReactElement {
+export function Freckles({ preset }: { preset: PortraitPreset }): ReactElement {
   return (
     <Mirrored>
       <Path
         d="M104 200h.1M113 197h.1M122 201h.1M110 206h.1M119 209h.1M130 198h.1M128 206h.1M143 195h.1"
-        stroke={look.skin.shadow}
+        stroke={preset.skin.shadow}
         strokeWidth={2}
         strokeLinecap="round"
         opacity={0.6}
@@ -53,7 +53,13 @@ export function Glasses(): ReactElement {
 }
 
 /** Extends past the jaw; the caller clips it to the face. */
-export function Beard({ look, jawDrop }: { look: Look; jawDrop: number }): ReactElement {
+export function Beard({
+  preset,
+  jawDrop,
+}: {
+  preset: PortraitPreset;
+  jawDrop: number;
+}): ReactElement {
   const chinY = 266 + 14 * jawDrop;
   return (
     <Path
@@ -62,7 +68,7 @@ export function Beard({ look, jawDrop }: { look: Look; jawDrop: number }): React
         chinY - 6
       } 157 ${chinY}C168 ${chinY} 182 258 182 246C182 236 166 234 150 236Z`}
       fillRule="evenodd"
-      fill={look.hair.base}
+      fill={preset.hair.base}
       opacity={0.8}
     />
   );

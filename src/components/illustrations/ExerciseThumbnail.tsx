@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { getExercise, getFirstMovement } from '../../utils/exercises';
-import { getExerciseLook } from './exerciseLooks';
+import { getExercisePreset } from './exercisePresets';
 import { MovementThumbnail } from './MovementThumbnail';
 
 interface ExerciseThumbnailProps {
@@ -18,7 +18,7 @@ export const ExerciseThumbnail = memo(function Thumbnail({
   return (
     <MovementThumbnail
       movement={getFirstMovement(getExercise(exerciseId))}
-      look={getExerciseLook(exerciseId)}
+      preset={getExercisePreset(exerciseId)}
       style={style}
     />
   );

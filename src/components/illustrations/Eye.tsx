@@ -3,21 +3,21 @@ import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { MIRROR_TRANSFORM } from './canvas';
 import type { Expression } from './expression';
-import type { Look } from './looks';
+import type { PortraitPreset } from './portraitPresets';
 
 const LASH_COLOR = '#1E1211';
 
 interface EyeProps {
-  look: Look;
+  preset: PortraitPreset;
   expression: Expression;
   side: 'left' | 'right';
 }
 
 /** One eye with its brow. */
-export function Eye({ look, expression, side }: EyeProps): ReactElement {
+export function Eye({ preset, expression, side }: EyeProps): ReactElement {
   const clipId = useId();
   const { smile = 0, browLift = 0, eyeClosure = 0, gaze = 0, chinLift = 0 } = expression;
-  const isSlender = look.build === 'slender';
+  const isSlender = preset.build === 'slender';
   const direction = side === 'left' ? 1 : -1;
 
   const lowerLidY = 187.5 - 4.5 * smile * (1 - eyeClosure);
@@ -43,11 +43,11 @@ export function Eye({ look, expression, side }: EyeProps): ReactElement {
           <Path d={opening} />
         </ClipPath>
       </Defs>
-      <Path d={brow} fill={look.brows} />
+      <Path d={brow} fill={preset.brows} />
       {eyeClosure < 1 && (
         <G clipPath={`url(#${clipId})`}>
           <Path d={opening} fill="#F6EDE6" />
-          <Circle cx={irisX} cy={irisY} r={7.7} fill={look.iris} />
+          <Circle cx={irisX} cy={irisY} r={7.7} fill={preset.iris} />
           <Circle cx={irisX} cy={irisY} r={3.4} fill="#140C0B" />
           <Circle cx={irisX + 2.5 * direction} cy={irisY - 1.6} r={1.5} fill="#FFFFFF" />
         </G>
@@ -60,7 +60,7 @@ export function Eye({ look, expression, side }: EyeProps): ReactElement {
         />
         <Path
           d={`M103 170.5Q117 ${160 - 4 * browLift} 131 173`}
-          stroke={look.skin.shadow}
+          stroke={preset.skin.shadow}
           opacity={0.7 - 0.5 * eyeClosure}
         />
       </G>

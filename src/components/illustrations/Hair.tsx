@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import type { HairStyle, Look } from './looks';
+import type { HairStyle, PortraitPreset } from './portraitPresets';
 
 interface HairPaths {
   /** Behind the neck. */
@@ -91,29 +91,29 @@ const HAIR_PATHS: Record<HairStyle, HairPaths> = {
   },
 };
 
-export function areEarsVisible(look: Look): boolean {
-  return !HAIR_PATHS[look.hairStyle].coversEars;
+export function areEarsVisible(preset: PortraitPreset): boolean {
+  return !HAIR_PATHS[preset.hairStyle].coversEars;
 }
 
-export function BackHair({ look }: { look: Look }): ReactElement | null {
-  const { back } = HAIR_PATHS[look.hairStyle];
-  return back ? <Path d={back} fill={look.hair.base} /> : null;
+export function BackHair({ preset }: { preset: PortraitPreset }): ReactElement | null {
+  const { back } = HAIR_PATHS[preset.hairStyle];
+  return back ? <Path d={back} fill={preset.hair.base} /> : null;
 }
 
-export function CrownHair({ look }: { look: Look }): ReactElement | null {
-  const { crown } = HAIR_PATHS[look.hairStyle];
-  return crown ? <Path d={crown} fill={look.hair.base} /> : null;
+export function CrownHair({ preset }: { preset: PortraitPreset }): ReactElement | null {
+  const { crown } = HAIR_PATHS[preset.hairStyle];
+  return crown ? <Path d={crown} fill={preset.hair.base} /> : null;
 }
 
-export function FrontHair({ look }: { look: Look }): ReactElement {
-  const { front, strands } = HAIR_PATHS[look.hairStyle];
+export function FrontHair({ preset }: { preset: PortraitPreset }): ReactElement {
+  const { front, strands } = HAIR_PATHS[preset.hairStyle];
   return (
     <>
-      <Path d={front} fill={look.hair.base} />
+      <Path d={front} fill={preset.hair.base} />
       <Path
         d={strands}
         fill="none"
-        stroke={look.hair.highlight}
+        stroke={preset.hair.highlight}
         strokeWidth={1.8}
         strokeLinecap="round"
         opacity={0.8}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import type { Look } from './looks';
+import type { PortraitPreset } from './portraitPresets';
 import { getHandPose } from './motion';
 import type { Gesture } from './movements';
 
@@ -15,7 +15,7 @@ const OUTLINE =
 const CREASES = 'M-1 3L-0.5 54M14 46V58M26 50V61M-17 78Q-15 86-13 90M-10 27h5M4 24h5';
 
 interface HandProps {
-  look: Look;
+  preset: PortraitPreset;
   gesture: Gesture;
   phase: SharedValue<number>;
   /** Points per canvas unit. */
@@ -23,7 +23,7 @@ interface HandProps {
 }
 
 /** The hand on the left of the canvas, with two fingers extended. */
-export function Hand({ look: { skin }, gesture, phase, scale }: HandProps): ReactElement {
+export function Hand({ preset: { skin }, gesture, phase, scale }: HandProps): ReactElement {
   const gradientId = useId();
   const size = BOUNDS.size * scale;
 

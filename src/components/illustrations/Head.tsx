@@ -6,18 +6,18 @@ import { Beard, Ears, Freckles, Glasses } from './Details';
 import type { Expression } from './expression';
 import { Eye } from './Eye';
 import { areEarsVisible, CrownHair, FrontHair } from './Hair';
-import type { Look } from './looks';
+import type { PortraitPreset } from './portraitPresets';
 import { Mirrored } from './Mirrored';
 import { Mouth } from './Mouth';
 
 interface HeadProps {
-  look: Look;
+  preset: PortraitPreset;
   expression: Expression;
 }
 
-function createFaceOutline(look: Look, expression: Expression): string {
+function createFaceOutline(preset: PortraitPreset, expression: Expression): string {
   const { leftCheek = 0, rightCheek = 0, jawDrop = 0, chinLift = 0 } = expression;
-  const jawWidth = (look.build === 'broad' ? 5 : 0) + 2 * chinLift;
+  const jawWidth = (preset.build === 'broad' ? 5 : 0) + 2 * chinLift;
   const chinY = 288 + 10 * jawDrop - 13 * chinLift;
   const jawY = 255 + 4 * jawDrop - 6 * chinLift;
 
@@ -52,11 +52,11 @@ function renderSoftGradient(id: string, color: string, opacity: number): ReactEl
   );
 }
 
-export function Head({ look, expression }: HeadProps): ReactElement {
+export function Head({ preset, expression }: HeadProps): ReactElement {
   const id = useId();
-  const { skin, details } = look;
+  const { skin, details } = preset;
   const { smile = 0, jawDrop = 0, chinLift = 0, leftCheek = 0, rightCheek = 0 } = expression;
-  const outline = createFaceOutline(look, expression);
+  const outline = createFaceOutline(preset, expression);
   const shade = `url(#${id}shade)`;
   const highlight = `url(#${id}highlight)`;
   // A head that tips back shows its features higher and closer together.
@@ -116,8 +116,8 @@ export function Head({ look, expression }: HeadProps): ReactElement {
           <Path d={outline} />
         </ClipPath>
       </Defs>
-      <CrownHair look={look} />
-      {areEarsVisible(look) && <Ears look={look} />}
+      <CrownHair preset={preset} />
+      {areEarsVisible(preset) && <Ears preset={preset} />}
       <Path d={outline} fill={`url(#${id}skin)`} />
       <G clipPath={`url(#${id}face)`}>
         <G transform={pitchTransform}>
@@ -125,7 +125,7 @@ export function Head({ look, expression }: HeadProps): ReactElement {
           <G transform={MIRROR_TRANSFORM}>{renderCheek(rightCheek)}</G>
           <Ellipse cx={150} cy={134} rx={38} ry={20} fill={highlight} opacity={0.6} />
           <Ellipse cx={150} cy={263 + 14 * jawDrop} rx={19} ry={6} fill={shade} />
-          {details.includes('beard') && <Beard look={look} jawDrop={jawDrop} />}
+          {details.includes('beard') && <Beard preset={preset} jawDrop={jawDrop} />}
         </G>
       </G>
       <G transform={pitchTransform}>
@@ -144,14 +144,14 @@ export function Head({ look, expression }: HeadProps): ReactElement {
           />
           <Ellipse cx={143.5} cy={221} rx={3.4} ry={1.7 + 0.6 * chinLift} fill={skin.shadow} />
         </Mirrored>
-        {details.includes('freckles') && <Freckles look={look} />}
-        <Eye look={look} expression={expression} side="left" />
-        <Eye look={look} expression={expression} side="right" />
-        <Mouth look={look} expression={expression} />
+        {details.includes('freckles') && <Freckles preset={preset} />}
+        <Eye preset={preset} expression={expression} side="left" />
+        <Eye preset={preset} expression={expression} side="right" />
+        <Mouth preset={preset} expression={expression} />
         {details.includes('glasses') && <Glasses />}
       </G>
       <G transform={`translate(0 ${-6 * chinLift})`}>
-        <FrontHair look={look} />
+        <FrontHair preset={preset} />
       </G>
     </>
   );

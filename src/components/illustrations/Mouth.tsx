@@ -2,10 +2,16 @@ import { useId, type ReactElement } from 'react';
 import { ClipPath, Defs, Ellipse, G, Path } from 'react-native-svg';
 
 import type { Expression } from './expression';
-import type { Look } from './looks';
+import type { PortraitPreset } from './portraitPresets';
 import { Mirrored } from './Mirrored';
 
-export function Mouth({ look, expression }: { look: Look; expression: Expression }): ReactElement {
+export function Mouth({
+  preset,
+  expression,
+}: {
+  preset: PortraitPreset;
+  expression: Expression;
+}): ReactElement {
   const clipId = useId();
   const {
     smile = 0,
@@ -16,7 +22,7 @@ export function Mouth({ look, expression }: { look: Look; expression: Expression
     rightCheek = 0,
   } = expression;
   const lipThickness =
-    (look.build === 'slender' ? 9 : 7) + 2 * pucker - 2.5 * grin - 1.5 * smile - 2 * jawDrop;
+    (preset.build === 'slender' ? 9 : 7) + 2 * pucker - 2.5 * grin - 1.5 * smile - 2 * jawDrop;
   const halfWidth = 24.5 + 5 * smile + grin - 12 * pucker - 6 * jawDrop;
   const [left, right] = [150 - halfWidth, 150 + halfWidth];
   const cornerY = 242 - 5 * smile + 4 * pucker + 8 * jawDrop;
@@ -47,9 +53,9 @@ export function Mouth({ look, expression }: { look: Look; expression: Expression
       </Defs>
       <Path
         d={createCurve(openingBottom + lipThickness + 1.5) + upperLipEdge}
-        fill={look.lips.lower}
+        fill={preset.lips.lower}
       />
-      <Path d={createCurve(openingTop) + upperLipEdge} fill={look.lips.upper} />
+      <Path d={createCurve(openingTop) + upperLipEdge} fill={preset.lips.upper} />
       <Ellipse
         cx={150}
         cy={openingBottom + lipThickness / 2}
@@ -66,11 +72,11 @@ export function Mouth({ look, expression }: { look: Look; expression: Expression
         </G>
       )}
       <G fill="none" strokeLinecap="round">
-        <Path d={createCurve(openingTop)} stroke={look.lips.line} strokeWidth={1.2} />
+        <Path d={createCurve(openingTop)} stroke={preset.lips.line} strokeWidth={1.2} />
         <Mirrored>
           <Path
             d={`M${left + 1} ${cornerY - 4}q-4 2-4 7`}
-            stroke={look.skin.shadow}
+            stroke={preset.skin.shadow}
             strokeWidth={1.3}
             opacity={0.6 * smile}
           />
@@ -81,7 +87,7 @@ export function Mouth({ look, expression }: { look: Look; expression: Expression
         cy={246}
         rx={3.4}
         ry={2.6}
-        fill={look.lips.line}
+        fill={preset.lips.line}
         opacity={Math.max(0, 4 * pucker - 3)}
       />
     </G>

@@ -9,14 +9,14 @@ import {
 } from 'react-native-reanimated';
 
 import type { Movement } from '../../utils/exercises';
-import { LOOKS, type LookName } from './looks';
+import { PORTRAIT_PRESETS, type PortraitPresetName } from './portraitPresets';
 import { getCycleDuration, getStillPhase } from './motion';
 import { MOVEMENTS } from './movements';
 import { MovementScene } from './MovementScene';
 
 interface MovementAnimationProps {
   movement: Movement;
-  look: LookName;
+  preset: PortraitPresetName;
   size: number;
   isPlaying: boolean;
 }
@@ -24,7 +24,7 @@ interface MovementAnimationProps {
 /** Loops `movement`. Shows its clearest pose when `isPlaying` is false or motion is reduced. */
 export const MovementAnimation = memo(function LoopingMovement({
   movement,
-  look,
+  preset,
   size,
   isPlaying,
 }: MovementAnimationProps): ReactElement {
@@ -44,5 +44,7 @@ export const MovementAnimation = memo(function LoopingMovement({
     return () => cancelAnimation(phase);
   }, [drawing, isMotionReduced, isPlaying, phase]);
 
-  return <MovementScene look={LOOKS[look]} drawing={drawing} phase={phase} size={size} />;
+  return (
+    <MovementScene preset={PORTRAIT_PRESETS[preset]} drawing={drawing} phase={phase} size={size} />
+  );
 });

@@ -15,7 +15,7 @@ import { CANVAS_HEIGHT, CANVAS_WIDTH, CROPS } from './canvas';
 import { CanvasLayer } from './CanvasLayer';
 import { BackHair } from './Hair';
 import { Hand } from './Hand';
-import type { Look } from './looks';
+import type { PortraitPreset } from './portraitPresets';
 import { getIntensity } from './motion';
 import { MovementGuide } from './MovementGuide';
 import type { MovementDrawing } from './movements';
@@ -24,14 +24,14 @@ import type { MovementDrawing } from './movements';
 const HEAD_PIVOT_Y = 262;
 
 interface MovementSceneProps {
-  look: Look;
+  preset: PortraitPreset;
   drawing: MovementDrawing;
   phase: SharedValue<number>;
   size: number;
 }
 
 /** A square picture of `drawing` at `phase`. Only view transforms and opacity change. */
-export function MovementScene({ look, drawing, phase, size }: MovementSceneProps): ReactElement {
+export function MovementScene({ preset, drawing, phase, size }: MovementSceneProps): ReactElement {
   const { gesture, headTilt = 0, alternates = false, showsBreath = false } = drawing;
   const crop = CROPS[drawing.crop ?? 'face'];
   const scale = size / crop.width;
@@ -61,29 +61,29 @@ export function MovementScene({ look, drawing, phase, size }: MovementSceneProps
         style={[{ width: CANVAS_WIDTH * scale, height: CANVAS_HEIGHT * scale }, cropStyle]}
       >
         <CanvasLayer>
-          <Backdrop look={look} />
+          <Backdrop preset={preset} />
         </CanvasLayer>
         <CanvasLayer style={haloStyle}>
           <Circle cx={150} cy={178} r={130} fill="#FFFFFF" opacity={0.1} />
           <Circle cx={150} cy={178} r={112} fill="#FFFFFF" opacity={0.12} />
         </CanvasLayer>
         <CanvasLayer style={headStyle}>
-          <BackHair look={look} />
+          <BackHair preset={preset} />
         </CanvasLayer>
         <CanvasLayer>
-          <Body look={look} />
+          <Body preset={preset} />
         </CanvasLayer>
         <Animated.View style={[StyleSheet.absoluteFill, headStyle]}>
-          <AnimatedHead look={look} drawing={drawing} intensity={intensity} />
+          <AnimatedHead preset={preset} drawing={drawing} intensity={intensity} />
         </Animated.View>
         <CanvasLayer>
           <MovementGuide drawing={drawing} />
         </CanvasLayer>
         {gesture && (
           <>
-            <Hand look={look} gesture={gesture} phase={phase} scale={scale} />
+            <Hand preset={preset} gesture={gesture} phase={phase} scale={scale} />
             <View style={[StyleSheet.absoluteFill, styles.mirrored]}>
-              <Hand look={look} gesture={gesture} phase={phase} scale={scale} />
+              <Hand preset={preset} gesture={gesture} phase={phase} scale={scale} />
             </View>
             <CanvasLayer style={styles.guideOverHands}>
               <MovementGuide drawing={drawing} />

@@ -7,14 +7,14 @@ import { getViewBox, type CropName } from './canvas';
 import type { Expression } from './expression';
 import { BackHair } from './Hair';
 import { Head } from './Head';
-import { LOOKS, type LookName } from './looks';
+import { PORTRAIT_PRESETS, type PortraitPresetName } from './portraitPresets';
 
-export type { LookName };
+export type { PortraitPresetName };
 
 const FRIENDLY_EXPRESSION: Expression = { smile: 0.55 };
 
 interface PortraitProps {
-  look?: LookName;
+  preset?: PortraitPresetName;
   crop?: CropName;
   expression?: Expression;
   /** Gives the portrait its size; the drawing covers the box. */
@@ -25,13 +25,13 @@ interface PortraitProps {
 
 /** A decorative drawing of a person, hidden from screen readers. */
 export const Portrait = memo(function PortraitDrawing({
-  look: lookName = 'bun',
+  preset: presetName = 'bun',
   crop = 'bust',
   expression = FRIENDLY_EXPRESSION,
   style,
   children,
 }: PortraitProps): ReactElement {
-  const look = LOOKS[lookName];
+  const preset = PORTRAIT_PRESETS[presetName];
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Svg
@@ -41,10 +41,10 @@ export const Portrait = memo(function PortraitDrawing({
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
-        <Backdrop look={look} />
-        <BackHair look={look} />
-        <Body look={look} />
-        <Head look={look} expression={expression} />
+        <Backdrop preset={preset} />
+        <BackHair preset={preset} />
+        <Body preset={preset} />
+        <Head preset={preset} expression={expression} />
         {children}
       </Svg>
     </View>

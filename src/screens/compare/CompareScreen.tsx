@@ -18,8 +18,16 @@ import { Comparison } from './Comparison';
 function PortraitPair(): ReactElement {
   return (
     <View style={styles.pair}>
-      <Portrait look="waves" expression={{ smile: 0.1 }} style={[styles.portrait, styles.before]} />
-      <Portrait look="waves" expression={{ smile: 0.9 }} style={[styles.portrait, styles.after]} />
+      <Portrait
+        preset="waves"
+        expression={{ smile: 0.1 }}
+        style={[styles.portrait, styles.before]}
+      />
+      <Portrait
+        preset="waves"
+        expression={{ smile: 0.9 }}
+        style={[styles.portrait, styles.after]}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { LookName } from '../../components/illustrations/looks';
+import type { PortraitPresetName } from '../../components/illustrations/portraitPresets';
 import { MovementAnimation } from '../../components/illustrations/MovementAnimation';
 import { ProgressRing } from '../../components/ProgressRing';
 import { radii } from '../../config/theme';
@@ -17,7 +17,7 @@ interface CountdownRingProps {
   entry: TimelineEntry;
   elapsedMs: number;
   isRunning: boolean;
-  look: LookName;
+  preset: PortraitPresetName;
 }
 
 /** The step's animation inside a ring that fills as the step runs. It fits the free height. */
@@ -25,7 +25,7 @@ export function CountdownRing({
   entry,
   elapsedMs,
   isRunning,
-  look,
+  preset,
 }: CountdownRingProps): ReactElement {
   const [size, setSize] = useState<number | null>(null);
   const progress = useSharedValue(0);
@@ -51,7 +51,7 @@ export function CountdownRing({
             <View style={styles.picture}>
               <MovementAnimation
                 movement={entry.step.movement}
-                look={look}
+                preset={preset}
                 size={size - 2 * PICTURE_INSET}
                 isPlaying={isRunning}
               />

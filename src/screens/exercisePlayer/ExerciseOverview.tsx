@@ -8,7 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { getExerciseLook } from '../../components/illustrations/exerciseLooks';
+import { getExercisePreset } from '../../components/illustrations/exercisePresets';
 import { MovementAnimation } from '../../components/illustrations/MovementAnimation';
 import { MovementThumbnail } from '../../components/illustrations/MovementThumbnail';
 import { Notice } from '../../components/Notice';
@@ -38,13 +38,13 @@ export function ExerciseOverview({
   onStart,
 }: ExerciseOverviewProps): ReactElement {
   const pictureSize = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_FRACTION);
-  const look = getExerciseLook(exercise.id);
+  const preset = getExercisePreset(exercise.id);
   return (
     <ScrollScreen header={header} footer={<Button label="Start" icon={Play} onPress={onStart} />}>
       <View style={styles.picture}>
         <MovementAnimation
           movement={getFirstMovement(exercise)}
-          look={look}
+          preset={preset}
           size={pictureSize}
           isPlaying
         />
@@ -65,7 +65,7 @@ export function ExerciseOverview({
       <Card role="list" aria-label="Steps" style={styles.steps}>
         {exercise.steps.map(({ text, seconds, movement }) => (
           <View key={text} role="listitem" style={styles.step}>
-            <MovementThumbnail movement={movement} look={look} style={styles.stepPicture} />
+            <MovementThumbnail movement={movement} preset={preset} style={styles.stepPicture} />
             <AppText variant="small" style={styles.stepText}>
               {text}
             </AppText>

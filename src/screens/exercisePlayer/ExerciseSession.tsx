@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getExerciseLook } from '../../components/illustrations/exerciseLooks';
+import { getExercisePreset } from '../../components/illustrations/exercisePresets';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { spacing } from '../../config/theme';
@@ -85,7 +85,7 @@ export function ExerciseSession({
           entry={entry}
           elapsedMs={elapsedMs}
           isRunning={isRunning}
-          look={getExerciseLook(exercise.id)}
+          preset={getExercisePreset(exercise.id)}
         />
         <StepInstructions
           exercise={exercise}

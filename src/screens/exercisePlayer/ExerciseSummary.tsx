@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { getExerciseLook } from '../../components/illustrations/exerciseLooks';
+import { getExercisePreset } from '../../components/illustrations/exercisePresets';
 import { Portrait } from '../../components/illustrations/Portrait';
 import { Notice } from '../../components/Notice';
 import { ProgressRing } from '../../components/ProgressRing';
@@ -57,7 +57,7 @@ export function ExerciseSummary({ exercise }: { exercise: Exercise }): ReactElem
   const illustration = (
     <ProgressRing progress={progress} size={RING_SIZE}>
       <Portrait
-        look={getExerciseLook(exercise.id)}
+        preset={getExercisePreset(exercise.id)}
         crop="face"
         expression={HAPPY_EXPRESSION}
         style={styles.portrait}

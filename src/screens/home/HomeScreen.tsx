@@ -32,7 +32,7 @@ function HomeContent(): ReactElement {
   }
   return (
     <NoPlanState
-      look="coils"
+      preset="coils"
       title="It starts with one selfie"
       message="See what's working, and get a 30-day plan made for you."
     />

@@ -46,7 +46,7 @@ export function PlanScreen(): ReactElement {
       {!plan && !hasRestored && <RestoreState />}
       {!plan && hasRestored && (
         <NoPlanState
-          look="fade"
+          preset="fade"
           title="No plan yet"
           message="One selfie gives you morning and night routines, week by week."
         />

@@ -35,7 +35,7 @@ export function ProgressScreen(): ReactElement {
         <TabHeader title="Progress" />
         {hasRestored ? (
           <NoPlanState
-            look="headscarf"
+            preset="headscarf"
             title="Your story starts here"
             message="Your first scan is the starting point. Every scan and tick after it shows up here."
           />

@@ -20,7 +20,7 @@ import { updateProfile } from '../../store/session/profileThunks';
 import { describeError } from '../../utils/errorMessages';
 
 const PORTRAIT_HEIGHT_FRACTION = 0.13;
-const PORTRAIT_LOOKS = ['coils', 'headscarf', 'beard'] as const;
+const PRESET_NAMES = ['coils', 'headscarf', 'beard'] as const;
 
 const PHOTO_FACTS = [
   {
@@ -60,10 +60,10 @@ export function PhotoConsent(): ReactElement {
     >
       <View style={styles.content}>
         <View style={styles.portraits}>
-          {PORTRAIT_LOOKS.map((look) => (
+          {PRESET_NAMES.map((preset) => (
             <Portrait
-              key={look}
-              look={look}
+              key={preset}
+              preset={preset}
               crop="face"
               style={[styles.portrait, { width: size, height: size }]}
             />

@@ -20,30 +20,30 @@ interface Example {
 const RELAXED_EXPRESSION = { smile: 0.2 };
 
 const GOOD_EXAMPLES: Example[] = [
-  { label: 'Even light', portrait: { look: 'coils', expression: RELAXED_EXPRESSION } },
-  { label: 'Straight on', portrait: { look: 'beard', expression: RELAXED_EXPRESSION } },
-  { label: 'Relaxed face', portrait: { look: 'headscarf', expression: RELAXED_EXPRESSION } },
+  { label: 'Even light', portrait: { preset: 'coils', expression: RELAXED_EXPRESSION } },
+  { label: 'Straight on', portrait: { preset: 'beard', expression: RELAXED_EXPRESSION } },
+  { label: 'Relaxed face', portrait: { preset: 'headscarf', expression: RELAXED_EXPRESSION } },
 ];
 
 const BAD_EXAMPLES: Example[] = [
   {
     label: 'Dim light',
     portrait: {
-      look: 'bob',
+      preset: 'bob',
       children: <Rect width={CANVAS_WIDTH} height={CANVAS_HEIGHT} fill={colors.scrim} />,
     },
   },
   {
     label: 'Tilted away',
     portrait: {
-      look: 'waves',
+      preset: 'waves',
       expression: { gaze: 1, chinLift: 1 },
       style: { transform: [{ scale: 1.35 }, { rotate: '20deg' }] },
     },
   },
   {
     label: 'Too close',
-    portrait: { look: 'bun', style: { transform: [{ scale: 2.5 }, { translateX: 6 }] } },
+    portrait: { preset: 'bun', style: { transform: [{ scale: 2.5 }, { translateX: 6 }] } },
   },
 ];
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Portrait, type LookName } from '../../components/illustrations/Portrait';
+import { Portrait, type PortraitPresetName } from '../../components/illustrations/Portrait';
 import { colors, radii } from '../../config/theme';
 
-const LOOK_NAMES: LookName[] = ['coils', 'glasses', 'headscarf', 'beard', 'bob'];
+const PRESET_NAMES: PortraitPresetName[] = ['coils', 'glasses', 'headscarf', 'beard', 'bob'];
 const PORTRAIT_SIZE = 52;
 
 export function PortraitRow(): ReactElement {
   return (
     <View style={styles.row}>
-      {LOOK_NAMES.map((look) => (
-        <View key={look} style={styles.ring}>
-          <Portrait look={look} crop="face" style={styles.portrait} />
+      {PRESET_NAMES.map((preset) => (
+        <View key={preset} style={styles.ring}>
+          <Portrait preset={preset} crop="face" style={styles.portrait} />
         </View>
       ))}
     </View>

@@ -42,7 +42,7 @@ export function WelcomeSlide({ slide, isActive }: WelcomeSlideProps): ReactEleme
       >
         <View style={styles.picture}>
           <Portrait
-            look={slide.look}
+            preset={slide.preset}
             expression={slide.expression}
             style={[styles.arch, archStyle]}
           >

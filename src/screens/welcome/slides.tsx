@@ -12,7 +12,7 @@ import type { IconSource } from '../../components/Icon';
 import type { Expression } from '../../components/illustrations/expression';
 import { Mirrored } from '../../components/illustrations/Mirrored';
 import { MovementGuide } from '../../components/illustrations/MovementGuide';
-import type { LookName } from '../../components/illustrations/Portrait';
+import type { PortraitPresetName } from '../../components/illustrations/Portrait';
 import { colors, type ColorName } from '../../config/theme';
 
 export interface Callout {
@@ -27,7 +27,7 @@ export interface Callout {
 export interface Slide {
   title: string;
   message: string;
-  look: LookName;
+  preset: PortraitPresetName;
   expression?: Expression;
   /** SVG elements in the portrait's coordinates. */
   overlay?: ReactNode;
@@ -54,7 +54,7 @@ export const SLIDES: Slide[] = [
   {
     title: "One selfie.\nA plan that's yours.",
     message: "See what's working, and what to try next.",
-    look: 'bun',
+    preset: 'bun',
     overlay: LANDMARK_DOTS,
     callouts: [
       { label: 'Skin', icon: Sparkles, iconColor: 'accentText', side: 'left', top: '53%' },
@@ -64,7 +64,7 @@ export const SLIDES: Slide[] = [
   {
     title: 'Small habits,\nmorning and night.',
     message: 'A simple checklist for each of 30 days.',
-    look: 'fade',
+    preset: 'fade',
     expression: { smile: 1, grin: 0.8 },
     callouts: [
       { label: 'Cleanse', icon: Sunrise, iconColor: 'gold', side: 'left', top: '66%' },
@@ -75,7 +75,7 @@ export const SLIDES: Slide[] = [
   {
     title: 'Face yoga, and\na coach who listens.',
     message: 'Calm minutes, and answers any time.',
-    look: 'waves',
+    preset: 'waves',
     expression: { smile: 0.6, eyeClosure: 1 },
     overlay: JAW_ARROWS,
     callouts: [

@@ -16,7 +16,7 @@ export type HairStyle =
   | 'swept'
   | 'fade';
 
-export interface Look {
+export interface PortraitPreset {
   backdrop: readonly [start: string, end: string];
   skin: SkinTone;
   lips: { upper: string; lower: string; line: string };
@@ -31,7 +31,7 @@ export interface Look {
   details: readonly ('studs' | 'hoops' | 'freckles' | 'beard' | 'glasses')[];
 }
 
-const LOOK_DEFINITIONS = {
+const PRESET_DEFINITIONS = {
   bun: {
     backdrop: ['#6B3F58', '#2B2030'],
     skin: {
@@ -176,8 +176,8 @@ const LOOK_DEFINITIONS = {
     build: 'broad',
     details: ['glasses'],
   },
-} as const satisfies Record<string, Look>;
+} as const satisfies Record<string, PortraitPreset>;
 
-export type LookName = keyof typeof LOOK_DEFINITIONS;
+export type PortraitPresetName = keyof typeof PRESET_DEFINITIONS;
 
-export const LOOKS: Record<LookName, Look> = LOOK_DEFINITIONS;
+export const PORTRAIT_PRESETS: Record<PortraitPresetName, PortraitPreset> = PRESET_DEFINITIONS;

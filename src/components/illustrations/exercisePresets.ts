@@ -1,15 +1,15 @@
 import { EXERCISES } from '../../utils/exercises';
-import type { LookName } from './looks';
+import type { PortraitPresetName } from './portraitPresets';
 
 /** In catalogue order. Glasses and fringes are kept off exercises that touch the eyes or brow. */
 // prettier-ignore
-const LOOK_SEQUENCE: readonly LookName[] = [
+const PRESET_SEQUENCE: readonly PortraitPresetName[] = [
   'bun', 'coils', 'waves', 'fade', 'glasses', 'headscarf', 'beard', 'bun', 'bob', 'glasses',
   'coils', 'waves', 'fade', 'headscarf', 'bun', 'bob', 'beard', 'waves', 'coils', 'fade',
 ];
 
 /** Returns the person who demonstrates `exerciseId` in the library and in the player. */
-export function getExerciseLook(exerciseId: string): LookName {
+export function getExercisePreset(exerciseId: string): PortraitPresetName {
   const index = EXERCISES.findIndex((exercise) => exercise.id === exerciseId);
-  return LOOK_SEQUENCE[index % LOOK_SEQUENCE.length] ?? 'bun';
+  return PRESET_SEQUENCE[index % PRESET_SEQUENCE.length] ?? 'bun';
 }

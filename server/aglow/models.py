@@ -2,7 +2,7 @@
 
 import aglow.accounts.models
 import aglow.billing.models
-import aglow.coach.models
+import aglow.chat.models
 import aglow.plans.models
 import aglow.privacy.models
 import aglow.scans.models

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from aglow.accounts.identities.settings import IdentitySettings
 from aglow.analysis.loading import create_analyser_loader
 from aglow.billing.stores import create_purchase_verifier
-from aglow.coach.factory import create_coach
+from aglow.chat.factory import create_coach
 from aglow.core.mail import SmtpMailer
 from aglow.core.settings import ProductionSettings
 from aglow.core.storage import S3PhotoStore

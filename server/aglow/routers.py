@@ -4,7 +4,7 @@ from aglow import health
 from aglow.accounts import auth_routes, code_routes, profile_routes
 from aglow.accounts.identities import routes as identity_routes
 from aglow.billing import routes as billing_routes
-from aglow.coach import routes as chat_routes
+from aglow.chat import routes as chat_routes
 from aglow.events import routes as event_routes
 from aglow.exercises import routes as exercise_routes
 from aglow.plans import routes as plan_routes

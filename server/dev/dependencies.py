@@ -1,7 +1,7 @@
 """Builds the development dependencies: real services, with stand-ins for the hosted ones."""
 
 from aglow.analysis.loading import create_analyser_loader
-from aglow.coach.factory import create_coach
+from aglow.chat.factory import create_coach
 from aglow.runtime.dependencies import Dependencies
 from dev.identity_verifiers import FakeAppleVerifier, FakeGoogleVerifier
 from dev.mailer import PrintingMailer

@@ -4,7 +4,7 @@ import json
 from pathlib import Path
 
 from aglow.app import create_app
-from aglow.coach.schemas import MAX_MESSAGE_LENGTH
+from aglow.chat.schemas import MAX_MESSAGE_LENGTH
 from aglow.exercises.catalogue import get_exercises
 from dev.dependencies import create_dev_dependencies
 from dev.form_limits import collect_form_limits

@@ -2,13 +2,13 @@
 
 from functools import cache
 
-from aglow.coach.linear_model import LinearModel
-from aglow.coach.ngrams import CHARACTERS_PREFIX
-from aglow.coach.perceptron import Perceptron
-from aglow.coach.safety.classifier import HARMLESS_LABEL, compute_evidence
-from aglow.coach.safety.features import FeatureExtractor, read_lexicon
-from aglow.coach.safety.normaliser import Normaliser
-from aglow.coach.safety.rules import ConcernRules
+from aglow.safety.classifier import HARMLESS_LABEL, compute_evidence
+from aglow.safety.features import FeatureExtractor, read_lexicon
+from aglow.safety.normaliser import Normaliser
+from aglow.safety.rules import ConcernRules
+from aglow.text.linear_model import LinearModel
+from aglow.text.ngrams import CHARACTERS_PREFIX
+from aglow.text.perceptron import Perceptron
 from training.corpus import Corpus, SafetyExample
 from training.fitting import Hyperparameters, Sample, fit_linear_model, fit_perceptron, split_folds
 

@@ -3,7 +3,7 @@
 import hashlib
 
 from aglow.coach.answering.knowledge import KNOWLEDGE_DIRECTORY
-from aglow.coach.safety.concerns import SAFETY_DIRECTORY
+from aglow.safety.concerns import SAFETY_DIRECTORY
 from training.corpus import EXAMPLES_DIRECTORY
 
 DIGEST_PATH = EXAMPLES_DIRECTORY.with_name("data.sha256")

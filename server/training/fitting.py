@@ -14,8 +14,8 @@ from sklearn.neural_network import MLPClassifier
 from sklearn.preprocessing import StandardScaler
 from sklearn.svm import LinearSVC
 
-from aglow.coach.linear_model import FeatureSpace, LinearModel
-from aglow.coach.perceptron import Perceptron
+from aglow.text.linear_model import FeatureSpace, LinearModel
+from aglow.text.perceptron import Perceptron
 
 FOLD_COUNT = 5
 HIDDEN_UNIT_COUNT = 16

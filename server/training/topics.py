@@ -8,9 +8,9 @@ from aglow.coach.answering.message import MessageParser
 from aglow.coach.answering.paragraphs import split_sentences
 from aglow.coach.answering.ranking import CANDIDATE_COUNT, Evidence, TopicRanker
 from aglow.coach.answering.topic_features import extract_topic_features
-from aglow.coach.linear_model import LinearModel
-from aglow.coach.ngrams import BIGRAM_PREFIX, CHARACTERS_PREFIX, PAIR_PREFIX
-from aglow.coach.perceptron import Perceptron
+from aglow.text.linear_model import LinearModel
+from aglow.text.ngrams import BIGRAM_PREFIX, CHARACTERS_PREFIX, PAIR_PREFIX
+from aglow.text.perceptron import Perceptron
 from training.corpus import Corpus, Question
 from training.fitting import Hyperparameters, Sample, fit_linear_model, fit_perceptron, split_folds
 

@@ -4,13 +4,13 @@ import asyncio
 import json
 import sys
 
-from aglow.coach.factory import create_default_coach
+from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.coach.interface import CoachContext
 from aglow.coach.responder import create_coach_reply, create_safety_reply
 
 
 async def main() -> None:
-    coach = create_default_coach()
+    coach = DefaultCoach()
     context = CoachContext()
     for line in sys.stdin.buffer:
         text = line.decode(errors="replace").strip()

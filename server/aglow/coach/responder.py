@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from aglow.coach.interface import Coach, CoachContext, CoachReply, HistoryMessage, ReplyCategory
-from aglow.coach.safety.check import load_safety_check
-from aglow.coach.safety.concerns import Concern
-from aglow.coach.safety.replies import choose_text, contains_pattern, load_replies
+from aglow.safety.check import load_safety_check
+from aglow.safety.concerns import Concern
+from aglow.safety.replies import choose_text, contains_pattern, load_replies
 
 CRISIS_CATEGORIES = (ReplyCategory.SELF_HARM, ReplyCategory.EATING_DISORDER)
 

@@ -2,7 +2,7 @@
 
 import pytest
 
-from aglow.coach.factory import create_default_coach
+from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.core.clock import get_now
 from tests.support.plans import get_day_tasks, insert_scan
 
@@ -18,7 +18,7 @@ SCAN_RESULT = {
 
 @pytest.fixture
 def coach():
-    return create_default_coach()
+    return DefaultCoach()
 
 
 def test_tonights_tasks_come_from_the_members_plan(client, session, member, send_message):

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import pytest
 
-from aglow.coach import routes
+from aglow.chat import routes
 from aglow.core.clock import get_now
 
 

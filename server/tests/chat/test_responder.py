@@ -8,8 +8,8 @@ import pytest
 
 from aglow.coach.interface import CoachContext, HistoryMessage, ReplyCategory
 from aglow.coach.responder import create_coach_reply, create_safety_reply
-from aglow.coach.safety.concerns import Concern
-from aglow.coach.safety.replies import load_replies
+from aglow.safety.concerns import Concern
+from aglow.safety.replies import load_replies
 
 REPLIES = load_replies()
 ALL_VARIANT_LISTS = [*REPLIES.concerns.values(), REPLIES.follow_ups]

@@ -3,9 +3,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from aglow.coach.answering.knowledge import load_knowledge
-from aglow.coach.safety.check import load_safety_check
-from aglow.coach.safety.classifier import HARMLESS_LABEL
-from aglow.coach.safety.concerns import Concern
+from aglow.safety.check import load_safety_check
+from aglow.safety.classifier import HARMLESS_LABEL
+from aglow.safety.concerns import Concern
 from benchmarks.safety import find_failures, read_messages
 from training.corpus import read_corpus
 

@@ -7,8 +7,8 @@ from threading import Event, Thread
 
 import pytest
 
+from aglow.chat.factory import create_coach
 from aglow.coach.answering.default_coach import DefaultCoach
-from aglow.coach.factory import create_coach
 from aglow.coach.interface import CoachContext, HistoryMessage, ReplyCategory
 from dev.settings import DevSettings
 from tests.support.coach import MEMBER_DATA, get_reply

@@ -4,7 +4,7 @@ import pytest
 from aglow.coach.answering.knowledge import load_knowledge
 from aglow.coach.answering.ranking import DECLINE_LABELS
 from aglow.coach.answering.tokenizer import split_words
-from aglow.coach.linear_model import LinearModel
+from aglow.text.linear_model import LinearModel
 from benchmarks.coach_answers import read_question_set
 from benchmarks.safety import read_messages
 from training.corpus import SafetyExample, read_corpus

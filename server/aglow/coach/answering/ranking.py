@@ -7,7 +7,7 @@ import numpy as np
 
 from aglow.coach.answering.message import Message
 from aglow.coach.answering.topic_features import extract_topic_features
-from aglow.coach.linear_model import LinearModel, Scores
+from aglow.text.linear_model import LinearModel, Scores
 
 # The labels of messages that no topic answers: outside the coach's field, and inside it.
 OFF_TOPIC_LABEL = "off-topic"

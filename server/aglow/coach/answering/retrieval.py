@@ -8,14 +8,14 @@ from scipy.special import expit
 from aglow.coach.answering.knowledge import Knowledge, Topic
 from aglow.coach.answering.message import Message, MessageParser
 from aglow.coach.answering.ranking import CANDIDATE_COUNT, Evidence, TopicRanker
-from aglow.coach.linear_model import LinearModel
-from aglow.coach.perceptron import Perceptron
 from aglow.coach.weight_files import (
     TOPIC_MODEL_PATH,
     TOPIC_PERCEPTRON_PATH,
     read_arrays,
     read_word_counts,
 )
+from aglow.text.linear_model import LinearModel
+from aglow.text.perceptron import Perceptron
 
 MATCH_COUNT = 6
 MIN_CERTAIN_CONFIDENCE = 0.93

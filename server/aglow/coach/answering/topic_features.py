@@ -1,7 +1,7 @@
 """Converts a message to the topic classifier's features."""
 
 from aglow.coach.answering.message import Message
-from aglow.coach.ngrams import get_bigrams, get_character_ngrams, get_nearby_pairs
+from aglow.text.ngrams import get_bigrams, get_character_ngrams, get_nearby_pairs
 
 INGREDIENT_TERM = "INGREDIENT"
 INGREDIENT_PAIR_FEATURE = "INGREDIENT_PAIR"

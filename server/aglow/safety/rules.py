@@ -7,7 +7,7 @@ import Stemmer
 from pydantic import BaseModel
 
 from aglow.coach.answering.knowledge import read_yaml
-from aglow.coach.safety.concerns import SAFETY_DIRECTORY, Concern
+from aglow.safety.concerns import SAFETY_DIRECTORY, Concern
 
 CAPTURING_GROUP_START = re.compile(r"\((?!\?)")
 

@@ -7,17 +7,17 @@ from fastapi import APIRouter, FastAPI
 from sqlalchemy import select
 
 from aglow.accounts.authentication import CurrentUser
+from aglow.chat.models import ChatMessage
+from aglow.chat.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ReportRequest
+from aglow.chat.service import answer_message
 from aglow.coach.answering.default_coach import load_answerer
-from aglow.coach.models import ChatMessage
-from aglow.coach.safety.check import load_safety_check
-from aglow.coach.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ReportRequest
-from aglow.coach.service import answer_message
 from aglow.core.clock import get_now
 from aglow.core.errors import NotFoundError
 from aglow.core.pagination import Cursor, PageSize, fetch_page
 from aglow.core.schemas import Page
 from aglow.runtime.api_context import Context, DatabaseSession
 from aglow.runtime.rate_limits import enforce_rate_limit
+from aglow.safety.check import load_safety_check
 
 # Above the premium quota, so that it stops only scripted traffic.
 RATE_LIMIT_REQUEST_COUNT = 300

@@ -3,19 +3,19 @@
 from functools import cache
 
 from aglow.coach.answering.knowledge import load_knowledge
-from aglow.coach.linear_model import LinearModel
-from aglow.coach.perceptron import Perceptron
-from aglow.coach.safety.classifier import ConcernClassifier
-from aglow.coach.safety.concerns import Concern
-from aglow.coach.safety.features import FeatureExtractor, read_lexicon
-from aglow.coach.safety.normaliser import Normaliser
-from aglow.coach.safety.rules import ConcernRules
 from aglow.coach.weight_files import (
     CONCERN_MODEL_PATH,
     CONCERN_PERCEPTRON_PATH,
     read_arrays,
     read_word_counts,
 )
+from aglow.safety.classifier import ConcernClassifier
+from aglow.safety.concerns import Concern
+from aglow.safety.features import FeatureExtractor, read_lexicon
+from aglow.safety.normaliser import Normaliser
+from aglow.safety.rules import ConcernRules
+from aglow.text.linear_model import LinearModel
+from aglow.text.perceptron import Perceptron
 
 
 class SafetyCheck:

@@ -6,13 +6,9 @@ from aglow.coach.language_model import LanguageModelCoach
 from aglow.core.settings import Settings
 
 
-def create_default_coach() -> Coach:
-    return DefaultCoach()
-
-
 def create_coach(settings: Settings) -> Coach:
     if settings.coach_model_url is None:
-        return create_default_coach()
+        return DefaultCoach()
     api_key = settings.coach_model_api_key
     return LanguageModelCoach(
         base_url=str(settings.coach_model_url),

@@ -5,9 +5,9 @@ import math
 import numpy as np
 from scipy.special import softmax
 
-from aglow.coach.linear_model import LinearModel
-from aglow.coach.perceptron import Perceptron
-from aglow.coach.safety.concerns import Concern
+from aglow.safety.concerns import Concern
+from aglow.text.linear_model import LinearModel
+from aglow.text.perceptron import Perceptron
 
 HARMLESS_LABEL = "harmless"
 # The cost of missing each concern, where a needless referral costs 1.

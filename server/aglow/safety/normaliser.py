@@ -2,10 +2,10 @@
 
 from aglow.coach.answering.knowledge import Vocabulary
 from aglow.coach.answering.tokenizer import Tokenizer, split_words
-from aglow.coach.safety.clauses import restore_letters, split_clauses
-from aglow.coach.safety.features import Lexicon
-from aglow.coach.safety.rules import ConcernRules
-from aglow.coach.safety.spelling import PhoneticCorrector
+from aglow.safety.clauses import restore_letters, split_clauses
+from aglow.safety.features import Lexicon
+from aglow.safety.rules import ConcernRules
+from aglow.safety.spelling import PhoneticCorrector
 
 
 class Normaliser:

@@ -9,11 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.authentication import LOCK_USER, UnauthorizedError
 from aglow.accounts.models import User
+from aglow.chat.member_context import fetch_coach_context, fetch_history
+from aglow.chat.models import ChatMessage
+from aglow.chat.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ChatUsage
 from aglow.coach.interface import Coach, CoachReply, HistoryMessage, ReplyCategory
-from aglow.coach.member_context import fetch_coach_context, fetch_history
-from aglow.coach.models import ChatMessage
 from aglow.coach.responder import create_coach_reply, create_safety_reply
-from aglow.coach.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ChatUsage
 from aglow.core.clock import get_now
 from aglow.core.errors import ApiError, NotFoundError
 from aglow.usage.models import DailyUsage

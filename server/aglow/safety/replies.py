@@ -6,7 +6,7 @@ from functools import cache
 from pydantic import BaseModel
 
 from aglow.coach.answering.knowledge import read_yaml
-from aglow.coach.safety.concerns import SAFETY_DIRECTORY, Concern
+from aglow.safety.concerns import SAFETY_DIRECTORY, Concern
 
 
 def contains_pattern(text: str, pattern: str) -> bool:

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
 from aglow.accounts.models import User
+from aglow.chat.models import ChatMessage
 from aglow.coach.interface import (
     CoachContext,
     HistoryMessage,
@@ -16,7 +17,6 @@ from aglow.coach.interface import (
     ScanSummary,
     TaskSummary,
 )
-from aglow.coach.models import ChatMessage
 from aglow.core.clock import get_local_today
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.models import Plan, Task

@@ -4,8 +4,8 @@ import Stemmer
 from pydantic import BaseModel
 
 from aglow.coach.answering.knowledge import read_yaml
-from aglow.coach.ngrams import get_bigrams, get_character_ngrams, get_nearby_pairs
-from aglow.coach.safety.concerns import SAFETY_DIRECTORY
+from aglow.safety.concerns import SAFETY_DIRECTORY
+from aglow.text.ngrams import get_bigrams, get_character_ngrams, get_nearby_pairs
 
 FIRST_PERSON_STEMS = {"i", "me", "my", "myself"}
 

@@ -64,4 +64,4 @@ BirthYear = Annotated[int, Field(ge=1900, le=9999)]
 Goals = Annotated[
     list[FocusArea], Field(max_length=len(FocusArea)), AfterValidator(remove_duplicate_goals)
 ]
-ReminderTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]

@@ -10,6 +10,7 @@ from aglow.core.database import Base
 
 MIN_AGE = 13
 MAX_MINOR_AGE = 18
+DEFAULT_DAY_START = "04:00"
 
 
 class CodePurpose(StrEnum):
@@ -41,6 +42,16 @@ class User(Base):
     hide_scores: Mapped[bool] = mapped_column(default=False)
     morning_reminder: Mapped[str | None]
     night_reminder: Mapped[str | None]
+    # The local time, as HH:MM, at which the member's day begins.
+    day_start: Mapped[str] = mapped_column(
+        default=DEFAULT_DAY_START, server_default=DEFAULT_DAY_START
+    )
+    # The care profile: health data, which is never logged. Null means not answered.
+    concern: Mapped[str | None]
+    has_sensitive_skin: Mapped[bool | None]
+    # Includes trying to conceive and breastfeeding. Always null for a minor.
+    is_pregnant: Mapped[bool | None]
+    uses_prescription: Mapped[bool | None]
     disclaimer_accepted_at: Mapped[datetime]
     premium_until: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -33,5 +33,7 @@ async def update_profile(
         check_birth_year(user, body.birth_year, body.time_zone or user.time_zone)
     for name, value in body.model_dump(mode="json", by_alias=False, exclude_unset=True).items():
         setattr(user, name, value)
+    if body.is_pregnant is not None and user.is_minor:
+        raise FieldError("isPregnant", "adults_only", "isPregnant must be null for a minor")
     await session.commit()
     return UserResponse.model_validate(user)

@@ -13,12 +13,12 @@ from aglow.accounts.field_types import (
     EnteredPassword,
     Goals,
     NewPassword,
-    ReminderTime,
+    TimeOfDay,
     TimeZone,
     Token,
 )
 from aglow.accounts.models import IdentityProvider
-from aglow.core.profile_types import FocusArea, SkinType
+from aglow.core.profile_types import FocusArea, SkinConcern, SkinType
 from aglow.core.schemas import ApiModel
 
 
@@ -35,6 +35,11 @@ class UserResponse(ApiModel):
     hide_scores: bool
     morning_reminder: str | None
     night_reminder: str | None
+    day_start: str
+    concern: SkinConcern | None
+    has_sensitive_skin: bool | None
+    is_pregnant: bool | None
+    uses_prescription: bool | None
     disclaimer_accepted_at: datetime
     is_premium: bool
     premium_until: datetime | None
@@ -42,7 +47,7 @@ class UserResponse(ApiModel):
 
 
 class ProfileUpdate(ApiModel):
-    """Only the fields that are sent change. Null switches a reminder off."""
+    """Only the fields that are sent change. Null switches a reminder off or clears an answer."""
 
     display_name: DisplayName | SkipJsonSchema[None] = None
     birth_year: BirthYear | SkipJsonSchema[None] = None
@@ -51,8 +56,13 @@ class ProfileUpdate(ApiModel):
     time_zone: TimeZone | SkipJsonSchema[None] = None
     photo_consent: bool | SkipJsonSchema[None] = None
     hide_scores: bool | SkipJsonSchema[None] = None
-    morning_reminder: ReminderTime | None = None
-    night_reminder: ReminderTime | None = None
+    morning_reminder: TimeOfDay | None = None
+    night_reminder: TimeOfDay | None = None
+    day_start: TimeOfDay | SkipJsonSchema[None] = None
+    concern: SkinConcern | None = None
+    has_sensitive_skin: bool | None = None
+    is_pregnant: bool | None = None
+    uses_prescription: bool | None = None
 
     @field_validator(
         "display_name",
@@ -62,6 +72,7 @@ class ProfileUpdate(ApiModel):
         "time_zone",
         "photo_consent",
         "hide_scores",
+        "day_start",
     )
     @classmethod
     def reject_null(cls, value: object) -> object:

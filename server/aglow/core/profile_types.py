@@ -19,3 +19,14 @@ class FocusArea(StrEnum):
     PUFFINESS = "puffiness"
     SYMMETRY = "symmetry"
     HABITS = "habits"
+
+
+class SkinConcern(StrEnum):
+    """What a member most wants their skincare to address."""
+
+    SPOTS = "spots"
+    DARK_MARKS = "dark_marks"
+    LINES = "lines"
+    DRYNESS = "dryness"
+    SHAVING = "shaving"
+    UPKEEP = "upkeep"

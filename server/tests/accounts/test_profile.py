@@ -25,6 +25,11 @@ def test_update_stores_every_field(client, create_member):
         "hideScores": True,
         "morningReminder": "07:30",
         "nightReminder": "23:59",
+        "dayStart": "05:30",
+        "concern": "dark_marks",
+        "hasSensitiveSkin": True,
+        "isPregnant": False,
+        "usesPrescription": True,
     }
 
     update_profile(client, member, **fields)
@@ -42,6 +47,24 @@ def test_null_switches_a_reminder_off(client, create_member):
     member = create_member(night_reminder="21:00")
 
     assert update_profile(client, member, nightReminder=None).json()["nightReminder"] is None
+
+
+def test_day_starts_at_four_by_default(client, member):
+    assert client.get("/me", headers=member.headers).json()["dayStart"] == "04:00"
+
+
+def test_null_clears_a_care_answer(client, create_member):
+    member = create_member(is_pregnant=True)
+
+    assert update_profile(client, member, isPregnant=None).json()["isPregnant"] is None
+
+
+def test_minor_cannot_answer_the_pregnancy_question(client, create_member):
+    member = create_member(birth_year=get_now().year - 16)
+
+    response = update_profile(client, member, isPregnant=False)
+
+    assert response.json()["fieldErrors"] == {"isPregnant": "adults_only"}
 
 
 def test_premium_cannot_be_set(client, member):
@@ -80,6 +103,9 @@ def test_repeated_goal_is_stored_once(client, member):
         ("timeZone", "+02:00", "invalid"),
         ("timeZone", None, "invalid"),
         ("hideScores", None, "invalid"),
+        ("dayStart", None, "invalid"),
+        ("dayStart", "4:00", "invalid"),
+        ("concern", "height", "invalid"),
         ("morningReminder", "24:00", "invalid"),
         ("nightReminder", "21:00\n", "invalid"),
     ],

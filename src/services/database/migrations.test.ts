@@ -28,3 +28,17 @@ test('a failed migration leaves the schema and its version unchanged', async () 
   ]);
   expect(await database.query('SELECT * FROM plans')).toEqual([]);
 });
+
+test('a user cached under schema 1 keeps its fields and gains the new ones', async () => {
+  const { database } = (await TestPhone.create()).device;
+  await migrateDatabase(database, MIGRATIONS.slice(0, 1));
+  await database.executeBatch([[`INSERT INTO documents VALUES ('user', '{"birthYear":1998}')`]]);
+
+  await migrateDatabase(database);
+
+  expect(await readDocument(database, 'user')).toMatchObject({
+    birthYear: 1998,
+    dayStart: '04:00',
+    isPregnant: null,
+  });
+});

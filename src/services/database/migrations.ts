@@ -27,6 +27,12 @@ export const MIGRATIONS: string[][] = [
     'CREATE INDEX chat_messages_created_at ON chat_messages (created_at)',
     'CREATE TABLE unsent_chat_messages (id TEXT PRIMARY KEY, json TEXT NOT NULL)',
   ],
+  [
+    // Prepends the new fields to the cached user. Android's SQLite can lack the JSON functions.
+    `UPDATE documents SET json = '{
+      "dayStart": "04:00", "concern": null, "hasSensitiveSkin": null, "isPregnant": null,
+      "usesPrescription": null,' || substr(json, 2) WHERE key = 'user'`,
+  ],
 ];
 
 /** Applies each missing migration in one transaction with its version number. */

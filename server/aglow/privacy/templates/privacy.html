@@ -20,6 +20,13 @@
     Your name, birth year, skin type, goals, time zone and settings. They shape your plan and keep
     advice right for your age.
   </dd>
+  <dt>Your care profile</dt>
+  <dd>
+    If you choose to answer: your main skin concern, and whether you have sensitive skin, use a
+    prescription skin treatment or, for adults, are pregnant, trying or breastfeeding. This is health
+    data. We use it only to leave out ingredients that may not suit you, and you can clear any
+    answer in Settings.
+  </dd>
   <dt>Your scans</dt>
   <dd>
     Each selfie, without its location or camera details, with its scores, tips and the points on

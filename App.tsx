@@ -6,8 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { ToastHost } from './src/components/ToastHost';
 import { colors } from './src/config/theme';
+import { ToastHost } from './src/containers/ToastHost';
 import type { DeviceAdapters } from './src/device/types';
 import { DeviceContext } from './src/hooks/useDevice';
 import { RootNavigator } from './src/navigation/RootNavigator';

@@ -1,6 +1,6 @@
 import { createUser } from '../../dev/fakeApi/samples';
 import { acceptDisclaimer, fillCredentials, fillProfile, getField } from '../support/accounts';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import { openApp, openAppOnFakeApi, pressButton, setAirplaneMode, test } from '../support/preview';
 
 const EMAIL = 'member@example.com';
@@ -8,34 +8,34 @@ const EMAIL = 'member@example.com';
 test('Welcome', async ({ page }) => {
   await openApp(page, undefined, '?api=fake');
   await page.getByRole('button', { name: 'Get started' }).waitFor();
-  await capture(page, 'welcome-1');
+  await captureScreenshots(page, 'welcome-1');
   await pressButton(page, 'Get started');
-  await capture(page, 'welcome-unticked');
+  await captureScreenshots(page, 'welcome-unticked');
   await page.getByRole('checkbox').click();
   await pressButton(page, /Slide 1 of 3/);
-  await capture(page, 'welcome-2');
+  await captureScreenshots(page, 'welcome-2');
   await pressButton(page, /Slide 2 of 3/);
-  await capture(page, 'welcome-3');
+  await captureScreenshots(page, 'welcome-3');
 });
 
 test('Sign-up and Sign-in', async ({ page }) => {
   await openApp(page, undefined, '?api=fake');
   await acceptDisclaimer(page);
-  await capture(page, 'sign-up');
+  await captureScreenshots(page, 'sign-up');
   await fillCredentials(page, 'member@', 'short');
   await pressButton(page, 'Create account');
-  await capture(page, 'sign-up-errors');
+  await captureScreenshots(page, 'sign-up-errors');
   await pressButton(page, 'I have an account');
   await fillCredentials(page, EMAIL);
-  await capture(page, 'sign-in');
+  await captureScreenshots(page, 'sign-in');
   await setAirplaneMode(page, true);
-  await capture(page, 'sign-in-offline');
+  await captureScreenshots(page, 'sign-in-offline');
   await page.evaluate(() => window.aglowPreview.fakeApi!.setFault('429'));
   await pressButton(page, 'Sign in');
-  await capture(page, 'sign-in-rate-limited');
+  await captureScreenshots(page, 'sign-in-rate-limited');
   await page.evaluate(() => window.aglowPreview.fakeApi!.setFault('timeout'));
   await pressButton(page, 'Sign in');
-  await capture(page, 'sign-in-loading');
+  await captureScreenshots(page, 'sign-in-loading');
 });
 
 test('Expired session', async ({ page }) => {
@@ -47,7 +47,7 @@ test('Expired session', async ({ page }) => {
   await setAirplaneMode(page, true);
   await setAirplaneMode(page, false);
   await page.getByText('Your session has ended').waitFor();
-  await capture(page, 'sign-in-expired');
+  await captureScreenshots(page, 'sign-in-expired');
 });
 
 test('Password reset', async ({ page }) => {
@@ -56,27 +56,27 @@ test('Password reset', async ({ page }) => {
   await pressButton(page, 'I have an account');
   await getField(page, 'Email').fill(EMAIL);
   await pressButton(page, 'Forgot password?');
-  await capture(page, 'password-reset-email');
+  await captureScreenshots(page, 'password-reset-email');
   await pressButton(page, 'Send code');
-  await capture(page, 'password-reset-code');
+  await captureScreenshots(page, 'password-reset-code');
   await getField(page, 'Code').fill('482913');
   await getField(page, 'New password').fill('a new password');
   await pressButton(page, 'Save and sign in');
-  await capture(page, 'password-reset-wrong-code');
+  await captureScreenshots(page, 'password-reset-wrong-code');
 });
 
 test('Profile Setup', async ({ page }) => {
   const user = createUser({ displayName: null, birthYear: null, skinType: null, goals: [] });
   await openAppOnFakeApi(page, { user });
   await getField(page, 'Name').waitFor();
-  await capture(page, 'profile-setup');
+  await captureScreenshots(page, 'profile-setup');
   await pressButton(page, 'Continue');
-  await capture(page, 'profile-setup-errors');
+  await captureScreenshots(page, 'profile-setup-errors');
   await fillProfile(page, new Date().getUTCFullYear() - 13);
   await page.getByRole('radio', { name: 'Not yet' }).click();
-  await capture(page, 'profile-setup-age-13');
+  await captureScreenshots(page, 'profile-setup-age-13');
   await pressButton(page, 'Continue');
-  await capture(page, 'profile-setup-under-13');
+  await captureScreenshots(page, 'profile-setup-under-13');
 });
 
 test('Edit Profile', async ({ page }) => {
@@ -84,8 +84,8 @@ test('Edit Profile', async ({ page }) => {
   await openAppOnFakeApi(page, { user: createUser({ displayName }) });
   await pressButton(page, 'Settings');
   await pressButton(page, 'Edit profile');
-  await capture(page, 'edit-profile');
+  await captureScreenshots(page, 'edit-profile');
   await page.getByRole('radio', { name: 'Dry' }).click();
   await pressButton(page, 'Back');
-  await capture(page, 'edit-profile-discard');
+  await captureScreenshots(page, 'edit-profile-discard');
 });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createExchange } from '../../dev/fakeApi/routes/chat';
 import { createUsage, createUser } from '../../dev/fakeApi/samples';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import { Member } from '../support/Member';
 import {
   expect,
@@ -31,29 +31,29 @@ test('a conversation', async ({ page }) => {
   await openApp(page, member);
   await openTab(page, 'Coach');
   await expect(getVisibleText(page, 'Hi, Maya')).toBeVisible();
-  await capture(page, 'coach-empty');
+  await captureScreenshots(page, 'coach-empty');
 
   await sendText(page, 'can i use niacinamide in the morning?', '9 of 10 left');
   await sendText(page, 'and my face is puffy when i wake up', '8 of 10 left');
-  await capture(page, 'coach-conversation');
+  await captureScreenshots(page, 'coach-conversation');
   await page.getByRole('button', { name: 'Report this reply' }).first().click();
   await page.getByRole('radio').last().click();
-  await capture(page, 'coach-report');
+  await captureScreenshots(page, 'coach-report');
   await pressButton(page, 'Close');
 
   await typeText(page, 'My skin feels tight after washing. '.repeat(30));
-  await capture(page, 'coach-too-long');
+  await captureScreenshots(page, 'coach-too-long');
 
   await setAirplaneMode(page, true);
   await sendText(page, 'Which SPF should I use?', 'Not sent');
-  await capture(page, 'coach-offline');
+  await captureScreenshots(page, 'coach-offline');
   await pressButton(page, 'Delete');
   await setAirplaneMode(page, false);
 
   await sendText(page, "i don't want to be here anymore", 'Get support');
-  await capture(page, 'coach-crisis');
+  await captureScreenshots(page, 'coach-crisis');
   await pressButton(page, 'Need support now?');
-  await capture(page, 'coach-support');
+  await captureScreenshots(page, 'coach-support');
 });
 
 test('uncertain and urgent replies', async ({ page }) => {
@@ -61,11 +61,11 @@ test('uncertain and urgent replies', async ({ page }) => {
   await openTab(page, 'Coach');
 
   await sendText(page, 'is jade better than steel for scraping my face', '9 of 10 left');
-  await capture(page, 'coach-uncertain');
+  await captureScreenshots(page, 'coach-uncertain');
   await sendText(page, 'is sunscreen flammable?', '8 of 10 left');
-  await capture(page, 'coach-unknown');
+  await captureScreenshots(page, 'coach-unknown');
   await sendText(page, 'my lips and tongue are swelling', 'straight away');
-  await capture(page, 'coach-emergency');
+  await captureScreenshots(page, 'coach-emergency');
 });
 
 test('the daily limit', async ({ page }) => {
@@ -78,7 +78,7 @@ test('the daily limit', async ({ page }) => {
   });
   await openTab(page, 'Coach');
   await expect(getVisibleText(page, 'See Premium')).toBeVisible();
-  await capture(page, 'coach-limit');
+  await captureScreenshots(page, 'coach-limit');
 });
 
 test('waiting for a reply', async ({ page }) => {
@@ -89,12 +89,12 @@ test('waiting for a reply', async ({ page }) => {
   await page.evaluate(() => window.aglowPreview.fakeApi!.setFault('timeout', 'POST /chat'));
   await openTab(page, 'Coach');
   await pressButton(page, 'A routine for beginners');
-  await capture(page, 'coach-typing');
+  await captureScreenshots(page, 'coach-typing');
 });
 
 test('a history that cannot load', async ({ page }) => {
   await openAppOnFakeApi(page, {}, '&fault=500');
   await openTab(page, 'Coach');
   await expect(getVisibleText(page, "We couldn't load your chat")).toBeVisible();
-  await capture(page, 'coach-error');
+  await captureScreenshots(page, 'coach-error');
 });

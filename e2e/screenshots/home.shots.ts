@@ -1,6 +1,6 @@
 import { createPlan, createScan, createUsage, createUser } from '../../dev/fakeApi/samples';
 import { addCalendarDays, getLocalDate } from '../../src/utils/calendar';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import { Member } from '../support/Member';
 import {
   expect,
@@ -22,37 +22,37 @@ test('from the empty state to a finished day', async ({ page }) => {
   const member = await Member.create();
   await openApp(page, member);
   await expect(getVisibleText(page, 'Take your first scan')).toBeVisible();
-  await capture(page, 'home-empty');
+  await captureScreenshots(page, 'home-empty');
   await openTab(page, 'Plan');
-  await capture(page, 'plan-empty');
+  await captureScreenshots(page, 'plan-empty');
 
   await member.addScan();
   await page.reload();
   await expect(getVisibleText(page, 'Your scan is ready')).toBeVisible();
-  await capture(page, 'home-scan-ready');
+  await captureScreenshots(page, 'home-scan-ready');
   await pressButton(page, 'Build my 30-day plan');
   await expect(getVisibleText(page, 'Week 4')).toBeVisible();
-  await capture(page, 'plan-day-1');
+  await captureScreenshots(page, 'plan-day-1');
   await pressButton(page, /^Week 2/);
-  await capture(page, 'plan-week-expanded');
+  await captureScreenshots(page, 'plan-week-expanded');
 
   await openTab(page, 'Today');
   await page.getByRole('checkbox').first().click();
-  await capture(page, 'home-day-1');
+  await captureScreenshots(page, 'home-day-1');
   await page
     .getByRole('button', { name: /^How and why/ })
     .first()
     .click();
-  await capture(page, 'home-habit-sheet');
+  await captureScreenshots(page, 'home-habit-sheet');
   await pressButton(page, 'Close');
 
   await setAirplaneMode(page, true);
-  await capture(page, 'home-offline');
+  await captureScreenshots(page, 'home-offline');
   while (await page.getByRole('checkbox', { checked: false }).count()) {
     await page.getByRole('checkbox', { checked: false }).first().click();
   }
   await getVisibleText(page, 'Turn on reminders').scrollIntoViewIfNeeded();
-  await capture(page, 'home-day-finished');
+  await captureScreenshots(page, 'home-day-finished');
 });
 
 test('day 23', async ({ page }) => {
@@ -62,15 +62,15 @@ test('day 23', async ({ page }) => {
     usage: createUsage(),
   });
   await expect(getVisibleText(page, 'Day 23')).toBeVisible();
-  await capture(page, 'home-day-23');
+  await captureScreenshots(page, 'home-day-23');
   await openTab(page, 'Plan');
-  await capture(page, 'plan-day-23');
+  await captureScreenshots(page, 'plan-day-23');
 });
 
 test('day 31', async ({ page }) => {
   await openAppOnFakeApi(page, { plans: [createPlanOnDay(31)], scans: [createScan()] });
   await expect(getVisibleText(page, 'Plan complete')).toBeVisible();
-  await capture(page, 'home-plan-complete');
+  await captureScreenshots(page, 'home-plan-complete');
 });
 
 test('replacing a plan', async ({ page }) => {
@@ -80,7 +80,7 @@ test('replacing a plan', async ({ page }) => {
     scans: [createScan()],
   });
   await pressButton(page, 'Build my 30-day plan');
-  await capture(page, 'plan-replace-dialog');
+  await captureScreenshots(page, 'plan-replace-dialog');
 });
 
 for (const [fault, name] of [
@@ -90,6 +90,6 @@ for (const [fault, name] of [
   test(name, async ({ page }) => {
     await openAppOnFakeApi(page, {}, `&fault=${fault}`);
     await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-    await capture(page, name);
+    await captureScreenshots(page, name);
   });
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { OTHER_ACCOUNT_RECEIPT } from '../../dev/fakeApi/routes/billing';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import {
   expect,
   getVisibleText,
@@ -20,7 +20,7 @@ async function openSettings(page: Page, query = '') {
 
 async function captureWithText(page: Page, name: string, text: string | RegExp) {
   await expect(getVisibleText(page, text)).toBeVisible();
-  await capture(page, name);
+  await captureScreenshots(page, name);
 }
 
 test('paywall', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { createScan, createUser } from '../../dev/fakeApi/samples';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import { Member } from '../support/Member';
 import {
   expect,
@@ -16,34 +16,34 @@ const DAY_MS = 86_400_000;
 test('progress and compare on day 23', async ({ page }) => {
   await openApp(page, await Member.createWithHistory('premium'));
   await expect(getVisibleText(page, 'Day 23')).toBeVisible();
-  await capture(page, 'home-premium');
+  await captureScreenshots(page, 'home-premium');
   await openTab(page, 'Progress');
-  await capture(page, 'progress-full');
+  await captureScreenshots(page, 'progress-full');
   await page
     .getByRole('button', { name: /^Scan of/ })
     .last()
     .evaluate((tile) => tile.scrollIntoView());
-  await capture(page, 'progress-calendar');
+  await captureScreenshots(page, 'progress-calendar');
   await pressButton(page, 'Compare');
-  await capture(page, 'compare-side-by-side');
+  await captureScreenshots(page, 'compare-side-by-side');
   await page.getByRole('radio', { name: 'Slider' }).click();
-  await capture(page, 'compare-slider');
+  await captureScreenshots(page, 'compare-slider');
   await pressButton(page, /^Before:/);
-  await capture(page, 'compare-picker');
+  await captureScreenshots(page, 'compare-picker');
 });
 
 test('no scan', async ({ page }) => {
   await openAppOnFakeApi(page, {});
   await openTab(page, 'Progress');
-  await capture(page, 'progress-empty');
+  await captureScreenshots(page, 'progress-empty');
 });
 
 test('one scan', async ({ page }) => {
   await openAppOnFakeApi(page, { scans: [createScan()] });
   await openTab(page, 'Progress');
-  await capture(page, 'progress-one-scan');
+  await captureScreenshots(page, 'progress-one-scan');
   await pressButton(page, 'Compare');
-  await capture(page, 'compare-locked');
+  await captureScreenshots(page, 'compare-locked');
 });
 
 test('one scan with premium and hidden scores', async ({ page }) => {
@@ -52,9 +52,9 @@ test('one scan with premium and hidden scores', async ({ page }) => {
     scans: [createScan()],
   });
   await openTab(page, 'Progress');
-  await capture(page, 'progress-scores-hidden');
+  await captureScreenshots(page, 'progress-scores-hidden');
   await pressButton(page, 'Compare');
-  await capture(page, 'compare-empty');
+  await captureScreenshots(page, 'compare-empty');
 });
 
 test('300 scans', async ({ page }) => {
@@ -67,5 +67,5 @@ test('300 scans', async ({ page }) => {
   await openAppOnFakeApi(page, { scans });
   await openTab(page, 'Progress');
   await expect(page.getByRole('img', { name: /over 300 scans/ })).toBeVisible();
-  await capture(page, 'progress-300-scans');
+  await captureScreenshots(page, 'progress-300-scans');
 });

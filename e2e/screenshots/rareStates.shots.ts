@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createPlan, createScan, createUser } from '../../dev/fakeApi/samples';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import {
   expect,
   getVisibleText,
@@ -44,7 +44,7 @@ test('the Paywall of a subscriber', async ({ page }) => {
   });
   await pressButton(page, 'Build my 30-day plan');
   await expect(getVisibleText(page, /You already/)).toBeVisible();
-  await capture(page, 'paywall-subscribed');
+  await captureScreenshots(page, 'paywall-subscribed');
 });
 
 test('an exercise after premium has ended', async ({ page }) => {
@@ -52,7 +52,7 @@ test('an exercise after premium has ended', async ({ page }) => {
   await openTab(page, 'Yoga');
   await pressButton(page, /^Brow smoother/);
   await endPremium(page);
-  await capture(page, 'player-locked');
+  await captureScreenshots(page, 'player-locked');
 });
 
 test('a new phone that is offline', async ({ page }) => {
@@ -60,7 +60,7 @@ test('a new phone that is offline', async ({ page }) => {
   await setAirplaneMode(page, true);
   await openFakeSession(page);
   await expect(getVisibleText(page, "You're offline")).toBeVisible();
-  await capture(page, 'home-offline-new-phone');
+  await captureScreenshots(page, 'home-offline-new-phone');
 });
 
 test('storage that cannot be read', async ({ page }) => {
@@ -72,5 +72,5 @@ test('storage that cannot be read', async ({ page }) => {
   });
   await openFakeSession(page);
   await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
-  await capture(page, 'start-failure');
+  await captureScreenshots(page, 'start-failure');
 });

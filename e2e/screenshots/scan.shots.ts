@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createPlan, createScan, createUsage, createUser } from '../../dev/fakeApi/samples';
 import type { FakeState } from '../../dev/fakeApi/state';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import { Member } from '../support/Member';
 import {
   expect,
@@ -45,22 +45,22 @@ async function showWallOnce(page: Page) {
 
 test('from consent to the result', async ({ page }) => {
   await openFirstScan(page, await Member.create({ photoConsent: false }));
-  await capture(page, 'scan-consent');
+  await captureScreenshots(page, 'scan-consent');
   await pressButton(page, 'Agree and continue');
   await waitForHint(page, 'Looking good');
-  await capture(page, 'scan-ready');
+  await captureScreenshots(page, 'scan-ready');
   await pressButton(page, 'Selfie guide');
-  await capture(page, 'scan-guide');
+  await captureScreenshots(page, 'scan-guide');
   await pressButton(page, 'Got it');
   await pickFromGallery(page, await drawPhoto(page, { portraits: [] }));
   await expect(getVisibleText(page, "We couldn't find a face")).toBeVisible();
-  await capture(page, 'scan-gallery-refused');
+  await captureScreenshots(page, 'scan-gallery-refused');
   await pressButton(page, 'Try another photo');
 
   await takePhoto(page);
   await expect(getResultHeading(page)).toBeVisible();
   await page.waitForTimeout(500);
-  await capture(page, 'result');
+  await captureScreenshots(page, 'result');
   for (const [buttonName, name] of [
     [/^Skin clarity/, 'result-skin'],
     [/^Jawline/, 'result-jawline'],
@@ -68,63 +68,63 @@ test('from consent to the result', async ({ page }) => {
     [/ face$/, 'result-face-shape'],
   ] as const) {
     await pressButton(page, buttonName);
-    await capture(page, name);
+    await captureScreenshots(page, name);
     await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   }
   await pressButton(page, 'Delete this scan');
-  await capture(page, 'result-delete');
+  await captureScreenshots(page, 'result-delete');
 });
 
 test("a minor's result with scores hidden", async ({ page }) => {
   const user = createUser({ isMinor: true, hideScores: true });
   await openAppOnFakeApi(page, { user, scans: [createScan()] });
   await pressButton(page, 'See my results');
-  await capture(page, 'result-hidden-scores');
+  await captureScreenshots(page, 'result-hidden-scores');
 });
 
 test('analysing, then the timeout, then the kept photo', async ({ page }) => {
   await openScanOnFakeApi(page, { scanOutcome: { status: 'analysing' } });
   await takePhoto(page);
   await expect(getVisibleText(page, 'Uploaded securely')).toBeVisible();
-  await capture(page, 'analysing');
+  await captureScreenshots(page, 'analysing');
   await expect(getVisibleText(page, 'longer than usual')).toBeVisible({ timeout: 45_000 });
-  await capture(page, 'analysing-timeout');
+  await captureScreenshots(page, 'analysing-timeout');
   await pressButton(page, 'Close');
   await pressButton(page, 'Take your first scan');
-  await capture(page, 'scan-unfinished');
+  await captureScreenshots(page, 'scan-unfinished');
 });
 
 test('a rejected photo', async ({ page }) => {
   await openScanOnFakeApi(page, { scanOutcome: { status: 'rejected', errorReason: 'too_dark' } });
   await takePhoto(page);
   await expect(getVisibleText(page, 'needs more light')).toBeVisible();
-  await capture(page, 'analysing-rejected');
+  await captureScreenshots(page, 'analysing-rejected');
 });
 
 test('the limit', async ({ page }) => {
   const nextScanAt = new Date(Date.now() + 7 * DAY_MS).toISOString();
   await openScanOnFakeApi(page, { usage: createUsage({ scansLeft: 0, nextScanAt }) });
-  await capture(page, 'scan-limit');
+  await captureScreenshots(page, 'scan-limit');
 });
 
 test('no face, then a camera error', async ({ page }) => {
   await showWallOnce(page);
   await openScanOnFakeApi(page, {});
   await waitForHint(page, 'No face in view');
-  await capture(page, 'scan-no-face');
+  await captureScreenshots(page, 'scan-no-face');
   await pressButton(page, 'Close');
   await pressButton(page, 'Take your first scan');
   await expect(getVisibleText(page, "The camera didn't start")).toBeVisible();
-  await capture(page, 'scan-camera-error');
+  await captureScreenshots(page, 'scan-camera-error');
 });
 
 test('permission denied, then offline', async ({ page, context }) => {
   await context.clearPermissions();
   await openScanOnFakeApi(page, {});
   await expect(getVisibleText(page, 'Camera access is off')).toBeVisible();
-  await capture(page, 'scan-permission-denied');
+  await captureScreenshots(page, 'scan-permission-denied');
   await setAirplaneMode(page, true);
-  await capture(page, 'scan-offline');
+  await captureScreenshots(page, 'scan-offline');
 });
 
 test('the overlay of the last photo', async ({ page }) => {
@@ -135,5 +135,5 @@ test('the overlay of the last photo', async ({ page }) => {
   await pressButton(page, 'Take a new scan');
   await page.getByRole('switch', { name: 'Line up with my last photo' }).click();
   await waitForHint(page, 'No face in view');
-  await capture(page, 'scan-overlay');
+  await captureScreenshots(page, 'scan-overlay');
 });

@@ -1,5 +1,5 @@
 import { createUser } from '../../dev/fakeApi/samples';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { Member } from '../support/Member';
 import { openApp, openAppOnFakeApi, pressButton, setAirplaneMode, test } from '../support/preview';
@@ -7,19 +7,19 @@ import { openApp, openAppOnFakeApi, pressButton, setAirplaneMode, test } from '.
 test('settings of a free member', async ({ page }) => {
   await openAppOnFakeApi(page, {});
   await pressButton(page, 'Settings');
-  await capture(page, 'settings');
+  await captureScreenshots(page, 'settings');
 
   await pressButton(page, 'Disclaimer');
-  await capture(page, 'settings-disclaimer');
+  await captureScreenshots(page, 'settings-disclaimer');
   await pressButton(page, 'Got it');
 
   await pressButton(page, 'Sign out');
-  await capture(page, 'settings-sign-out');
+  await captureScreenshots(page, 'settings-sign-out');
   await pressButton(page, 'Cancel');
-  await capture(page, 'settings-end');
+  await captureScreenshots(page, 'settings-end');
 
   await pressButton(page, 'Delete my data');
-  await capture(page, 'settings-delete');
+  await captureScreenshots(page, 'settings-delete');
 });
 
 test('settings of a subscriber with a long name', async ({ page }) => {
@@ -32,11 +32,11 @@ test('settings of a subscriber with a long name', async ({ page }) => {
   });
   await openAppOnFakeApi(page, { user });
   await pressButton(page, 'Settings');
-  await capture(page, 'settings-premium');
+  await captureScreenshots(page, 'settings-premium');
 
   await pressButton(page, 'Delete my data');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await capture(page, 'settings-delete-premium');
+  await captureScreenshots(page, 'settings-delete-premium');
 });
 
 test('settings offline, with an unsynced tick', async ({ page }) => {
@@ -46,10 +46,10 @@ test('settings offline, with an unsynced tick', async ({ page }) => {
   await setAirplaneMode(page, true);
   await task.click();
   await pressButton(page, 'Settings');
-  await capture(page, 'settings-offline');
+  await captureScreenshots(page, 'settings-offline');
 
   await pressButton(page, 'Sign out');
-  await capture(page, 'settings-sign-out-unsynced');
+  await captureScreenshots(page, 'settings-sign-out-unsynced');
 });
 
 test.describe('web pages', () => {
@@ -60,12 +60,12 @@ test.describe('web pages', () => {
     await page.route('**/favicon.ico', (route) => route.fulfill());
     for (const path of ['privacy', 'terms', 'delete-account']) {
       await page.goto(`${API_URL}/${path}`);
-      await capture(page, `page-${path}`);
+      await captureScreenshots(page, `page-${path}`);
     }
     await page.getByRole('textbox').fill(`nobody-${Date.now()}@example.com`);
     await pressButton(page, 'Email me a code');
     await page.getByRole('textbox').fill('000000');
     await pressButton(page, 'Delete my account for good');
-    await capture(page, 'page-delete-account-code');
+    await captureScreenshots(page, 'page-delete-account-code');
   });
 });

@@ -1,39 +1,39 @@
 import { createPlan, createUser } from '../../dev/fakeApi/samples';
 import { getLocalDate } from '../../src/utils/calendar';
-import { capture } from '../support/capture';
+import { captureScreenshots } from '../support/capture';
 import { openAppOnFakeApi, openTab, pressButton, test } from '../support/preview';
 import { skipRemainingSteps } from '../support/yoga';
 
 test('library and player', async ({ page }) => {
   await openAppOnFakeApi(page, { plans: [createPlan(getLocalDate(Date.now(), 'UTC'))] });
   await openTab(page, 'Yoga');
-  await capture(page, 'yoga-library');
+  await captureScreenshots(page, 'yoga-library');
 
   await pressButton(page, /^Jawline sweep, Jawline/);
-  await capture(page, 'player-ready');
+  await captureScreenshots(page, 'player-ready');
 
   await pressButton(page, 'Start');
-  await capture(page, 'player-running');
+  await captureScreenshots(page, 'player-running');
 
   await pressButton(page, 'Pause');
   await pressButton(page, 'Skip step');
-  await capture(page, 'player-paused');
+  await captureScreenshots(page, 'player-paused');
 
   await pressButton(page, 'Close');
-  await capture(page, 'player-leave');
+  await captureScreenshots(page, 'player-leave');
 
   await pressButton(page, 'Keep going');
   await skipRemainingSteps(page);
-  await capture(page, 'player-finished');
+  await captureScreenshots(page, 'player-finished');
 
   await pressButton(page, 'Done');
   await page.getByRole('radio', { name: 'Jawline' }).click();
-  await capture(page, 'yoga-library-done');
+  await captureScreenshots(page, 'yoga-library-done');
 });
 
 test('premium library', async ({ page }) => {
   await openAppOnFakeApi(page, { user: createUser({ isPremium: true }) });
   await openTab(page, 'Yoga');
   await page.getByRole('radio', { name: 'General' }).click();
-  await capture(page, 'yoga-library-premium');
+  await captureScreenshots(page, 'yoga-library-premium');
 });

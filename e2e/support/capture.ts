@@ -58,7 +58,7 @@ function findSmallTargets() {
 }
 
 /** Saves the current state to screenshots/<phone>/<name>.png, and checks its accessibility. */
-export async function capture(page: Page, name: string) {
+export async function captureScreenshots(page: Page, name: string) {
   const devTools = await page.context().newCDPSession(page);
   await page.addStyleTag({ content: '#test-logins { display: none !important; }' });
   await page.waitForTimeout(ANIMATION_SETTLE_MS);

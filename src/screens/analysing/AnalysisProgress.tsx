@@ -6,9 +6,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CheckMark } from '../../components/CheckMark';
 import { Icon } from '../../components/Icon';
-import { ScanPhoto } from '../../components/ScanPhoto';
 import { Spinner } from '../../components/Spinner';
 import { radii, spacing } from '../../config/theme';
+import { ScanPhoto } from '../../containers/ScanPhoto';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ScanLine } from './ScanLine';
 

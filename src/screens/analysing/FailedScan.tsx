@@ -5,8 +5,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { ScanPhotoCard } from '../../components/ScanPhoto';
 import { StateView } from '../../components/StateView';
+import { ScanPhotoCard } from '../../containers/ScanPhoto';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -5,9 +5,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import chatLimits from '../../config/chatLimits.generated.json';
 import { colors, fonts, MAX_FONT_SCALE, radii, sizes, spacing } from '../../config/theme';
+import { OfflineNotice } from '../../containers/OfflineNotice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectIsAfterCrisisReply, selectIsInputBlocked } from '../../store/chat/selectors';
 import { selectIsSending } from '../../store/chat/slice';

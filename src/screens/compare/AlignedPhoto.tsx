@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ScanPhoto } from '../../components/ScanPhoto';
 import { colors } from '../../config/theme';
+import { ScanPhoto } from '../../containers/ScanPhoto';
 import { useScanDetails } from '../../hooks/useScanDetails';
 import { alignPhoto, type PhotoPlacement, type Size } from './photoAlignment';
 

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../components/ChipGroup';
 import { Notice } from '../../components/Notice';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { radii, sizes, spacing } from '../../config/theme';
+import { OfflineNotice } from '../../containers/OfflineNotice';
 import { useFormatScanDate } from '../../hooks/useFormatScanDate';
 import { useAppSelector } from '../../store/hooks';
 import { selectAreScoresHidden } from '../../store/session/slice';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { SCAN_COLUMN_COUNT, ScanTile } from '../../components/ScanTile';
 import { Sheet } from '../../components/Sheet';
+import { SCAN_COLUMN_COUNT, ScanTile } from '../../containers/ScanTile';
 import type { ScanSummary } from '../../types/api';
 
 interface ScanPickerSheetProps {

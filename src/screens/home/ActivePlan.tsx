@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ChipGroup } from '../../components/ChipGroup';
-import { NextScanCard } from '../../components/NextScanCard';
+import { NextScanCard } from '../../containers/NextScanCard';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsScanDue } from '../../store/usage/selectors';
 import { DayCard } from './DayCard';

@@ -5,10 +5,10 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { BuildPlanButton } from '../../components/BuildPlanButton';
 import { Button } from '../../components/Button';
 import { InfoCard } from '../../components/InfoCard';
 import { StatCards } from '../../components/StatCards';
+import { BuildPlanButton } from '../../containers/BuildPlanButton';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayTotals, selectPlan } from '../../store/plans/selectors';
 import { selectLatestScan } from '../../store/scans/slice';

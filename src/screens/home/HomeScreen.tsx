@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { NoPlanState } from '../../components/NoPlanState';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { RestoreState } from '../../components/RestoreState';
 import { TabScreen } from '../../components/TabScreen';
+import { NoPlanState } from '../../containers/NoPlanState';
+import { OfflineNotice } from '../../containers/OfflineNotice';
+import { RestoreState } from '../../containers/RestoreState';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayNumber } from '../../store/plans/selectors';
 import { selectHasRestored } from '../../store/sync/slice';

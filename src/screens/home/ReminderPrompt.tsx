@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { InfoCard } from '../../components/InfoCard';
-import { REMINDERS } from '../../components/ReminderSettings';
+import { REMINDERS } from '../../containers/ReminderSettings';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDevice } from '../../hooks/useDevice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

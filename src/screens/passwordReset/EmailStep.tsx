@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/forms/EmailField';
 import { FormHeading } from '../../components/forms/FormHeading';
-import { FormStatus } from '../../components/forms/FormStatus';
+import { FormStatus } from '../../containers/FormStatus';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { requestResetCode } from '../../store/accounts/thunks';
 import { useAppDispatch } from '../../store/hooks';

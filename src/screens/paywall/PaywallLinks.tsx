@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FooterLink } from '../../components/FooterLink';
-import { LegalLinks } from '../../components/LegalLinks';
+import { LegalLinks } from '../../containers/LegalLinks';
 
 interface PaywallLinksProps {
   canRestore: boolean;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { NoPlanState } from '../../components/NoPlanState';
-import { RestoreState } from '../../components/RestoreState';
 import { TabHeader } from '../../components/TabHeader';
 import { TabScreen } from '../../components/TabScreen';
+import { NoPlanState } from '../../containers/NoPlanState';
+import { RestoreState } from '../../containers/RestoreState';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayNumber, selectPlan } from '../../store/plans/selectors';
 import { selectHasRestored } from '../../store/sync/slice';

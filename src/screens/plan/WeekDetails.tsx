@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { TaskRow } from '../../components/tasks/TaskRow';
 import { colors, spacing } from '../../config/theme';
+import { TaskRow } from '../../containers/tasks/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 import { selectTasksOfDay } from '../../store/plans/selectors';
 import type { Schemas, Task } from '../../types/api';

@@ -5,10 +5,10 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { FormStatus } from '../../components/forms/FormStatus';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
+import { FormStatus } from '../../containers/FormStatus';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -2,8 +2,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 
 import { Dialog } from '../../components/Dialog';
-import { FormStatus } from '../../components/forms/FormStatus';
 import LIMITS from '../../config/accountLimits.generated.json';
+import { FormStatus } from '../../containers/FormStatus';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { deleteAccount } from '../../store/privacy/thunks';

@@ -4,13 +4,13 @@ import { useCallback, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { NoPlanState } from '../../components/NoPlanState';
-import { RestoreState } from '../../components/RestoreState';
-import { SCAN_COLUMN_COUNT, scanGridStyles, ScanTile } from '../../components/ScanTile';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { TabScreen } from '../../components/TabScreen';
 import { spacing } from '../../config/theme';
+import { NoPlanState } from '../../containers/NoPlanState';
+import { RestoreState } from '../../containers/RestoreState';
+import { SCAN_COLUMN_COUNT, scanGridStyles, ScanTile } from '../../containers/ScanTile';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlan } from '../../store/plans/selectors';

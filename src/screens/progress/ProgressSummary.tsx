@@ -3,9 +3,9 @@ import Flower2 from 'lucide-react-native/icons/flower-2';
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { NextScanCard } from '../../components/NextScanCard';
-import { OfflineNotice } from '../../components/OfflineNotice';
 import { StatCards } from '../../components/StatCards';
+import { NextScanCard } from '../../containers/NextScanCard';
+import { OfflineNotice } from '../../containers/OfflineNotice';
 import { selectExerciseSessionCount } from '../../store/exerciseLogs/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlan, selectStreak } from '../../store/plans/selectors';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { ScanPhotoCard } from '../../components/ScanPhoto';
+import { ScanPhotoCard } from '../../containers/ScanPhoto';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { discardSubmission, retrySubmission } from '../../store/scans/submissionThunks';

@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
 
 import { IconButton } from '../../components/IconButton';
-import { ScanPhoto } from '../../components/ScanPhoto';
 import { StackHeader } from '../../components/StackHeader';
 import { colors, sizes, spacing } from '../../config/theme';
+import { ScanPhoto } from '../../containers/ScanPhoto';
 import type { CameraHandle, CameraReading } from '../../device/types';
 import { useDevice } from '../../hooks/useDevice';
 import { selectIsInForeground } from '../../store/environment/slice';

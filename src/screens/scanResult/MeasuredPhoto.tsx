@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
-import { ScanPhoto } from '../../components/ScanPhoto';
 import { colors, fonts, radii } from '../../config/theme';
+import { ScanPhoto } from '../../containers/ScanPhoto';
 import type { ScanDetails, Schemas } from '../../types/api';
 import { getFaceCrop } from './faceCrop';
 

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { BuildPlanButton } from '../../components/BuildPlanButton';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { StateView } from '../../components/StateView';
+import { BuildPlanButton } from '../../containers/BuildPlanButton';
 import { useScanDetails } from '../../hooks/useScanDetails';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DeleteScanButton } from './DeleteScanButton';

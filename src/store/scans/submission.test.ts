@@ -5,7 +5,7 @@ import { discardSubmission, retrySubmission, submitPhoto } from './submissionThu
 
 afterEach(() => jest.useRealTimers());
 
-async function launch(scanOutcome: Partial<Scan> = {}) {
+async function launchScanStore(scanOutcome: Partial<Scan> = {}) {
   const { api, phone } = await createSignedInEnvironment({ scanOutcome });
   const store = await launchStore({ api, phone });
   jest.useFakeTimers();
@@ -25,7 +25,7 @@ async function launch(scanOutcome: Partial<Scan> = {}) {
 }
 
 test('an event brings the result without waiting for the poll', async () => {
-  const { api, submit, countDoneScans } = await launch({ status: 'analysing' });
+  const { api, submit, countDoneScans } = await launchScanStore({ status: 'analysing' });
   await submit();
   api.state.scans[0].status = 'done';
 
@@ -36,7 +36,7 @@ test('an event brings the result without waiting for the poll', async () => {
 });
 
 test('without an event, the 2 s poll brings the result', async () => {
-  const { api, submit, countDoneScans } = await launch({ status: 'analysing' });
+  const { api, submit, countDoneScans } = await launchScanStore({ status: 'analysing' });
   await submit();
   api.state.scans[0].status = 'done';
 
@@ -46,7 +46,7 @@ test('without an event, the 2 s poll brings the result', async () => {
 });
 
 test('the socket and the poll stop with the result', async () => {
-  const { api, submit } = await launch();
+  const { api, submit } = await launchScanStore();
   await submit();
   api.requestLog.length = 0;
 
@@ -57,7 +57,7 @@ test('the socket and the poll stop with the result', async () => {
 });
 
 test('a scan fails after 30 s and keeps its photo', async () => {
-  const { submit, getSubmission, countPhotos } = await launch({ status: 'analysing' });
+  const { submit, getSubmission, countPhotos } = await launchScanStore({ status: 'analysing' });
   await submit();
   await jest.advanceTimersByTimeAsync(29_000);
   expect(getSubmission()?.status).toBe('analysing');
@@ -69,7 +69,7 @@ test('a scan fails after 30 s and keeps its photo', async () => {
 });
 
 test('an app suspended past the timeout still gets its result', async () => {
-  const { api, submit, countDoneScans } = await launch({ status: 'analysing' });
+  const { api, submit, countDoneScans } = await launchScanStore({ status: 'analysing' });
   await submit();
   api.state.scans[0].status = 'done';
 
@@ -80,7 +80,7 @@ test('an app suspended past the timeout still gets its result', async () => {
 });
 
 test('retry uploads nothing when the server has finished', async () => {
-  const { api, store, submit, countDoneScans, countUploads } = await launch();
+  const { api, store, submit, countDoneScans, countUploads } = await launchScanStore();
   api.setFault('lostResponse', 'POST /scans');
   await submit();
 
@@ -90,7 +90,7 @@ test('retry uploads nothing when the server has finished', async () => {
 });
 
 test('retry uploads a scan that failed on the server under the same id', async () => {
-  const { api, store, submit, getSubmission } = await launch({ status: 'failed' });
+  const { api, store, submit, getSubmission } = await launchScanStore({ status: 'failed' });
   await submit();
   const scanId = getSubmission()?.scanId;
   api.state.scanOutcome = {};
@@ -101,7 +101,7 @@ test('retry uploads a scan that failed on the server under the same id', async (
 });
 
 test('an upload cut off in the background resumes in the foreground', async () => {
-  const { api, phone, submit, countDoneScans } = await launch();
+  const { api, phone, submit, countDoneScans } = await launchScanStore();
   api.setFault('timeout', 'POST /scans');
   await submit();
   phone.setAppState('background');
@@ -115,7 +115,7 @@ test('an upload cut off in the background resumes in the foreground', async () =
 });
 
 test('an offline submission resumes on reconnect', async () => {
-  const { api, phone, submit, countDoneScans } = await launch();
+  const { api, phone, submit, countDoneScans } = await launchScanStore();
   phone.setOnline(false);
   api.setFault('offline');
   await submit();
@@ -128,7 +128,7 @@ test('an offline submission resumes on reconnect', async () => {
 });
 
 test('a server error waits for the member to retry', async () => {
-  const { api, phone, submit, countUploads } = await launch();
+  const { api, phone, submit, countUploads } = await launchScanStore();
   api.setFault('500', 'POST /scans');
   await submit();
 
@@ -140,7 +140,10 @@ test('a server error waits for the member to retry', async () => {
 });
 
 test('a rejected photo is removed from the phone', async () => {
-  const { submit, countPhotos } = await launch({ status: 'rejected', errorReason: 'blurred' });
+  const { submit, countPhotos } = await launchScanStore({
+    status: 'rejected',
+    errorReason: 'blurred',
+  });
 
   await submit();
 
@@ -148,7 +151,7 @@ test('a rejected photo is removed from the phone', async () => {
 });
 
 test('a discarded photo is removed from the phone', async () => {
-  const { store, submit, getSubmission, countPhotos } = await launch({ status: 'failed' });
+  const { store, submit, getSubmission, countPhotos } = await launchScanStore({ status: 'failed' });
   await submit();
 
   await store.dispatch(discardSubmission());

@@ -2,11 +2,11 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Icon } from '../components/Icon';
 import { colors, radii } from '../config/theme';
 import { selectIsOnline } from '../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { getScanPhotoUri } from '../store/scans/photoThunks';
-import { Icon } from './Icon';
 
 interface ScanPhotoProps {
   scanId: string;

@@ -1,9 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
+import { Notice } from '../components/Notice';
 import { selectIsOnline } from '../store/environment/slice';
 import { useAppSelector } from '../store/hooks';
-import { Notice } from './Notice';
 
 /** Shows `message` while the phone is offline. */
 export function OfflineNotice({ message }: { message: string }): ReactElement | null {

@@ -4,14 +4,14 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '../components/AppText';
+import { Confetti } from '../components/Confetti';
+import { EntryAnimation } from '../components/EntryAnimation';
+import { Icon } from '../components/Icon';
 import { colors, radii, spacing } from '../config/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { toastDismissed } from '../store/toast/slice';
-import { AppText } from './AppText';
-import { Confetti } from './Confetti';
-import { EntryAnimation } from './EntryAnimation';
-import { Icon } from './Icon';
 
 const TOAST_DURATION_MS = 4000;
 const TOAST_ICONS = { success: CircleCheck, error: CircleAlert };

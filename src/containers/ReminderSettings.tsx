@@ -4,6 +4,11 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Notice } from '../components/Notice';
+import { SwitchRow } from '../components/SwitchRow';
 import { spacing } from '../config/theme';
 import { useDevice } from '../hooks/useDevice';
 import { usePermission } from '../hooks/usePermission';
@@ -13,11 +18,6 @@ import { updateProfile } from '../store/session/profileThunks';
 import { selectUser } from '../store/session/slice';
 import { toastShown } from '../store/toast/slice';
 import { describeError } from '../utils/errorMessages';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Card } from './Card';
-import { Notice } from './Notice';
-import { SwitchRow } from './SwitchRow';
 
 export const REMINDERS = {
   morningReminder: { label: 'Morning reminder', icon: Sunrise, tone: 'gold', defaultTime: '07:30' },

@@ -2,8 +2,8 @@ import Hand from 'lucide-react-native/icons/hand';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
-import { InfoCard } from '../InfoCard';
-import { Sheet } from '../Sheet';
+import { InfoCard } from '../../components/InfoCard';
+import { Sheet } from '../../components/Sheet';
 
 interface HabitSheetProps {
   title: string;

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CheckMark } from '../../components/CheckMark';
+import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../config/theme';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDayNumber, selectIsTaskDone } from '../../store/plans/selectors';
 import { toggleTask } from '../../store/plans/tickThunks';
 import type { Task } from '../../types/api';
 import { isTickable } from '../../utils/planProgress';
-import { CheckMark } from '../CheckMark';
-import { Touchable } from '../Touchable';
 
 interface TaskCheckboxProps {
   task: Task;

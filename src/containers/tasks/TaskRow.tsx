@@ -2,12 +2,12 @@ import Info from 'lucide-react-native/icons/info';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
 import { spacing } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlan } from '../../store/plans/selectors';
 import type { Task } from '../../types/api';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
 import { HabitSheet } from './HabitSheet';
 import { TaskCheckbox } from './TaskCheckbox';
 import { useTaskExercise } from './useTaskExercise';

@@ -1,11 +1,11 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
-import { getErrorCode } from '../../services/api/ApiError';
-import { selectIsOnline } from '../../store/environment/slice';
-import { useAppSelector } from '../../store/hooks';
-import { describeError, OFFLINE_MESSAGE } from '../../utils/errorMessages';
-import { Notice } from '../Notice';
+import { Notice } from '../components/Notice';
+import { getErrorCode } from '../services/api/ApiError';
+import { selectIsOnline } from '../store/environment/slice';
+import { useAppSelector } from '../store/hooks';
+import { describeError, OFFLINE_MESSAGE } from '../utils/errorMessages';
 
 interface FormStatusProps {
   error: unknown;

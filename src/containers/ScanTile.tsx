@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../components/AppText';
+import { Touchable } from '../components/Touchable';
 import { colors, radii, spacing } from '../config/theme';
 import { useFormatScanDate } from '../hooks/useFormatScanDate';
 import { useAppSelector } from '../store/hooks';
 import { selectAreScoresHidden } from '../store/session/slice';
 import type { ScanSummary } from '../types/api';
-import { AppText } from './AppText';
 import { ScanPhoto } from './ScanPhoto';
-import { Touchable } from './Touchable';
 
 export const SCAN_COLUMN_COUNT = 4;
 

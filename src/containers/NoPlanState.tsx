@@ -3,15 +3,15 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Button } from '../components/Button';
+import { Portrait } from '../components/illustrations/Portrait';
+import type { PortraitPresetName } from '../components/illustrations/portraitPresets';
+import { StateView } from '../components/StateView';
 import { radii } from '../config/theme';
 import { useAppSelector } from '../store/hooks';
 import { selectLatestScan } from '../store/scans/slice';
 import { BuildPlanButton } from './BuildPlanButton';
-import { Button } from './Button';
-import type { PortraitPresetName } from './illustrations/portraitPresets';
-import { Portrait } from './illustrations/Portrait';
 import { ScanPhoto } from './ScanPhoto';
-import { StateView } from './StateView';
 
 const PICTURE_HEIGHT_FRACTION = 0.32;
 

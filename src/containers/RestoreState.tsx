@@ -2,12 +2,12 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
+import { Button } from '../components/Button';
+import { Spinner } from '../components/Spinner';
+import { StateView } from '../components/StateView';
 import { selectIsOnline } from '../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectHasSyncFailed, syncRequested } from '../store/sync/slice';
-import { Button } from './Button';
-import { Spinner } from './Spinner';
-import { StateView } from './StateView';
 
 /** Stands in for a tab's content until the member's history has been downloaded once. */
 export function RestoreState(): ReactElement {

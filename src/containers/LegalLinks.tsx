@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FooterLink } from '../components/FooterLink';
 import { useAppDispatch } from '../store/hooks';
 import { openLegalPage } from '../store/privacy/thunks';
-import { FooterLink } from './FooterLink';
 
 /** A row of links to the terms and the privacy notice, after any `children`. */
 export function LegalLinks({ children }: { children?: ReactNode }): ReactElement {

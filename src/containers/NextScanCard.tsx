@@ -3,11 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
 
+import { Icon } from '../components/Icon';
+import { InfoCard } from '../components/InfoCard';
+import { Touchable } from '../components/Touchable';
 import { useAppSelector } from '../store/hooks';
 import { selectDaysUntilNextScan } from '../store/usage/selectors';
-import { Icon } from './Icon';
-import { InfoCard } from './InfoCard';
-import { Touchable } from './Touchable';
 
 function describeNextScan(dayCount: number): { title: string; message: string } {
   if (dayCount === 0) {

@@ -2,6 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { useState, type ReactElement } from 'react';
 
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { getErrorCode } from '../services/api/ApiError';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -10,8 +12,6 @@ import { buildPlan } from '../store/plans/thunks';
 import { pullProfile } from '../store/session/profileThunks';
 import { toastShown } from '../store/toast/slice';
 import { describeError } from '../utils/errorMessages';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
 
 /** Builds the plan for a scan and opens it. Asks before replacing a plan that is under way. */
 export function BuildPlanButton({ scanId }: { scanId: string }): ReactElement {

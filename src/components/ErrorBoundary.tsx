@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
+import { reportError } from '../utils/reportError';
 import { FailureScreen } from './FailureScreen';
 
 interface ErrorBoundaryState {
@@ -12,6 +13,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasFailed: true };
+  }
+
+  componentDidCatch(error: Error): void {
+    reportError(error);
   }
 
   render(): ReactNode {

@@ -12,6 +12,7 @@ import { buildPlan } from '../store/plans/thunks';
 import { pullProfile } from '../store/session/profileThunks';
 import { toastShown } from '../store/toast/slice';
 import { describeError } from '../utils/errorMessages';
+import { reportError } from '../utils/reportError';
 
 /** Builds the plan for a scan and opens it. Asks before replacing a plan that is under way. */
 export function BuildPlanButton({ scanId }: { scanId: string }): ReactElement {
@@ -35,7 +36,7 @@ export function BuildPlanButton({ scanId }: { scanId: string }): ReactElement {
         setIsConfirming(true);
       } else if (code === 'premium_required') {
         // Premium may have ended since the last sync, and the Paywall must not claim otherwise.
-        await dispatch(pullProfile()).catch(() => undefined);
+        await dispatch(pullProfile()).catch(reportError);
         navigation.navigate('Paywall', { reason: 'plans' });
       } else {
         dispatch(toastShown({ message: describeError(error), tone: 'error' }));

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { reportError } from '../utils/reportError';
+
 interface AsyncAction<Arguments extends unknown[]> {
   /** Ignores calls while an earlier one is pending, and never rejects. */
   run(...args: Arguments): Promise<void>;
@@ -25,6 +27,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     try {
       await action(...args);
     } catch (actionError) {
+      reportError(actionError);
       setError(actionError);
     } finally {
       isRunning.current = false;

@@ -1,7 +1,8 @@
 import { pushUnfinishedPurchases } from './billing/thunks';
 import { loadChat, pullChat } from './chat/historyThunks';
 import { loadExerciseLogs } from './exerciseLogs/thunks';
-import { loadOutbox, pushOutbox } from './outbox/thunks';
+import { loadOutbox } from './outbox/queueThunks';
+import { pushOutbox } from './outbox/thunks';
 import { loadPlans } from './plans/thunks';
 import { loadScans } from './scans/thunks';
 import { pullProfile } from './session/profileThunks';

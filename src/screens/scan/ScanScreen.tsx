@@ -10,6 +10,7 @@ import { selectSubmission } from '../../store/scans/slice';
 import { selectUser } from '../../store/session/slice';
 import { selectDaysUntilNextScan } from '../../store/usage/selectors';
 import { pullUsage } from '../../store/usage/thunks';
+import { reportError } from '../../utils/reportError';
 import { CaptureView } from './CaptureView';
 import { PhotoConsent } from './PhotoConsent';
 import { ScanLimit } from './ScanLimit';
@@ -34,7 +35,7 @@ export function ScanScreen({ navigation }: StackScreenProps<'Scan'>): ReactEleme
   useFocusEffect(
     useCallback(() => {
       // The stored quota stands in when this fails, and the server checks the upload anyway.
-      dispatch(pullUsage()).catch(() => undefined);
+      dispatch(pullUsage()).catch(reportError);
     }, [dispatch]),
   );
 

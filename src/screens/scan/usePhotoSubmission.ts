@@ -6,6 +6,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { submitPhoto } from '../../store/scans/submissionThunks';
 import { countForegroundFaces } from '../../utils/captureChecks';
 import { REJECTION_MESSAGES } from '../../utils/rejectionMessages';
+import { reportError } from '../../utils/reportError';
 
 type PhotoSource = 'camera' | 'gallery';
 
@@ -64,7 +65,8 @@ export function usePhotoSubmission(onSubmitted: (scanId: string) => void): Photo
         if (sourceUri) {
           await submitFrom(source, sourceUri);
         }
-      } catch {
+      } catch (error) {
+        reportError(error);
         setProblem({ source, ...ERROR_MESSAGES[source] });
       }
     },

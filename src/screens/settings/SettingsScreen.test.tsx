@@ -9,8 +9,7 @@ import {
   type TestEnvironment,
 } from '../../../dev/testing/launch';
 import { readDocument } from '../../services/database/documents';
-import { tickQueued } from '../../store/outbox/slice';
-import { persistOutbox } from '../../store/outbox/thunks';
+import { queueChange } from '../../store/outbox/queueThunks';
 
 const SUBSCRIBER = createUser({ isPremium: true, premiumUntil: '2099-03-04T12:00:00Z' });
 
@@ -99,8 +98,8 @@ test('signing out warns about unsynced ticks', async () => {
   const environment = await createSignedInEnvironment();
   environment.phone.setOnline(false);
   const store = await launchStore(environment);
-  store.dispatch(tickQueued({ changeId: '1', taskId: '1', done: true, changedAt: '' }));
-  await store.dispatch(persistOutbox());
+  const tick = { changeId: '1', taskId: '1', done: true, changedAt: '' };
+  await store.dispatch(queueChange('ticksByTaskId', tick.taskId, tick));
   store.stop();
   await renderApp(environment);
 

@@ -13,6 +13,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { acceptDisclaimer } from '../../store/accounts/thunks';
 import { useAppDispatch } from '../../store/hooks';
 import { toastDismissed, toastShown } from '../../store/toast/slice';
+import { reportError } from '../../utils/reportError';
 import { PageIndicator } from './PageIndicator';
 import { SLIDES } from './slides';
 import { WelcomeSlide } from './WelcomeSlide';
@@ -32,7 +33,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
     }
     dispatch(toastDismissed());
     // If the write fails, the next launch only shows this screen again.
-    dispatch(acceptDisclaimer()).catch(() => {});
+    dispatch(acceptDisclaimer()).catch(reportError);
     navigation.navigate('SignIn', { mode: 'signUp' });
   }
 

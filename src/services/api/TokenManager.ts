@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { SecretStorage, Unsubscribe } from '../../device/types';
 import type { Schemas } from '../../types/api';
+import { reportError } from '../../utils/reportError';
 import { ApiError } from './ApiError';
 
 type Tokens = Schemas['TokenResponse'];
@@ -59,7 +60,7 @@ export class TokenManager {
   revoke(): void {
     if (this.tokens) {
       const { refreshToken } = this.tokens;
-      this.publicHttp.post('/auth/logout', { refreshToken }).catch(() => undefined);
+      this.publicHttp.post('/auth/logout', { refreshToken }).catch(reportError);
     }
   }
 

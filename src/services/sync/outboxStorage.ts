@@ -3,17 +3,28 @@ import type { ExerciseLog, Tick } from '../../types/api';
 
 const OUTBOX_KEY = 'outbox';
 
-/** Changes that the server has not confirmed. A task has at most one: its newest. */
-export interface Outbox {
-  ticksByTaskId: Record<string, Tick>;
-  exerciseLogs: ExerciseLog[];
+/** The type of change that each collection holds. The names are a stored format. */
+export interface OutboxChanges {
+  ticksByTaskId: Tick;
+  exerciseLogsById: ExerciseLog;
 }
 
-export const EMPTY_OUTBOX: Outbox = { ticksByTaskId: {}, exerciseLogs: [] };
+export type OutboxCollection = keyof OutboxChanges;
+
+/** Changes that the server has not confirmed. A key has at most one: its newest. */
+export type Outbox = { [Name in OutboxCollection]: Record<string, OutboxChanges[Name]> };
+
+/** The collections are sent in this order, so a change comes after those that it depends on. */
+export const EMPTY_OUTBOX: Outbox = { ticksByTaskId: {}, exerciseLogsById: {} };
+
+/** Version 1.0.0 stored exercise logs as an array. */
+type StoredOutbox = Partial<Outbox> & { exerciseLogs?: ExerciseLog[] };
 
 export async function readOutbox(storage: KeyValueStorage): Promise<Outbox> {
   const json = await storage.getItem(OUTBOX_KEY);
-  return json === null ? EMPTY_OUTBOX : JSON.parse(json);
+  const { exerciseLogs = [], ...collections }: StoredOutbox = JSON.parse(json ?? '{}');
+  const exerciseLogsById = Object.fromEntries(exerciseLogs.map((log) => [log.id, log]));
+  return { ...EMPTY_OUTBOX, exerciseLogsById, ...collections };
 }
 
 export function writeOutbox(storage: KeyValueStorage, outbox: Outbox): Promise<void> {

@@ -1,6 +1,7 @@
 import type { StorePurchase } from '../../device/types';
 import { ApiError } from '../../services/api/ApiError';
 import { postPurchase } from '../../services/api/billing';
+import { reportError } from '../../utils/reportError';
 import { storeUserFrom } from '../session/profileThunks';
 import { selectUser } from '../session/slice';
 import { syncRequested } from '../sync/slice';
@@ -62,7 +63,8 @@ export function purchaseOffer(offerId: string): AppThunk<Promise<CheckoutResult>
     try {
       const result = await dispatch(submitPurchase(outcome.purchase));
       return result === 'inactive' ? 'pending' : result;
-    } catch {
+    } catch (error) {
+      reportError(error);
       dispatch(syncRequested());
       return 'unconfirmed';
     }
@@ -82,7 +84,8 @@ export function openSubscriptionSettings(): AppThunk {
   return async (dispatch, _getState, { device }) => {
     try {
       await device.billing.openSubscriptionSettings();
-    } catch {
+    } catch (error) {
+      reportError(error);
       const message = "Couldn't open the store. Look for Subscriptions in your store account.";
       dispatch(toastShown({ message, tone: 'error' }));
     }

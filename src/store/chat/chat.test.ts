@@ -9,7 +9,7 @@ import {
   type TestEnvironment,
 } from '../../../dev/testing/launch';
 import { getLocalDate } from '../../utils/calendar';
-import { tickQueued } from '../outbox/slice';
+import { queueChange } from '../outbox/queueThunks';
 import type { RootState } from '../types';
 import { loadOlderMessages, pullChat } from './historyThunks';
 import { selectMessagesLeft } from './selectors';
@@ -93,7 +93,8 @@ describe('sending', () => {
     const plan = createPlan(getLocalDate(Date.now(), 'UTC'));
     const { store, api } = await launchSynced({ plans: [plan] });
     const changedAt = new Date().toISOString();
-    store.dispatch(tickQueued({ changeId: 'a', taskId: plan.tasks[0]!.id, done: true, changedAt }));
+    const tick = { changeId: 'a', taskId: plan.tasks[0]!.id, done: true, changedAt };
+    await store.dispatch(queueChange('ticksByTaskId', tick.taskId, tick));
 
     await store.dispatch(sendMessage("What's left tonight?"));
 

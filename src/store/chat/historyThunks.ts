@@ -1,6 +1,7 @@
 import { fetchChatPage, postReplyReport } from '../../services/api/chat';
 import { readChatPage, readUnsentMessages, writeChatMessages } from '../../services/database/chat';
 import type { ChatMessage, Schemas } from '../../types/api';
+import { reportError } from '../../utils/reportError';
 import type { AppThunk } from '../types';
 import {
   cachedPageLoaded,
@@ -46,7 +47,7 @@ export function loadOlderMessages(): AppThunk {
 export function storeChatMessages(messages: ChatMessage[]): AppThunk {
   return async (dispatch, _getState, { device }) => {
     // A full disk must not hide a reply. The next pull stores it.
-    await writeChatMessages(device.database, messages).catch(() => undefined);
+    await writeChatMessages(device.database, messages).catch(reportError);
     dispatch(messagesConfirmed(messages));
   };
 }

@@ -4,6 +4,7 @@ import { ApiError, getErrorCode } from '../../services/api/ApiError';
 import { postChatMessage } from '../../services/api/chat';
 import { deleteUnsentMessage, writeUnsentMessage } from '../../services/database/chat';
 import type { ChatMessage, Usage } from '../../types/api';
+import { reportError } from '../../utils/reportError';
 import { pushOutbox } from '../outbox/thunks';
 import { syncRequested } from '../sync/slice';
 import { toastShown } from '../toast/slice';
@@ -29,7 +30,7 @@ function requestReply(id: string, text: string): AppThunk<Promise<ChatMessage>> 
       throw new ApiError('offline', 'environment.isOnline is false');
     }
     // The coach reads today's ticks from the server. The outbox retries its own failures.
-    await dispatch(pushOutbox()).catch(() => undefined);
+    await dispatch(pushOutbox()).catch(reportError);
     const { userMessage, usage, ...reply } = await postChatMessage(http, { id, text });
     await dispatch(storeChatMessages([reply, userMessage]));
     await dispatch(updateUsage(usage));
@@ -43,7 +44,7 @@ export function sendMessage(text: string, id = createUuid()): AppThunk<Promise<C
     const message = { id, text, createdAt: new Date().toISOString() };
     dispatch(sendStarted(message));
     // A full disk must not prevent a message from being sent.
-    await writeUnsentMessage(device.database, message).catch(() => undefined);
+    await writeUnsentMessage(device.database, message).catch(reportError);
     try {
       return await dispatch(requestReply(id, text));
     } catch (error) {
@@ -63,7 +64,8 @@ export function discardMessage(id: string): AppThunk {
     try {
       await deleteUnsentMessage(device.database, id);
       dispatch(outgoingMessageDiscarded(id));
-    } catch {
+    } catch (error) {
+      reportError(error);
       dispatch(toastShown({ message: "Couldn't delete that message.", tone: 'error' }));
     }
   };

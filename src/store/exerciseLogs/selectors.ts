@@ -7,9 +7,9 @@ import type { RootState } from '../types';
 const selectRecentLogs = (state: RootState) => state.exerciseLogs.recent;
 
 const selectUnconfirmedLogs = createSelector(
-  [(state: RootState) => state.outbox.exerciseLogs, selectRecentLogs],
+  [(state: RootState) => state.outbox.exerciseLogsById, selectRecentLogs],
   (queuedLogs, recentLogs) =>
-    queuedLogs.filter(({ id }) => !recentLogs.some((log) => log.id === id)),
+    Object.values(queuedLogs).filter(({ id }) => !recentLogs.some((log) => log.id === id)),
 );
 
 export function selectExerciseSessionCount(state: RootState): number {

@@ -1,11 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { EMPTY_OUTBOX, type Outbox } from '../../services/sync/outboxStorage';
-import type { ExerciseLog, Task, Tick } from '../../types/api';
+import {
+  EMPTY_OUTBOX,
+  type Outbox,
+  type OutboxChanges,
+  type OutboxCollection,
+} from '../../services/sync/outboxStorage';
 
-interface TickConfirmation {
-  sentTicks: Tick[];
-  tasks: Pick<Task, 'id' | 'done'>[];
+export interface QueuedChange<Name extends OutboxCollection = OutboxCollection> {
+  collection: Name;
+  key: string;
+  change: OutboxChanges[Name];
+}
+
+interface ConfirmedKeys {
+  collection: OutboxCollection;
+  keys: string[];
 }
 
 export const outboxSlice = createSlice({
@@ -13,35 +23,18 @@ export const outboxSlice = createSlice({
   initialState: EMPTY_OUTBOX,
   reducers: {
     outboxLoaded: (_state, action: PayloadAction<Outbox>) => action.payload,
-    tickQueued(state, action: PayloadAction<Tick>) {
-      state.ticksByTaskId[action.payload.taskId] = action.payload;
+    changeQueued(state, { payload }: PayloadAction<QueuedChange>) {
+      state[payload.collection][payload.key] = payload.change;
     },
-    ticksConfirmed(state, action: PayloadAction<TickConfirmation>) {
-      for (const { taskId, changeId } of action.payload.sentTicks) {
-        // A change made during the request has another changeId, and stays queued.
-        if (state.ticksByTaskId[taskId]?.changeId === changeId) {
-          delete state.ticksByTaskId[taskId];
-        }
-      }
-    },
-    exerciseLogQueued(state, action: PayloadAction<ExerciseLog>) {
-      state.exerciseLogs.push(action.payload);
-    },
-    exerciseLogsConfirmed(state, action: PayloadAction<string[]>) {
-      state.exerciseLogs = state.exerciseLogs.filter((log) => !action.payload.includes(log.id));
+    changesConfirmed(state, { payload }: PayloadAction<ConfirmedKeys>) {
+      payload.keys.forEach((key) => delete state[payload.collection][key]);
     },
   },
   selectors: {
     selectUnsyncedChangeCount: (state) =>
-      Object.keys(state.ticksByTaskId).length + state.exerciseLogs.length,
+      Object.values(state).reduce((count, changes) => count + Object.keys(changes).length, 0),
   },
 });
 
-export const {
-  outboxLoaded,
-  tickQueued,
-  ticksConfirmed,
-  exerciseLogQueued,
-  exerciseLogsConfirmed,
-} = outboxSlice.actions;
+export const { outboxLoaded, changeQueued, changesConfirmed } = outboxSlice.actions;
 export const { selectUnsyncedChangeCount } = outboxSlice.selectors;

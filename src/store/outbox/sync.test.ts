@@ -6,6 +6,7 @@ import { selectExerciseSessionCount } from '../exerciseLogs/selectors';
 import { selectIsTaskDone, selectStreak } from '../plans/selectors';
 import { completeExercise, setTaskDone } from '../plans/tickThunks';
 import { signOut, startSession } from '../session/thunks';
+import { selectHasSyncFailed } from '../sync/slice';
 import { selectUnsyncedChangeCount } from './slice';
 
 const MINUTE_MS = 60_000;
@@ -98,7 +99,8 @@ test('an untick made during the request wins', async () => {
   await store.dispatch(setTaskDone(tasks[0], false));
   await advanceClock(MINUTE_MS);
 
-  expect([tasks[0].done, selectIsTaskDone(store.getState(), tasks[0].id)]).toEqual([false, false]);
+  expect(tasks[0].done).toBe(false);
+  expect(selectIsTaskDone(store.getState(), tasks[0].id)).toBe(false);
 });
 
 test("another phone's later change wins", async () => {
@@ -120,7 +122,8 @@ test('a refused tick does not block the others', async () => {
   await store.dispatch(setTaskDone(tasks[1], true));
   await advanceClock(1000);
 
-  expect([tasks[1].done, selectUnsyncedChangeCount(store.getState())]).toEqual([true, 0]);
+  expect(tasks[1].done).toBe(true);
+  expect(selectUnsyncedChangeCount(store.getState())).toBe(0);
 });
 
 test('retries back off during an outage, and the tick arrives after it', async () => {
@@ -146,9 +149,50 @@ test('an exercise is counted once when its response is lost', async () => {
   api.setFault(null, 'POST /exercise-logs/sync');
   await advanceClock(MINUTE_MS);
 
-  expect([api.state.exerciseLogs.length, selectExerciseSessionCount(store.getState())]).toEqual([
-    1, 1,
-  ]);
+  expect(api.state.exerciseLogs).toHaveLength(1);
+  expect(selectExerciseSessionCount(store.getState())).toBe(1);
+});
+
+test('the failure state clears once a retry succeeds', async () => {
+  const { api, store, tasks } = await launchOnDayOne();
+  api.setFault('500');
+  await store.dispatch(setTaskDone(tasks[0], true));
+  await advanceClock(1000);
+  expect(selectHasSyncFailed(store.getState())).toBe(true);
+
+  api.setFault(null);
+  await advanceClock(MINUTE_MS);
+
+  expect(selectHasSyncFailed(store.getState())).toBe(false);
+});
+
+test('a programming error is not retried', async () => {
+  const { api, phone, store, tasks } = await launchOnDayOne();
+  jest.spyOn(phone.device.database, 'executeBatch').mockRejectedValue(new TypeError('no rows'));
+
+  await store.dispatch(setTaskDone(tasks[0], true));
+  await advanceClock(10 * MINUTE_MS);
+
+  expect(api.requestLog.filter((name) => name === SYNC_ROUTE)).toHaveLength(1);
+});
+
+test('an outbox that version 1.0.0 stored is sent whole', async () => {
+  const plan = createPlan('2027-01-10');
+  const environment = await createSignedInEnvironment({ plans: [plan] });
+  const taskId = plan.tasks[0].id;
+  const changedAt = '2027-01-10T08:00:00.000+00:00';
+  const outbox = {
+    ticksByTaskId: { [taskId]: { changeId: 'change', taskId, done: true, changedAt } },
+    exerciseLogs: [{ id: 'log', exerciseId: 'cheek-lift', completedAt: changedAt }],
+  };
+  environment.phone.storedItems.set('outbox', JSON.stringify(outbox));
+  startFakeClock('2027-01-10T09:00:00Z');
+
+  await launchStore(environment);
+  await advanceClock(1000);
+
+  expect(plan.tasks[0].done).toBe(true);
+  expect(environment.api.state.exerciseLogs).toMatchObject([{ id: 'log' }]);
 });
 
 test('a new phone continues the streak of an earlier plan', async () => {
@@ -200,11 +244,9 @@ test('signing out leaves nothing on the phone', async () => {
     'SELECT key FROM documents UNION SELECT id FROM plans UNION SELECT id FROM task_states',
   );
   expect(rows).toEqual([]);
-  expect([phone.secret, phone.storedItems.size, phone.photoFiles.urisByFileName.size]).toEqual([
-    null,
-    0,
-    0,
-  ]);
+  expect(phone.secret).toBeNull();
+  expect(phone.storedItems.size).toBe(0);
+  expect(phone.photoFiles.urisByFileName.size).toBe(0);
 });
 
 test('tokens that outlived an uninstall are cleared', async () => {
@@ -213,5 +255,6 @@ test('tokens that outlived an uninstall are cleared', async () => {
 
   const store = await launchStore(environment);
 
-  expect([store.getState().session.status, environment.phone.secret]).toEqual(['signedOut', null]);
+  expect(store.getState().session.status).toBe('signedOut');
+  expect(environment.phone.secret).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { StoredPlans } from '../../services/database/plans';
-import { ticksConfirmed } from '../outbox/slice';
+import type { Task } from '../../types/api';
 
 const initialState: StoredPlans = { current: null, doneByTaskId: {}, earlierDays: [] };
 
@@ -10,13 +10,12 @@ export const plansSlice = createSlice({
   initialState,
   reducers: {
     plansLoaded: (_state, action: PayloadAction<StoredPlans>) => action.payload,
-  },
-  extraReducers: (builder) =>
-    builder.addCase(ticksConfirmed, (state, action) => {
-      for (const task of action.payload.tasks) {
+    taskStatesConfirmed(state, action: PayloadAction<Pick<Task, 'id' | 'done'>[]>) {
+      for (const task of action.payload) {
         state.doneByTaskId[task.id] = task.done;
       }
-    }),
+    },
+  },
 });
 
-export const { plansLoaded } = plansSlice.actions;
+export const { plansLoaded, taskStatesConfirmed } = plansSlice.actions;

@@ -5,8 +5,7 @@ import { formatLocalTimestamp } from '../../utils/calendar';
 import { isTickable } from '../../utils/planProgress';
 import { selectTimeZone } from '../environment/slice';
 import { updateLocalTime } from '../environment/thunks';
-import { exerciseLogQueued, tickQueued } from '../outbox/slice';
-import { persistOutbox } from '../outbox/thunks';
+import { queueChange } from '../outbox/queueThunks';
 import { toastShown } from '../toast/slice';
 import type { AppThunk } from '../types';
 import { selectDayNumber, selectDoneCount, selectIsTaskDone, selectTasksOfDay } from './selectors';
@@ -17,8 +16,8 @@ export function setTaskDone(task: Task, done: boolean): AppThunk {
     dispatch(updateLocalTime());
     if (isTickable(task, selectDayNumber(getState()))) {
       const changedAt = formatLocalTimestamp(Date.now(), selectTimeZone(getState()));
-      dispatch(tickQueued({ changeId: createUuid(), taskId: task.id, done, changedAt }));
-      await dispatch(persistOutbox());
+      const tick = { changeId: createUuid(), taskId: task.id, done, changedAt };
+      await dispatch(queueChange('ticksByTaskId', task.id, tick));
     }
   };
 }
@@ -43,12 +42,14 @@ export function toggleTask(task: Task): AppThunk {
 export function completeExercise(exerciseId: string): AppThunk {
   return async (dispatch, getState) => {
     dispatch(updateLocalTime());
-    const completedAt = new Date().toISOString();
-    dispatch(exerciseLogQueued({ id: createUuid(), exerciseId, completedAt }));
+    const log = { id: createUuid(), exerciseId, completedAt: new Date().toISOString() };
+    const saving = dispatch(queueChange('exerciseLogsById', log.id, log));
     const state = getState();
     const todayTasks = selectTasksOfDay(state, selectDayNumber(state));
     const yogaTask = todayTasks.find((task) => task.kind === 'yoga');
-    const needsTick = yogaTask && !selectIsTaskDone(state, yogaTask.id);
-    await dispatch(needsTick ? setTaskDone(yogaTask, true) : persistOutbox());
+    if (yogaTask && !selectIsTaskDone(state, yogaTask.id)) {
+      await dispatch(setTaskDone(yogaTask, true));
+    }
+    await saving;
   };
 }

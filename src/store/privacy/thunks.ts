@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
 import type { Unsubscribe } from '../../device/types';
+import { reportError } from '../../utils/reportError';
 import { selectToday } from '../environment/slice';
 import { signOut } from '../session/thunks';
 import { syncRequested } from '../sync/slice';
@@ -13,7 +14,8 @@ export function openLegalPage(page: 'privacy' | 'terms'): AppThunk {
   return async (dispatch, _getState, { connection }) => {
     try {
       await Linking.openURL(`${connection.baseUrl}/${page}`);
-    } catch {
+    } catch (error) {
+      reportError(error);
       dispatch(toastShown({ message: "Couldn't open your browser.", tone: 'error' }));
     }
   };
@@ -35,7 +37,7 @@ export function exportData(): AppThunk {
 export function deleteAccount(): AppThunk {
   return async (dispatch, _getState, { device, http }) => {
     // A full disk must not prevent the deletion.
-    await device.keyValueStorage.setItem(DELETION_MARKER_KEY, 'true').catch(() => undefined);
+    await device.keyValueStorage.setItem(DELETION_MARKER_KEY, 'true').catch(reportError);
     try {
       await http.delete('/me');
     } catch (error) {

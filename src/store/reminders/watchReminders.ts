@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../device/types';
 import { createReminderSchedule } from '../../services/reminders/schedule';
+import { reportError } from '../../utils/reportError';
 import { addAppListener, startListeners } from '../listeners';
 import { toastShown } from '../toast/slice';
 import type { AppThunk, RootState } from '../types';
@@ -21,7 +22,8 @@ function scheduleReminders(): AppThunk {
         await device.notifications.replaceAll(
           createReminderSchedule(times, Date.now(), environment.timeZone),
         );
-      } catch {
+      } catch (error) {
+        reportError(error);
         dispatch(toastShown({ message: "Couldn't set your reminders.", tone: 'error' }));
       }
     });

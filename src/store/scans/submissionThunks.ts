@@ -6,6 +6,7 @@ import { isScanFinished, waitUntilScanFinishes } from '../../services/api/scanCo
 import { fetchScanIfPresent, postScan } from '../../services/api/scans';
 import { writeDocument } from '../../services/database/documents';
 import type { Scan } from '../../types/api';
+import { reportError } from '../../utils/reportError';
 import type { AppThunk } from '../types';
 import { pullUsage } from '../usage/thunks';
 import { getPhotoFileName } from './photoThunks';
@@ -66,7 +67,7 @@ function runAttempt(scanId: string, startScan: () => Promise<Scan>): AppThunk {
       dispatch(submissionUpdated({ scanId, status: 'failed', errorCode: getErrorCode(error) }));
     }
     // The next sync corrects the quota if this request fails.
-    await dispatch(pullUsage()).catch(() => undefined);
+    await dispatch(pullUsage()).catch(reportError);
   };
 }
 

@@ -3,6 +3,7 @@ import { readDocument } from '../../services/database/documents';
 import { readDisclaimerAcceptance } from '../../services/disclaimerStorage';
 import { eraseLocalSession, openLocalSession, saveLocalSession } from '../../services/localSession';
 import type { Session, User } from '../../types/api';
+import { reportError } from '../../utils/reportError';
 import { LOAD_THUNKS } from '../features';
 import type { AppThunk } from '../types';
 import { sessionEnded, sessionStarted, startFailed, type SessionEndReason } from './slice';
@@ -33,7 +34,8 @@ export function restoreSession(): AppThunk {
       } else {
         dispatch(sessionEnded(await readEndReason(services.device)));
       }
-    } catch {
+    } catch (error) {
+      reportError(error);
       dispatch(startFailed());
     }
   };

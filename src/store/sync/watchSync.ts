@@ -1,12 +1,14 @@
-import { isAnyOf, TaskAbortError, type ListenerEffectAPI } from '@reduxjs/toolkit';
+import { TaskAbortError, type ListenerEffectAPI } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '../../device/types';
+import { ApiError } from '../../services/api/ApiError';
+import { reportError } from '../../utils/reportError';
 import { SYNC_THUNKS } from '../features';
 import { addAppListener, startListeners } from '../listeners';
-import { exerciseLogQueued, tickQueued } from '../outbox/slice';
+import { changeQueued } from '../outbox/slice';
 import { pushOutbox } from '../outbox/thunks';
 import type { AppDispatch, AppThunk, RootState } from '../types';
-import { syncFailed, syncRequested } from './slice';
+import { syncRequested, syncStepFailed, syncStepSucceeded } from './slice';
 
 const PUSH_DEBOUNCE_MS = 250;
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -30,16 +32,26 @@ function shouldStartSync(state: RootState, previousState: RootState): boolean {
   );
 }
 
-/** There is no attempt limit: it stops on success, offline, signed out or when superseded. */
+/**
+ * Retries a failed request until success, offline, sign-out or a newer sync. Any other error is a
+ * fault on the phone that a retry would repeat, so its step waits for the next sync.
+ */
 async function retryWithBackoff(api: ListenerApi, createThunk: () => AppThunk): Promise<void> {
+  const stepIndex = SYNC_THUNKS.indexOf(createThunk);
   for (let attempt = 0; canSync(api.getState()); attempt += 1) {
     try {
-      return await api.pause(api.dispatch(createThunk()));
+      await api.pause(api.dispatch(createThunk()));
+      api.dispatch(syncStepSucceeded(stepIndex));
+      return;
     } catch (error) {
       if (error instanceof TaskAbortError) {
         return;
       }
-      api.dispatch(syncFailed());
+      reportError(error);
+      api.dispatch(syncStepFailed(stepIndex));
+      if (!(error instanceof ApiError)) {
+        return;
+      }
     }
     const delay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** attempt, MAX_RETRY_DELAY_MS);
     // The jitter keeps phones from returning together after an outage.
@@ -58,7 +70,7 @@ export function watchSync(): AppThunk<Unsubscribe> {
       },
     }),
     addAppListener({
-      matcher: isAnyOf(tickQueued, exerciseLogQueued),
+      actionCreator: changeQueued,
       async effect(_action, api) {
         api.cancelActiveListeners();
         await api.delay(PUSH_DEBOUNCE_MS);

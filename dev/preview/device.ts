@@ -10,6 +10,7 @@ import { GradientView } from './GradientView';
 import { network } from './network';
 import { PagerView } from './PagerView';
 import { openPhotoFiles } from './photoFiles';
+import { speech } from './speech';
 import { keyValueStorage, openDatabase, secretStorage } from './storage';
 import { TimePickerView } from './TimePickerView';
 
@@ -39,5 +40,6 @@ export async function createPreviewDevice(): Promise<DeviceAdapters> {
     photoTools,
     screenWakeLock: { acquire: doNothing, release: doNothing },
     secretStorage,
+    speech,
   };
 }

@@ -26,6 +26,7 @@ export class TestPhone {
   region = 'GB';
   secret: string | null = null;
   readonly storedItems = new Map<string, string>();
+  readonly spokenTexts: string[] = [];
   readonly billing = new FakeBilling();
   readonly cameraPermission = new FakePermission();
   readonly notifications = new FakeNotifications();
@@ -92,6 +93,12 @@ export class TestPhone {
         clear: async () => {
           this.secret = null;
         },
+      },
+      speech: {
+        speak: async (text) => {
+          this.spokenTexts.push(text);
+        },
+        stop: jest.fn(async () => {}),
       },
     };
   }

@@ -13,6 +13,7 @@ import type { PagerHandle } from './types';
 jest.mock('../../specs/NativeBilling', () => ({}));
 jest.mock('@bam.tech/react-native-image-resizer', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => require('../../dev/testing/fakeFileSystem'));
+jest.mock('@mhpdev/react-native-speech', () => ({}));
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),

@@ -15,6 +15,7 @@ import { photoFiles } from './photoFiles';
 import { photoTools } from './photoTools';
 import { screenWakeLock } from './screenWakeLock';
 import { secretStorage } from './secretStorage';
+import { speech } from './speech';
 import { TimePickerView } from './TimePickerView';
 import type { DeviceAdapters } from './types';
 
@@ -39,5 +40,6 @@ export function createDevice(apiBaseUrl: string): DeviceAdapters {
     photoTools,
     screenWakeLock,
     secretStorage,
+    speech,
   };
 }

@@ -121,6 +121,12 @@ export interface Haptics {
   playSuccess(): void;
 }
 
+export interface Speech {
+  /** Replaces the current utterance. Resolves once `text` is queued, not when it ends. */
+  speak(text: string): Promise<void>;
+  stop(): Promise<void>;
+}
+
 export interface ScreenWakeLock {
   acquire(): void;
   release(): void;
@@ -213,4 +219,5 @@ export interface DeviceAdapters {
   photoTools: PhotoTools;
   screenWakeLock: ScreenWakeLock;
   secretStorage: SecretStorage;
+  speech: Speech;
 }

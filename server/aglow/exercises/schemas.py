@@ -50,6 +50,30 @@ class Movement(StrEnum):
     TILT_HEAD = "tilt_head"
 
 
+# Movements in which the hands glide over, tap or press the skin of the face.
+FACE_CONTACT_MOVEMENTS = frozenset(
+    {
+        Movement.CIRCLE_JAW,
+        Movement.CIRCLE_TEMPLES,
+        Movement.GLIDE_BROWS,
+        Movement.GLIDE_CHEEKS,
+        Movement.GLIDE_FOREHEAD,
+        Movement.GLIDE_JAW,
+        Movement.GLIDE_UNDER_EYES,
+        Movement.LIFT_CHEEKS,
+        Movement.LIFT_TEMPLES,
+        Movement.PRESS_BROWS,
+        Movement.PRESS_CHIN,
+        Movement.SWEEP_CHEEKS,
+        Movement.SWEEP_FOREHEAD,
+        Movement.TAP_CHEEKS,
+        Movement.TAP_FOREHEAD,
+        Movement.TAP_JAW,
+        Movement.TAP_UNDER_EYES,
+    }
+)
+
+
 class ExerciseStep(ApiModel):
     text: str
     seconds: PositiveInt
@@ -65,3 +89,7 @@ class Exercise(ApiModel):
     benefit: str
     caution: str | None
     steps: list[ExerciseStep] = Field(min_length=1)
+
+    @property
+    def touches_face(self) -> bool:
+        return any(step.movement in FACE_CONTACT_MOVEMENTS for step in self.steps)

@@ -1,11 +1,26 @@
 import type { Schemas } from '../../src/types/api';
 
-/** `text` lists "x,y" pairs in thousandths of the photo's size. */
+/** `text` is "x,y" in thousandths of the photo's size. */
+function parsePoint(text: string): Schemas['Point'] {
+  const [x = 0, y = 0] = text.split(',').map(Number);
+  return { x: x / 1000, y: y / 1000 };
+}
+
 function parsePoints(text: string): Schemas['Point'][] {
-  return text.split(' ').map((pair) => {
-    const [x = 0, y = 0] = pair.split(',').map(Number);
-    return { x: x / 1000, y: y / 1000 };
-  });
+  return text.split(' ').map(parsePoint);
+}
+
+function parseMirroredPair(leftText: string): Schemas['PointPair'] {
+  const left = parsePoint(leftText);
+  return { left, right: { x: 1 - left.x, y: left.y } };
+}
+
+function parseMarks(
+  kind: Schemas['MarkKind'],
+  zone: Schemas['SkinZoneName'],
+  text: string,
+): Schemas['Mark'][] {
+  return parsePoints(text).map((centre) => ({ kind, zone, centre, radius: 0.008 }));
 }
 
 const JAW_LINE = parsePoints(
@@ -26,6 +41,11 @@ export const PORTRAIT_GEOMETRY: Schemas['FaceGeometry'] = {
   midline: parsePoints('499,312 502,712'),
   skinZones: [
     {
+      name: 'forehead',
+      clarity: 72,
+      outline: parsePoints('499,312 390,325 355,380 500,390 644,380 610,325'),
+    },
+    {
       name: 'left_cheek',
       clarity: 70,
       outline: parsePoints('285,484 418,500 417,553 349,572 288,518'),
@@ -37,3 +57,20 @@ export const PORTRAIT_GEOMETRY: Schemas['FaceGeometry'] = {
     },
   ],
 };
+
+export const PORTRAIT_LANDMARKS: Schemas['FaceLandmarks'] = {
+  noseBridge: parsePoint('500,433'),
+  chin: parsePoint('500,710'),
+  brows: parseMirroredPair('355,380'),
+  outerEyeCorners: parseMirroredPair('342,444'),
+  nostrils: parseMirroredPair('433,538'),
+  mouthCorners: parseMirroredPair('417,607'),
+  temples: parseMirroredPair('262,451'),
+  jawAngles: parseMirroredPair('319,629'),
+};
+
+export const PORTRAIT_MARKS = [
+  ...parseMarks('red_spot', 'left_cheek', '335,515 372,532 348,552'),
+  ...parseMarks('red_spot', 'right_cheek', '640,520 668,544'),
+  ...parseMarks('dark_mark', 'forehead', '540,345'),
+];

@@ -1,10 +1,10 @@
 /** Canned records for the fake API and for tests. */
 import { v4 as createUuid } from 'uuid';
 
-import type { Plan, Scan, Task, Usage, User } from '../../src/types/api';
+import type { Plan, Scan, Schemas, Task, Usage, User } from '../../src/types/api';
 import type { CalendarDate } from '../../src/utils/calendar';
 import { getDateOfPlanDay, PLAN_DAY_COUNT, PLAN_DAYS } from '../../src/utils/planProgress';
-import { PORTRAIT_GEOMETRY } from './portraitGeometry';
+import { PORTRAIT_GEOMETRY, PORTRAIT_LANDMARKS, PORTRAIT_MARKS } from './portraitGeometry';
 
 const DAY_MS = 86_400_000;
 
@@ -62,14 +62,30 @@ export function createUsage(overrides: Partial<Usage> = {}): Usage {
   };
 }
 
+export function createConditions(
+  overrides: Partial<Schemas['CaptureConditions']> = {},
+): Schemas['CaptureConditions'] {
+  return {
+    brightness: 0.6,
+    sideLight: 0,
+    isLightEven: true,
+    faceWidth: 0.47,
+    yawDegrees: 0,
+    pitchDegrees: 0,
+    expression: 0,
+    ...overrides,
+  };
+}
+
 export function createScan(overrides: Partial<Scan> = {}): Scan {
   return {
     id: createUuid(),
     status: 'done',
     errorReason: null,
     photoUrl: '/static/portraits/portrait.jpg',
-    analysisVersion: 1,
+    analysisVersion: 2,
     faceShape: 'oval',
+    secondFaceShape: null,
     skinClarity: 72,
     jawline: 76,
     symmetry: 88,
@@ -79,7 +95,16 @@ export function createScan(overrides: Partial<Scan> = {}): Scan {
       { area: 'puffiness', priority: 2, note: 'A little puffiness. Try a morning massage.' },
       { area: 'habits', priority: 3, note: 'A steady bedtime supports everything else.' },
     ],
+    findings: {
+      summary: 'A few red spots on your cheeks, and a dark mark on your forehead.',
+      strengths: ['Your eyes look rested.'],
+      marks: PORTRAIT_MARKS,
+      underEyes: 'rested',
+      hasBeard: false,
+    },
     geometry: PORTRAIT_GEOMETRY,
+    landmarks: PORTRAIT_LANDMARKS,
+    conditions: createConditions(),
     changeThresholds: { skinClarity: 6, jawline: 6, symmetry: 8, potentialScore: 4 },
     createdAt: new Date().toISOString(),
     ...overrides,

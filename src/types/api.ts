@@ -6,11 +6,8 @@ export type User = Schemas['UserResponse'];
 export type Session = Schemas['SessionResponse'];
 export type Usage = Schemas['UsageResponse'];
 export type Scan = Schemas['ScanResponse'];
-export type ScanSummary = Omit<
-  Scan,
-  'status' | 'errorReason' | 'photoUrl' | 'improvements' | 'geometry'
->;
-export type ScanDetails = ScanSummary & Pick<Scan, 'improvements' | 'geometry'>;
+export type ScanDetails = Omit<Scan, 'status' | 'errorReason' | 'photoUrl'>;
+export type ScanSummary = Omit<ScanDetails, 'improvements' | 'findings' | 'geometry' | 'landmarks'>;
 export type Plan = Schemas['PlanResponse'];
 export type Task = Schemas['TaskResponse'];
 export type ExerciseLog = Schemas['ExerciseLogResponse'];

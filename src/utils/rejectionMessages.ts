@@ -46,6 +46,14 @@ export const REJECTION_MESSAGES: Record<Schemas['RejectionReason'], RejectionMes
     title: 'The photo is in black and white',
     tip: 'Use a colour photo with filters off, so that we can see your skin as it is.',
   },
+  upside_down: {
+    title: 'The photo is upside down',
+    tip: 'Hold your phone upright, or rotate the photo in your gallery and choose it again.',
+  },
+  face_covered: {
+    title: 'Something is covering your face',
+    tip: 'Take off sunglasses or a mask, and keep hands and hair clear. Clear glasses and head coverings are fine.',
+  },
 };
 
 /** A reason that a newer server added gets general advice. */

@@ -1,17 +1,46 @@
-import { createScan } from '../../dev/fakeApi/samples';
-import { getScoreChange } from './scoreChange';
+import { createConditions, createScan } from '../../dev/fakeApi/samples';
+import table from '../../server/tests/analysis/score_change_cases.json';
+import { getScoreChange, getZoneChanges } from './scoreChange';
 
-const changeThresholds = { skinClarity: 6, jawline: 6, symmetry: 8, potentialScore: 4 };
+function createCaseScan(overrides) {
+  const { analysisVersion, jawline, threshold, ...conditions } = {
+    ...table.defaults,
+    ...overrides,
+  };
+  return createScan({
+    analysisVersion,
+    jawline,
+    conditions: createConditions(conditions),
+    changeThresholds: { ...createScan().changeThresholds, jawline: threshold },
+  });
+}
 
-test.each([
-  [75, 'same'],
-  [76, 'up'],
-  [65, 'same'],
-  [64, 'down'],
-])('a jawline going from 70 to %i, with a threshold of 6, is "%s"', (jawline, expected) => {
-  const [before, after] = [70, jawline].map((score) =>
-    createScan({ jawline: score, changeThresholds }),
-  );
+function createCheekScan(skinClarity, leftClarity, rightClarity) {
+  const { geometry } = createScan();
+  const skinZones = [
+    { name: 'left_cheek', clarity: leftClarity, outline: [] },
+    { name: 'right_cheek', clarity: rightClarity, outline: [] },
+  ];
+  return createScan({ skinClarity, geometry: { ...geometry, skinZones } });
+}
 
-  expect(getScoreChange(before, after, 'jawline').direction).toBe(expected);
+test.each(table.cases)('$name', ({ before, after, direction, mismatch }) => {
+  const change = getScoreChange(createCaseScan(before), createCaseScan(after), 'jawline');
+
+  expect(change).toMatchObject({ direction, mismatch });
+});
+
+test('a change of skin clarity is credited to the zones that moved with it', () => {
+  const changes = getZoneChanges(createCheekScan(60, 50, 70), createCheekScan(72, 72, 72));
+
+  expect(changes).toEqual([
+    { name: 'left_cheek', difference: 22, direction: 'up' },
+    { name: 'right_cheek', difference: 2, direction: 'same' },
+  ]);
+});
+
+test('no zone changes while skin clarity stays the same', () => {
+  const changes = getZoneChanges(createCheekScan(60, 50, 70), createCheekScan(60, 70, 50));
+
+  expect(changes.map(({ direction }) => direction)).toEqual(['same', 'same']);
 });

@@ -26,9 +26,13 @@ export const scanRoutes: FakeRoutes = {
     const nextCursor = endIndex < state.scans.length ? String(endIndex) : null;
     return { items: state.scans.slice(startIndex, endIndex), nextCursor };
   },
-  'GET /scans/ids': ({ state }): Schemas['ScanIdsResponse'] => ({
-    ids: state.scans.filter(({ status }) => status === 'done').map(({ id }) => id),
-  }),
+  'GET /scans/ids': ({ state }): Schemas['ScanIdsResponse'] => {
+    const scans = state.scans.filter(({ status }) => status === 'done');
+    return {
+      ids: scans.map(({ id }) => id),
+      analysisVersions: scans.map(({ analysisVersion }) => analysisVersion ?? 0),
+    };
+  },
   'GET /scans/{scan_id}': ({ state, id }): Scan => getScan(state, id),
   'DELETE /scans/{scan_id}': ({ state, id }): void => {
     state.scans.splice(state.scans.indexOf(getScan(state, id)), 1);

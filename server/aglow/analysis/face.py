@@ -13,20 +13,26 @@ from aglow.analysis.frame import Frame
 PIXELS_PER_MM = 2
 CROP_SIZE = 200 * PIXELS_PER_MM
 SIDE_TRIM = 20 * PIXELS_PER_MM  # a face is narrower than it is long
+CROP_OFFSET = np.array([SIDE_TRIM, 0])
 SUBPIXEL_BITS = 3
 
 
 @dataclass(frozen=True)
 class Face:
+    photo_size: Array  # width and height in pixels
     photo_points: Array  # 468 x 2 photo pixels
     photo_pixels_per_mm: float
     frontal_points: Array  # 468 x 3 millimetres, rotated to face the camera
     yaw_degrees: float
     pitch_degrees: float  # positive when the head tilts down
+    crop_frame: Frame
     crop: Array  # RGB float32
     luma: Array  # of the crop
     crop_points: Array  # 468 x 2 crop pixels
     mirror_indices: Array
+
+    def map_to_photo(self, crop_points: Array) -> Array:
+        return self.crop_frame.map_to_photo(crop_points + CROP_OFFSET, CROP_SIZE)
 
     def create_mask(self, *outlines: list[int]) -> Array:
         """Return the share of each crop pixel that lies inside one of the landmark outlines."""
@@ -48,13 +54,15 @@ def align_face(image: Array, points: Array, frame: Frame, canonical: CanonicalFa
     crop = crop_frame.crop_image(image, CROP_SIZE)[:, SIDE_TRIM:-SIDE_TRIM].astype(np.float32)
     view_x, view_y, view_z = rotation[2]
     return Face(
+        photo_size=np.array(image.shape[1::-1]),
         photo_points=points[:, :2],
         photo_pixels_per_mm=pixels_per_mm,
         frontal_points=centred @ rotation / pixels_per_mm,
         yaw_degrees=float(np.degrees(np.arctan2(-view_x, view_z))),
         pitch_degrees=float(np.degrees(np.arcsin(view_y))),
+        crop_frame=crop_frame,
         crop=crop,
         luma=cv2.cvtColor(crop, cv2.COLOR_RGB2GRAY),
-        crop_points=crop_frame.map_to_crop(points[:, :2], CROP_SIZE) - (SIDE_TRIM, 0),
+        crop_points=crop_frame.map_to_crop(points[:, :2], CROP_SIZE) - CROP_OFFSET,
         mirror_indices=canonical.mirror_indices,
     )

@@ -19,6 +19,8 @@ class RejectionReason(StrEnum):
     BLURRED = "blurred"
     TURNED_AWAY = "turned_away"
     NO_COLOUR = "no_colour"
+    UPSIDE_DOWN = "upside_down"
+    FACE_COVERED = "face_covered"
 
 
 class PhotoRejectedError(Exception):

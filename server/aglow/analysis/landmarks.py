@@ -11,6 +11,16 @@ JAW_LINE = [132, 58, 172, 136, 150, 149, 176, 148, 152, 377, 400, 378, 379, 365,
 MIDLINE = [10, 9, 168, 2, 17, 152]
 LEFT_EYE_CORNERS = [33, 133]
 RIGHT_EYE_CORNERS = [263, 362]
+NOSE_BRIDGE = 168
+CHIN_TIP = 152
+# These are on the left side; Face.mirror_indices gives each one's counterpart.
+BROW = 105
+OUTER_EYE_CORNER = 33
+NOSTRIL = 129
+MOUTH_CORNER = 61
+TEMPLE = 127
+CHEEKBONE = 234
+JAW_ANGLE = 172
 
 SKIN_ZONES = {
     SkinZoneName.FOREHEAD: [10, 109, 67, 104, 105, 66, 107, 9, 336, 296, 334, 333, 297, 338],
@@ -23,10 +33,7 @@ SKIN_ZONES = {
         18, 83, 182, 204, 211, 170, 140, 171, 175, 396, 369, 395, 431, 424, 406, 313,
     ],
 }
-# The upper cheeks and the nose, which neither a beard nor a fringe reaches.
-BARE_SKIN = (
-    [117, 118, 119, 100, 36, 205, 50],
-    [346, 347, 348, 329, 266, 425, 280],
-    SKIN_ZONES[SkinZoneName.NOSE],
-)
+UPPER_CHEEKS = ([117, 118, 119, 100, 36, 205, 50], [346, 347, 348, 329, 266, 425, 280])
+# Neither a beard nor a fringe reaches these.
+BARE_SKIN = (*UPPER_CHEEKS, SKIN_ZONES[SkinZoneName.NOSE])
 # fmt: on

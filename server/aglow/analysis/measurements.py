@@ -6,14 +6,14 @@ import numpy as np
 
 from aglow.analysis.face import Face
 from aglow.analysis.proportions import classify_face_shape, measure_jaw_width, measure_proportions
-from aglow.analysis.schemas import ChangeThresholds, FaceShape
+from aglow.analysis.schemas import ChangeThresholds, FaceShape, SkinZoneName
 from aglow.analysis.skin import SkinMeasurement, measure_skin
 from aglow.analysis.skin_maps import create_skin_maps
 from aglow.analysis.symmetry import FacePart, measure_asymmetry
 from aglow.analysis.under_eyes import UnderEyeMeasurement, measure_under_eyes
 
 # Increase this whenever the same photo could get other scores.
-ANALYSIS_VERSION = 1
+ANALYSIS_VERSION = 2
 
 # Twice the mean difference between real pairs of photos, and at least 4; see docs/analysis.md.
 CHANGE_THRESHOLDS = ChangeThresholds(skin_clarity=8, jawline=7, symmetry=9, potential_score=5)
@@ -41,6 +41,10 @@ class Measurements:
     @property
     def skin_clarity(self) -> float:
         return apply_scale(SKIN_SCALE, self.skin.overall.total)
+
+    @property
+    def zone_scores(self) -> dict[SkinZoneName, float]:
+        return {name: apply_scale(SKIN_SCALE, load.total) for name, load in self.skin.zones.items()}
 
     @property
     def jawline(self) -> float:

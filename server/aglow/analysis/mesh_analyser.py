@@ -8,11 +8,14 @@ import cv2
 import numpy as np
 
 from aglow.analysis.arrays import Array
-from aglow.analysis.geometry import create_geometry
+from aglow.analysis.conditions import measure_conditions
+from aglow.analysis.findings import create_findings
+from aglow.analysis.geometry import create_geometry, create_landmarks
 from aglow.analysis.improvements import choose_improvements
 from aglow.analysis.interface import AnalysisProfile, PhotoRejectedError, RejectionReason
 from aglow.analysis.locator import FaceLocator
 from aglow.analysis.measurements import ANALYSIS_VERSION, CHANGE_THRESHOLDS, measure_face
+from aglow.analysis.proportions import measure_proportions
 from aglow.analysis.quality import find_problem, is_scene_dark
 from aglow.analysis.sharpness import estimate_blur_variance
 
@@ -46,10 +49,15 @@ class MeshAnalyser:
         return {
             "analysis_version": ANALYSIS_VERSION,
             "face_shape": measurements.face_shape,
+            "second_face_shape": None,
+            "face_proportions": measure_proportions(face).tolist(),
             "skin_clarity": measurements.skin_clarity,
             "jawline": measurements.jawline,
             "symmetry": measurements.symmetry,
             "improvements": choose_improvements(measurements, profile),
-            "geometry": create_geometry(image, face, measurements.skin),
+            "findings": create_findings(face, measurements),
+            "geometry": create_geometry(face, measurements.zone_scores),
+            "landmarks": create_landmarks(face),
+            "conditions": measure_conditions(face),
             "change_thresholds": CHANGE_THRESHOLDS,
         }

@@ -8,9 +8,9 @@ import numpy as np
 from aglow.analysis import landmarks
 from aglow.analysis.arrays import Array, apply_ramp, blur_image
 from aglow.analysis.face import PIXELS_PER_MM, Face
-from aglow.analysis.schemas import SkinZoneName
+from aglow.analysis.schemas import MarkKind, SkinZoneName
 from aglow.analysis.skin_maps import SkinMaps
-from aglow.analysis.skin_mask import compute_skin_visibility
+from aglow.analysis.skin_mask import compute_skin_visibility, detect_beard
 
 # A mark counts fully from 10% darker than its ring, so one mole cannot outweigh many spots.
 MARK_CONTRAST = (0.03, 0.1)
@@ -52,9 +52,19 @@ class SkinLoad:
 
 
 @dataclass(frozen=True)
+class Blob:
+    kind: MarkKind
+    zone: SkinZoneName
+    centre: Array  # crop pixels
+    radius_mm: float
+
+
+@dataclass(frozen=True)
 class SkinMeasurement:
     overall: SkinLoad
     zones: dict[SkinZoneName, SkinLoad]  # without the zones that are mostly covered
+    blobs: tuple[Blob, ...] = ()
+    has_beard: bool = False
 
 
 @dataclass(frozen=True)
@@ -104,6 +114,18 @@ def discount_strong_colour(load: SkinLoad) -> SkinLoad:
     return SkinLoad(load.marks, factor * load.redness, factor * load.unevenness)
 
 
+def find_blobs(
+    maps: SkinMaps, mark_map: Array, zone_masks: dict[SkinZoneName, Array]
+) -> tuple[Blob, ...]:
+    is_peak = maps.min_contrast == cv2.dilate(maps.min_contrast, np.ones((9, 9), np.uint8))
+    is_red = maps.hue - blur_image(maps.hue, COLOUR_NOISE_SIGMA) > 0.01
+    return tuple(
+        Blob(MarkKind.RED_SPOT if is_red[y, x] else MarkKind.DARK_MARK, name, np.array([x, y]), 2)
+        for name, mask in zone_masks.items()
+        for y, x in np.argwhere(is_peak & (mark_map * mask > 0.5))
+    )
+
+
 def measure_skin(face: Face, maps: SkinMaps) -> SkinMeasurement:
     zone_masks = {name: face.create_mask(outline) for name, outline in landmarks.SKIN_ZONES.items()}
     all_zones_mask = face.create_mask(*landmarks.SKIN_ZONES.values())
@@ -130,4 +152,6 @@ def measure_skin(face: Face, maps: SkinMaps) -> SkinMeasurement:
         for name, mask in zone_masks.items()
         if compute_weighted_mean(visibility, mask) >= MIN_REPORTED_VISIBILITY
     }
-    return SkinMeasurement(measure_load(all_zones_mask), zones)
+    blobs = find_blobs(maps, mark_map * visibility, {name: zone_masks[name] for name in zones})
+    has_beard = compute_weighted_mean(detect_beard(maps), zone_masks[SkinZoneName.CHIN]) > 0.8
+    return SkinMeasurement(measure_load(all_zones_mask), zones, blobs, has_beard)

@@ -13,8 +13,11 @@ from aglow.core.database import Base
 class Scan(Base):
     __tablename__ = "scans"
     __table_args__ = (
-        # With the status, listing a user's ids reads the index alone.
-        Index(None, "user_id", "created_at", "id", postgresql_include=["status"]),
+        # With these columns, listing a user's ids reads the index alone.
+        Index(
+            None, "user_id", "created_at", "id", postgresql_include=["status", "analysis_version"]
+        ),
+        Index(None, "attempted_version", "created_at", postgresql_where="status = 'done'"),
         Index(None, "updated_at", postgresql_where="status IN ('pending', 'analysing')"),
     )
 
@@ -28,13 +31,21 @@ class Scan(Base):
     usage_date: Mapped[date]
     analysis_start_count: Mapped[int] = mapped_column(server_default="0")
     analysis_version: Mapped[int | None]
+    # The newest analysis version that was tried on the photo, whether or not it gave a result.
+    attempted_version: Mapped[int] = mapped_column(server_default="1")
     face_shape: Mapped[str | None]
+    second_face_shape: Mapped[str | None]
+    # Pooled over a user's scans, which keeps face_shape stable.
+    face_proportions: Mapped[list[float] | None] = mapped_column(JSONB(none_as_null=True))
     skin_clarity: Mapped[int | None]
     jawline: Mapped[int | None]
     symmetry: Mapped[int | None]
     potential_score: Mapped[int | None]
     improvements: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     geometry: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    findings: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    landmarks: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    conditions: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     change_thresholds: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)

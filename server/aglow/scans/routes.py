@@ -61,13 +61,12 @@ async def list_scans(
 
 @router.get("/ids")
 async def list_scan_ids(user: CurrentUser, session: DatabaseSession) -> ScanIdsResponse:
-    """A done scan never changes, so its id is all that a phone needs to keep its copy in step."""
-    ids = await session.scalar(
-        select(func.array_agg(cast(Scan.id, Text))).where(
-            Scan.user_id == user.id, Scan.status == ScanStatus.DONE
-        )
-    )
-    return ScanIdsResponse(ids=ids or [])
+    """A done scan changes only with its analysis version, so a phone compares no other field."""
+    query = select(
+        func.array_agg(cast(Scan.id, Text)), func.array_agg(Scan.analysis_version)
+    ).where(Scan.user_id == user.id, Scan.status == ScanStatus.DONE)
+    ids, analysis_versions = (await session.execute(query)).one()
+    return ScanIdsResponse(ids=ids or [], analysis_versions=analysis_versions or [])
 
 
 @router.get("/{scan_id}")

@@ -6,7 +6,15 @@ from uuid import UUID
 from pydantic import Field
 
 from aglow.analysis.interface import RejectionReason
-from aglow.analysis.schemas import ChangeThresholds, FaceGeometry, FaceShape, Improvement
+from aglow.analysis.schemas import (
+    CaptureConditions,
+    ChangeThresholds,
+    FaceGeometry,
+    FaceLandmarks,
+    FaceShape,
+    Findings,
+    Improvement,
+)
 from aglow.core.schemas import ApiModel
 
 
@@ -22,21 +30,28 @@ UNFINISHED_STATUSES = (ScanStatus.PENDING, ScanStatus.ANALYSING)
 
 
 class ScanResponse(ApiModel):
+    """A result of analysis version 1 has no findings, landmarks or conditions."""
+
     id: UUID
     status: ScanStatus
     error_reason: RejectionReason | Literal["analysis_failed"] | None
     photo_url: str | None = None
     analysis_version: int | None
     face_shape: FaceShape | None
+    second_face_shape: FaceShape | None = Field(description="Set when it is almost as likely.")
     skin_clarity: int | None
     jawline: int | None
     symmetry: int | None
     potential_score: int | None
     improvements: list[Improvement]
+    findings: Findings | None
     geometry: FaceGeometry | None
+    landmarks: FaceLandmarks | None
+    conditions: CaptureConditions | None
     change_thresholds: ChangeThresholds | None
     created_at: datetime
 
 
 class ScanIdsResponse(ApiModel):
     ids: list[str] = Field(description="The id of every scan with the status `done`.")
+    analysis_versions: list[int] = Field(description="The version of each, in the order of ids.")

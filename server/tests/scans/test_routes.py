@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from aglow.analysis.measurements import ANALYSIS_VERSION
 from tests.support.scans import create_blank_image, get_scan, get_scans_left, upload_photo
 
 
@@ -52,7 +53,10 @@ def test_id_listing_has_only_done_scans(client, premium_member, run_jobs):
     run_jobs()
     upload_photo(client, premium_member)
 
-    assert client.get("/scans/ids", headers=premium_member.headers).json() == {"ids": [done_id]}
+    assert client.get("/scans/ids", headers=premium_member.headers).json() == {
+        "ids": [done_id],
+        "analysisVersions": [ANALYSIS_VERSION],
+    }
 
 
 def test_scan_has_a_signed_photo_url(client, member, scan_id):

@@ -19,6 +19,7 @@ def insert_scan(session, member, **overrides):
         "photo_path": f"{uuid4()}.jpg",
         "status": "done",
         "usage_date": date(2026, 1, 1),
+        "analysis_version": 1,
         "improvements": IMPROVEMENTS,
     }
     scan = Scan(**columns | overrides)

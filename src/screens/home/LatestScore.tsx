@@ -10,7 +10,7 @@ import { sizes, spacing } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectDoneScans } from '../../store/scans/slice';
 import { selectAreScoresHidden } from '../../store/session/slice';
-import { getScoreChange } from '../../utils/scoreChange';
+import { getScoreChange, isRealChange } from '../../utils/scoreChange';
 import { formatSignedNumber } from '../../utils/text';
 
 /** Links to the latest scan. It shows a change only when that exceeds retake noise. */
@@ -32,7 +32,7 @@ export function LatestScore(): ReactElement | null {
       ) : (
         <AppText color="textSecondary" style={styles.text}>
           Latest score <AppText variant="strong">{latest.potentialScore}</AppText>
-          {change && change.direction !== 'same' && (
+          {change && isRealChange(change) && (
             <AppText
               variant="strong"
               color={change.direction === 'up' ? 'success' : 'textSecondary'}

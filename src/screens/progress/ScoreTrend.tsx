@@ -7,7 +7,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { spacing } from '../../config/theme';
 import { useFormatScanDate } from '../../hooks/useFormatScanDate';
 import type { ScanSummary } from '../../types/api';
-import { getScoreChange, METRICS, type Metric } from '../../utils/scoreChange';
+import { getScoreChange, isRealChange, METRICS, type Metric } from '../../utils/scoreChange';
 import { formatCount, formatSignedNumber } from '../../utils/text';
 import { ScoreChart } from './ScoreChart';
 
@@ -30,9 +30,15 @@ export function ScoreTrend({ scans }: { scans: ScanSummary[] }): ReactElement | 
     return null;
   }
 
-  const { difference, direction } = getScoreChange(first, latest, metric);
+  const change = getScoreChange(first, latest, metric);
+  const { difference, direction } = change;
   const since = `since ${formatScanDate(first.createdAt)}`;
-  const trend = direction === 'same' ? `About the same ${since}` : since;
+  const trend = {
+    up: since,
+    down: since,
+    same: `About the same ${since}`,
+    unknown: 'Too different from your first scan to compare',
+  }[direction];
   const metricLabel = METRICS.find(({ value }) => value === metric)?.label;
   const chartSummary =
     `${metricLabel} over ${formatCount(scans.length, 'scan')}: ` +
@@ -44,7 +50,7 @@ export function ScoreTrend({ scans }: { scans: ScanSummary[] }): ReactElement | 
       <Card style={styles.card}>
         <View accessible style={styles.headline}>
           <AppText variant="display">{latest[metric]}</AppText>
-          {direction !== 'same' && (
+          {isRealChange(change) && (
             <AppText variant="strong" color={direction === 'up' ? 'success' : 'textSecondary'}>
               {formatSignedNumber(difference)}
             </AppText>

@@ -32,8 +32,10 @@ export async function deleteScanIfPresent(http: AxiosInstance, scanId: string): 
   await http.delete(`/scans/${scanId}`).catch(ignoreNotFound);
 }
 
-export async function fetchDoneScanIds(http: AxiosInstance): Promise<string[]> {
-  return (await http.get<Schemas['ScanIdsResponse']>('/scans/ids')).data.ids;
+/** Maps each done scan's id to its analysis version. */
+export async function fetchDoneScanVersions(http: AxiosInstance): Promise<Map<string, number>> {
+  const { data } = await http.get<Schemas['ScanIdsResponse']>('/scans/ids');
+  return new Map(data.ids.map((id, index) => [id, data.analysisVersions[index] ?? 0]));
 }
 
 export async function fetchScanPage(

@@ -33,6 +33,7 @@ export const MIGRATIONS: string[][] = [
       "dayStart": "04:00", "concern": null, "hasSensitiveSkin": null, "isPregnant": null,
       "usesPrescription": null,' || substr(json, 2) WHERE key = 'user'`,
   ],
+  ['ALTER TABLE scans ADD COLUMN analysis_version INTEGER NOT NULL DEFAULT 1'],
 ];
 
 /** Applies each missing migration in one transaction with its version number. */

@@ -45,6 +45,15 @@ test('a scan from another phone costs one page', async () => {
   expect(api.requestLog).toEqual(['GET /scans/ids', 'GET /scans']);
 });
 
+test('a scan that the server measured again is replaced', async () => {
+  const { api, store } = await launchWithScans(2);
+  Object.assign(api.state.scans[1], { analysisVersion: 3, skinClarity: 55 });
+
+  await store.dispatch(pullScans());
+
+  expect(selectDoneScans(store.getState())[1].skinClarity).toBe(55);
+});
+
 test('a scan deleted on another phone goes, with its photo', async () => {
   const { api, phone, store, getScanIds, scanIds } = await launchWithScans(2);
   await phone.photoFiles.save('file:///photo.jpg', `${scanIds[1]}.jpg`);

@@ -1,11 +1,15 @@
-import { deleteScanIfPresent, fetchDoneScanIds, fetchScanPage } from '../../services/api/scans';
+import {
+  deleteScanIfPresent,
+  fetchDoneScanVersions,
+  fetchScanPage,
+} from '../../services/api/scans';
 import { readDocument, writeDocument } from '../../services/database/documents';
 import {
   deleteScanRows,
   getScanSummary,
   readScanDetails,
-  readScanIds,
   readScanSummaries,
+  readScanVersions,
   writeScans,
 } from '../../services/database/scans';
 import type { Scan, ScanDetails } from '../../types/api';
@@ -78,19 +82,21 @@ function downloadScans(scanIds: string[]): AppThunk {
   };
 }
 
-/** A done scan never changes, so comparing ids finds every difference from the server. */
+/** A done scan changes only with its analysis version, so ids and versions show every difference. */
 export function pullScans(): AppThunk {
   return async (dispatch, _getState, { device, http }) => {
     // In this order, a scan that finishes in between is not mistaken for a deleted one.
-    const localIds = new Set(await readScanIds(device.database));
-    const serverIds = new Set(await fetchDoneScanIds(http));
-    const deletedIds = [...localIds].filter((scanId) => !serverIds.has(scanId));
-    const newIds = [...serverIds].filter((scanId) => !localIds.has(scanId));
+    const localVersions = await readScanVersions(device.database);
+    const serverVersions = await fetchDoneScanVersions(http);
+    const deletedIds = [...localVersions.keys()].filter((scanId) => !serverVersions.has(scanId));
+    const changedIds = [...serverVersions.keys()].filter(
+      (scanId) => localVersions.get(scanId) !== serverVersions.get(scanId),
+    );
     if (deletedIds.length > 0) {
       await dispatch(removeLocalScans(deletedIds));
     }
-    if (newIds.length > 0) {
-      await dispatch(downloadScans(newIds));
+    if (changedIds.length > 0) {
+      await dispatch(downloadScans(changedIds));
     }
   };
 }

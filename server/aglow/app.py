@@ -44,13 +44,11 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         engine = create_api_engine(settings.database_url, settings.database_pool_size)
-        autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         redis = create_redis_client(settings.redis_url)
         async with open_event_hub(settings) as event_hub:
             app.state.context = ApiContext(
                 dependencies=dependencies,
                 create_session=async_sessionmaker(engine, expire_on_commit=False),
-                create_read_session=async_sessionmaker(autocommit_engine),
                 pool_semaphore=asyncio.Semaphore(settings.database_pool_size),
                 redis=redis,
                 job_queue=JobQueue(settings),

@@ -32,7 +32,7 @@ class ReadinessResponse(ApiModel):
 
 
 async def check_database(context: ApiContext) -> None:
-    async with context.create_session() as session:
+    async with context.begin_transaction() as session:
         # Reading a table also fails on a database that was never migrated.
         await session.execute(select(User.id).limit(0))
 

@@ -13,21 +13,20 @@ from aglow.privacy import routes as privacy_routes
 from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
-# A request is matched against the routers in turn, so the busiest come first.
 ROUTERS = [
-    profile_routes.router,
-    scan_routes.router,
-    plan_routes.router,
-    health.router,
-    exercise_routes.router,
     auth_routes.router,
     billing_routes.router,
     chat_routes.router,
     code_routes.router,
-    identity_routes.router,
     deletion_page.router,
-    pages.router,
-    privacy_routes.router,
     event_routes.router,
+    exercise_routes.router,
+    health.router,
+    identity_routes.router,
+    pages.router,
+    plan_routes.router,
+    privacy_routes.router,
+    profile_routes.router,
+    scan_routes.router,
     usage_routes.router,
 ]

@@ -18,6 +18,7 @@ from aglow.accounts.users import create_user
 from aglow.core.errors import ApiError
 from aglow.runtime.api_context import Context, DatabaseSession
 from aglow.runtime.rate_limits import enforce_rate_limit, reset_rate_limit
+from aglow.runtime.transactions import release_connection
 
 ACCOUNT_LOGIN_LIMIT_NAME = "account_login"
 MAX_FAILED_LOGINS = 10
@@ -47,7 +48,7 @@ async def log_in(body: LoginRequest, context: Context, session: DatabaseSession)
     user = await session.scalar(select(User).where(User.email == body.email))
     # Returns the connection to the pool before hashing. Tokens carry the version read above, so
     # a password reset during the hashing revokes them too.
-    await session.close()
+    await release_connection(session)
     is_correct = await verify_password(body.password, user.password_hash if user else None)
     if user is None or not is_correct:
         raise ApiError(

@@ -7,9 +7,9 @@ from uuid import UUID
 import jwt
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aglow.accounts.locking import lock_user
 from aglow.accounts.models import User
 from aglow.core.clock import get_now
 from aglow.core.errors import ApiError
@@ -19,10 +19,6 @@ from aglow.runtime.api_context import ApiContext, Context, DatabaseSession
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ACCESS_TOKEN_AUDIENCE = "aglow:access"
 TOKEN_ALGORITHM = "HS256"
-
-SELECT_USER = select(User).where(User.id == bindparam("user_id"))
-# FOR NO KEY UPDATE: other transactions can still insert rows that reference the user.
-LOCK_USER = SELECT_USER.with_for_update(key_share=True)
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -58,12 +54,23 @@ async def authenticate_user(
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the access token is invalid or expired") from error
-    query = LOCK_USER if lock_row else SELECT_USER
+    user_id = UUID(claims["sub"])
     async with context.pool_semaphore:
-        user = await session.scalar(query, {"user_id": UUID(claims["sub"])})
+        if lock_row:
+            user = await session.run_sync(lock_user, user_id)
+        else:
+            user = await session.get(User, user_id)
     if user is None or user.token_version != claims["ver"]:
         raise UnauthorizedError("the access token is revoked")
     return user
+
+
+async def relock_user(session: AsyncSession, user: User) -> None:
+    """Lock and reload the authenticated `user`, unless its tokens were revoked meanwhile."""
+    token_version = user.token_version
+    locked_user = await session.run_sync(lock_user, user.id)
+    if locked_user is None or locked_user.token_version != token_version:
+        raise UnauthorizedError("the access token is revoked")
 
 
 async def get_current_user(

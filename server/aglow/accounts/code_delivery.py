@@ -50,7 +50,7 @@ def select_unsent_codes() -> Select[EmailCode]:
 
 def deliver_code(context: JobContext, code_id: UUID) -> bool:
     """Mail the code unless another job has. Return False if the mail server is unavailable."""
-    with context.create_session.begin() as session:
+    with context.begin_transaction() as session:
         query = select_unsent_codes().where(EmailCode.id == code_id)
         email_code = session.scalar(query.with_for_update(skip_locked=True))
         if email_code is None:
@@ -80,7 +80,7 @@ def send_email_code(context: JobContext, code_id: str) -> None:
 
 def send_unsent_email_codes(context: JobContext) -> None:
     """Recover from a lost message or a failed delivery, at the cost of one timeout at most."""
-    with context.create_session() as session:
+    with context.begin_transaction() as session:
         unsent_codes = session.scalars(select_unsent_codes().order_by(EmailCode.created_at)).all()
     for email_code in unsent_codes:
         if not deliver_code(context, email_code.id):

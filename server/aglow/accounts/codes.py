@@ -19,6 +19,7 @@ from aglow.core.clock import get_now
 from aglow.core.errors import ApiError
 from aglow.runtime.api_context import ApiContext
 from aglow.runtime.rate_limits import enforce_rate_limit, reset_rate_limit
+from aglow.runtime.transactions import publish_after_commit
 
 LIMIT_WINDOW = timedelta(days=1)
 LIMIT_WINDOW_SECONDS = int(LIMIT_WINDOW.total_seconds())
@@ -28,6 +29,8 @@ MAX_FAILED_ATTEMPTS_PER_DAY = 10
 
 
 class InvalidCodeError(ApiError):
+    keeps_changes = True
+
     def __init__(self) -> None:
         super().__init__(401, "invalid_code", "code is incorrect or expired", {"code": "incorrect"})
 
@@ -43,7 +46,7 @@ async def list_recent_codes(session: AsyncSession, user_id: UUID) -> list[EmailC
 async def request_code(
     context: ApiContext, session: AsyncSession, email: str, purpose: CodePurpose
 ) -> None:
-    """Mail a code if the normalised `email` has an account. Commits."""
+    """Mail a code if the normalised `email` has an account."""
     await enforce_rate_limit(context, "code", email, MAX_CODES_PER_DAY, LIMIT_WINDOW_SECONDS)
     user = await lock_user_by_email(session, email)
     if user is None or len(await list_recent_codes(session, user.id)) >= MAX_CODES_PER_DAY:
@@ -52,8 +55,7 @@ async def request_code(
         id=uuid4(), user_id=user.id, purpose=purpose, expires_at=get_now() + CODE_DELIVERY_TIMEOUT
     )
     session.add(email_code)
-    await session.commit()
-    await context.publish_job(send_email_code, str(email_code.id))
+    publish_after_commit(session, send_email_code, str(email_code.id))
 
 
 def find_valid_code(recent_codes: list[EmailCode], purpose: CodePurpose) -> EmailCode | None:
@@ -73,10 +75,7 @@ def find_valid_code(recent_codes: list[EmailCode], purpose: CodePurpose) -> Emai
 async def consume_code(
     context: ApiContext, session: AsyncSession, email: str, code: str, purpose: CodePurpose
 ) -> User:
-    """Return the locked user if `code` is valid; the caller's commit then spends the code.
-
-    Otherwise commit the failed attempt and raise InvalidCodeError.
-    """
+    """Return the locked user if `code` is valid, and spend it. Otherwise count the attempt."""
     await enforce_rate_limit(
         context, "code_attempt", email, MAX_FAILED_ATTEMPTS_PER_DAY, LIMIT_WINDOW_SECONDS
     )
@@ -89,7 +88,6 @@ async def consume_code(
     code_hash = hash_code(context.dependencies.settings, email_code.id, code)
     if not hmac.compare_digest(code_hash, email_code.code_hash or ""):
         email_code.failed_attempt_count += 1
-        await session.commit()
         raise InvalidCodeError
     email_code.expires_at = get_now()
     await reset_rate_limit(context, "code_attempt", email)

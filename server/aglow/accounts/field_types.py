@@ -7,9 +7,11 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
 from aglow.core.profile_types import FocusArea
+from aglow.core.schemas import limit_raw_length
 
 # Some systems list their own zone as "localtime", which is not an IANA name.
 TIME_ZONES = frozenset(available_timezones() - {"localtime"})
+MAX_EMAIL_LENGTH = 254
 MAX_PASSWORD_LENGTH = 200
 CODE_LENGTH = 6
 MAX_PASTED_CODE_LENGTH = 64
@@ -46,7 +48,12 @@ def remove_duplicate_goals(goals: list[FocusArea]) -> list[FocusArea]:
     return list(dict.fromkeys(goals))
 
 
-Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+Email = Annotated[
+    EmailStr,
+    Field(max_length=MAX_EMAIL_LENGTH),
+    AfterValidator(str.lower),
+    limit_raw_length(MAX_EMAIL_LENGTH),
+]
 NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
 EnteredPassword = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
 Code = Annotated[
@@ -59,6 +66,7 @@ DisplayName = Annotated[
     StringConstraints(strip_whitespace=True, min_length=1, max_length=40),
     BeforeValidator(compose_characters),
     AfterValidator(check_display_name),
+    limit_raw_length(200),
 ]
 BirthYear = Annotated[int, Field(ge=1900, le=9999)]
 Goals = Annotated[

@@ -5,7 +5,6 @@ from aglow.accounts.models import MIN_AGE, User
 from aglow.accounts.schemas import ProfileUpdate, UserResponse
 from aglow.core.clock import get_local_today
 from aglow.core.errors import FieldError
-from aglow.runtime.api_context import DatabaseSession
 
 router = APIRouter(tags=["profile"])
 
@@ -26,14 +25,11 @@ async def get_profile(user: CurrentUser) -> UserResponse:
 
 
 @router.patch("/me")
-async def update_profile(
-    body: ProfileUpdate, user: LockedUser, session: DatabaseSession
-) -> UserResponse:
+async def update_profile(body: ProfileUpdate, user: LockedUser) -> UserResponse:
     if body.birth_year is not None:
         check_birth_year(user, body.birth_year, body.time_zone or user.time_zone)
     for name, value in body.model_dump(mode="json", by_alias=False, exclude_unset=True).items():
         setattr(user, name, value)
     if body.is_pregnant is not None and user.is_minor:
         raise FieldError("isPregnant", "adults_only", "isPregnant must be null for a minor")
-    await session.commit()
     return UserResponse.model_validate(user)

@@ -24,6 +24,10 @@ SESSION_IDLE_LIFETIME = timedelta(days=90)
 REFRESH_TOKEN_AUDIENCE = "aglow:refresh"
 
 
+class SessionRevokedError(UnauthorizedError):
+    keeps_changes = True
+
+
 def create_refresh_token(settings: Settings, user: User, login_session: LoginSession) -> str:
     claims = {
         "sid": str(login_session.id),
@@ -48,13 +52,12 @@ def decode_refresh_token(settings: Settings, refresh_token: str) -> dict[str, An
 
 
 async def start_session(settings: Settings, session: AsyncSession, user: User) -> SessionResponse:
-    """Sign `user` in, and commit."""
     login_session = LoginSession(
         id=uuid4(), user_id=user.id, generation=0, expires_at=get_now() + SESSION_IDLE_LIFETIME
     )
     session.add(login_session)
     try:
-        await session.commit()
+        await session.flush()
     except IntegrityError as error:
         raise UnauthorizedError("the account was deleted during the sign-in") from error
     return SessionResponse(
@@ -67,7 +70,6 @@ async def start_session(settings: Settings, session: AsyncSession, user: User) -
 async def rotate_tokens(
     settings: Settings, session: AsyncSession, refresh_token: str
 ) -> TokenResponse:
-    """Exchange `refresh_token` for new tokens, and commit."""
     claims = decode_refresh_token(settings, refresh_token)
     login_session = await session.get(LoginSession, UUID(claims["sid"]), with_for_update=True)
     if login_session is None:
@@ -75,11 +77,9 @@ async def rotate_tokens(
     user = await session.get_one(User, login_session.user_id)
     if claims["ver"] != user.token_version or claims["gen"] < login_session.generation - 1:
         await session.delete(login_session)
-        await session.commit()
-        raise UnauthorizedError("refreshToken is revoked")
+        raise SessionRevokedError("refreshToken is revoked")
     login_session.generation = claims["gen"] + 1
     login_session.expires_at = get_now() + SESSION_IDLE_LIFETIME
-    await session.commit()
     return TokenResponse(
         access_token=create_access_token(settings, user),
         refresh_token=create_refresh_token(settings, user, login_session),
@@ -87,10 +87,9 @@ async def rotate_tokens(
 
 
 async def end_session(settings: Settings, session: AsyncSession, refresh_token: str) -> None:
-    """Revoke the session of `refresh_token`, and commit. An invalid token has none to revoke."""
+    """Revoke the session of `refresh_token`. An invalid token has none to revoke."""
     try:
         claims = decode_refresh_token(settings, refresh_token)
     except UnauthorizedError:
         return
     await session.execute(delete(LoginSession).where(LoginSession.id == UUID(claims["sid"])))
-    await session.commit()

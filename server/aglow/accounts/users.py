@@ -1,4 +1,4 @@
-"""Creating users, and changing who can sign in as one. The caller commits."""
+"""Creating users, and changing who can sign in as one."""
 
 from uuid import UUID
 
@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aglow.accounts.locking import lock_user
 from aglow.accounts.models import Identity, User
 from aglow.core.clock import get_now
 from aglow.core.errors import ApiError
@@ -32,8 +33,10 @@ async def create_user(
 
 
 async def lock_user_by_email(session: AsyncSession, email: str) -> User | None:
-    query = select(User).where(User.email == email).with_for_update(key_share=True)
-    return await session.scalar(query)
+    user_id = await session.scalar(select(User.id).where(User.email == email))
+    user = await session.run_sync(lock_user, user_id) if user_id else None
+    # A deletion can free the address between the two queries.
+    return user if user is not None and user.email == email else None
 
 
 async def release_identities(session: AsyncSession, user_id: UUID) -> None:

@@ -8,6 +8,7 @@ from aglow.billing.schemas import AppStoreNotificationRequest, PurchaseRequest
 from aglow.billing.service import record_purchase
 from aglow.runtime.api_context import Context, DatabaseSession
 from aglow.runtime.rate_limits import enforce_rate_limit
+from aglow.runtime.transactions import publish_after_commit, release_connection
 
 PURCHASES_PER_MINUTE = 60
 
@@ -19,15 +20,13 @@ async def submit_purchase(
     body: PurchaseRequest, user: CurrentUser, context: Context, session: DatabaseSession
 ) -> UserResponse:
     """Record a purchase. A pending, expired or refunded one succeeds and grants nothing."""
-    # Returns the connection to the pool for the duration of the store's request.
-    await session.commit()
+    await release_connection(session)
     await enforce_rate_limit(context, "purchase", str(user.id), PURCHASES_PER_MINUTE, 60)
     verifier = context.dependencies.purchase_verifier
     verified = await run_in_threadpool(verifier.verify_receipt, body.store, body.receipt, user.id)
     await session.run_sync(record_purchase, verified, user.id)
-    await session.commit()
     if verified.needs_acknowledgement:
-        await context.publish_job(check_purchase, verified.store, verified.transaction_id)
+        publish_after_commit(session, check_purchase, verified.store, verified.transaction_id)
     return UserResponse.model_validate(user)
 
 
@@ -40,4 +39,3 @@ async def receive_app_store_notification(
     verified = await run_in_threadpool(verifier.verify_notification, body.signed_payload)
     if verified is not None:
         await session.run_sync(record_purchase, verified)
-        await session.commit()

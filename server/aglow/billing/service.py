@@ -8,16 +8,17 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
+from aglow.accounts.deletion_models import DeletionRequest
+from aglow.accounts.locking import lock_user
 from aglow.accounts.models import User
 from aglow.billing.models import Purchase
 from aglow.core.errors import ApiError
 from aglow.core.purchase_verifier import VerifiedPurchase
-from aglow.privacy.models import DeletionRequest
 
 
 def lock_live_user(session: Session, user_id: UUID) -> User | None:
     """Lock and return the user, or return None if it is deleted or awaits deletion."""
-    user = session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    user = lock_user(session, user_id)
     request_id = session.scalar(select(DeletionRequest.id).filter_by(user_id=user_id))
     return user if request_id is None else None
 

@@ -66,6 +66,5 @@ async def report_chat_reply(
         raise NotFoundError("reply")
     reply.report_reason = request.reason
     reply.reported_at = get_now()
-    await session.commit()
     logger.info("coach_reply_reported", reason=request.reason.value, topic_id=reply.topic_id)
     return ChatMessageResponse.model_validate(reply)

@@ -7,7 +7,7 @@ from sqlalchemy import any_, bindparam, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aglow.accounts.authentication import LOCK_USER, UnauthorizedError
+from aglow.accounts.authentication import relock_user
 from aglow.accounts.models import User
 from aglow.chat.member_context import fetch_coach_context, fetch_history
 from aglow.chat.models import ChatMessage
@@ -16,8 +16,9 @@ from aglow.coach.interface import Coach, CoachReply, HistoryMessage, ReplyCatego
 from aglow.coach.responder import create_coach_reply, create_safety_reply
 from aglow.core.clock import get_now
 from aglow.core.errors import ApiError, NotFoundError
+from aglow.runtime.transactions import release_connection
 from aglow.usage.models import DailyUsage
-from aglow.usage.service import get_chat_limit, get_current_usage
+from aglow.usage.service import count_chat_messages_left, get_chat_limit, get_current_usage
 
 # These replies are given past the daily limit and use no quota.
 UNCHARGED_CATEGORIES = (
@@ -26,7 +27,6 @@ UNCHARGED_CATEGORIES = (
     ReplyCategory.MEDICAL,
 )
 
-LOCK_TOKEN_VERSION = LOCK_USER.with_only_columns(User.token_version)
 # By primary key alone: given `user_id` too, the generic plan reads all of that user's messages.
 SELECT_MESSAGES = (
     select(ChatMessage)
@@ -45,10 +45,6 @@ class ChatLimitError(ApiError):
 
 def get_reply_id(message_id: UUID) -> UUID:
     return uuid5(message_id, "reply")
-
-
-def count_messages_left(user: User, usage: DailyUsage) -> int:
-    return max(0, get_chat_limit(user) - usage.chat_count)
 
 
 def create_exchange(user: User, request: ChatRequest, reply: CoachReply) -> Exchange:
@@ -77,7 +73,7 @@ def create_response(user: User, exchange: Exchange, usage: DailyUsage) -> ChatRe
         user_message=ChatMessageResponse.model_validate(message),
         usage=ChatUsage(
             chat_limit=get_chat_limit(user),
-            chat_messages_left=count_messages_left(user, usage),
+            chat_messages_left=count_chat_messages_left(user, usage),
             chat_resets_at=usage.resets_at,
         ),
     )
@@ -94,32 +90,25 @@ async def find_exchange(session: AsyncSession, user: User, message_id: UUID) -> 
     return messages[0], messages[1]
 
 
-async def lock_user(session: AsyncSession, user: User) -> None:
-    """Take the row lock that serialises the user's writes, unless their tokens were revoked."""
-    token_version = await session.scalar(LOCK_TOKEN_VERSION, {"user_id": user.id})
-    if token_version != user.token_version:
-        raise UnauthorizedError("the access token is revoked")
-
-
 async def store_exchange(
     session: AsyncSession, user: User, request: ChatRequest, reply: CoachReply | None
 ) -> ChatResponse:
     """`reply` is None if the coach was not asked because no quota was left."""
-    await lock_user(session, user)
+    await relock_user(session, user)
     usage = await get_current_usage(session, user)
     if stored_exchange := await find_exchange(session, user, request.id):
         return create_response(user, stored_exchange, usage)
     if reply is None:
         raise ChatLimitError(get_chat_limit(user))
     if reply.category not in UNCHARGED_CATEGORIES:
-        if count_messages_left(user, usage) == 0:
+        if count_chat_messages_left(user, usage) == 0:
             raise ChatLimitError(get_chat_limit(user))
         usage.chat_count += 1
         session.add(usage)
     exchange = create_exchange(user, request, reply)
     session.add_all(exchange)
     try:
-        await session.commit()
+        await session.flush()
     except IntegrityError as error:
         # A parallel request of another member stored request.id first.
         raise NotFoundError("message") from error
@@ -132,11 +121,9 @@ async def ask_coach(
     """Return None, and spare a remote coach the request, if no quota is left."""
     context = await fetch_coach_context(session, user, history)
     if coach.is_remote:
-        if count_messages_left(user, await get_current_usage(session, user)) == 0:
+        if count_chat_messages_left(user, await get_current_usage(session, user)) == 0:
             return None
-        # Returns the connection to the pool. A rollback would do so too, but makes psycopg
-        # discard its prepared statements.
-        await session.commit()
+        await release_connection(session)
     return await create_coach_reply(coach, text, context)
 
 

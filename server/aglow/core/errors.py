@@ -33,6 +33,9 @@ class ErrorResponse(ApiModel):
 
 
 class ApiError(Exception):
+    # True commits the request's changes in spite of the error, as when an attempt is counted.
+    keeps_changes = False
+
     def __init__(
         self,
         status_code: int,

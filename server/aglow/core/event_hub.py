@@ -7,9 +7,11 @@ from uuid import UUID
 
 import anyio
 import structlog
+from redis import Redis as SyncRedis
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
+from aglow.core.schemas import ApiModel
 from aglow.core.settings import Settings
 
 logger = structlog.get_logger()
@@ -21,6 +23,13 @@ HEALTH_CHECK_INTERVAL_SECONDS = 3
 def get_event_channel(settings: Settings) -> str:
     """Return the channel whose messages have the form `<user id> <event JSON>`."""
     return f"{settings.redis_key_prefix}:events"
+
+
+def publish_event(redis: SyncRedis, settings: Settings, user_id: UUID, event: ApiModel) -> None:
+    try:
+        redis.publish(get_event_channel(settings), f"{user_id} {event.model_dump_json()}")
+    except RedisError:
+        logger.warning("event_publish_failed", type=type(event).__name__)
 
 
 class EventHub:

@@ -2,9 +2,9 @@
 
 from typing import Generic, TypeVar
 
-from pydantic import AfterValidator, BaseModel, ConfigDict
+from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
-from pydantic_core import PydanticCustomError
+from pydantic_core import PydanticCustomError, PydanticKnownError
 
 ItemT = TypeVar("ItemT")
 
@@ -24,6 +24,20 @@ class ApiModel(BaseModel):
 class Page(ApiModel, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
+
+
+def limit_raw_length(max_length: int) -> BeforeValidator:
+    """Refuse a long string before any other validator. Put this last in `Annotated`.
+
+    Unicode normalisation takes quadratic time on a run of combining marks.
+    """
+
+    def check_raw_length(value: object) -> object:
+        if isinstance(value, str) and len(value) > max_length:
+            raise PydanticKnownError("string_too_long", {"max_length": max_length})
+        return value
+
+    return BeforeValidator(check_raw_length)
 
 
 def reject_nul_characters(text: str) -> str:

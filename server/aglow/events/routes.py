@@ -33,7 +33,7 @@ async def authenticate_connection(context: ApiContext, websocket: WebSocket) -> 
         if frame["type"] == "websocket.disconnect":
             raise WebSocketDisconnect
         message = AuthenticationMessage.model_validate_json(frame.get("text") or "")
-        async with context.create_session() as session:
+        async with context.begin_transaction() as session:
             return (await authenticate_user(context, session, message.access_token)).id
     except (TimeoutError, ValidationError, UnauthorizedError) as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "unauthorized") from error

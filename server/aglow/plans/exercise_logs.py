@@ -1,4 +1,4 @@
-"""Storing a batch of exercise logs. The caller holds the user's row lock, and commits."""
+"""Storing a batch of exercise logs. The caller holds the user's row lock."""
 
 from datetime import UTC, datetime
 from typing import Any

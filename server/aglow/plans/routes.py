@@ -33,7 +33,6 @@ async def build_plan(
     replace_active_plan = body is not None and body.replace_active_plan
     plan = await request_plan(session, user, scan_id, replace_active_plan=replace_active_plan)
     [response] = await load_plan_responses(session, user, [plan])
-    await session.commit()
     return response
 
 
@@ -57,7 +56,6 @@ async def sync_ticks(
     body: TickSyncRequest, user: LockedUser, session: DatabaseSession
 ) -> TickSyncResponse:
     results = await apply_ticks(session, user, body.ticks)
-    await session.commit()
     return TickSyncResponse(results=results)
 
 
@@ -66,7 +64,6 @@ async def sync_exercise_logs(
     body: ExerciseLogSyncRequest, user: LockedUser, session: DatabaseSession
 ) -> ExerciseLogSyncResponse:
     results = await store_exercise_logs(session, user, body.logs)
-    await session.commit()
     return ExerciseLogSyncResponse(results=results)
 
 

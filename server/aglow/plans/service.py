@@ -1,29 +1,25 @@
-"""Building and reading plans. Callers that write hold the user's row lock, and commit."""
+"""Building and reading plans. Callers that write hold the user's row lock."""
 
 from collections import defaultdict
 from datetime import date, timedelta
 from uuid import UUID, uuid4
 
-from pydantic_core import to_json
-from sqlalchemy import func, select, text
+from sqlalchemy import func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
 from aglow.analysis.schemas import Improvement
-from aglow.core.clock import get_local_today, get_now
+from aglow.core.clock import get_local_today
 from aglow.core.errors import ApiError, NotFoundError
-from aglow.core.pagination import MICROSECOND
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.models import Plan, Task
 from aglow.plans.planner import generate_plan
 from aglow.plans.profile import PlanProfile
 from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date
 from aglow.plans.schemas import HabitResponse, PlanResponse, PlanStatus
+from aglow.plans.update_times import get_next_update_time
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
-
-# One JSON parameter instead of about 300 parameter sets.
-INSERT_TASKS = text("INSERT INTO tasks SELECT * FROM json_populate_recordset(NULL::tasks, :tasks)")
 
 
 async def get_latest_plan(session: AsyncSession, user: User) -> Plan | None:
@@ -59,20 +55,14 @@ async def request_plan(
 
 async def create_plan(session: AsyncSession, user: User, scan: Scan, start_date: date) -> Plan:
     """Store a plan that begins on `start_date` and close the previous one. Checks no limit."""
-    history = await session.execute(
-        select(func.count(), func.max(Plan.updated_at)).where(Plan.user_id == user.id)
-    )
-    previous_plan_count, last_updated_at = history.one()
-    now = get_now()
-    if last_updated_at is not None:
-        # `updated_at` increases per user, even if this server's clock is behind another's.
-        now = max(now, last_updated_at + MICROSECOND)
+    previous_plan_count = await session.scalar(select(func.count()).where(Plan.user_id == user.id))
+    now = await get_next_update_time(session, user.id)
 
     if previous_plan := await get_latest_plan(session, user):
         previous_plan.end_date = min(previous_plan.end_date, start_date - timedelta(days=1))
         previous_plan.closed_at = previous_plan.updated_at = now
 
-    content = generate_plan(create_profile(user, scan, previous_plan_count))
+    content = generate_plan(create_profile(user, scan, previous_plan_count or 0))
     plan = Plan(
         id=uuid4(),
         user_id=user.id,
@@ -91,7 +81,7 @@ async def create_plan(session: AsyncSession, user: User, scan: Scan, start_date:
         {**vars(task), "id": uuid4(), "plan_id": plan.id, "position": position, "done": False}
         for position, task in enumerate(content.tasks)
     ]
-    await session.execute(INSERT_TASKS, {"tasks": to_json(task_rows).decode()})
+    await session.execute(insert(Task).execution_options(render_nulls=True), task_rows)
     return plan
 
 

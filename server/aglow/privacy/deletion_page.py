@@ -64,5 +64,5 @@ async def confirm_deletion(
         user = await consume_code(context, session, form.email, form.code, PURPOSE)
     except (ValidationError, ApiError) as error:
         return render_page(request, context, CODE_TEMPLATE, get_status_code(error), email=email)
-    await request_deletion(context, session, user)
+    await request_deletion(session, user)
     return render_page(request, context, "deletion_done.html")

@@ -12,8 +12,8 @@ from pydantic_core import to_json
 from sqlalchemy import Row, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aglow.core.database import Base
 from aglow.core.storage import PhotoStore
-from aglow.models import metadata
 from aglow.scans.models import Scan
 
 Rows = Sequence[Row[*tuple[Any, ...]]]
@@ -44,13 +44,13 @@ EXPORTED_TABLES = (
 
 
 def create_query(exported: ExportedTable, user_id: UUID) -> Select[*tuple[Any, ...]]:
-    table = metadata.tables[exported.name]
+    table = Base.metadata.tables[exported.name]
     columns = [column for column in table.c if column.name not in exported.omitted_columns]
     query = select(*(column.label(to_camel(column.name)) for column in columns)).order_by(
         *(table.c[name] for name in exported.sort_columns)
     )
     if exported.parent_name is not None:
-        parent = metadata.tables[exported.parent_name]
+        parent = Base.metadata.tables[exported.parent_name]
         return query.join_from(table, parent).where(parent.c.user_id == user_id)
     return query.where(table.c["id" if exported.name == "users" else "user_id"] == user_id)
 

@@ -6,13 +6,14 @@ from uuid import UUID
 import structlog
 from sqlalchemy import delete, select
 
+from aglow.accounts.deletion_models import DeletionRequest, DeletionStatus
 from aglow.accounts.identities.service import revoke_apple_tokens
 from aglow.accounts.models import User
 from aglow.core.clock import get_now
 from aglow.core.identity_verifiers import ProviderUnavailableError
 from aglow.core.storage import get_user_photo_prefix
-from aglow.privacy.models import DeletionRequest, DeletionStatus
 from aglow.runtime.job_context import JobContext
+from aglow.runtime.transactions import publish_after_commit
 
 logger = structlog.get_logger()
 
@@ -23,7 +24,7 @@ APPLE_REVOCATION_TIMEOUT = timedelta(days=1)
 def erase_account(context: JobContext, request_id: str) -> None:
     """Erase the photos, revoke Apple's token, then erase the rows. A failure leaves it pending."""
     photo_store = context.dependencies.photo_store
-    with context.create_session.begin() as session:
+    with context.begin_transaction() as session:
         request = session.scalar(
             select(DeletionRequest).filter_by(id=UUID(request_id)).with_for_update(skip_locked=True)
         )
@@ -43,9 +44,9 @@ def erase_account(context: JobContext, request_id: str) -> None:
 
 
 def republish_pending_deletions(context: JobContext) -> None:
-    with context.create_session() as session:
+    with context.begin_transaction() as session:
         request_ids = session.scalars(
             select(DeletionRequest.id).where(DeletionRequest.user_id.is_not(None))
         ).all()
-    for request_id in request_ids:
-        context.job_queue.publish(erase_account, str(request_id))
+        for request_id in request_ids:
+            publish_after_commit(session, erase_account, str(request_id))

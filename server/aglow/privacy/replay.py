@@ -11,16 +11,16 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from aglow.accounts.deletion_models import DeletionRequest
 from aglow.accounts.models import User
 from aglow.privacy.jobs import erase_account
-from aglow.privacy.models import DeletionRequest
 from aglow.production import create_production_dependencies
 from aglow.runtime.job_context import JobContext, create_job_context
 from aglow.scans.models import Scan
 
 
 def replay_account_deletion(context: JobContext, user_id: UUID) -> bool:
-    with context.create_session.begin() as session:
+    with context.begin_transaction() as session:
         if session.get(User, user_id) is None:
             return False
         request = session.scalar(select(DeletionRequest).filter_by(user_id=user_id))
@@ -31,7 +31,7 @@ def replay_account_deletion(context: JobContext, user_id: UUID) -> bool:
 
 
 def replay_scan_deletion(context: JobContext, scan_id: UUID) -> bool:
-    with context.create_session.begin() as session:
+    with context.begin_transaction() as session:
         scan = session.get(Scan, scan_id)
         if scan is None:
             return False

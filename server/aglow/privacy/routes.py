@@ -9,6 +9,7 @@ from aglow.privacy.export import load_photo_keys, load_tables, read_files, strea
 from aglow.privacy.service import request_deletion
 from aglow.runtime.api_context import Context, DatabaseSession
 from aglow.runtime.rate_limits import enforce_rate_limit
+from aglow.runtime.transactions import release_connection
 
 EXPORTS_PER_HOUR = 20
 
@@ -20,9 +21,9 @@ class ZipResponse(StreamingResponse):
 
 
 @router.delete("", status_code=202, response_class=Response)
-async def delete_account(user: LockedUser, context: Context, session: DatabaseSession) -> None:
+async def delete_account(user: LockedUser, session: DatabaseSession) -> None:
     """Revoke every token and free the email now; a job then erases the rows and photos."""
-    await request_deletion(context, session, user)
+    await request_deletion(session, user)
 
 
 @router.get("/export", response_class=ZipResponse)
@@ -30,7 +31,7 @@ async def export_data(user: CurrentUser, context: Context, session: DatabaseSess
     await enforce_rate_limit(context, "export", str(user.id), EXPORTS_PER_HOUR, 3600)
     tables = await load_tables(session, user.id)
     photo_keys = await load_photo_keys(session, user.id)
-    await session.close()
+    await release_connection(session)
     photo_store = context.dependencies.photo_store
     try:
         # Once the response has started, a storage outage can only abort it.

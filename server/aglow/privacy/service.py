@@ -1,18 +1,18 @@
 import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aglow.accounts.deletion_models import DeletionRequest
 from aglow.accounts.models import User
 from aglow.accounts.users import release_identities, revoke_password_and_tokens
 from aglow.billing.service import release_purchases
 from aglow.privacy.jobs import erase_account
-from aglow.privacy.models import DeletionRequest
-from aglow.runtime.api_context import ApiContext
+from aglow.runtime.transactions import publish_after_commit
 
 logger = structlog.get_logger()
 
 
-async def request_deletion(context: ApiContext, session: AsyncSession, user: User) -> None:
-    """Close the account of the locked `user`, commit, and queue its erasure.
+async def request_deletion(session: AsyncSession, user: User) -> None:
+    """Close the account of the locked `user` and queue its erasure.
 
     The email, identities and purchases are free for a new account when this returns.
     """
@@ -22,7 +22,7 @@ async def request_deletion(context: ApiContext, session: AsyncSession, user: Use
     await session.run_sync(release_purchases, user.id)
     request = DeletionRequest(user_id=user.id)
     session.add(request)
-    await session.commit()
+    await session.flush()
     # aglow.privacy.replay reads this event after a restore.
     logger.info("account_deleted", user_id=str(user.id))
-    await context.publish_job(erase_account, str(request.id))
+    publish_after_commit(session, erase_account, str(request.id))

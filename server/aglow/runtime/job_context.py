@@ -1,5 +1,6 @@
 """Process-wide resources of the worker, which every job receives."""
 
+from contextlib import AbstractContextManager
 from dataclasses import dataclass
 
 from redis import Redis
@@ -8,6 +9,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from aglow.core.database import create_sync_engine
 from aglow.core.jobs import JobQueue
 from aglow.runtime.dependencies import Dependencies
+from aglow.runtime.transactions import begin_job_transaction
 
 
 @dataclass(frozen=True)
@@ -16,6 +18,11 @@ class JobContext:
     create_session: sessionmaker[Session]
     redis: Redis
     job_queue: JobQueue
+
+    def begin_transaction(self) -> AbstractContextManager[Session]:
+        return begin_job_transaction(
+            self.create_session, self.job_queue, self.redis, self.dependencies.settings
+        )
 
 
 def create_job_context(dependencies: Dependencies) -> JobContext:

@@ -7,16 +7,17 @@ from uuid import UUID
 import structlog
 from sqlalchemy import select, update
 
+from aglow.accounts.locking import lock_user
 from aglow.accounts.models import User
 from aglow.analysis.interface import AnalysisProfile, PhotoRejectedError
 from aglow.analysis.runner import run_analysis
 from aglow.core.clock import get_now
 from aglow.core.profile_types import FocusArea, SkinType
-from aglow.events.publishing import ScanFinishedEvent, publish_event
 from aglow.runtime.job_context import JobContext
+from aglow.runtime.transactions import publish_after_commit, send_event_after_commit
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.photo_deletion import delete_due_photos
-from aglow.scans.schemas import UNFINISHED_STATUSES, ScanStatus
+from aglow.scans.schemas import UNFINISHED_STATUSES, ScanFinishedEvent, ScanStatus
 from aglow.usage.service import refund_scan
 
 logger = structlog.get_logger()
@@ -28,7 +29,7 @@ FAILED_COLUMNS = {"status": ScanStatus.FAILED, "error_reason": "analysis_failed"
 
 
 def analyse_scan(context: JobContext, scan_id: str) -> None:
-    with context.create_session.begin() as session:
+    with context.begin_transaction() as session:
         scan = session.scalar(
             update(Scan)
             .where(Scan.id == UUID(scan_id), Scan.status == ScanStatus.PENDING)
@@ -69,9 +70,9 @@ def finish_scan(context: JobContext, scan: Scan, result_columns: dict[str, Any])
     """Store the result, unless the scan was finished, restarted or deleted in the meantime."""
     status = result_columns["status"]
     is_done = status == ScanStatus.DONE
-    with context.create_session.begin() as session:
+    with context.begin_transaction() as session:
         # Every change to a quota holds the user's row lock.
-        session.get(User, scan.user_id, with_for_update={"key_share": True})
+        lock_user(session, scan.user_id)
         finished_id = session.scalar(
             update(Scan)
             .where(
@@ -87,10 +88,10 @@ def finish_scan(context: JobContext, scan: Scan, result_columns: dict[str, Any])
         if not is_done:
             refund_scan(session, scan.user_id, scan.usage_date)
             session.add(PhotoDeletion(photo_path=scan.photo_path, due_at=get_now()))
-    publish_event(context, scan.user_id, ScanFinishedEvent(scan_id=scan.id, status=status))
+            publish_after_commit(session, delete_due_photos)
+        event = ScanFinishedEvent(scan_id=scan.id, status=status)
+        send_event_after_commit(session, scan.user_id, event)
     logger.info("scan_finished", scan_id=str(scan.id), status=status)
-    if not is_done:
-        context.job_queue.publish(delete_due_photos)
 
 
 def republish_stale_scans(context: JobContext) -> None:
@@ -100,12 +101,12 @@ def republish_stale_scans(context: JobContext) -> None:
         .where(Scan.status.in_(UNFINISHED_STATUSES), Scan.updated_at < get_now() - STALE_SCAN_AGE)
         .with_for_update(skip_locked=True)
     )
-    with context.create_session.begin() as session:
+    with context.begin_transaction() as session:
         scan_ids = session.scalars(
             update(Scan)
             .where(Scan.id.in_(stale_ids))
             .values(status=ScanStatus.PENDING)
             .returning(Scan.id)
         ).all()
-    for scan_id in scan_ids:
-        context.job_queue.publish(analyse_scan, str(scan_id))
+        for scan_id in scan_ids:
+            publish_after_commit(session, analyse_scan, str(scan_id))

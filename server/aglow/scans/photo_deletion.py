@@ -8,13 +8,14 @@ from sqlalchemy import select
 
 from aglow.core.clock import get_now
 from aglow.runtime.job_context import JobContext
+from aglow.runtime.transactions import publish_after_commit
 from aglow.scans.models import PhotoDeletion
 
 BATCH_SIZE = 100
 
 
 def delete_due_photos(context: JobContext) -> None:
-    with context.create_session.begin() as session:
+    with context.begin_transaction() as session:
         deletions = session.scalars(
             select(PhotoDeletion)
             .where(PhotoDeletion.due_at <= get_now())
@@ -24,5 +25,5 @@ def delete_due_photos(context: JobContext) -> None:
         for deletion in deletions:
             context.dependencies.photo_store.delete(deletion.photo_path)
             session.delete(deletion)
-    if len(deletions) == BATCH_SIZE:
-        context.job_queue.publish(delete_due_photos)
+        if len(deletions) == BATCH_SIZE:
+            publish_after_commit(session, delete_due_photos)

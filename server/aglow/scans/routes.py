@@ -12,6 +12,7 @@ from aglow.core.pagination import Cursor, PageSize, fetch_page
 from aglow.core.schemas import Page
 from aglow.runtime.api_context import Context, DatabaseSession
 from aglow.runtime.rate_limits import enforce_rate_limit
+from aglow.runtime.transactions import publish_after_commit, release_connection
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.photo_deletion import delete_due_photos
 from aglow.scans.schemas import ScanIdsResponse, ScanResponse, ScanStatus
@@ -32,12 +33,12 @@ async def create_scan(
 ) -> ScanResponse:
     """Repeating an `id` returns the same scan, or restarts it if it failed."""
     # A slow upload must not hold the connection that authenticated it.
-    await session.close()
+    await release_connection(session)
     if not user.photo_consent:
         raise ApiError(403, "photo_consent_required", "photoConsent must be true before a scan")
     await enforce_rate_limit(context, "scan_upload", str(user.id), UPLOADS_PER_MINUTE, 60)
     async with open_upload_form(request) as form:
-        scan = await accept_upload(context, user, form)
+        scan = await accept_upload(context, session, user, form)
     return create_scan_response(scan, context.dependencies.photo_store)
 
 
@@ -78,15 +79,12 @@ async def get_scan(
 
 
 @router.delete("/{scan_id}", status_code=204)
-async def delete_scan(
-    scan_id: UUID, user: LockedUser, session: DatabaseSession, context: Context
-) -> None:
+async def delete_scan(scan_id: UUID, user: LockedUser, session: DatabaseSession) -> None:
     """Delete the scan and its photo. The quota that it spent is not refunded."""
     scan = await get_user_scan(session, user.id, scan_id)
     if scan.photo_path is not None:
         session.add(PhotoDeletion(photo_path=scan.photo_path, due_at=get_now()))
     await session.delete(scan)
-    await session.commit()
     # aglow.privacy.replay reads this event after a restore.
     logger.info("scan_deleted", scan_id=str(scan_id))
-    await context.publish_job(delete_due_photos)
+    publish_after_commit(session, delete_due_photos)

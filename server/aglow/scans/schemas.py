@@ -52,6 +52,12 @@ class ScanResponse(ApiModel):
     created_at: datetime
 
 
+class ScanFinishedEvent(ApiModel):
+    type: Literal["scan_finished"] = "scan_finished"
+    scan_id: UUID
+    status: ScanStatus
+
+
 class ScanIdsResponse(ApiModel):
     ids: list[str] = Field(description="The id of every scan with the status `done`.")
     analysis_versions: list[int] = Field(description="The version of each, in the order of ids.")

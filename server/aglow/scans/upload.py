@@ -14,7 +14,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.concurrency import run_in_threadpool
 
-from aglow.accounts.authentication import UnauthorizedError
+from aglow.accounts.authentication import relock_user
 from aglow.accounts.models import User
 from aglow.analysis.photo import InvalidPhotoError, normalise_photo
 from aglow.core.clock import get_now
@@ -22,6 +22,7 @@ from aglow.core.errors import NotFoundError, StorageUnavailableError
 from aglow.core.storage import get_user_photo_prefix
 from aglow.core.threads import create_low_priority_pool
 from aglow.runtime.api_context import ApiContext
+from aglow.runtime.transactions import publish_after_commit, release_connection
 from aglow.scans.jobs import analyse_scan
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.schemas import ScanStatus
@@ -36,37 +37,24 @@ PHOTO_RESERVATION_LIFETIME = timedelta(seconds=30)
 DECODING_EXECUTOR = create_low_priority_pool(2, "photo_decoding")
 
 
-async def accept_upload(context: ApiContext, user: User, form: UploadForm) -> Scan:
+async def accept_upload(
+    context: ApiContext, session: AsyncSession, user: User, form: UploadForm
+) -> Scan:
     """Return the scan with `form.scan_id`, creating it or restarting it if it failed."""
-    async with context.create_session() as session:
-        # The lock keeps a parallel upload of this scan from committing between the two checks.
-        locked_user = await lock_user(session, user)
-        scan = await find_scan(session, user.id, form.scan_id)
-        if scan is not None and scan.status != ScanStatus.FAILED:
-            return scan
-        await check_scan_quota(session, locked_user)
+    # The lock keeps a parallel upload of this scan from committing between the two checks.
+    await relock_user(session, user)
+    scan = await find_scan(session, user.id, form.scan_id)
+    if scan is not None and scan.status != ScanStatus.FAILED:
+        return scan
+    await check_scan_quota(session, user)
+    await release_connection(session)
     jpeg = await decode_photo(form.photo_file)
     photo_path = await store_reserved_photo(context, user.id, jpeg)
-    async with context.create_session() as session:
-        scan = await start_scan(session, user, form.scan_id, photo_path)
-        try:
-            await session.commit()
-        except IntegrityError as error:
-            # Another user inserted a scan with this id at the same time.
-            raise NotFoundError("scan") from error
-    await context.publish_job(analyse_scan, str(scan.id))
-    return scan
-
-
-async def lock_user(session: AsyncSession, user: User) -> User:
-    locked_user = await session.get(User, user.id, with_for_update={"key_share": True})
-    if locked_user is None or locked_user.token_version != user.token_version:
-        raise UnauthorizedError("the access token was revoked during the upload")
-    return locked_user
+    return await start_scan(session, user, form.scan_id, photo_path)
 
 
 async def find_scan(session: AsyncSession, user_id: UUID, scan_id: UUID) -> Scan | None:
-    scan = await session.get(Scan, scan_id)
+    scan = await session.get(Scan, scan_id, populate_existing=True)
     if scan is not None and scan.user_id != user_id:
         raise NotFoundError("scan")
     return scan
@@ -84,7 +72,7 @@ async def decode_photo(photo_file: BinaryIO) -> bytes:
 async def store_reserved_photo(context: ApiContext, user_id: UUID, jpeg: bytes) -> str:
     """Store `jpeg` under a new key that is deleted unless `start_scan` claims it in time."""
     photo_path = f"{get_user_photo_prefix(user_id)}{uuid4()}.jpg"
-    async with context.create_session.begin() as session:
+    async with context.begin_transaction() as session:
         due_at = get_now() + PHOTO_RESERVATION_LIFETIME
         session.add(PhotoDeletion(photo_path=photo_path, due_at=due_at))
     try:
@@ -97,11 +85,11 @@ async def store_reserved_photo(context: ApiContext, user_id: UUID, jpeg: bytes) 
 
 async def start_scan(session: AsyncSession, user: User, scan_id: UUID, photo_path: str) -> Scan:
     """Under the user's row lock, charge the quota and attach the photo to a pending scan."""
-    locked_user = await lock_user(session, user)
+    await relock_user(session, user)
     scan = await find_scan(session, user.id, scan_id)
     if scan is not None and scan.status != ScanStatus.FAILED:
         return scan
-    usage_date = await charge_scan(session, locked_user)
+    usage_date = await charge_scan(session, user)
     claimed_path = await session.scalar(
         delete(PhotoDeletion)
         .where(PhotoDeletion.photo_path == photo_path, PhotoDeletion.due_at > get_now())
@@ -116,4 +104,10 @@ async def start_scan(session: AsyncSession, user: User, scan_id: UUID, photo_pat
     scan.usage_date = usage_date
     scan.analysis_start_count = 0
     session.add(scan)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        # Another user inserted a scan with this id at the same time.
+        raise NotFoundError("scan") from error
+    publish_after_commit(session, analyse_scan, str(scan.id))
     return scan

@@ -35,6 +35,10 @@ def get_chat_limit(user: User) -> int:
     return PREMIUM_CHAT_LIMIT if user.is_premium else FREE_CHAT_LIMIT
 
 
+def count_chat_messages_left(user: User, usage: DailyUsage) -> int:
+    return max(0, get_chat_limit(user) - usage.chat_count)
+
+
 async def get_current_usage(session: AsyncSession, user: User) -> DailyUsage:
     """Return the current day's counters; add them to `session` to store a change."""
     latest = await session.scalar(SELECT_LATEST_USAGE, {"user_id": user.id})
@@ -115,6 +119,6 @@ async def summarise_usage(session: AsyncSession, user: User) -> UsageResponse:
         scans_left=0 if next_scan_at else scan_limit - usage.scan_count,
         next_scan_at=next_scan_at,
         chat_limit=get_chat_limit(user),
-        chat_messages_left=max(0, get_chat_limit(user) - usage.chat_count),
+        chat_messages_left=count_chat_messages_left(user, usage),
         chat_resets_at=usage.resets_at,
     )

@@ -106,7 +106,6 @@ async def add_history(
 async def create_member(
     dependencies: Dependencies, session: AsyncSession, persona: Persona, email: str, time_zone: str
 ) -> User:
-    """The caller commits."""
     user = await create_user(session, email, time_zone, await hash_password(PASSWORD))
     user.display_name = persona.display_name
     user.birth_year = 1998

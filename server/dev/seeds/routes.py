@@ -8,7 +8,6 @@ from uuid import uuid4
 
 from fastapi import APIRouter, FastAPI
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.field_types import TIME_ZONES, TimeZone
 from aglow.accounts.models import User
@@ -34,24 +33,18 @@ def create_seed_router() -> APIRouter:
     # The analyser serves one thread at a time.
     seeding_lock = asyncio.Lock()
 
-    async def ensure_member(
-        context: ApiContext, session: AsyncSession, request: MemberRequest, email: str
-    ) -> User:
-        async with seeding_lock:
+    async def ensure_member(context: ApiContext, request: MemberRequest, email: str) -> User:
+        async with seeding_lock, context.begin_transaction() as session:
             user = await session.scalar(select(User).filter_by(email=email))
-            user = user or await create_member(
+            return user or await create_member(
                 context.dependencies, session, PERSONAS[request.persona], email, request.time_zone
             )
-            await session.commit()
-            return user
 
     @asynccontextmanager
     async def seed_standing_members(app: FastAPI) -> AsyncIterator[None]:
-        context: ApiContext = app.state.context
-        async with context.create_session() as session:
-            for persona in PersonaName:
-                request = MemberRequest(persona=persona, time_zone=get_system_time_zone())
-                await ensure_member(context, session, request, f"{persona}@example.com")
+        for persona in PersonaName:
+            request = MemberRequest(persona=persona, time_zone=get_system_time_zone())
+            await ensure_member(app.state.context, request, f"{persona}@example.com")
         yield
 
     router = APIRouter(prefix="/dev", include_in_schema=False, lifespan=seed_standing_members)
@@ -61,7 +54,7 @@ def create_seed_router() -> APIRouter:
         body: MemberRequest, context: Context, session: DatabaseSession
     ) -> SessionResponse:
         """Sign in as `<persona>@example.com`, seeding it again if it was deleted."""
-        user = await ensure_member(context, session, body, f"{body.persona}@example.com")
+        user = await ensure_member(context, body, f"{body.persona}@example.com")
         return await start_session(context.dependencies.settings, session, user)
 
     @router.post("/members", status_code=201)
@@ -70,7 +63,7 @@ def create_seed_router() -> APIRouter:
     ) -> SessionResponse:
         """Sign in as a member that nobody else uses."""
         email = f"{body.persona}-{uuid4().hex[:8]}@example.com"
-        user = await ensure_member(context, session, body, email)
+        user = await ensure_member(context, body, email)
         return await start_session(context.dependencies.settings, session, user)
 
     return router

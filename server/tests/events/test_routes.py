@@ -7,8 +7,8 @@ from uuid import uuid4
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
-from aglow.core.event_hub import get_event_channel
-from aglow.events.publishing import ScanFinishedEvent, publish_event
+from aglow.core.event_hub import get_event_channel, publish_event
+from aglow.scans.schemas import ScanFinishedEvent
 from tests.support.scans import upload_photo
 
 
@@ -48,7 +48,7 @@ def connect(client, job_context):
 
 def publish_scan_event(job_context, member):
     event = ScanFinishedEvent(scan_id=uuid4(), status="done")
-    publish_event(job_context, member.user.id, event)
+    publish_event(job_context.redis, job_context.dependencies.settings, member.user.id, event)
     return event.model_dump(mode="json")
 
 

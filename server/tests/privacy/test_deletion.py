@@ -5,11 +5,11 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
+from aglow.accounts.deletion_models import DeletionRequest
 from aglow.core.clock import get_now
 from aglow.core.identity_verifiers import ProviderUnavailableError
 from aglow.models import metadata
 from aglow.privacy.jobs import republish_pending_deletions
-from aglow.privacy.models import DeletionRequest
 from aglow.scans.photo_deletion import delete_due_photos
 from tests.support.accounts import NEW_ACCOUNT_FIELDS, get_profile, refresh_tokens, sign_up
 from tests.support.scans import upload_photo

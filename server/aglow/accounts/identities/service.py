@@ -42,7 +42,7 @@ async def resolve_identity(
     verified: VerifiedIdentity,
     time_zone: str,
 ) -> User:
-    """Return the user that the identity signs in as. The caller commits."""
+    """Return the user that the identity signs in as."""
     # A first sign-in has no row to lock, so concurrent ones queue on an advisory lock.
     lock_key = func.hashtext(f"identity:{provider}:{verified.subject}")
     await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
@@ -71,7 +71,7 @@ def revoke_apple_tokens(context: JobContext, user_id: UUID) -> None:
     query = select(Identity.encrypted_refresh_token).filter_by(
         user_id=user_id, provider=IdentityProvider.APPLE
     )
-    with context.create_session() as session:
+    with context.begin_transaction() as session:
         ciphertexts = session.scalars(query).all()
     for ciphertext in filter(None, ciphertexts):
         try:

@@ -6,7 +6,7 @@ from aglow.accounts.identities import routes as identity_routes
 from aglow.billing import routes as billing_routes
 from aglow.chat import routes as chat_routes
 from aglow.events import routes as event_routes
-from aglow.exercises import routes as exercise_routes
+from aglow.plans import exercise_routes
 from aglow.plans import routes as plan_routes
 from aglow.privacy import deletion_page, pages
 from aglow.privacy import routes as privacy_routes

@@ -1,26 +1,10 @@
 /** Canned records for the fake API and for tests. */
 import { v4 as createUuid } from 'uuid';
 
-import type { Plan, Scan, Schemas, Task, Usage, User } from '../../src/types/api';
-import type { CalendarDate } from '../../src/utils/calendar';
-import { getDateOfPlanDay, PLAN_DAY_COUNT, PLAN_DAYS } from '../../src/utils/planProgress';
+import type { Scan, Schemas, Usage, User } from '../../src/types/api';
 import { PORTRAIT_GEOMETRY, PORTRAIT_LANDMARKS, PORTRAIT_MARKS } from './portraitGeometry';
 
 const DAY_MS = 86_400_000;
-
-const DAILY_TASKS: Pick<Task, 'slot' | 'kind' | 'title' | 'habitId' | 'exerciseId'>[] = [
-  { slot: 'morning', kind: 'skincare', title: 'Gentle cleanser', habitId: 'a', exerciseId: null },
-  { slot: 'morning', kind: 'skincare', title: 'Sunscreen', habitId: 'a', exerciseId: null },
-  { slot: 'night', kind: 'skincare', title: 'Moisturise', habitId: 'a', exerciseId: null },
-  { slot: 'night', kind: 'lifestyle', title: 'Screens off', habitId: 'a', exerciseId: null },
-  {
-    slot: 'anytime',
-    kind: 'yoga',
-    title: 'Jawline sweep',
-    habitId: null,
-    exerciseId: 'jawline-sweep',
-  },
-];
 
 export function createUser(overrides: Partial<User> = {}): User {
   const now = new Date().toISOString();
@@ -111,39 +95,4 @@ export function createScan(overrides: Partial<Scan> = {}): Scan {
   };
 }
 
-/** Every day has the same five tasks, of which `doneDayCount` days are ticked. */
-export function createPlan(startDate: CalendarDate, doneDayCount = 0): Plan {
-  const planId = createUuid();
-  const skincareActions = ['Cleanse gently, morning and night'];
-  const lifestyleActions = ['Keep one bedtime, weekends too'];
-  return {
-    id: planId,
-    scanId: null,
-    startDate,
-    endDate: getDateOfPlanDay(startDate, PLAN_DAY_COUNT),
-    status: 'active',
-    createdAt: `${startDate}T00:00:00Z`,
-    updatedAt: new Date().toISOString(),
-    weeks: ['Build the basics', 'Calm and hydrate', 'Tone and de-puff', 'Make it stick'].map(
-      (focus, index) => ({
-        index: index + 1,
-        focus,
-        actions: [...skincareActions, ...lifestyleActions],
-        skincareActions,
-        lifestyleActions,
-      }),
-    ),
-    tasks: PLAN_DAYS.flatMap((day) =>
-      DAILY_TASKS.map((task) => ({
-        ...task,
-        id: createUuid(),
-        planId,
-        day,
-        done: day <= doneDayCount,
-        doneAt: null,
-        changedAt: null,
-      })),
-    ),
-    habits: [{ id: 'a', hint: null, how: 'Take a minute for it.', why: 'Small steps add up.' }],
-  };
-}
+export { createPlan } from './samplePlan';

@@ -42,6 +42,9 @@ export const planRoutes: FakeRoutes = {
   }: FakeRequest<Schemas['TickSyncRequest']>): Schemas['TickSyncResponse'] => ({
     results: body.ticks.map((tick) => applyTick(state.plans, tick)),
   }),
+  'POST /plan-changes/sync': ({ state }): Schemas['ChangeSyncResponse'] => ({
+    plan: state.plans[0] ?? null,
+  }),
   'GET /exercise-logs': ({ state }) => createPage(state.exerciseLogs),
   'POST /exercise-logs/sync': ({
     state,

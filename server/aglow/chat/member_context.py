@@ -55,7 +55,7 @@ TASK_DAY = func.greatest(bindparam("today", type_=Date) - Plan.start_date + 1, 1
 SELECT_PLAN_DAY = (
     select(Plan, Task.title, Task.slot, Task.done, Task.exercise_id)
     .options(load_only(Plan.start_date, Plan.end_date, Plan.closed_at, Plan.weeks))
-    .outerjoin(Task, and_(Task.plan_id == Plan.id, Task.day == TASK_DAY))
+    .outerjoin(Task, and_(Task.plan_id == Plan.id, Task.day == TASK_DAY, Task.is_visible))
     .where(Plan.user_id == bindparam("user_id"), Plan.closed_at.is_(None))
     .order_by(Task.position)
 )

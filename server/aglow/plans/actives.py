@@ -1,9 +1,9 @@
 """Which active ingredients a plan introduces, and on which days."""
 
 from aglow.plans.catalogue import ACTIVES, Active, Habit
+from aglow.plans.content_schemas import TaskSlot
 from aglow.plans.profile import PlanProfile, get_treatment_areas
 from aglow.plans.schedule import PLAN_DAY_COUNT
-from aglow.plans.schemas import TaskSlot
 
 # Two weeks apart, so a reaction has one possible cause. Days 1 and 2 are for buying the product.
 FIRST_USE_DAYS = (10, 24)

@@ -7,8 +7,8 @@ import yaml
 from pydantic import BaseModel, ConfigDict, Field
 
 from aglow.core.profile_types import FocusArea, SkinType
+from aglow.plans.content_schemas import TaskKind, TaskSlot
 from aglow.plans.profile import PlanProfile
-from aglow.plans.schemas import TaskKind, TaskSlot
 
 HABITS_DIRECTORY = Path(__file__).parent / "habits"
 

@@ -2,9 +2,9 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, not_, or_, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from aglow.core.database import Base
 from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date
@@ -29,9 +29,15 @@ class Plan(Base):
     end_date: Mapped[date]
     # When the user's next plan was built. Null for the latest plan.
     closed_at: Mapped[datetime | None]
-    # Serialised WeekResponse and HabitResponse objects, independent of later catalogue edits.
+    # Serialised PlanOverview, WeekResponse and HabitResponse objects.
+    overview: Mapped[dict[str, Any]] = mapped_column(JSONB)
     weeks: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     habits: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # A serialised Baseline: what the plan took from its scan and from the previous plan.
+    baseline: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # The digest of the profile and shelf, and the member's date, at the last adjustment.
+    profile_digest: Mapped[str | None]
+    adjusted_on: Mapped[date | None]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 
@@ -46,14 +52,15 @@ class Plan(Base):
 
 class Task(Base):
     __tablename__ = "tasks"
-    __table_args__ = (UniqueConstraint("plan_id", "position"),)
+    __table_args__ = (UniqueConstraint("plan_id", "day", "slot", "step_id"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     plan_id: Mapped[UUID] = mapped_column(ForeignKey("plans.id", ondelete="CASCADE"))
-    # The index within the plan: by day, slot and order of use.
+    # Orders the tasks of one day: by slot, then by order of use.
     position: Mapped[int]
     day: Mapped[int]
     slot: Mapped[str]
+    step_id: Mapped[str]
     kind: Mapped[str]
     title: Mapped[str]
     habit_id: Mapped[str | None]
@@ -61,6 +68,26 @@ class Task(Base):
     done: Mapped[bool] = mapped_column(default=False)
     done_at: Mapped[datetime | None]
     changed_at: Mapped[datetime | None]
+    # An adjustment keeps the row, because a phone may still hold an unsent tick for it.
+    is_removed: Mapped[bool] = mapped_column(default=False)
+
+    is_visible: Mapped[bool] = column_property(or_(done, not_(is_removed)), deferred=True)
+
+
+class PlanChange(Base):
+    """One entry of the log of a member's changes and answers. It outlives the plan."""
+
+    __tablename__ = "plan_changes"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    type: Mapped[str]
+    date: Mapped[date]
+    changed_at: Mapped[datetime]
+    # The fields that are particular to `type`.
+    details: Mapped[dict[str, Any]] = mapped_column(JSONB)
 
 
 class TaskChange(Base):

@@ -7,10 +7,10 @@ from aglow.core.profile_types import FocusArea
 from aglow.exercises.catalogue import get_exercises
 from aglow.exercises.schemas import Exercise, ExerciseTarget
 from aglow.plans.catalogue import Habit
+from aglow.plans.content_schemas import TaskKind, TaskSlot, WeekResponse
 from aglow.plans.profile import PlanProfile, rank_needs
 from aglow.plans.routines import ROUTINE_SLOTS, generate_routines
 from aglow.plans.schedule import WEEK_DAYS
-from aglow.plans.schemas import TaskKind, TaskSlot, WeekResponse
 from aglow.plans.weeks import describe_week
 
 EXERCISE_TARGETS = {

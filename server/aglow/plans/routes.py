@@ -6,8 +6,11 @@ from pydantic import AwareDatetime
 from sqlalchemy import select
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
+from aglow.core.clock import get_local_today
 from aglow.core.pagination import Cursor, PageSize, fetch_page
 from aglow.core.schemas import Page
+from aglow.plans.change_log import store_changes
+from aglow.plans.change_schemas import ChangeSyncRequest, ChangeSyncResponse
 from aglow.plans.exercise_logs import store_exercise_logs
 from aglow.plans.models import ExerciseLog, Plan
 from aglow.plans.schemas import (
@@ -19,7 +22,7 @@ from aglow.plans.schemas import (
     TickSyncRequest,
     TickSyncResponse,
 )
-from aglow.plans.service import load_plan_responses, request_plan
+from aglow.plans.service import get_latest_plan, load_plan_responses, request_plan
 from aglow.plans.ticks import apply_ticks
 from aglow.runtime.api_context import DatabaseSession
 
@@ -75,3 +78,13 @@ async def list_exercise_logs(
     logs, next_cursor = await fetch_page(session, ExerciseLog, query, cursor, limit)
     items = [ExerciseLogResponse.model_validate(log) for log in logs]
     return Page(items=items, next_cursor=next_cursor)
+
+
+@router.post("/plan-changes/sync")
+async def sync_plan_changes(
+    body: ChangeSyncRequest, user: LockedUser, session: DatabaseSession
+) -> ChangeSyncResponse:
+    await store_changes(session, user, body.changes, get_local_today(user.time_zone))
+    plan = await get_latest_plan(session, user)
+    responses = await load_plan_responses(session, user, [plan] if plan else [])
+    return ChangeSyncResponse(plan=responses[0] if responses else None)

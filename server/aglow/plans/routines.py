@@ -12,9 +12,9 @@ from aglow.plans.catalogue import (
     Habit,
     Step,
 )
+from aglow.plans.content_schemas import TaskSlot
 from aglow.plans.profile import PlanProfile, rank_needs
 from aglow.plans.schedule import WEEK_DAYS
-from aglow.plans.schemas import TaskSlot
 
 STEP_INDEXES = {step: index for index, step in enumerate(Step)}
 ROUTINE_SLOTS = (TaskSlot.MORNING, TaskSlot.NIGHT)

@@ -5,6 +5,13 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from aglow.core.schemas import ApiModel
+from aglow.plans.content_schemas import (
+    HabitResponse,
+    PlanOverview,
+    TaskKind,
+    TaskSlot,
+    WeekResponse,
+)
 
 MAX_SYNC_BATCH_SIZE = 500
 
@@ -13,33 +20,6 @@ class PlanStatus(StrEnum):
     ACTIVE = "active"
     COMPLETED = "completed"
     REPLACED = "replaced"
-
-
-class TaskSlot(StrEnum):
-    MORNING = "morning"
-    NIGHT = "night"
-    ANYTIME = "anytime"
-
-
-class TaskKind(StrEnum):
-    SKINCARE = "skincare"
-    LIFESTYLE = "lifestyle"
-    YOGA = "yoga"
-
-
-class WeekResponse(ApiModel):
-    index: int
-    focus: str
-    actions: list[str] = Field(description="skincareActions followed by lifestyleActions.")
-    skincare_actions: list[str]
-    lifestyle_actions: list[str]
-
-
-class HabitResponse(ApiModel):
-    id: str
-    hint: str | None = Field(description="A one-line subtitle of at most 45 characters.")
-    how: str
-    why: str
 
 
 class TaskState(ApiModel):
@@ -53,13 +33,14 @@ class TaskResponse(TaskState):
     plan_id: UUID
     day: int
     slot: TaskSlot
+    step_id: str = Field(description="Unique in its day and slot, and unchanged by a swap.")
     kind: TaskKind
     title: str
-    habit_id: str | None = Field(description="Null for a yoga task.")
+    habit_id: str | None = Field(description="Null for a yoga task without a hint.")
     exercise_id: str | None
 
 
-class PlanResponse(ApiModel):
+class PlanResponse(PlanOverview):
     id: UUID
     scan_id: UUID | None = Field(description="Null once the scan is deleted.")
     start_date: date

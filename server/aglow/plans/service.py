@@ -12,11 +12,12 @@ from aglow.analysis.schemas import Improvement
 from aglow.core.clock import get_local_today
 from aglow.core.errors import ApiError, NotFoundError
 from aglow.core.profile_types import FocusArea, SkinType
+from aglow.plans.content_schemas import HabitResponse
 from aglow.plans.models import Plan, Task
 from aglow.plans.planner import generate_plan
 from aglow.plans.profile import PlanProfile
 from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date
-from aglow.plans.schemas import HabitResponse, PlanResponse, PlanStatus
+from aglow.plans.schemas import PlanResponse, PlanStatus
 from aglow.plans.update_times import get_next_update_time
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
@@ -72,6 +73,8 @@ async def create_plan(session: AsyncSession, user: User, scan: Scan, start_date:
         closed_at=None,
         weeks=[week.model_dump() for week in content.weeks],
         habits=[HabitResponse.model_validate(habit).model_dump() for habit in content.habits],
+        overview={},
+        baseline={},
         created_at=now,
         updated_at=now,
     )
@@ -79,6 +82,7 @@ async def create_plan(session: AsyncSession, user: User, scan: Scan, start_date:
     await session.flush()
     task_rows = [
         {**vars(task), "id": uuid4(), "plan_id": plan.id, "position": position, "done": False}
+        | {"step_id": task.habit_id or "yoga", "is_removed": False}
         for position, task in enumerate(content.tasks)
     ]
     await session.execute(insert(Task).execution_options(render_nulls=True), task_rows)
@@ -102,8 +106,8 @@ async def load_plan_responses(
     """Return `plans` with their tasks, which one query loads."""
     task_rows = await session.execute(
         select(Task.__table__)
-        .where(Task.plan_id.in_([plan.id for plan in plans]))
-        .order_by(Task.position)
+        .where(Task.plan_id.in_([plan.id for plan in plans]), Task.is_visible)
+        .order_by(Task.day, Task.position)
     )
     column_names = list(task_rows.keys())
     tasks_by_plan_id = defaultdict(list)
@@ -114,6 +118,7 @@ async def load_plan_responses(
     today = get_local_today(user.time_zone)
     return [
         PlanResponse(
+            **plan.overview,
             id=plan.id,
             scan_id=plan.scan_id,
             start_date=plan.start_date,

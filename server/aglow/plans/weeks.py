@@ -4,9 +4,9 @@ from collections import Counter
 
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.catalogue import BASICS
+from aglow.plans.content_schemas import TaskKind, TaskSlot, WeekResponse
 from aglow.plans.routines import ROUTINE_SLOTS, Routines
 from aglow.plans.schedule import WEEK_DAYS
-from aglow.plans.schemas import TaskKind, TaskSlot, WeekResponse
 
 FIRST_WEEK_FOCUSES = {
     SkinType.DRY: "Calm and hydrate",

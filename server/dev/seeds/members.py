@@ -17,10 +17,11 @@ from aglow.billing.service import record_purchase
 from aglow.core.clock import get_local_midnight, get_local_today, get_now
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.core.storage import get_user_photo_prefix
+from aglow.plans.content_schemas import TaskSlot
 from aglow.plans.exercise_logs import store_exercise_logs
 from aglow.plans.models import Plan, Task
 from aglow.plans.schedule import get_day_date
-from aglow.plans.schemas import ExerciseLogEntry, TaskSlot, Tick
+from aglow.plans.schemas import ExerciseLogEntry, Tick
 from aglow.plans.service import create_plan
 from aglow.plans.ticks import apply_ticks
 from aglow.runtime.dependencies import Dependencies

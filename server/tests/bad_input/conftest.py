@@ -40,6 +40,7 @@ def known_values(client, run_jobs, member):
         "refreshToken": sign_up(client).json()["refreshToken"],
         "scan_id": scan_id,
         "signedPayload": "e30.e30.e30",
+        "stepId": "cleanse",
         "store": "apple",
         "taskId": plan["tasks"][0]["id"],
         "timeZone": "Europe/London",

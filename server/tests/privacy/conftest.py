@@ -46,6 +46,9 @@ def create_active_member(client, session, run_jobs):
         plan = post_json(f"/scans/{scan_id}/plan", {})
         task, now = plan["tasks"][0], get_now().isoformat()
         post_json("/tasks/sync", {"ticks": [create_tick(task, now)]})
+        check_in = {"id": str(uuid4()), "type": "record_check_in", "feeling": "calm"}
+        dates = {"date": plan["startDate"], "changedAt": now}
+        post_json("/plan-changes/sync", {"changes": [check_in | dates]})
         exercise_id = next(task["exerciseId"] for task in plan["tasks"] if task["exerciseId"])
         log = {"id": log_id, "exerciseId": exercise_id, "completedAt": now}
         post_json("/exercise-logs/sync", {"logs": [log]})

@@ -76,9 +76,9 @@ def list_operations():
 
 
 def resolve_schema(schema):
-    """Follow a reference, and take the first branch of a nullable type."""
-    if "anyOf" in schema:
-        return resolve_schema(schema["anyOf"][0])
+    """Follow a reference, and take the first branch of a nullable type or a union."""
+    if branches := schema.get("anyOf") or schema.get("oneOf"):
+        return resolve_schema(branches[0])
     if "$ref" in schema:
         return DOCUMENT["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
     return schema
@@ -96,10 +96,12 @@ def create_valid_value(schema, known_values, name=None):
             }
         case {"items": item}:
             return [create_valid_value(item, known_values)]
-        case {"enum": [value, *_]} | {"default": value}:
+        case {"enum": [value, *_]} | {"default": value} | {"const": value}:
             return value
         case {"format": "uuid"}:
             return str(uuid4())
+        case {"format": "date"}:
+            return get_now().date().isoformat()
         case {"format": "date-time"}:
             return get_now().isoformat()
         case {"type": "boolean"}:

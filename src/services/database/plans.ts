@@ -1,6 +1,7 @@
 import type { SqlDatabase, SqlStatement } from '../../device/types';
 import type { Plan, Task } from '../../types/api';
 import { getDateOfPlanDay, type DayTotal } from '../../utils/planProgress';
+import { upgradeStoredPlan } from './upgradeStoredPlan';
 
 export interface StoredPlans {
   /** The newest plan. `doneByTaskId` supersedes the `done` fields of its tasks. */
@@ -28,7 +29,7 @@ export async function readPlans(database: SqlDatabase): Promise<StoredPlans> {
     ),
   ]);
   return {
-    current: JSON.parse(row.json),
+    current: upgradeStoredPlan(JSON.parse(row.json)),
     doneByTaskId: Object.fromEntries(doneTasks.map((task) => [task.id, true])),
     earlierDays,
   };

@@ -34,7 +34,10 @@
     your first scan, and we don't keep a photo that couldn't be analysed.
   </dd>
   <dt>Your plans and progress</dt>
-  <dd>Your plans, ticks and face yoga sessions, and how many scans and messages you have used.</dd>
+  <dd>
+    Your plans, ticks and face yoga sessions, the changes you make to your routine, how you say your
+    skin feels and how your patch tests went, and how many scans and messages you have used.
+  </dd>
   <dt>Your coach chat</dt>
   <dd>
     Your messages and the replies. The coach is software that runs on our own servers, and it reads

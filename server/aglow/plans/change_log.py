@@ -1,0 +1,63 @@
+"""Storing and reading a member's changes. Callers that write hold the user's row lock."""
+
+from datetime import UTC, date, datetime, timedelta
+
+from pydantic import TypeAdapter
+from sqlalchemy import or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aglow.accounts.models import User
+from aglow.core.clock import get_now
+from aglow.core.pagination import MICROSECOND
+from aglow.plans.change_schemas import Change, ChangeBase
+from aglow.plans.models import PlanChange
+
+CHANGES_ADAPTER = TypeAdapter(list[Change])
+COLUMN_FIELDS = {*ChangeBase.model_fields, "type"}
+# These concern only their own date and the few days after it.
+DAILY_TYPES = ("record_check_in", "take_light_day")
+# An earlier time comes from a phone whose clock was reset.
+EARLIEST_CHANGE = datetime(2020, 1, 1, tzinfo=UTC)
+
+
+async def store_changes(
+    session: AsyncSession, user: User, changes: list[Change], today: date
+) -> list[Change]:
+    """Store `changes`, and return those that are not replays, oldest first."""
+    if not changes:
+        return []
+    changes = sorted(changes, key=lambda change: change.changed_at)
+    now = get_now()
+    # A phone that has flown east can be a day ahead of the stored time zone.
+    last_date = today + timedelta(days=1)
+    rows = [
+        {
+            "user_id": user.id,
+            "id": change.id,
+            "type": change.type,
+            "date": min(max(change.date, EARLIEST_CHANGE.date()), last_date),
+            # The offset keeps the order of changes that have one time, or all clamp to `now`.
+            "changed_at": min(max(change.changed_at, EARLIEST_CHANGE), now) + index * MICROSECOND,
+            "details": change.model_dump(mode="json", exclude=COLUMN_FIELDS),
+        }
+        for index, change in enumerate(changes)
+    ]
+    statement = insert(PlanChange).values(rows).on_conflict_do_nothing().returning(PlanChange)
+    return parse_changes(list(await session.scalars(statement)))
+
+
+async def load_changes(session: AsyncSession, user: User, first_date: date) -> list[Change]:
+    """Return the lasting changes, and the daily ones from `first_date` on, oldest first."""
+    query = select(PlanChange).where(
+        PlanChange.user_id == user.id,
+        or_(PlanChange.type.not_in(DAILY_TYPES), PlanChange.date >= first_date),
+    )
+    return parse_changes(list(await session.scalars(query)))
+
+
+def parse_changes(rows: list[PlanChange]) -> list[Change]:
+    return CHANGES_ADAPTER.validate_python(
+        {**row.details, **{name: getattr(row, name) for name in COLUMN_FIELDS}}
+        for row in sorted(rows, key=lambda row: row.changed_at)
+    )

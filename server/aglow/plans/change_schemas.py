@@ -6,19 +6,20 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, StringConstraints
 
-from aglow.core.schemas import STORABLE_TEXT, ApiModel
+from aglow.core.schemas import STORABLE_TEXT, ApiModel, limit_raw_length
 from aglow.plans.content_schemas import Feeling, TaskSlot
 from aglow.plans.schemas import PlanResponse
 
 MAX_CHANGE_BATCH_SIZE = 100
 MAX_TASK_TITLE_LENGTH = 80
 
-Identifier = Annotated[str, StringConstraints(pattern=r"^[a-z0-9:-]{1,100}$")]
+Identifier = Annotated[str, StringConstraints(max_length=100, pattern=r"^[a-z0-9:-]+$")]
 RoutineSlot = Literal[TaskSlot.MORNING, TaskSlot.NIGHT]
 StepTitle = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TASK_TITLE_LENGTH),
     STORABLE_TEXT,
+    limit_raw_length(MAX_TASK_TITLE_LENGTH),
 ]
 
 

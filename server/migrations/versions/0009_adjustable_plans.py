@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0008"
-down_revision = "0007"
+revision = "0009"
+down_revision = "0008"
 
 # The habits of revision 0004's catalogue that are a product: (role, productType, stepId).
 PRODUCT_HABITS = """

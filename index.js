@@ -8,7 +8,7 @@ import { getApiBaseUrl } from './src/config/api';
 import { createDevice } from './src/device';
 
 const connection = { baseUrl: getApiBaseUrl() };
-const device = createDevice(connection.baseUrl);
+const device = createDevice();
 
 function Root() {
   return <App device={device} connection={connection} />;

@@ -1,9 +1,18 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
+import { ApiError } from '../../src/services/api/ApiError';
 import { FakeHttpError } from './route';
 
 const DELAY_MS = 3000;
-const FAULT_NAMES = ['delay', '500', '429', 'timeout', 'offline', 'lostResponse'] as const;
+const FAULT_NAMES = [
+  'delay',
+  '500',
+  '429',
+  'timeout',
+  'offline',
+  'outage',
+  'lostResponse',
+] as const;
 
 export type FaultName = (typeof FAULT_NAMES)[number];
 
@@ -36,6 +45,8 @@ export async function applyFault(
       await sleep(request.timeout ?? 0);
       throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, request);
     case 'offline':
+      throw new ApiError('offline', 'The fault acts as a phone without a connection');
+    case 'outage':
       throw networkError;
     case 'lostResponse':
       await handleRequest();

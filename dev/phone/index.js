@@ -9,7 +9,7 @@ import { FakeBilling } from '../standIns/billing';
 import { getDevApiBaseUrl } from './apiAddress';
 
 const connection = { baseUrl: getDevApiBaseUrl(NativeModules.SourceCode.getConstants().scriptURL) };
-const device = { ...createDevice(connection.baseUrl), billing: new FakeBilling() };
+const device = { ...createDevice(), billing: new FakeBilling() };
 
 function Root() {
   return <App device={device} connection={connection} />;

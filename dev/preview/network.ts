@@ -1,6 +1,7 @@
 import type { NetworkMonitor } from '../../src/device/types';
 
 export const network: NetworkMonitor = {
+  checkIsOnline: async () => navigator.onLine,
   subscribe(listener) {
     const report = (): void => listener(navigator.onLine);
     report();

@@ -1,5 +1,6 @@
 import type { DeviceAdapters } from '../../src/device/types';
 import type { Session } from '../../src/types/api';
+import { resolveTimeZone } from '../../src/utils/timeZones';
 
 const PERSONA_LABELS = { new: 'New', free: 'Free, day 9', premium: 'Premium, day 23' };
 
@@ -16,7 +17,10 @@ export async function offerTestLogins(
     const response = await fetch(`${baseUrl}/dev/logins`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ persona, timeZone: device.locale.getTimeZone() }),
+      body: JSON.stringify({
+        persona,
+        timeZone: resolveTimeZone(device.locale.getTimeZone(), Date.now()),
+      }),
     }).catch(() => null);
     caption.textContent = response?.ok ? 'Test login' : 'No server';
     if (response?.ok) {

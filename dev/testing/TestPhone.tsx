@@ -71,6 +71,7 @@ export class TestPhone {
       },
       locale: { getTimeZone: () => this.timeZone, getRegion: () => this.region },
       network: {
+        checkIsOnline: async () => this.isOnline,
         subscribe: (listener) => {
           listener(this.isOnline);
           this.networkListeners.add(listener);

@@ -3,6 +3,7 @@
 import json
 from pathlib import Path
 
+from aglow.accounts.field_types import TIME_ZONES
 from aglow.app import create_app
 from aglow.chat.schemas import MAX_MESSAGE_LENGTH
 from aglow.exercises.catalogue import get_exercises
@@ -20,6 +21,7 @@ def main() -> None:
     write_json(
         SERVER_DIRECTORY.parent / "src/config/accountLimits.generated.json", collect_form_limits()
     )
+    write_json(SERVER_DIRECTORY.parent / "src/config/timeZones.generated.json", sorted(TIME_ZONES))
     write_json(
         SERVER_DIRECTORY.parent / "src/config/chatLimits.generated.json",
         {"maxMessageLength": MAX_MESSAGE_LENGTH},

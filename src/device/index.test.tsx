@@ -6,8 +6,8 @@ import { trigger } from 'react-native-haptic-feedback';
 import LinearGradient from 'react-native-linear-gradient';
 import NativePagerView from 'react-native-pager-view';
 
-import { createDevice } from '.';
 import { getApiBaseUrl } from '../config/api';
+import { createDevice } from '.';
 import type { PagerHandle } from './types';
 
 jest.mock('../../specs/NativeBilling', () => ({}));
@@ -37,7 +37,7 @@ jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-vision-camera-face-detector', () => ({}));
 
-const device = createDevice('https://api.example.com');
+const device = createDevice();
 
 test('the release entry point registers the app with the configured server', () => {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');

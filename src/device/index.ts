@@ -20,7 +20,7 @@ import { TimePickerView } from './TimePickerView';
 import type { DeviceAdapters } from './types';
 
 /** Call once, outside React: Android delivers notification events without mounting the app. */
-export function createDevice(apiBaseUrl: string): DeviceAdapters {
+export function createDevice(): DeviceAdapters {
   return {
     CameraView,
     GradientView,
@@ -34,7 +34,7 @@ export function createDevice(apiBaseUrl: string): DeviceAdapters {
     identityProviders: createIdentityProviders(),
     keyValueStorage,
     locale,
-    network: createNetworkMonitor(apiBaseUrl),
+    network: createNetworkMonitor(),
     notifications: createNotifications(),
     photoFiles,
     photoTools,

@@ -2,20 +2,16 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import type { NetworkMonitor } from './types';
 
-function isOnline({ isConnected, isInternetReachable }: NetInfoState): boolean {
-  // While the connection is still unknown, NetInfo already reports the probe as failed.
-  return isConnected === null || (isConnected && isInternetReachable !== false);
+function isOnline({ isConnected }: NetInfoState): boolean {
+  return isConnected !== false;
 }
 
-/** Probes our own server. By default NetInfo would probe an address at Google. */
-export function createNetworkMonitor(apiBaseUrl: string): NetworkMonitor {
-  NetInfo.configure({
-    reachabilityUrl: `${apiBaseUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
-    useNativeReachability: false,
-  });
+/** Reports the phone's own connection. A server that does not answer is an outage, not offline. */
+export function createNetworkMonitor(): NetworkMonitor {
+  // By default NetInfo would probe an address at Google.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     subscribe: (listener) => NetInfo.addEventListener((state) => listener(isOnline(state))),
+    checkIsOnline: async () => isOnline(await NetInfo.fetch()),
   };
 }

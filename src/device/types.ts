@@ -114,6 +114,7 @@ export interface SqlDatabase {
 export interface NetworkMonitor {
   /** Calls `listener` with the current state, then on each change. Unknown counts as online. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+  checkIsOnline(): Promise<boolean>;
 }
 
 export interface Haptics {

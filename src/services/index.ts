@@ -18,12 +18,12 @@ export interface Services {
 }
 
 export function createServices(device: DeviceAdapters, connection: ApiConnection): Services {
-  const publicHttp = createPublicClient(connection);
+  const publicHttp = createPublicClient(connection, device.network);
   const tokens = new TokenManager(device.secretStorage, publicHttp);
   return {
     device,
     connection,
-    http: createMemberClient(connection, tokens),
+    http: createMemberClient(connection, device.network, tokens),
     publicHttp,
     tokens,
     locks: {

@@ -15,3 +15,5 @@ export type PlanChange = Schemas['ChangeSyncRequest']['changes'][number];
 export type ExerciseLog = Schemas['ExerciseLogResponse'];
 export type ChatMessage = Schemas['ChatMessageResponse'];
 export type Tick = Schemas['Tick'];
+export type ErrorCode = Schemas['ErrorResponse']['code'];
+export type FieldErrorCode = NonNullable<Schemas['ErrorResponse']['fieldErrors']>[string];

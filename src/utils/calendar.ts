@@ -29,7 +29,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
  * Functions here take `timeZone` explicitly, because Hermes caches the zone of `Date` and would
  * miss a change while the app is running.
  */
-function getUtcOffsetMinutes(timestamp: number, timeZone: string): number {
+export function getUtcOffsetMinutes(timestamp: number, timeZone: string): number {
   const numbers = getFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers.map(Number);
   // `hour12: false` writes midnight as 24.

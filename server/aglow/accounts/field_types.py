@@ -1,16 +1,16 @@
 """Validated input types. The app's forms take their limits from these, through openapi.json."""
 
 import unicodedata
+from importlib.resources import files
 from typing import Annotated
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
 from aglow.core.profile_types import FocusArea
 from aglow.core.schemas import limit_raw_length
 
-# Some systems list their own zone as "localtime", which is not an IANA name.
-TIME_ZONES = frozenset(available_timezones() - {"localtime"})
+# From the locked package and not the system, so that every server and the app have the same list.
+TIME_ZONES = frozenset(files("tzdata").joinpath("zones").read_text().split())
 MAX_EMAIL_LENGTH = 254
 MAX_PASSWORD_LENGTH = 200
 CODE_LENGTH = 6

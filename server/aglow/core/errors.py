@@ -1,7 +1,6 @@
 """The error contract, `{code, message, fieldErrors?}`, and its exception handlers."""
 
 from collections.abc import Mapping
-from http import HTTPStatus
 
 import structlog
 from fastapi import FastAPI, Request
@@ -10,6 +9,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from aglow.core.database import DATABASE_OUTAGE_ERRORS
+from aglow.core.error_codes import ErrorCode, FieldErrorCode
 from aglow.core.schemas import ApiModel
 
 logger = structlog.get_logger()
@@ -17,19 +17,21 @@ logger = structlog.get_logger()
 RETRY_HEADERS = {"Retry-After": "5"}
 
 # Maps Pydantic error types to field error codes.
-FIELD_ERROR_CODES = {
+FIELD_ERROR_CODES: dict[str, FieldErrorCode] = {
     "missing": "required",
     "string_too_short": "too_short",
     "string_too_long": "too_long",
     "too_short": "too_short",
     "too_long": "too_long",
 }
+# For the errors that the framework raises itself.
+CODES_BY_STATUS: dict[int, ErrorCode] = {404: "not_found", 405: "method_not_allowed"}
 
 
 class ErrorResponse(ApiModel):
-    code: str
+    code: ErrorCode
     message: str
-    field_errors: dict[str, str] | None = None
+    field_errors: dict[str, FieldErrorCode] | None = None
 
 
 class ApiError(Exception):
@@ -39,9 +41,9 @@ class ApiError(Exception):
     def __init__(
         self,
         status_code: int,
-        code: str,
+        code: ErrorCode,
         message: str,
-        field_errors: dict[str, str] | None = None,
+        field_errors: dict[str, FieldErrorCode] | None = None,
         headers: Mapping[str, str] | None = None,
     ) -> None:
         super().__init__(message)
@@ -59,7 +61,7 @@ class NotFoundError(ApiError):
 
 
 class FieldError(ApiError):
-    def __init__(self, field_name: str, error_code: str, message: str) -> None:
+    def __init__(self, field_name: str, error_code: FieldErrorCode, message: str) -> None:
         super().__init__(422, "validation_failed", message, {field_name: error_code})
 
 
@@ -83,7 +85,7 @@ class BodyTooLargeError(HTTPException):
 
 
 def convert_validation_error(error: RequestValidationError) -> ApiError:
-    field_errors: dict[str, str] = {}
+    field_errors: dict[str, FieldErrorCode] = {}
     descriptions = []
     for detail in error.errors():
         # `loc` starts with the request part (body, query, path), then the top-level field.
@@ -104,7 +106,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        code = CODES_BY_STATUS.get(error.status_code, "bad_request")
         return ApiError(error.status_code, code, error.detail, headers=error.headers).to_response()
 
     @app.exception_handler(BodyTooLargeError)

@@ -48,7 +48,7 @@ class UploadForm:
 
 
 def convert_photo_error(error: InvalidPhotoError) -> ApiError:
-    return ApiError(413 if error.code in SIZE_ERROR_CODES else 415, error.code, str(error))
+    return ApiError(413 if error.code in SIZE_ERROR_CODES else 415, error.code.value, str(error))
 
 
 def validate_form(form: FormData) -> UploadForm:

@@ -12,6 +12,7 @@ import type { RootState } from '../../store/types';
 
 const FAILURE_REASONS: Record<string, string> = {
   offline: "Not sent. You're offline.",
+  unreachable: "Not sent. We can't reach Aglow right now.",
   timeout: 'Not sent. It took too long.',
   chat_limit: 'Not sent. No messages left today.',
   rate_limited: 'Not sent. Please wait a little.',

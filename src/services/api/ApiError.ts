@@ -1,4 +1,4 @@
-/** The server's error contract, or `offline`, `timeout` or `cancelled` when it did not answer. */
+/** The server's error contract, or a `ConnectionErrorCode` when the server did not answer. */
 export class ApiError extends Error {
   constructor(
     readonly code: string,
@@ -13,4 +13,9 @@ export class ApiError extends Error {
 
 export function getErrorCode(error: unknown): string {
   return error instanceof ApiError ? error.code : 'unexpected';
+}
+
+/** The code of an error response whose body is not available, or is not the API's. */
+export function getCodeOfStatus(status: number): string {
+  return status === 429 ? 'rate_limited' : status >= 500 ? 'internal_error' : 'unreachable';
 }

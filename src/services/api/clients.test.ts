@@ -1,5 +1,5 @@
-import { createServices } from '..';
 import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { createServices } from '..';
 
 async function createExpiredClient() {
   const { phone, api } = await createSignedInEnvironment();
@@ -49,7 +49,7 @@ test('a request in flight is cancelled when the session ends', async () => {
 });
 
 test.each([
-  ['offline', 'offline'],
+  ['outage', 'unreachable'],
   ['429', 'rate_limited'],
   ['500', 'internal_error'],
 ])('the fault "%s" rejects with the code %s', async (fault, code) => {
@@ -57,4 +57,12 @@ test.each([
   api.setFault(fault);
 
   await expect(publicHttp.get('/health')).rejects.toMatchObject({ code });
+});
+
+test('an unanswered request counts as offline only when the phone has no connection', async () => {
+  const { api, phone, publicHttp } = await createExpiredClient();
+  api.setFault('outage');
+  phone.setOnline(false);
+
+  await expect(publicHttp.get('/health')).rejects.toMatchObject({ code: 'offline' });
 });

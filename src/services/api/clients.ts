@@ -1,5 +1,6 @@
 import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
 
+import type { NetworkMonitor } from '../../device/types';
 import { addAuthentication } from './interceptors/authentication';
 import { addErrorConversion } from './interceptors/errors';
 import type { TokenManager } from './TokenManager';
@@ -22,15 +23,22 @@ function createBaseClient({ baseUrl, httpAdapter }: ApiConnection): AxiosInstanc
 }
 
 /** Creates the client for routes that need no session, such as `/auth/*`. */
-export function createPublicClient(connection: ApiConnection): AxiosInstance {
+export function createPublicClient(
+  connection: ApiConnection,
+  network: NetworkMonitor,
+): AxiosInstance {
   const http = createBaseClient(connection);
-  addErrorConversion(http);
+  addErrorConversion(http, network);
   return http;
 }
 
-export function createMemberClient(connection: ApiConnection, tokens: TokenManager): AxiosInstance {
+export function createMemberClient(
+  connection: ApiConnection,
+  network: NetworkMonitor,
+  tokens: TokenManager,
+): AxiosInstance {
   const http = createBaseClient(connection);
   addAuthentication(http, createBaseClient(connection), tokens);
-  addErrorConversion(http);
+  addErrorConversion(http, network);
   return http;
 }

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import type { Unsubscribe } from '../../device/types';
 import { getLocalDate, getLocalHour } from '../../utils/calendar';
+import { resolveTimeZone } from '../../utils/timeZones';
 import type { AppThunk } from '../types';
 import { connectivityChanged, foregroundChanged, localTimeRead } from './slice';
 
@@ -10,7 +11,7 @@ const MINUTE_MS = 60_000;
 export function updateLocalTime(): AppThunk<void> {
   return (dispatch, _getState, { device }) => {
     const now = Date.now();
-    const timeZone = device.locale.getTimeZone();
+    const timeZone = resolveTimeZone(device.locale.getTimeZone(), now);
     dispatch(
       localTimeRead({
         today: getLocalDate(now, timeZone),

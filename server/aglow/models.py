@@ -4,6 +4,7 @@ import aglow.accounts.deletion_models
 import aglow.accounts.models
 import aglow.billing.models
 import aglow.chat.models
+import aglow.plans.checklist_models
 import aglow.plans.models
 import aglow.scans.models
 import aglow.usage.models  # noqa: F401

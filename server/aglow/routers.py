@@ -6,7 +6,7 @@ from aglow.accounts.identities import routes as identity_routes
 from aglow.billing import routes as billing_routes
 from aglow.chat import routes as chat_routes
 from aglow.events import routes as event_routes
-from aglow.plans import exercise_routes
+from aglow.plans import checklist_routes, exercise_routes
 from aglow.plans import routes as plan_routes
 from aglow.privacy import deletion_page, pages
 from aglow.privacy import routes as privacy_routes
@@ -25,6 +25,7 @@ ROUTERS = [
     identity_routes.router,
     pages.router,
     plan_routes.router,
+    checklist_routes.router,
     privacy_routes.router,
     profile_routes.router,
     scan_routes.router,

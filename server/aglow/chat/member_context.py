@@ -17,10 +17,9 @@ from aglow.coach.interface import (
     ScanSummary,
     TaskSummary,
 )
-from aglow.core.clock import get_local_today
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.models import Plan, Task
-from aglow.plans.schedule import get_plan_day, get_week_index
+from aglow.plans.schedule import get_member_today, get_plan_day, get_week_index
 from aglow.plans.schemas import PlanStatus
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
@@ -103,7 +102,7 @@ async def fetch_plan_summary(session: AsyncSession, user: User, today: date) -> 
 async def fetch_coach_context(
     session: AsyncSession, user: User, history: tuple[HistoryMessage, ...]
 ) -> CoachContext:
-    today = get_local_today(user.time_zone)
+    today = get_member_today(user.time_zone, user.day_start)
     scans = iter(await fetch_scan_summaries(session, user, today))
     return CoachContext(
         is_minor=user.is_minor,

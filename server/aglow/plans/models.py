@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, not_, or_, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, false, not_, or_, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
@@ -27,6 +27,7 @@ class Plan(Base):
     )
     start_date: Mapped[date]
     end_date: Mapped[date]
+    started_in_evening: Mapped[bool] = mapped_column(default=False, server_default=false())
     # When the user's next plan was built. Null for the latest plan.
     closed_at: Mapped[datetime | None]
     # Serialised PlanOverview, WeekResponse and HabitResponse objects.
@@ -68,6 +69,7 @@ class Task(Base):
     done: Mapped[bool] = mapped_column(default=False)
     done_at: Mapped[datetime | None]
     changed_at: Mapped[datetime | None]
+    utc_offset_minutes: Mapped[int | None]
     # An adjustment keeps the row, because a phone may still hold an unsent tick for it.
     is_removed: Mapped[bool] = mapped_column(default=False)
 

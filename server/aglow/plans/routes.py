@@ -6,13 +6,13 @@ from pydantic import AwareDatetime
 from sqlalchemy import select
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
-from aglow.core.clock import get_local_today
 from aglow.core.pagination import Cursor, PageSize, fetch_page
 from aglow.core.schemas import Page
 from aglow.plans.change_log import store_changes
 from aglow.plans.change_schemas import ChangeSyncRequest, ChangeSyncResponse
 from aglow.plans.exercise_logs import store_exercise_logs
 from aglow.plans.models import ExerciseLog, Plan
+from aglow.plans.schedule import get_member_today
 from aglow.plans.schemas import (
     BuildPlanRequest,
     ExerciseLogResponse,
@@ -84,7 +84,9 @@ async def list_exercise_logs(
 async def sync_plan_changes(
     body: ChangeSyncRequest, user: LockedUser, session: DatabaseSession
 ) -> ChangeSyncResponse:
-    await store_changes(session, user, body.changes, get_local_today(user.time_zone))
+    await store_changes(
+        session, user, body.changes, get_member_today(user.time_zone, user.day_start)
+    )
     plan = await get_latest_plan(session, user)
     responses = await load_plan_responses(session, user, [plan] if plan else [])
     return ChangeSyncResponse(plan=responses[0] if responses else None)

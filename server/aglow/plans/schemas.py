@@ -14,6 +14,7 @@ from aglow.plans.content_schemas import (
 )
 
 MAX_SYNC_BATCH_SIZE = 500
+MAX_CHECKLIST_TASK_COUNT = 20
 
 
 class PlanStatus(StrEnum):
@@ -27,6 +28,7 @@ class TaskState(ApiModel):
     done: bool
     done_at: datetime | None
     changed_at: datetime | None = Field(description="Null until the first tick.")
+    utc_offset_minutes: int | None = Field(description="The phone's UTC offset at changedAt.")
 
 
 class TaskResponse(TaskState):
@@ -47,6 +49,7 @@ class PlanResponse(PlanOverview):
     end_date: date = Field(
         description="The last date on which the plan is in force. It can precede startDate."
     )
+    started_in_evening: bool = Field(description="Day 1 then asks only for the night routine.")
     status: PlanStatus
     created_at: datetime
     updated_at: datetime
@@ -59,11 +62,24 @@ class BuildPlanRequest(ApiModel):
     replace_active_plan: bool = False
 
 
+class ChecklistEntry(ApiModel):
+    id: UUID
+    slot: TaskSlot
+
+
+class ChecklistDay(ApiModel):
+    date: date
+    tasks: list[ChecklistEntry] = Field(max_length=MAX_CHECKLIST_TASK_COUNT)
+
+
 class Tick(ApiModel):
     change_id: UUID
     task_id: UUID
     done: bool
     changed_at: AwareDatetime = Field(description="With the phone's UTC offset at that time.")
+    checklist_day: ChecklistDay | None = Field(
+        default=None, description="For a task of the daily checklist: every task of its date."
+    )
 
 
 class TickSyncRequest(ApiModel):

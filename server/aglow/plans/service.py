@@ -9,14 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
 from aglow.analysis.schemas import Improvement
-from aglow.core.clock import get_local_today
 from aglow.core.errors import ApiError, NotFoundError
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.content_schemas import HabitResponse
 from aglow.plans.models import Plan, Task
 from aglow.plans.planner import generate_plan
 from aglow.plans.profile import PlanProfile
-from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date
+from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date, get_member_today, is_member_evening
 from aglow.plans.schemas import PlanResponse, PlanStatus
 from aglow.plans.update_times import get_next_update_time
 from aglow.scans.models import Scan
@@ -41,7 +40,7 @@ async def request_plan(
     if scan.status != ScanStatus.DONE:
         raise ApiError(409, "scan_not_done", f"scan status is {scan.status}, expected done")
 
-    today = get_local_today(user.time_zone)
+    today = get_member_today(user.time_zone, user.day_start)
     latest_plan = await get_latest_plan(session, user)
     if latest_plan is not None:
         is_active = latest_plan.get_status(today) == PlanStatus.ACTIVE
@@ -51,7 +50,11 @@ async def request_plan(
             raise ApiError(403, "premium_required", "a second plan requires premium")
         if is_active and not replace_active_plan:
             raise ApiError(409, "plan_exists", "a plan is active and replaceActivePlan is false")
-    return await create_plan(session, user, scan, today)
+        # A flight west or a later `day_start` can set today back before the latest plan.
+        today = max(today, latest_plan.start_date)
+    plan = await create_plan(session, user, scan, today)
+    plan.started_in_evening = is_member_evening(user.time_zone, user.day_start)
+    return plan
 
 
 async def create_plan(session: AsyncSession, user: User, scan: Scan, start_date: date) -> Plan:
@@ -115,7 +118,7 @@ async def load_plan_responses(
         task = dict(zip(column_names, row, strict=True))
         tasks_by_plan_id[task["plan_id"]].append(task)
 
-    today = get_local_today(user.time_zone)
+    today = get_member_today(user.time_zone, user.day_start)
     return [
         PlanResponse(
             **plan.overview,
@@ -123,6 +126,7 @@ async def load_plan_responses(
             scan_id=plan.scan_id,
             start_date=plan.start_date,
             end_date=plan.end_date,
+            started_in_evening=plan.started_in_evening,
             status=plan.get_status(today),
             created_at=plan.created_at,
             updated_at=plan.updated_at,

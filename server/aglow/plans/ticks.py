@@ -1,6 +1,6 @@
 """Applying a batch of ticks. The caller holds the user's row lock."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,13 +8,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
 from aglow.core.clock import get_now
+from aglow.plans.checklist import load_checklist_tasks
+from aglow.plans.checklist_models import ChecklistTask
 from aglow.plans.models import Plan, Task, TaskChange
-from aglow.plans.schedule import get_day_date, get_unclamped_day
+from aglow.plans.schedule import get_day_date, get_member_date
 from aglow.plans.schemas import TaskState, Tick, TickRefusalReason, TickResult, TickStatus
 from aglow.plans.update_times import get_next_update_time
 
+ONE_DAY = timedelta(days=1)
 # UTC offsets span 26 hours, so a move west sets the local date back by at most two days.
-EARLIEST_TICK_DAY = -1
+MAX_DATE_SETBACK = timedelta(days=2)
 
 TickOutcome = tuple[TickStatus, TickRefusalReason | None]
 
@@ -22,26 +25,37 @@ TickOutcome = tuple[TickStatus, TickRefusalReason | None]
 async def apply_ticks(session: AsyncSession, user: User, ticks: list[Tick]) -> list[TickResult]:
     """Return one result per tick, in the order of `ticks`."""
     now = get_now()
-    tasks, plans = await load_tasks_and_plans(session, user, ticks)
+    plan_tasks, plans = await load_tasks_and_plans(session, user, ticks)
     known_change_ids = await load_known_change_ids(session, user, ticks)
     updated_at = await get_next_update_time(session, user.id)
+    checklist_days = [
+        tick.checklist_day
+        for tick in ticks
+        if tick.checklist_day
+        and is_tickable(tick.checklist_day.date, clamp_time(tick.changed_at, now), user.day_start)
+    ]
+    checklist_tasks = await load_checklist_tasks(session, user, checklist_days, updated_at)
+    tasks: dict[UUID, Task | ChecklistTask] = {**checklist_tasks, **plan_tasks}
 
     outcomes: dict[int, TickOutcome] = {}
     # Sorting before clamping keeps the order of ticks that all clamp to `now`.
     for index, tick in sorted(enumerate(ticks), key=lambda item: item[1].changed_at):
         task = tasks.get(tick.task_id)
+        changed_at = clamp_time(tick.changed_at, now)
         if task is None:
             outcomes[index] = TickStatus.REFUSED, TickRefusalReason.UNKNOWN_TASK
         elif tick.change_id in known_change_ids:
             outcomes[index] = TickStatus.DUPLICATE, None
+        elif reason := get_refusal_reason(task, plans, changed_at, user.day_start):
+            outcomes[index] = TickStatus.REFUSED, reason
         else:
-            plan = plans[task.plan_id]
-            status, _ = outcomes[index] = apply_tick(plan, task, tick, now)
-            if status != TickStatus.REFUSED:
-                known_change_ids.add(tick.change_id)
-                session.add(TaskChange(user_id=user.id, id=tick.change_id))
+            known_change_ids.add(tick.change_id)
+            session.add(TaskChange(user_id=user.id, id=tick.change_id))
+            status = apply_change(task, changed_at, done=tick.done)
+            outcomes[index] = status, None
             if status == TickStatus.APPLIED:
-                plan.updated_at = updated_at
+                synced_record = plans[task.plan_id] if isinstance(task, Task) else task
+                synced_record.updated_at = updated_at
     return [
         create_result(tick, outcomes[index], tasks.get(tick.task_id))
         for index, tick in enumerate(ticks)
@@ -69,32 +83,57 @@ async def load_known_change_ids(session: AsyncSession, user: User, ticks: list[T
     return set(await session.scalars(query))
 
 
-def create_result(tick: Tick, outcome: TickOutcome, task: Task | None) -> TickResult:
+def create_result(
+    tick: Tick, outcome: TickOutcome, task: Task | ChecklistTask | None
+) -> TickResult:
     status, reason = outcome
     state = TaskState.model_validate(task) if task else None
     return TickResult(change_id=tick.change_id, status=status, reason=reason, task=state)
 
 
-def apply_tick(plan: Plan, task: Task, tick: Tick, now: datetime) -> TickOutcome:
-    """Update `task` unless `tick` is refused or older than the last change."""
-    changed_at = min(tick.changed_at, now.astimezone(tick.changed_at.tzinfo))
-    if reason := get_refusal_reason(plan, task, changed_at):
-        return TickStatus.REFUSED, reason
+def clamp_time(changed_at: datetime, now: datetime) -> datetime:
+    """Return `changed_at`, or `now` at the same UTC offset if that is earlier."""
+    return min(changed_at, now.astimezone(changed_at.tzinfo))
+
+
+def apply_change(task: Task | ChecklistTask, changed_at: datetime, *, done: bool) -> TickStatus:
+    """Update `task` unless it has a later change."""
     if task.changed_at is not None and changed_at < task.changed_at:
-        return TickStatus.SUPERSEDED, None
-    task.done = tick.done
+        return TickStatus.SUPERSEDED
+    task.done = done
     task.changed_at = changed_at.astimezone(UTC)
-    task.done_at = task.changed_at if tick.done else None
-    return TickStatus.APPLIED, None
+    task.done_at = task.changed_at if done else None
+    task.utc_offset_minutes = (changed_at.utcoffset() or timedelta()) // timedelta(minutes=1)
+    return TickStatus.APPLIED
 
 
-def get_refusal_reason(plan: Plan, task: Task, changed_at: datetime) -> TickRefusalReason | None:
-    """Judge a tick by the local date of `changed_at`, which carries the phone's UTC offset."""
-    tick_day = get_unclamped_day(plan.start_date, changed_at.date())
-    is_today_or_yesterday = max(tick_day, 1) - task.day in (0, 1)
-    if tick_day < EARLIEST_TICK_DAY or not is_today_or_yesterday:
+def is_tickable(task_date: date, changed_at: datetime, day_start: str) -> bool:
+    """Whether `task_date` was the member's today or yesterday at the local time `changed_at`.
+
+    The calendar date counts too: the tick may predate a change to a later `day_start`.
+    """
+    return (
+        date.min < task_date <= changed_at.date()
+        and get_member_date(changed_at, day_start) <= task_date + ONE_DAY
+    )
+
+
+def get_refusal_reason(
+    task: Task | ChecklistTask, plans: dict[UUID, Plan], changed_at: datetime, day_start: str
+) -> TickRefusalReason | None:
+    if isinstance(task, ChecklistTask):
+        return (
+            None if is_tickable(task.date, changed_at, day_start) else TickRefusalReason.WRONG_DAY
+        )
+    plan = plans[task.plan_id]
+    task_date = get_day_date(plan.start_date, task.day)
+    is_west_of_day_one = (
+        task.day == 1 and task_date - MAX_DATE_SETBACK <= changed_at.date() < task_date
+    )
+    if not (is_west_of_day_one or is_tickable(task_date, changed_at, day_start)):
         return TickRefusalReason.WRONG_DAY
-    is_after_end = get_day_date(plan.start_date, task.day) > plan.end_date
-    if is_after_end and plan.closed_at is not None and changed_at > plan.closed_at:
+    # The date of a replacement belongs to both plans, so that a begun routine can be finished.
+    is_after_replacement = task_date > plan.end_date + ONE_DAY
+    if is_after_replacement and plan.closed_at is not None and changed_at > plan.closed_at:
         return TickRefusalReason.PLAN_REPLACED
     return None

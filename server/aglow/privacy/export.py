@@ -37,6 +37,7 @@ EXPORTED_TABLES = (
     ExportedTable("plans", ("created_at",), ("profile_digest",)),
     ExportedTable("tasks", ("plan_id", "day", "position"), parent_name="plans"),
     ExportedTable("plan_changes", ("changed_at",)),
+    ExportedTable("checklist_tasks", ("date", "id")),
     ExportedTable("exercise_logs", ("completed_at",)),
     ExportedTable("chat_messages", ("created_at",)),
     ExportedTable("daily_usage", ("date",)),

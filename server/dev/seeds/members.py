@@ -14,13 +14,13 @@ from aglow.accounts.users import create_user
 from aglow.analysis.photo import normalise_photo
 from aglow.analysis.runner import run_analysis
 from aglow.billing.service import record_purchase
-from aglow.core.clock import get_local_midnight, get_local_today, get_now
+from aglow.core.clock import get_local_midnight, get_now
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.core.storage import get_user_photo_prefix
 from aglow.plans.content_schemas import TaskSlot
 from aglow.plans.exercise_logs import store_exercise_logs
 from aglow.plans.models import Plan, Task
-from aglow.plans.schedule import get_day_date
+from aglow.plans.schedule import get_day_date, get_member_today
 from aglow.plans.schemas import ExerciseLogEntry, Tick
 from aglow.plans.service import create_plan
 from aglow.plans.ticks import apply_ticks
@@ -90,7 +90,8 @@ async def complete_tasks(session: AsyncSession, user: User, plan: Plan, persona:
 async def add_history(
     dependencies: Dependencies, session: AsyncSession, user: User, persona: Persona
 ) -> None:
-    start_date = get_local_today(user.time_zone) - timedelta(days=persona.plan_day - 1)
+    today = get_member_today(user.time_zone, user.day_start)
+    start_date = today - timedelta(days=persona.plan_day - 1)
     scans = [
         await run_in_threadpool(
             create_scan, dependencies, user, get_day_date(start_date, day), severity

@@ -5,7 +5,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import func, select
 
 from aglow.accounts.models import User
-from aglow.core.clock import get_local_today
+from aglow.plans.schedule import get_member_today
 from dev.api import create_dev_app
 from dev.seeds.personas import PASSWORD
 from dev.seeds.routes import create_seed_router
@@ -49,7 +49,7 @@ def test_fresh_member_has_ticks_up_to_its_plan_day(dev_client, persona, expected
 
     [plan] = get_items(dev_client, tokens, "/plans")
 
-    elapsed = get_local_today("Pacific/Auckland") - date.fromisoformat(plan["startDate"])
+    elapsed = get_member_today("Pacific/Auckland", "04:00") - date.fromisoformat(plan["startDate"])
     ticked_days = {task["day"] for task in plan["tasks"] if task["done"]}
     assert (elapsed.days + 1, ticked_days) == (expected_day, set(range(1, expected_day + 1)))
 

@@ -47,7 +47,7 @@ def test_new_plan_is_active_for_30_days(request_plan, member):
 
 
 def test_plan_starts_on_the_members_local_date(request_plan, create_member):
-    member = create_member(time_zone="Pacific/Kiritimati")
+    member = create_member(time_zone="Pacific/Kiritimati", day_start="00:00")
     assert request_plan(member).json()["startDate"] == "2027-03-02"
 
 
@@ -110,7 +110,7 @@ def test_replaced_plan_ends_the_day_before(
 
 
 @pytest.mark.parametrize(
-    ("now", "status"), [("2027-03-30T23:59Z", "active"), ("2027-03-31T00:00Z", "completed")]
+    ("now", "status"), [("2027-03-31T03:59Z", "active"), ("2027-03-31T04:00Z", "completed")]
 )
 def test_plan_completes_after_day_30(plan, list_plans, member, move_clock, now, status):
     move_clock(member, now)
@@ -121,7 +121,7 @@ def test_completed_plan_stays_completed_after_a_new_plan_and_a_move_west(
     request_plan, list_plans, session, premium_member, move_clock
 ):
     request_plan(premium_member)
-    move_clock(premium_member, "2027-03-31T01:00Z")
+    move_clock(premium_member, "2027-03-31T05:00Z")
     request_plan(premium_member)
     premium_member.user.time_zone = "America/Los_Angeles"
     session.commit()

@@ -22,7 +22,13 @@ def test_tick_is_applied(sync_ticks, member, task):
             "changeId": tick["changeId"],
             "status": "applied",
             "reason": None,
-            "task": {"id": task["id"], "done": True, "doneAt": EARLIER, "changedAt": EARLIER},
+            "task": {
+                "id": task["id"],
+                "done": True,
+                "doneAt": EARLIER,
+                "changedAt": EARLIER,
+                "utcOffsetMinutes": 0,
+            },
         }
     ]
 
@@ -30,19 +36,35 @@ def test_tick_is_applied(sync_ticks, member, task):
 def test_tick_is_stored_on_its_task_only(sync_ticks, list_plans, member, task):
     sync_ticks(member, create_tick(task, NOW))
     done_tasks = [item for item in list_plans(member)[0]["tasks"] if item["done"]]
-    assert done_tasks == [task | {"done": True, "doneAt": NOW, "changedAt": NOW}]
+    assert done_tasks == [
+        task | {"done": True, "doneAt": NOW, "changedAt": NOW, "utcOffsetMinutes": 0}
+    ]
 
 
 def test_untick_clears_done_at(sync_ticks, list_plans, member, task):
     sync_ticks(member, create_tick(task, EARLIER))
     sync_ticks(member, create_tick(task, NOW, done=False))
-    assert list_plans(member)[0]["tasks"][0] == task | {"changedAt": NOW}
+    assert list_plans(member)[0]["tasks"][0] == task | {"changedAt": NOW, "utcOffsetMinutes": 0}
+
+
+def test_tick_keeps_its_utc_offset(sync_ticks, member, task):
+    [result] = sync_ticks(member, create_tick(task, "2027-03-01T07:00-03:30"))
+    assert result["task"]["utcOffsetMinutes"] == -210
+
+
+def test_night_worker_ticks_yesterday_until_their_day_starts(
+    client, sync_ticks, member, task, move_clock
+):
+    client.patch("/me", json={"dayStart": "16:00"}, headers=member.headers)
+    move_clock(member, "2027-03-03T15:59Z")
+    assert sync_ticks(member, create_tick(task, "2027-03-03T15:59Z"))[0]["status"] == "applied"
 
 
 def test_older_change_from_another_phone_is_superseded(sync_ticks, member, task):
     sync_ticks(member, create_tick(task, NOW, done=False))
     [result] = sync_ticks(member, create_tick(task, EARLIER))
-    assert (result["status"], result["task"]["done"]) == ("superseded", False)
+    assert result["status"] == "superseded"
+    assert result["task"]["done"] is False
 
 
 def test_every_result_shows_the_state_after_the_batch(sync_ticks, member, task):
@@ -97,7 +119,8 @@ def test_clamped_ticks_keep_their_order(sync_ticks, member, task):
 
 def test_another_members_task_is_unknown(sync_ticks, premium_member, task):
     [result] = sync_ticks(premium_member, create_tick(task, NOW))
-    assert (result["status"], result["reason"], result["task"]) == ("refused", "unknown_task", None)
+    assert result["reason"] == "unknown_task"
+    assert result["task"] is None
 
 
 def test_refused_tick_does_not_block_the_rest(sync_ticks, member, plan, task):
@@ -111,7 +134,8 @@ def test_refused_tick_does_not_block_the_rest(sync_ticks, member, plan, task):
     [
         pytest.param(5, "2027-03-05T09:00Z", "applied", id="today"),
         pytest.param(4, "2027-03-05T23:59Z", "applied", id="yesterday"),
-        pytest.param(3, "2027-03-05T00:00Z", "refused", id="two-days-ago"),
+        pytest.param(3, "2027-03-05T03:59Z", "applied", id="yesterday-before-day-start"),
+        pytest.param(3, "2027-03-05T04:00Z", "refused", id="two-days-ago"),
         pytest.param(6, "2027-03-05T23:59Z", "refused", id="tomorrow"),
         pytest.param(6, "2027-03-06T00:30+14:00", "applied", id="local-date-after-utc"),
         pytest.param(4, "2027-03-05T23:30-11:00", "applied", id="local-date-before-utc"),
@@ -135,7 +159,8 @@ def test_late_tick_is_judged_by_its_own_local_date(
     [
         pytest.param(5, "2027-03-05T11:00Z", None, id="before-the-replacement"),
         pytest.param(4, "2027-03-05T13:00Z", None, id="last-day-in-force"),
-        pytest.param(5, "2027-03-05T13:00Z", "plan_replaced", id="after-the-replacement"),
+        pytest.param(5, "2027-03-05T13:00Z", None, id="date-of-the-replacement"),
+        pytest.param(6, "2027-03-06T13:00Z", "plan_replaced", id="after-the-replacement"),
     ],
 )
 def test_tick_on_a_replaced_plan(

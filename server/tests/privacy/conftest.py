@@ -7,6 +7,7 @@ from sqlalchemy import select
 from aglow.accounts.models import User
 from aglow.core.clock import get_now
 from aglow.models import metadata
+from aglow.plans.checklist_models import ChecklistTask
 from tests.support.accounts import NEW_ACCOUNT_FIELDS, request_code
 from tests.support.billing import submit_receipt
 from tests.support.members import Member
@@ -21,6 +22,12 @@ class ActiveMember(Member):
     reply_id: str
     # Values that occur only in this member's data.
     markers: list[str]
+
+
+def create_checklist_task(user_id):
+    now = get_now()
+    times = {"date": now.date(), "created_at": now, "updated_at": now}
+    return ChecklistTask(user_id=user_id, id=uuid4(), slot="night", done=False, **times)
 
 
 @pytest.fixture
@@ -46,6 +53,9 @@ def create_active_member(client, session, run_jobs):
         plan = post_json(f"/scans/{scan_id}/plan", {})
         task, now = plan["tasks"][0], get_now().isoformat()
         post_json("/tasks/sync", {"ticks": [create_tick(task, now)]})
+        # The daily checklist opens only after day 30.
+        session.add(create_checklist_task(member.user.id))
+        session.commit()
         check_in = {"id": str(uuid4()), "type": "record_check_in", "feeling": "calm"}
         dates = {"date": plan["startDate"], "changedAt": now}
         post_json("/plan-changes/sync", {"changes": [check_in | dates]})

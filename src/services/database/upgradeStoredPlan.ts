@@ -66,9 +66,14 @@ export function upgradeStoredPlan(plan: Plan): Plan {
   if (plan.checklist !== undefined) {
     return plan;
   }
-  const tasks = plan.tasks.map((task) => ({ ...task, stepId: getStepId(task.habitId) }));
+  const tasks = plan.tasks.map((task) => ({
+    ...task,
+    stepId: getStepId(task.habitId),
+    utcOffsetMinutes: null,
+  }));
   return {
     ...plan,
+    startedInEvening: false,
     concern: null,
     title: 'Your 30-day plan',
     shortTitle: 'Your plan',

@@ -35,7 +35,7 @@
   </dd>
   <dt>Your plans and progress</dt>
   <dd>
-    Your plans, ticks and face yoga sessions, the changes you make to your routine, how you say your
+    Your plans, ticks (with their time zone) and face yoga sessions, the changes you make to your routine, how you say your
     skin feels and how your patch tests went, and how many scans and messages you have used.
   </dd>
   <dt>Your coach chat</dt>

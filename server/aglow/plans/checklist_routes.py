@@ -9,7 +9,8 @@ from aglow.accounts.authentication import CurrentUser
 from aglow.core.pagination import Cursor, fetch_page
 from aglow.core.schemas import Page
 from aglow.plans.checklist_models import ChecklistTask
-from aglow.plans.schemas import TaskSlot, TaskState
+from aglow.plans.content_schemas import TaskSlot
+from aglow.plans.schemas import TaskState
 from aglow.runtime.api_context import DatabaseSession
 
 PAGE_SIZE = 500

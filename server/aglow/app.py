@@ -6,36 +6,25 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
-from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from aglow.core.circuit_breaker import CircuitBreaker
 from aglow.core.database import create_api_engine
 from aglow.core.errors import ErrorResponse, register_error_handlers
 from aglow.core.event_hub import open_event_hub
 from aglow.core.jobs import JobQueue
 from aglow.core.middleware.body_limit import BodyLimitMiddleware
+from aglow.core.middleware.member_limit import MemberLimitMiddleware
 from aglow.core.middleware.no_store import NoStoreMiddleware
 from aglow.core.middleware.request_log import RequestLogMiddleware
+from aglow.core.redis_clients import create_async_redis
 from aglow.privacy.pages import static_files
 from aglow.routers import ROUTERS
 from aglow.runtime.api_context import ApiContext
 from aglow.runtime.dependencies import Dependencies
 
-REDIS_TIMEOUT_SECONDS = 2
-REDIS_POOL_TIMEOUT_SECONDS = 5
 # A smaller response fits TCP's initial window, so it arrives in one round trip anyway.
 MIN_COMPRESSED_BYTES = 8192
-
-
-def create_redis_client(redis_url: str) -> Redis:
-    # The default pool fails when it is exhausted, which would let a burst past the rate limits.
-    pool = BlockingConnectionPool.from_url(
-        redis_url,
-        timeout=REDIS_POOL_TIMEOUT_SECONDS,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
-    )
-    return Redis.from_pool(pool)
 
 
 def create_app(dependencies: Dependencies) -> FastAPI:
@@ -44,13 +33,14 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         engine = create_api_engine(settings.database_url, settings.database_pool_size)
-        redis = create_redis_client(settings.redis_url)
+        redis = create_async_redis(settings.redis_url)
         async with open_event_hub(settings) as event_hub:
             app.state.context = ApiContext(
                 dependencies=dependencies,
                 create_session=async_sessionmaker(engine, expire_on_commit=False),
                 pool_semaphore=asyncio.Semaphore(settings.database_pool_size),
                 redis=redis,
+                redis_breaker=CircuitBreaker(),
                 job_queue=JobQueue(settings),
                 event_hub=event_hub,
             )
@@ -72,6 +62,9 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=3)
+    app.add_middleware(
+        MemberLimitMiddleware, requests_per_second=settings.member_requests_per_second
+    )
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

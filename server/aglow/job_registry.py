@@ -18,10 +18,10 @@ JOBS: list[Job] = [
 # Maps each periodic job to its interval in seconds.
 PERIODIC_JOBS: dict[Job, float] = {
     purge_expired_credentials: 3600,
-    send_unsent_email_codes: 10,
+    send_unsent_email_codes: 5,
     billing_jobs.delete_expired_unowned_purchases: 3600,
     billing_jobs.publish_due_purchase_checks: 30,
-    republish_pending_deletions: 10,
+    republish_pending_deletions: 5,
     delete_due_photos: 10,
     republish_stale_scans: 5,
 }

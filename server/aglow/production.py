@@ -37,6 +37,7 @@ def create_production_dependencies() -> Dependencies:
             port=settings.smtp_port,
             sender=settings.mail_sender,
             use_starttls=settings.smtp_starttls,
+            timeout_seconds=settings.smtp_timeout_seconds,
             username=settings.smtp_username,
             password=settings.smtp_password.get_secret_value() if settings.smtp_password else "",
         ),

@@ -21,6 +21,11 @@ class DirectoryPhotoStore:
         path.parent.mkdir(parents=True, exist_ok=True)
         path.write_bytes(jpeg)
 
+    def put_empty(self, key: str) -> None:
+        path = self._directory / key
+        path.parent.mkdir(parents=True, exist_ok=True)
+        path.touch()
+
     def get(self, key: str) -> bytes:
         return (self._directory / key).read_bytes()
 
@@ -28,7 +33,7 @@ class DirectoryPhotoStore:
         (self._directory / key).unlink(missing_ok=True)
 
     def list_keys(self, prefix: str) -> list[str]:
-        paths = (self._directory / prefix).rglob("*.jpg")
+        paths = filter(Path.is_file, (self._directory / prefix).rglob("*"))
         return [path.relative_to(self._directory).as_posix() for path in paths]
 
     def create_signed_url(self, key: str) -> str:

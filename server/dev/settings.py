@@ -15,6 +15,8 @@ class DevSettings(Settings):
     operator_email: str = "privacy@example.com"
     logins_per_address_per_hour: int = 100_000
     signups_per_address_per_hour: int = 100_000
+    # Browser tests live through a month in a minute.
+    member_requests_per_second: float = 1000
 
     api_host: str = "0.0.0.0"  # Phones on the same network connect to it.
     api_port: int = 8000

@@ -3,7 +3,7 @@
 from fastapi import APIRouter, Depends
 from sqlalchemy import select
 
-from aglow.accounts.address_limits import limit_logins_by_address, limit_signups_by_address
+from aglow.accounts.address_limits import FAILED_LOGIN_LIMIT, limit_signups_by_address
 from aglow.accounts.models import User
 from aglow.accounts.passwords import hash_password, verify_password
 from aglow.accounts.schemas import (
@@ -36,7 +36,7 @@ async def sign_up(
     return await start_session(context.dependencies.settings, session, user)
 
 
-@router.post("/login", dependencies=[Depends(limit_logins_by_address)])
+@router.post("/login", dependencies=[FAILED_LOGIN_LIMIT])
 async def log_in(body: LoginRequest, context: Context, session: DatabaseSession) -> SessionResponse:
     await enforce_rate_limit(
         context,

@@ -1,20 +1,24 @@
 """Access tokens, and the dependencies that resolve one to its user."""
 
+from collections.abc import AsyncIterator
 from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
 import jwt
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.requests import HTTPConnection
 
 from aglow.accounts.locking import lock_user
 from aglow.accounts.models import User
+from aglow.accounts.row_limit import limit_inserted_rows
 from aglow.core.clock import get_now
 from aglow.core.errors import ApiError
+from aglow.core.middleware.member_limit import admit_member
 from aglow.core.settings import Settings
-from aglow.runtime.api_context import ApiContext, Context, DatabaseSession
+from aglow.runtime.api_context import DatabaseSession, get_context
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ACCESS_TOKEN_AUDIENCE = "aglow:access"
@@ -41,8 +45,13 @@ def create_access_token(settings: Settings, user: User) -> str:
 
 
 async def authenticate_user(
-    context: ApiContext, session: AsyncSession, access_token: str | None, *, lock_row: bool = False
+    connection: HTTPConnection,
+    session: AsyncSession,
+    access_token: str | None,
+    *,
+    lock_row: bool = False,
 ) -> User:
+    context = await get_context(connection)
     if access_token is None:
         raise UnauthorizedError("the Authorization header has no bearer token")
     try:
@@ -55,6 +64,7 @@ async def authenticate_user(
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the access token is invalid or expired") from error
     user_id = UUID(claims["sub"])
+    await admit_member(connection.scope, user_id)
     async with context.pool_semaphore:
         if lock_row:
             user = await session.run_sync(lock_user, user_id)
@@ -65,28 +75,37 @@ async def authenticate_user(
     return user
 
 
-async def relock_user(session: AsyncSession, user: User) -> None:
+async def relock_user(session: AsyncSession, user: User) -> User:
     """Lock and reload the authenticated `user`, unless its tokens were revoked meanwhile."""
     token_version = user.token_version
     locked_user = await session.run_sync(lock_user, user.id)
     if locked_user is None or locked_user.token_version != token_version:
         raise UnauthorizedError("the access token is revoked")
+    return locked_user
 
 
 async def get_current_user(
-    context: Context, session: DatabaseSession, credentials: BearerCredentials
+    request: Request, session: DatabaseSession, credentials: BearerCredentials
 ) -> User:
     access_token = credentials.credentials if credentials else None
-    return await authenticate_user(context, session, access_token)
+    return await authenticate_user(request, session, access_token)
 
 
 async def lock_current_user(
-    context: Context, session: DatabaseSession, credentials: BearerCredentials
-) -> User:
+    request: Request, session: DatabaseSession, credentials: BearerCredentials
+) -> AsyncIterator[User]:
     access_token = credentials.credentials if credentials else None
-    return await authenticate_user(context, session, access_token, lock_row=True)
+    user = await authenticate_user(request, session, access_token, lock_row=True)
+    if request.method == "DELETE":
+        # A member past the row limit can still delete their data.
+        yield user
+        return
+    settings = (await get_context(request)).dependencies.settings
+    async with limit_inserted_rows(session, user, settings.member_rows_per_day):
+        yield user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
-# Holds the user's row lock until commit, which serialises that user's writes.
-LockedUser = Annotated[User, Depends(lock_current_user)]
+# Holds the user's row lock until commit, which serialises that user's writes, and counts
+# the rows that the route inserts towards the daily limit.
+LockedUser = Annotated[User, Depends(lock_current_user, scope="function")]

@@ -2,7 +2,7 @@
 
 from fastapi import APIRouter, Depends, Response
 
-from aglow.accounts.address_limits import limit_logins_by_address
+from aglow.accounts.address_limits import FAILED_LOGIN_LIMIT, limit_code_requests_by_address
 from aglow.accounts.auth_routes import ACCOUNT_LOGIN_LIMIT_NAME
 from aglow.accounts.codes import consume_code, request_code
 from aglow.accounts.models import CodePurpose
@@ -13,17 +13,22 @@ from aglow.accounts.users import confirm_email, revoke_password_and_tokens
 from aglow.runtime.api_context import Context, DatabaseSession
 from aglow.runtime.rate_limits import reset_rate_limit
 
-router = APIRouter(prefix="/auth", tags=["auth"], dependencies=[Depends(limit_logins_by_address)])
+router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/code", status_code=202, response_class=Response)
+@router.post(
+    "/code",
+    status_code=202,
+    response_class=Response,
+    dependencies=[Depends(limit_code_requests_by_address)],
+)
 async def request_sign_in_code(
     body: CodeRequest, context: Context, session: DatabaseSession
 ) -> None:
     await request_code(context, session, body.email, CodePurpose.SIGN_IN)
 
 
-@router.post("/code/verify")
+@router.post("/code/verify", dependencies=[FAILED_LOGIN_LIMIT])
 async def verify_sign_in_code(
     body: CodeVerificationRequest, context: Context, session: DatabaseSession
 ) -> SessionResponse:

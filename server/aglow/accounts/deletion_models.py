@@ -24,3 +24,4 @@ class DeletionRequest(Base):
     )
     status: Mapped[str] = mapped_column(default=DeletionStatus.PENDING)
     requested_at: Mapped[datetime] = mapped_column(default=get_now)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -54,6 +54,9 @@ class User(Base):
     uses_prescription: Mapped[bool | None]
     disclaimer_accepted_at: Mapped[datetime]
     premium_until: Mapped[datetime | None]
+    # The rows that the user's requests inserted on this UTC date.
+    row_count_date: Mapped[date | None]
+    daily_row_count: Mapped[int] = mapped_column(default=0, server_default="0")
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
     @property
@@ -86,10 +89,12 @@ class EmailCode(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     purpose: Mapped[str]
-    # Null until the code is mailed.
+    # Null until the first attempt to mail the code.
     code_hash: Mapped[str | None]
+    # Null once the mail is delivered or abandoned.
+    next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_now)
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
-    # The delivery deadline while `code_hash` is null. Using a code expires it.
+    # The delivery deadline until the mail is delivered. Using a code expires it.
     expires_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 

@@ -8,6 +8,8 @@ from PIL.ExifTags import Base
 
 MAX_PHOTO_BYTES = 15 * 1024 * 1024
 MAX_PHOTO_PIXELS = 60_000_000
+# Pillow decodes a WebP whole, into several buffers of 4 bytes a pixel.
+MAX_WEBP_PIXELS = 16_000_000
 # A longer side, even of a thin image, makes one strip or the row index hundreds of megabytes.
 MAX_PHOTO_SIDE = 20_000
 MAX_STORED_SIDE = 1024
@@ -32,7 +34,8 @@ ERROR_MESSAGES = {
     PhotoErrorCode.CORRUPT: "photo is truncated or corrupt",
     PhotoErrorCode.TOO_LARGE: f"photo exceeds {MAX_PHOTO_BYTES // 2**20} MB",
     PhotoErrorCode.TOO_MANY_PIXELS: (
-        f"photo exceeds {MAX_PHOTO_PIXELS // 10**6} megapixels or {MAX_PHOTO_SIDE} pixels a side"
+        f"photo exceeds {MAX_PHOTO_PIXELS // 10**6} megapixels "
+        f"({MAX_WEBP_PIXELS // 10**6} as WebP) or {MAX_PHOTO_SIDE} pixels a side"
     ),
     PhotoErrorCode.UNSUPPORTED_FORMAT: "photo is not a JPEG, PNG or WebP image",
 }
@@ -72,7 +75,8 @@ def normalise_photo(data: bytes) -> bytes:
 
 def decode_photo(data: bytes) -> Image.Image:
     with Image.open(BytesIO(data), formats=ACCEPTED_FORMATS) as source:
-        if source.width * source.height > MAX_PHOTO_PIXELS or max(source.size) > MAX_PHOTO_SIDE:
+        max_pixels = MAX_WEBP_PIXELS if source.format == "WEBP" else MAX_PHOTO_PIXELS
+        if source.width * source.height > max_pixels or max(source.size) > MAX_PHOTO_SIDE:
             raise InvalidPhotoError(PhotoErrorCode.TOO_MANY_PIXELS)
         scale = min(1.0, MAX_STORED_SIDE / max(source.size))
         stored_size = (max(1, round(source.width * scale)), max(1, round(source.height * scale)))

@@ -4,7 +4,6 @@ from base64 import b64decode
 from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import TypeVar
-from uuid import UUID
 
 import jwt
 from cryptography import x509
@@ -12,6 +11,7 @@ from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from pydantic import AwareDatetime
 
+from aglow.billing.schemas import AccountToken
 from aglow.core.purchase_verifier import PRODUCT_IDS, InvalidReceiptError, VerifiedPurchase
 from aglow.core.schemas import ApiModel
 
@@ -35,7 +35,7 @@ class Transaction(SignedPayload):
     expires_date: AwareDatetime
     revocation_date: AwareDatetime | None = None
     is_upgraded: bool = False
-    app_account_token: UUID | None = None
+    app_account_token: AccountToken = None
 
 
 class RenewalInfo(SignedPayload):

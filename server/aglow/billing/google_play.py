@@ -2,12 +2,14 @@
 
 import re
 from datetime import datetime, timedelta
-from uuid import UUID
 
 import httpx
-import jwt
-from pydantic import AwareDatetime, BaseModel, SecretStr
+from google.auth.exceptions import GoogleAuthError
+from google.oauth2.service_account import Credentials
+from pydantic import AwareDatetime, BaseModel, Field
 
+from aglow.billing.google_transport import HttpxTransport
+from aglow.billing.schemas import AccountToken
 from aglow.core.clock import get_now
 from aglow.core.purchase_verifier import (
     PRODUCT_IDS,
@@ -38,7 +40,7 @@ class ServiceAccount(BaseModel):
     """The fields of a Google Cloud service account's JSON key."""
 
     client_email: str
-    private_key: SecretStr
+    private_key: str = Field(repr=False)
     token_uri: str
 
 
@@ -48,7 +50,7 @@ class LineItem(ApiModel):
 
 
 class AccountIdentifiers(ApiModel):
-    obfuscated_external_account_id: UUID | None = None
+    obfuscated_external_account_id: AccountToken = None
 
 
 class Subscription(ApiModel):
@@ -99,11 +101,11 @@ def convert_subscription(
 
 class GooglePlayVerifier:
     def __init__(self, service_account: ServiceAccount, package_name: str) -> None:
-        self._service_account = service_account
+        self._credentials = Credentials.from_service_account_info(
+            service_account.model_dump(), scopes=[OAUTH_SCOPE]
+        )
         self._purchases_url = f"{API_URL}/applications/{package_name}/purchases"
         self._client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
-        self._access_token = ""
-        self._access_token_expires_at = get_now()
 
     def verify_purchase_token(self, purchase_token: str) -> VerifiedPurchase:
         if not PURCHASE_TOKEN_PATTERN.fullmatch(purchase_token):
@@ -124,7 +126,7 @@ class GooglePlayVerifier:
             headers = {"Authorization": f"Bearer {self._get_access_token()}"}
             url = f"{self._purchases_url}/{path}"
             response = self._client.request(method, url, headers=headers, json=body)
-        except httpx.HTTPError as error:
+        except (httpx.HTTPError, GoogleAuthError) as error:
             raise StoreUnavailableError(f"Play request failed: {type(error).__name__}") from error
         if response.status_code in UNKNOWN_TOKEN_STATUS_CODES:
             raise InvalidReceiptError("Play does not know the purchase token")
@@ -133,23 +135,6 @@ class GooglePlayVerifier:
         return response
 
     def _get_access_token(self) -> str:
-        """Return the cached OAuth token, or exchange a signed assertion for a new one."""
-        now = get_now()
-        if now < self._access_token_expires_at:
-            return self._access_token
-        account = self._service_account
-        claims = {
-            "iss": account.client_email,
-            "scope": OAUTH_SCOPE,
-            "aud": account.token_uri,
-            "iat": now,
-            "exp": now + timedelta(hours=1),
-        }
-        form = {
-            "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, account.private_key.get_secret_value(), "RS256"),
-        }
-        grant = self._client.post(account.token_uri, data=form).raise_for_status().json()
-        self._access_token = grant["access_token"]
-        self._access_token_expires_at = now + timedelta(seconds=grant["expires_in"] - 60)
-        return self._access_token
+        if not self._credentials.valid:
+            self._credentials.refresh(HttpxTransport(self._client))
+        return str(self._credentials.token)

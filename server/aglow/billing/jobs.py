@@ -8,6 +8,7 @@ from sqlalchemy import delete, update
 from aglow.billing.models import Purchase
 from aglow.billing.service import record_purchase
 from aglow.core.clock import get_now
+from aglow.core.jobs import QueueName, use_queue
 from aglow.core.purchase_verifier import InvalidReceiptError
 from aglow.runtime.job_context import JobContext
 from aglow.runtime.transactions import publish_after_commit
@@ -17,6 +18,7 @@ logger = structlog.get_logger()
 RETRY_INTERVAL = timedelta(minutes=5)
 
 
+@use_queue(QueueName.BILLING)
 def check_purchase(context: JobContext, store: str, transaction_id: str) -> None:
     """Verify a purchase again, record the result, then acknowledge it if the store asks."""
     with context.begin_transaction() as session:

@@ -1,3 +1,6 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+
 from fastapi import APIRouter
 from starlette.concurrency import run_in_threadpool
 
@@ -11,6 +14,8 @@ from aglow.runtime.rate_limits import enforce_rate_limit
 from aglow.runtime.transactions import publish_after_commit, release_connection
 
 PURCHASES_PER_MINUTE = 60
+# A pool of its own, so that a stalled store cannot use up the threads of other routes.
+VERIFICATION_POOL = ThreadPoolExecutor(16, "purchase")
 
 router = APIRouter(prefix="/billing", tags=["billing"])
 
@@ -23,7 +28,9 @@ async def submit_purchase(
     await release_connection(session)
     await enforce_rate_limit(context, "purchase", str(user.id), PURCHASES_PER_MINUTE, 60)
     verifier = context.dependencies.purchase_verifier
-    verified = await run_in_threadpool(verifier.verify_receipt, body.store, body.receipt, user.id)
+    verified = await asyncio.get_running_loop().run_in_executor(
+        VERIFICATION_POOL, verifier.verify_receipt, body.store, body.receipt, user.id
+    )
     await session.run_sync(record_purchase, verified, user.id)
     if verified.needs_acknowledgement:
         publish_after_commit(session, check_purchase, verified.store, verified.transaction_id)

@@ -1,9 +1,15 @@
-from pydantic import Field
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import BeforeValidator, Field
 
 from aglow.core.schemas import ApiModel
 
 # A JWS or a Play purchase token: printable ASCII without spaces.
 TOKEN_PATTERN = r"^[!-~]+$"
+
+# The user id that the app gave the store. A purchase made outside the app has an empty one.
+AccountToken = Annotated[UUID | None, BeforeValidator(lambda value: value or None)]
 
 
 class PurchaseRequest(ApiModel):

@@ -65,6 +65,12 @@ class FieldError(ApiError):
         super().__init__(422, "validation_failed", message, {field_name: error_code})
 
 
+class RateLimitedError(ApiError):
+    def __init__(self, message: str, retry_after_seconds: int) -> None:
+        headers = {"Retry-After": str(retry_after_seconds)}
+        super().__init__(429, "rate_limited", message, headers=headers)
+
+
 class DatabaseUnavailableError(ApiError):
     def __init__(self) -> None:
         message = "the database is unreachable or overloaded"

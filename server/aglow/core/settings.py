@@ -37,8 +37,12 @@ class Settings(BaseSettings):
     coach_model_api_key: SecretStr | None = None
     coach_model_timeout_seconds: PositiveFloat = 10
 
-    logins_per_address_per_hour: int = 60
-    signups_per_address_per_hour: int = 10
+    logins_per_address_per_hour: int = 2000
+    signups_per_address_per_hour: int = 2000
+    member_requests_per_second: PositiveFloat = 20
+    member_rows_per_day: PositiveInt = 10_000
+
+    worker_stall_timeout_seconds: PositiveFloat = 60
 
 
 class ProductionSettings(Settings):
@@ -72,6 +76,7 @@ class ProductionSettings(Settings):
     smtp_starttls: bool = True
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    smtp_timeout_seconds: PositiveFloat = 30
     mail_sender: str
 
     @field_validator("secret_key")

@@ -3,20 +3,25 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Protocol
-from urllib.parse import quote
 from uuid import UUID
 
 import boto3
-from botocore.auth import S3SigV4QueryAuth
-from botocore.awsrequest import AWSRequest
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 
+from aglow.core.threads import BoundedThreadPool
+
 SIGNED_URL_LIFETIME_SECONDS = 900
+PHOTO_PREFIX = "photos/"
+STORAGE_THREAD_COUNT = 32
+# The API calls the store only here, so that stalled storage holds no thread of another feature.
+STORAGE_POOL = BoundedThreadPool(STORAGE_THREAD_COUNT, "storage")
 
 
 class PhotoStore(Protocol):
     def put(self, key: str, jpeg: bytes) -> None: ...
+
+    def put_empty(self, key: str) -> None: ...
 
     def get(self, key: str) -> bytes:
         """Return the photo, or raise FileNotFoundError."""
@@ -31,7 +36,7 @@ class PhotoStore(Protocol):
 
 
 def get_user_photo_prefix(user_id: UUID) -> str:
-    return f"photos/{user_id}/"
+    return f"{PHOTO_PREFIX}{user_id}/"
 
 
 @contextmanager
@@ -60,18 +65,23 @@ class S3PhotoStore:
             connect_timeout=3,
             read_timeout=10,
             retries={"total_max_attempts": 2},
+            max_pool_connections=STORAGE_THREAD_COUNT,
+            # Several S3-compatible stores refuse the trailing checksums that boto3 sends over TLS.
+            request_checksum_calculation="when_required",
+            response_checksum_validation="when_required",
         )
         self._bucket = bucket
         self._client = session.client("s3", endpoint_url=endpoint_url, config=config)
         # A signature covers the host, so URLs are signed for the address that phones use.
-        self._public_bucket_url = f"{public_endpoint_url.rstrip('/')}/{bucket}"
-        self._url_signer = S3SigV4QueryAuth(
-            session.get_credentials(), "s3", region, SIGNED_URL_LIFETIME_SECONDS
-        )
+        self._public_client = session.client("s3", endpoint_url=public_endpoint_url, config=config)
 
     @convert_s3_errors()
     def put(self, key: str, jpeg: bytes) -> None:
         self._client.put_object(Bucket=self._bucket, Key=key, Body=jpeg, ContentType="image/jpeg")
+
+    @convert_s3_errors()
+    def put_empty(self, key: str) -> None:
+        self._client.put_object(Bucket=self._bucket, Key=key)
 
     @convert_s3_errors()
     def get(self, key: str) -> bytes:
@@ -91,7 +101,7 @@ class S3PhotoStore:
         return [item["Key"] for page in pages for item in page.get("Contents", [])]
 
     def create_signed_url(self, key: str) -> str:
-        # The client's generate_presigned_url calls this signer, after resolving the endpoint anew.
-        request = AWSRequest("GET", f"{self._public_bucket_url}/{quote(key)}")
-        self._url_signer.add_auth(request)
-        return str(request.url)
+        url: str = self._public_client.generate_presigned_url(
+            "get_object", {"Bucket": self._bucket, "Key": key}, SIGNED_URL_LIFETIME_SECONDS
+        )
+        return url

@@ -34,7 +34,7 @@ async def authenticate_connection(context: ApiContext, websocket: WebSocket) -> 
             raise WebSocketDisconnect
         message = AuthenticationMessage.model_validate_json(frame.get("text") or "")
         async with context.begin_transaction() as session:
-            return (await authenticate_user(context, session, message.access_token)).id
+            return (await authenticate_user(websocket, session, message.access_token)).id
     except (TimeoutError, ValidationError, UnauthorizedError) as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "unauthorized") from error
     except DATABASE_OUTAGE_ERRORS as error:

@@ -53,7 +53,7 @@ async def store_exercise_logs(
             )
         results.append(ExerciseLogResult(id=log.id, status=status))
     if new_rows:
-        await session.execute(insert(ExerciseLog).values(new_rows))
+        await session.execute(insert(ExerciseLog), new_rows)
     return results
 
 

@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Form, Request, Response
 from pydantic import AfterValidator, ValidationError
 
-from aglow.accounts.address_limits import limit_logins_by_address
+from aglow.accounts.address_limits import count_failed_login, limit_code_requests_by_address
 from aglow.accounts.codes import consume_code, request_code
 from aglow.accounts.models import CodePurpose
 from aglow.accounts.schemas import CodeRequest, CodeVerificationRequest
@@ -43,7 +43,7 @@ async def send_deletion_code(
     request: Request, context: Context, session: DatabaseSession, email: FormText = ""
 ) -> Response:
     try:
-        await limit_logins_by_address(context, request)
+        await limit_code_requests_by_address(context, request)
         await request_code(context, session, CodeRequest(email=email).email, PURPOSE)
     except (ValidationError, ApiError) as error:
         return render_page(request, context, EMAIL_TEMPLATE, get_status_code(error), email=email)
@@ -59,9 +59,9 @@ async def confirm_deletion(
     code: FormText = "",
 ) -> Response:
     try:
-        await limit_logins_by_address(context, request)
         form = CodeVerificationRequest(email=email, code=code)
-        user = await consume_code(context, session, form.email, form.code, PURPOSE)
+        async with count_failed_login(context, request):
+            user = await consume_code(context, session, form.email, form.code, PURPOSE)
     except (ValidationError, ApiError) as error:
         return render_page(request, context, CODE_TEMPLATE, get_status_code(error), email=email)
     await request_deletion(session, user)

@@ -30,7 +30,9 @@ class ExportedTable:
 
 
 EXPORTED_TABLES = (
-    ExportedTable("users", ("id",), ("password_hash", "token_version")),
+    ExportedTable(
+        "users", ("id",), ("password_hash", "token_version", "row_count_date", "daily_row_count")
+    ),
     ExportedTable("identities", ("provider",), ("encrypted_refresh_token",)),
     ExportedTable("login_sessions", ("expires_at",), ("id", "generation")),
     ExportedTable("scans", ("created_at",), ("photo_path",)),

@@ -1,10 +1,11 @@
+from collections.abc import AsyncIterator, Iterator
+
 from fastapi import APIRouter, Response
 from fastapi.responses import StreamingResponse
-from starlette.concurrency import run_in_threadpool
 
 from aglow.accounts.authentication import CurrentUser, LockedUser
 from aglow.core.errors import StorageUnavailableError
-from aglow.core.storage import get_user_photo_prefix
+from aglow.core.storage import STORAGE_POOL, get_user_photo_prefix
 from aglow.privacy.export import load_photo_keys, load_tables, read_files, stream_zip
 from aglow.privacy.service import request_deletion
 from aglow.runtime.api_context import Context, DatabaseSession
@@ -18,6 +19,11 @@ router = APIRouter(prefix="/me", tags=["privacy"])
 
 class ZipResponse(StreamingResponse):
     media_type = "application/zip"
+
+
+async def iterate_in_storage_pool(chunks: Iterator[bytes]) -> AsyncIterator[bytes]:
+    while (chunk := await STORAGE_POOL.run(lambda: next(chunks, None))) is not None:
+        yield chunk
 
 
 @router.delete("", status_code=202, response_class=Response)
@@ -35,10 +41,10 @@ async def export_data(user: CurrentUser, context: Context, session: DatabaseSess
     photo_store = context.dependencies.photo_store
     try:
         # Once the response has started, a storage outage can only abort it.
-        await run_in_threadpool(photo_store.list_keys, get_user_photo_prefix(user.id))
+        await STORAGE_POOL.run(photo_store.list_keys, get_user_photo_prefix(user.id))
     except OSError as error:
         raise StorageUnavailableError from error
     return ZipResponse(
-        stream_zip(read_files(tables, photo_keys, photo_store)),
+        iterate_in_storage_pool(stream_zip(read_files(tables, photo_keys, photo_store))),
         headers={"Content-Disposition": 'attachment; filename="aglow-export.zip"'},
     )

@@ -23,6 +23,5 @@ async def request_deletion(session: AsyncSession, user: User) -> None:
     request = DeletionRequest(user_id=user.id)
     session.add(request)
     await session.flush()
-    # aglow.privacy.replay reads this event after a restore.
     logger.info("account_deleted", user_id=str(user.id))
     publish_after_commit(session, erase_account, str(request.id))

@@ -11,6 +11,7 @@ from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
+from aglow.core.circuit_breaker import CircuitBreaker
 from aglow.core.event_hub import EventHub
 from aglow.core.jobs import JobQueue
 from aglow.runtime.dependencies import Dependencies
@@ -25,6 +26,7 @@ class ApiContext:
     # starves some under overload; a semaphore admits them in order of arrival.
     pool_semaphore: asyncio.Semaphore
     redis: Redis
+    redis_breaker: CircuitBreaker
     job_queue: JobQueue
     event_hub: EventHub
 

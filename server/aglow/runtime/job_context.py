@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from aglow.core.database import create_sync_engine
 from aglow.core.jobs import JobQueue
+from aglow.core.redis_clients import create_sync_redis
 from aglow.runtime.dependencies import Dependencies
 from aglow.runtime.transactions import begin_job_transaction
 
@@ -32,6 +33,6 @@ def create_job_context(dependencies: Dependencies) -> JobContext:
         create_session=sessionmaker(
             create_sync_engine(settings.database_url), expire_on_commit=False
         ),
-        redis=Redis.from_url(settings.redis_url),
+        redis=create_sync_redis(settings.redis_url),
         job_queue=JobQueue(settings),
     )

@@ -1,11 +1,17 @@
-"""Fixed-window rate limits in Redis, shared by all API processes."""
+"""Fixed-window rate limits in Redis, shared by all API processes.
+
+Requests pass while Redis is unreachable; quotas live in PostgreSQL and still hold.
+"""
 
 import hashlib
+from typing import Any
 
 import structlog
+from redis.asyncio.client import Pipeline
 from redis.exceptions import RedisError
+from redis.exceptions import TimeoutError as RedisTimeoutError
 
-from aglow.core.errors import ApiError
+from aglow.core.errors import RateLimitedError
 from aglow.runtime.api_context import ApiContext
 
 logger = structlog.get_logger()
@@ -16,34 +22,45 @@ def build_counter_key(context: ApiContext, name: str, subject: str) -> str:
     return f"{context.dependencies.settings.redis_key_prefix}:rate:{name}:{subject_digest}"
 
 
-async def reset_rate_limit(context: ApiContext, name: str, subject: str) -> None:
+async def execute_pipeline(context: ApiContext, pipeline: Pipeline) -> list[Any] | None:
+    """Return the replies, or None if Redis is unreachable."""
+    if not context.redis_breaker.allow_call():
+        return None
     try:
-        await context.redis.delete(build_counter_key(context, name, subject))
-    except RedisError:
-        logger.warning("rate_limit_unavailable", name=name)
+        replies = await pipeline.execute()
+    except RedisError as error:
+        logger.warning("rate_limit_unavailable")
+        if isinstance(error, RedisTimeoutError):
+            context.redis_breaker.record_timeout()
+        return None
+    context.redis_breaker.record_success()
+    return replies
+
+
+async def reset_rate_limit(context: ApiContext, name: str, subject: str) -> None:
+    pipeline = context.redis.pipeline()
+    pipeline.delete(build_counter_key(context, name, subject))
+    await execute_pipeline(context, pipeline)
+
+
+async def add_to_counter(
+    context: ApiContext, name: str, subject: str, amount: int, window_seconds: int
+) -> tuple[int, int]:
+    """Return the new count, and the seconds that its window has left."""
+    key = build_counter_key(context, name, subject)
+    pipeline = context.redis.pipeline()
+    pipeline.set(key, 0, ex=window_seconds, nx=True)
+    pipeline.incrby(key, amount)
+    pipeline.ttl(key)
+    _, count, remaining_seconds = await execute_pipeline(context, pipeline) or (None, 0, 0)
+    return count, remaining_seconds
 
 
 async def enforce_rate_limit(
     context: ApiContext, name: str, subject: str, limit: int, window_seconds: int
 ) -> None:
-    """Count one request by `subject`, and raise 429 beyond `limit` in `window_seconds`.
-
-    Requests pass while Redis is unreachable; quotas live in PostgreSQL and still hold.
-    """
-    key = build_counter_key(context, name, subject)
-    pipeline = context.redis.pipeline()
-    pipeline.set(key, 0, ex=window_seconds, nx=True)
-    pipeline.incr(key)
-    pipeline.ttl(key)
-    try:
-        _, request_count, remaining_seconds = await pipeline.execute()
-    except RedisError:
-        logger.warning("rate_limit_unavailable", name=name)
-        return
-    if request_count > limit:
-        raise ApiError(
-            429,
-            "rate_limited",
-            f"more than {limit} {name} requests in {window_seconds} seconds",
-            headers={"Retry-After": str(remaining_seconds)},
-        )
+    """Count one request by `subject`, and raise 429 beyond `limit` in `window_seconds`."""
+    count, remaining_seconds = await add_to_counter(context, name, subject, 1, window_seconds)
+    if count > limit:
+        message = f"more than {limit} {name} requests in {window_seconds} seconds"
+        raise RateLimitedError(message, remaining_seconds)

@@ -12,6 +12,7 @@ from aglow.accounts.models import User
 from aglow.analysis.interface import AnalysisProfile, PhotoRejectedError
 from aglow.analysis.runner import run_analysis
 from aglow.core.clock import get_now
+from aglow.core.jobs import QueueName, use_queue
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.runtime.job_context import JobContext
 from aglow.runtime.transactions import publish_after_commit, send_event_after_commit
@@ -28,6 +29,7 @@ MAX_ANALYSIS_START_COUNT = 3
 FAILED_COLUMNS = {"status": ScanStatus.FAILED, "error_reason": "analysis_failed"}
 
 
+@use_queue(QueueName.SCANS)
 def analyse_scan(context: JobContext, scan_id: str) -> None:
     with context.begin_transaction() as session:
         scan = session.scalar(

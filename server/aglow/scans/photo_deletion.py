@@ -7,6 +7,8 @@ also inserts a `PhotoDeletion` row, which stays until storage has confirmed the 
 from sqlalchemy import select
 
 from aglow.core.clock import get_now
+from aglow.core.deletion_record import record_deletion
+from aglow.core.jobs import QueueName, use_queue
 from aglow.runtime.job_context import JobContext
 from aglow.runtime.transactions import publish_after_commit
 from aglow.scans.models import PhotoDeletion
@@ -14,7 +16,9 @@ from aglow.scans.models import PhotoDeletion
 BATCH_SIZE = 100
 
 
+@use_queue(QueueName.STORAGE)
 def delete_due_photos(context: JobContext) -> None:
+    photo_store = context.dependencies.photo_store
     with context.begin_transaction() as session:
         deletions = session.scalars(
             select(PhotoDeletion)
@@ -23,7 +27,8 @@ def delete_due_photos(context: JobContext) -> None:
             .with_for_update(skip_locked=True)
         ).all()
         for deletion in deletions:
-            context.dependencies.photo_store.delete(deletion.photo_path)
+            record_deletion(photo_store, deletion.photo_path)
+            photo_store.delete(deletion.photo_path)
             session.delete(deletion)
         if len(deletions) == BATCH_SIZE:
             publish_after_commit(session, delete_due_photos)

@@ -38,7 +38,7 @@ async def create_scan(
         raise ApiError(403, "photo_consent_required", "photoConsent must be true before a scan")
     await enforce_rate_limit(context, "scan_upload", str(user.id), UPLOADS_PER_MINUTE, 60)
     async with open_upload_form(request) as form:
-        scan = await accept_upload(context, session, user, form)
+        scan = await accept_upload(context, user, form)
     return create_scan_response(scan, context.dependencies.photo_store)
 
 
@@ -85,6 +85,5 @@ async def delete_scan(scan_id: UUID, user: LockedUser, session: DatabaseSession)
     if scan.photo_path is not None:
         session.add(PhotoDeletion(photo_path=scan.photo_path, due_at=get_now()))
     await session.delete(scan)
-    # aglow.privacy.replay reads this event after a restore.
     logger.info("scan_deleted", scan_id=str(scan_id))
     publish_after_commit(session, delete_due_photos)

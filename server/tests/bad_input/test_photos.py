@@ -62,6 +62,7 @@ def create_image_with_metadata(image_format):
         (create_png_declaring, (59_000_000, 1)),
         (create_png_declaring, (1, 59_000_000)),
         (create_jpeg_declaring, (65_000, 65_000)),
+        (create_webp_declaring, (4000, 4001)),
         (create_webp_declaring, (16_383, 16_383)),
     ],
 )

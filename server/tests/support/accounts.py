@@ -40,10 +40,12 @@ def find_code(mail_body):
 @dataclass
 class RecordingMailer:
     bodies: list = field(default_factory=list)
+    failed_bodies: list = field(default_factory=list)
     # Maps a recipient to the exception that sending to it raises.
     errors: dict = field(default_factory=dict)
 
     def send(self, recipient, subject, body):
         if recipient in self.errors:
+            self.failed_bodies.append(body)
             raise self.errors[recipient]
         self.bodies.append(body)

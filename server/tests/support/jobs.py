@@ -9,3 +9,6 @@ class RecordingJobQueue(JobQueue):
 
     def publish(self, job, *arguments):
         self.pending.append((job, arguments))
+
+    async def publish_async(self, job, *arguments):
+        self.publish(job, *arguments)

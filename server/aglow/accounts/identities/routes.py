@@ -5,9 +5,9 @@ from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
-from aglow.accounts.address_limits import limit_logins_by_address
+from aglow.accounts.address_limits import FAILED_LOGIN_LIMIT
 from aglow.accounts.identities.service import resolve_identity
 from aglow.accounts.models import IdentityProvider
 from aglow.accounts.schemas import (
@@ -54,7 +54,7 @@ async def list_identity_providers(context: Context) -> ProvidersResponse:
     return ProvidersResponse(providers=[name for name, verifier in verifiers.items() if verifier])
 
 
-@router.post("/apple", dependencies=[Depends(limit_logins_by_address)])
+@router.post("/apple", dependencies=[FAILED_LOGIN_LIMIT])
 async def sign_in_with_apple(
     body: AppleSignInRequest, context: Context, session: DatabaseSession
 ) -> SessionResponse:
@@ -67,7 +67,7 @@ async def sign_in_with_apple(
     )
 
 
-@router.post("/google", dependencies=[Depends(limit_logins_by_address)])
+@router.post("/google", dependencies=[FAILED_LOGIN_LIMIT])
 async def sign_in_with_google(
     body: IdentitySignInRequest, context: Context, session: DatabaseSession
 ) -> SessionResponse:

@@ -1,6 +1,8 @@
 /** `npm run check:release`: every check of a store build that needs neither Xcode nor Android's SDK. */
 import { checkBundle } from './release/bundle';
+import { checkIosLaunch } from './release/iosLaunch';
 import { checkAutolinking, checkCodegen } from './release/nativeModules';
+import { checkPatches } from './release/patches';
 import { checkKotlin, checkSwift, checkXml } from './release/syntax';
 import { checkXcodeProject } from './release/xcodeProject';
 
@@ -10,6 +12,8 @@ const CHECKS: Record<string, () => string> = {
   swift: checkSwift,
   xml: checkXml,
   xcode: checkXcodeProject,
+  launch: checkIosLaunch,
+  patches: checkPatches,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   ios: () => checkBundle('ios'),

@@ -100,3 +100,16 @@ test('a failed open is tried again', async () => {
   await expect(database.query('SELECT 1')).rejects.toThrow('Could not open database');
   expect(await database.query('SELECT 1 AS one')).toEqual([{ one: 1 }]);
 });
+
+test('an open that never calls back times out', async () => {
+  jest.useFakeTimers();
+  NativeModules.SQLite.open.mockImplementationOnce(() => {});
+  const outcome = createDatabase()
+    .query('SELECT 1')
+    .catch((error) => error.message);
+
+  await jest.advanceTimersByTimeAsync(10_000);
+  jest.useRealTimers();
+
+  expect(await outcome).toContain('did not open');
+});

@@ -4,6 +4,8 @@ import type { SqlDatabase, SqlStatement, SqlValue } from './types';
 
 // This file uses the library's callbacks, because its promise mode never reports a failed open.
 
+// After some failures to open, the library calls neither callback.
+const OPEN_TIMEOUT_MS = 10_000;
 // On iOS, `default` is Library/LocalDatabase, which the library excludes from backups.
 const DATABASE_OPTIONS = { name: 'aglow.db', location: 'default' } as const;
 
@@ -33,9 +35,12 @@ function runTransaction(database: SQLiteDatabase, statements: SqlStatement[]): P
 }
 
 async function openConnection(): Promise<SQLiteDatabase> {
+  let timer: ReturnType<typeof setTimeout>;
   const database = await new Promise<SQLiteDatabase>((resolve, reject) => {
+    const message = `${DATABASE_OPTIONS.name} did not open within ${OPEN_TIMEOUT_MS} ms.`;
+    timer = setTimeout(() => reject(new Error(message)), OPEN_TIMEOUT_MS);
     SQLite.openDatabase(DATABASE_OPTIONS, resolve, reject);
-  });
+  }).finally(() => clearTimeout(timer));
   // The library opens a write-ahead log on iOS, in which erased rows would stay readable.
   await readRows(database, 'PRAGMA journal_mode = TRUNCATE');
   return database;

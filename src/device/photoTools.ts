@@ -15,6 +15,9 @@ const ROTATION_DEGREES = 0;
 const KEEP_METADATA = false;
 const PICKER_DISMISSAL_MS = 500;
 
+// The library never releases a detector's native memory, so there is only one.
+let faceDetector: ReturnType<typeof createImageFaceDetector> | undefined;
+
 /** iOS reports the pick while the picker is still closing, and drops a sheet opened meanwhile. */
 async function waitForPickerDismissal(): Promise<void> {
   if (Platform.OS === 'ios') {
@@ -65,7 +68,8 @@ export const photoTools: PhotoTools = {
   },
 
   async detectFaceWidths(uri) {
-    const faces = createImageFaceDetector({ performanceMode: 'accurate' }).detectFaces(uri);
+    faceDetector ??= createImageFaceDetector({ performanceMode: 'accurate' });
+    const faces = faceDetector.detectFaces(uri);
     return faces.map((face) => face.bounds.width / face.frameWidth);
   },
 };

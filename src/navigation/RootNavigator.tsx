@@ -36,6 +36,9 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
 };
 
+// From iOS 26, a swipe anywhere goes back by default, which would take the slider's drag.
+const SLIDER_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectSessionStatus);
@@ -72,7 +75,11 @@ export function RootNavigator(): ReactElement {
         {hasProfile && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen
+              name="Compare"
+              component={CompareScreen}
+              options={SLIDER_SCREEN_OPTIONS}
+            />
             <Stack.Group screenOptions={{ animation: 'fade' }}>
               <Stack.Screen name="Scan" component={ScanScreen} />
               <Stack.Screen name="Analysing" component={AnalysingScreen} />

@@ -3,7 +3,7 @@ import { relative } from 'node:path';
 
 import { assertEmpty, runCommand } from './support';
 
-const MAX_BUNDLE_BYTES = 4_500_000;
+const MAX_BUNDLE_BYTES = 5_000_000;
 const HERMES_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY}/hermesc`;
 

@@ -24,6 +24,52 @@ const BROWSER_ONLY_SYNTAX = [
   },
 ];
 
+/** Dependencies point one way. Each directory of src/ lists those that it must not import. */
+const SCREEN_LAYERS = ['screens', 'navigation', 'containers'];
+const VIEW_LAYERS = [...SCREEN_LAYERS, 'components', 'hooks'];
+const FORBIDDEN_LAYERS = {
+  containers: ['screens'],
+  components: [...SCREEN_LAYERS, 'store', 'services'],
+  hooks: ['screens', 'containers', 'components'],
+  store: VIEW_LAYERS,
+  services: [...VIEW_LAYERS, 'store'],
+  device: [...VIEW_LAYERS, 'store', 'services'],
+  utils: [...VIEW_LAYERS, 'store', 'services'],
+};
+
+function restrictImports(layerPatterns = []) {
+  return [
+    'error',
+    {
+      patterns: [
+        { group: ['**/dev/*'], message: 'The release must not depend on dev/.' },
+        ...layerPatterns,
+      ],
+      paths: [
+        { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/NAME.' },
+        { name: 'date-fns', message: 'Import date-fns/FUNCTION.' },
+      ],
+    },
+  ];
+}
+
+const LAYER_OVERRIDES = Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers]) => ({
+  files: [`src/${layer}/**`],
+  excludedFiles: ['*.test.*'],
+  rules: {
+    'no-restricted-imports': restrictImports([
+      {
+        group: forbiddenLayers.flatMap((name) => [`../**/${name}`, `../**/${name}/**`]),
+        message: `${layer}/ must not import ${forbiddenLayers.join(', ')}.`,
+      },
+      {
+        group: ['../**/device', '../**/device/*', '!../**/device/', '!../**/device/types'],
+        message: 'Adapters arrive through DeviceAdapters.',
+      },
+    ]),
+  },
+}));
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -48,18 +94,10 @@ module.exports = {
         ],
         'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX],
         'react-native/no-raw-text': ['error', { skip: ['AppText', 'SummaryCard'] }],
-        'no-restricted-imports': [
-          'error',
-          {
-            patterns: [{ group: ['**/dev/*'], message: 'The release must not depend on dev/.' }],
-            paths: [
-              { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/NAME.' },
-              { name: 'date-fns', message: 'Import date-fns/FUNCTION.' },
-            ],
-          },
-        ],
+        'no-restricted-imports': restrictImports(),
       },
     },
+    ...LAYER_OVERRIDES,
     { files: ['dev/**', 'e2e/**'], env: { browser: true } },
   ],
 };

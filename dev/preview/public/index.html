@@ -77,6 +77,12 @@
   <body>
     <aside id="test-logins" aria-label="Test logins" hidden><span>Test login</span></aside>
     <div id="root"></div>
+    <script>
+      // Metro refuses the fonts and the face detector to every origin but localhost.
+      if (['127.0.0.1', '[::1]', '0.0.0.0'].includes(location.hostname)) {
+        location.replace(location.href.replace(location.hostname, 'localhost'));
+      }
+    </script>
     <script src="/static/settings.js"></script>
     <script src="/static/sql/sql-wasm.js"></script>
     <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>

@@ -11,6 +11,7 @@ import { ToastHost } from './src/containers/ToastHost';
 import type { DeviceAdapters } from './src/device/types';
 import { DeviceContext } from './src/hooks/useDevice';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { AppLockGate } from './src/screens/lock/AppLockGate';
 import { createServices } from './src/services';
 import type { ApiConnection } from './src/services/api/clients';
 import { createStore } from './src/store';
@@ -33,7 +34,9 @@ export function App({ device, connection }: AppProps): ReactElement {
             <KeyboardProvider>
               <StatusBar barStyle="light-content" />
               <ErrorBoundary>
-                <RootNavigator />
+                <AppLockGate>
+                  <RootNavigator />
+                </AppLockGate>
               </ErrorBoundary>
               <ToastHost />
             </KeyboardProvider>

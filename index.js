@@ -6,6 +6,9 @@ import { App } from './App';
 import { name } from './app.json';
 import { getApiBaseUrl } from './src/config/api';
 import { createDevice } from './src/device';
+import { reportUncaughtErrors } from './src/device/uncaughtErrors';
+
+reportUncaughtErrors();
 
 const connection = { baseUrl: getApiBaseUrl() };
 const device = createDevice();

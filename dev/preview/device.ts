@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../../src/device/types';
+import { FakeAppLock } from '../standIns/appLock';
 import { createFakeIdentityProviders } from '../standIns/identityProviders';
 import { FakeNotifications } from '../standIns/notifications';
 import { createPreviewBilling } from './billing';
@@ -23,6 +24,7 @@ export async function createPreviewDevice(): Promise<DeviceAdapters> {
     PagerView,
     TimePickerView,
 
+    appLock: new FakeAppLock(),
     billing: createPreviewBilling(),
     cameraPermission,
     database: await openDatabase(),

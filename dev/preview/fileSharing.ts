@@ -16,6 +16,8 @@ async function fetchFile(url: string, headers: Record<string, string>): Promise<
 
 /** Saves the file as a browser download, in place of the share sheet. */
 export const fileSharing: FileSharing = {
+  shareText: (text) => navigator.clipboard.writeText(text),
+
   async shareDownload(url, headers, fileName) {
     const href = URL.createObjectURL(await fetchFile(url, headers));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();

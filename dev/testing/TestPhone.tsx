@@ -3,6 +3,7 @@ import { AppState, TextInput, View, type AppStateStatus } from 'react-native';
 import initSqlJs from 'sql.js';
 
 import type { CameraViewProps, DeviceAdapters, PagerViewProps } from '../../src/device/types';
+import { FakeAppLock } from '../standIns/appLock';
 import { FakeBilling } from '../standIns/billing';
 import { FakeNotifications } from '../standIns/notifications';
 import { FakePermission } from '../standIns/permission';
@@ -27,6 +28,7 @@ export class TestPhone {
   secret: string | null = null;
   readonly storedItems = new Map<string, string>();
   readonly spokenTexts: string[] = [];
+  readonly appLock = new FakeAppLock();
   readonly billing = new FakeBilling();
   readonly cameraPermission = new FakePermission();
   readonly notifications = new FakeNotifications();
@@ -53,10 +55,11 @@ export class TestPhone {
       TimePickerView: ({ label, value, onChange }) => (
         <TextInput aria-label={label} value={value} onChangeText={onChange} />
       ),
+      appLock: this.appLock,
       billing: this.billing,
       cameraPermission: this.cameraPermission,
       database,
-      fileSharing: { shareDownload: jest.fn(async () => {}) },
+      fileSharing: { shareText: jest.fn(async () => {}), shareDownload: jest.fn(async () => {}) },
       haptics: { playLight: jest.fn(), playSuccess: jest.fn() },
       identityProviders: {},
       keyValueStorage: {

@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '../config/theme';
+
+/** A native modal shows above every view, so a screen that covers the app must hide it. */
+export const OverlaysHiddenContext = createContext(false);
 
 interface OverlayProps {
   label: string;
@@ -22,10 +25,11 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const areOverlaysHidden = useContext(OverlaysHiddenContext);
   return (
     <Modal
       aria-label={label}
-      visible={isVisible}
+      visible={isVisible && !areOverlaysHidden}
       onRequestClose={onClose}
       animationType={isMotionReduced ? 'none' : 'fade'}
       transparent

@@ -9,6 +9,10 @@ import type { FileSharing } from './types';
 const READ_TIMEOUT_MS = 120_000;
 
 export const fileSharing: FileSharing = {
+  async shareText(message) {
+    await Share.open({ message, failOnCancel: false });
+  },
+
   async shareDownload(url, headers, fileName) {
     const path = await prepareTemporaryPath(fileName);
     const { statusCode } = await downloadFile({

@@ -1,3 +1,4 @@
+import { appLock } from './appLock';
 import { billing } from './billing';
 import { CameraView } from './camera/CameraView';
 import { createDatabase } from './database';
@@ -26,6 +27,7 @@ export function createDevice(): DeviceAdapters {
     GradientView,
     PagerView,
     TimePickerView,
+    appLock,
     billing,
     cameraPermission: createCameraPermission(),
     database: createDatabase(),

@@ -83,7 +83,16 @@ export interface PhotoFiles {
   removeAll(): Promise<void>;
 }
 
+export interface AppLock {
+  /** Whether the phone has a screen lock to authenticate with. */
+  isAvailable(): Promise<boolean>;
+  /** Shows the system's prompt. Resolves to false when the member cancels it. */
+  authenticate(): Promise<boolean>;
+  setContentHiddenInTaskSwitcher(isHidden: boolean): void;
+}
+
 export interface FileSharing {
+  shareText(text: string): Promise<void>;
   /** Downloads `url` to a temporary file, offers it in the share sheet, then deletes it. */
   shareDownload(url: string, headers: Record<string, string>, fileName: string): Promise<void>;
 }
@@ -205,6 +214,7 @@ export interface DeviceAdapters {
   PagerView: ComponentType<PagerViewProps>;
   GradientView: ComponentType<GradientViewProps>;
   TimePickerView: ComponentType<TimePickerViewProps>;
+  appLock: AppLock;
   billing: Billing;
   cameraPermission: Permission;
   database: SqlDatabase;

@@ -14,7 +14,7 @@ export interface Services {
   publicHttp: AxiosInstance;
   tokens: TokenManager;
   /** Each orders one kind of operation, so that an older result never overwrites a newer one. */
-  locks: Record<'planSync' | 'outboxStorage' | 'profile' | 'reminders', Mutex>;
+  locks: Record<'planSync' | 'keyValueStorage' | 'profile' | 'reminders', Mutex>;
 }
 
 export function createServices(device: DeviceAdapters, connection: ApiConnection): Services {
@@ -28,7 +28,7 @@ export function createServices(device: DeviceAdapters, connection: ApiConnection
     tokens,
     locks: {
       planSync: createMutex(),
-      outboxStorage: createMutex(),
+      keyValueStorage: createMutex(),
       profile: createMutex(),
       reminders: createMutex(),
     },

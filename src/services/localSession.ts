@@ -1,5 +1,5 @@
-import type { Services } from '.';
 import type { Session, User } from '../types/api';
+import type { Services } from '.';
 import { readDocument, writeDocument } from './database/documents';
 import { eraseDatabase } from './database/erase';
 import { migrateDatabase } from './database/migrations';
@@ -24,7 +24,7 @@ export async function eraseLocalSession({ device, tokens, locks }: Services): Pr
   await Promise.all([
     eraseDatabase(device.database),
     device.photoFiles.removeAll(),
-    locks.outboxStorage(() => device.keyValueStorage.clear()),
+    locks.keyValueStorage(() => device.keyValueStorage.clear()),
     locks.reminders(() => device.notifications.replaceAll([])),
   ]);
 }

@@ -1,3 +1,4 @@
+import { loadAppLock } from './appLock/thunks';
 import { pushUnfinishedPurchases } from './billing/thunks';
 import { loadChat, pullChat } from './chat/historyThunks';
 import { loadExerciseLogs } from './exerciseLogs/thunks';
@@ -12,6 +13,7 @@ import { loadUsage, pullUsage } from './usage/thunks';
 
 /** Read from the phone before the first screen of a session. Keep them fast for any history. */
 export const LOAD_THUNKS: (() => AppThunk)[] = [
+  loadAppLock,
   loadChat,
   loadExerciseLogs,
   loadOutbox,

@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
+import { appLockSlice } from './appLock/slice';
 import { chatSlice } from './chat/slice';
 import { environmentSlice } from './environment/slice';
 import { exerciseLogsSlice } from './exerciseLogs/slice';
@@ -12,6 +13,7 @@ import { toastSlice } from './toast/slice';
 import { usageSlice } from './usage/slice';
 
 const combinedReducer = combineSlices(
+  appLockSlice,
   chatSlice,
   environmentSlice,
   exerciseLogsSlice,

@@ -1,5 +1,7 @@
 import type { Unsubscribe } from '../device/types';
+import { watchAppLock } from './appLock/thunks';
 import { watchEnvironment } from './environment/thunks';
+import { watchErrors } from './errorLog/thunks';
 import { watchUnconfirmedDeletion } from './privacy/thunks';
 import { watchReminders } from './reminders/watchReminders';
 import { watchScans } from './scans/watchScans';
@@ -12,7 +14,9 @@ import type { AppThunk } from './types';
 export function startApp(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { tokens }) => {
     const subscriptions = [
+      dispatch(watchErrors()),
       dispatch(watchEnvironment()),
+      dispatch(watchAppLock()),
       dispatch(watchSync()),
       dispatch(watchScans()),
       dispatch(watchReminders()),

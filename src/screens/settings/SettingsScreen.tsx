@@ -16,7 +16,9 @@ import { selectIsOnline } from '../../store/environment/slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/slice';
 import { AboutRows } from './AboutRows';
+import { AppLockRow } from './AppLockRow';
 import { DeleteDataDialog } from './DeleteDataDialog';
+import { ErrorLogRow } from './ErrorLogRow';
 import { ExportRow, HideScoresRow } from './PrivacyRows';
 import { ProfileCard } from './ProfileCard';
 import { SettingsRow } from './SettingsRow';
@@ -53,6 +55,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
 
       <SectionTitle title="Privacy" />
       <Card style={styles.rows}>
+        <AppLockRow />
         <HideScoresRow />
         <ExportRow />
       </Card>
@@ -60,6 +63,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <SectionTitle title="About" />
       <Card style={styles.rows}>
         <AboutRows />
+        <ErrorLogRow />
       </Card>
 
       <SectionTitle title="Account" />

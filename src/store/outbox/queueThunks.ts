@@ -20,7 +20,7 @@ export function persistOutbox(): AppThunk {
   return async (dispatch, getState, { device, locks }) => {
     const { outbox } = getState();
     try {
-      await locks.outboxStorage(() => writeOutbox(device.keyValueStorage, outbox));
+      await locks.keyValueStorage(() => writeOutbox(device.keyValueStorage, outbox));
     } catch (error) {
       reportError(error);
       const message = "Couldn't save on this phone. Free up some storage, or stay online.";

@@ -33,7 +33,7 @@ const FORBIDDEN_LAYERS = {
   hooks: ['screens', 'containers', 'components'],
   store: VIEW_LAYERS,
   services: [...VIEW_LAYERS, 'store'],
-  device: [...VIEW_LAYERS, 'store', 'services'],
+  device: [...SCREEN_LAYERS, 'hooks', 'store', 'services'],
   utils: [...VIEW_LAYERS, 'store', 'services'],
 };
 

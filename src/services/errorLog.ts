@@ -16,7 +16,7 @@ export interface ErrorLogEntry {
   signature: string;
 }
 
-export function getErrorSignature(error: unknown): string {
+function getErrorSignature(error: unknown): string {
   if (error instanceof ApiError) {
     return `ApiError ${error.code} ${error.status ?? 'without a response'}`;
   }
@@ -35,8 +35,19 @@ export async function readErrorLog(storage: KeyValueStorage): Promise<ErrorLogEn
   return JSON.parse((await storage.getItem(ERROR_LOG_KEY)) ?? '[]');
 }
 
+/** Being offline or signed out is not a fault. */
+function isExpectedError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.status === 401 || ['offline', 'cancelled'].includes(error.code))
+  );
+}
+
 /** A repeated error updates its entry, so that retries cannot push other errors out. */
 export async function appendToErrorLog(storage: KeyValueStorage, error: unknown): Promise<void> {
+  if (isExpectedError(error)) {
+    return;
+  }
   const signature = getErrorSignature(error);
   const entries = await readErrorLog(storage);
   const previousEntry = entries.find((entry) => entry.signature === signature);

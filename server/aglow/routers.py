@@ -10,6 +10,7 @@ from aglow.plans import checklist_routes, exercise_routes
 from aglow.plans import routes as plan_routes
 from aglow.privacy import deletion_page, pages
 from aglow.privacy import routes as privacy_routes
+from aglow.products import routes as product_routes
 from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
@@ -21,6 +22,7 @@ ROUTERS = [
     deletion_page.router,
     event_routes.router,
     exercise_routes.router,
+    product_routes.router,
     health.router,
     identity_routes.router,
     pages.router,

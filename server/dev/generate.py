@@ -7,6 +7,8 @@ from aglow.accounts.field_types import TIME_ZONES
 from aglow.app import create_app
 from aglow.chat.schemas import MAX_MESSAGE_LENGTH
 from aglow.exercises.catalogue import get_exercises
+from aglow.ingredients.labels import MAX_LABEL_LENGTH
+from aglow.products.schemas import MAX_CHANGE_COUNT, MAX_PRODUCT_COUNT, MAX_PRODUCT_NAME_LENGTH
 from dev.dependencies import create_dev_dependencies
 from dev.form_limits import collect_form_limits
 from dev.settings import SERVER_DIRECTORY
@@ -25,6 +27,15 @@ def main() -> None:
     write_json(
         SERVER_DIRECTORY.parent / "src/config/chatLimits.generated.json",
         {"maxMessageLength": MAX_MESSAGE_LENGTH},
+    )
+    write_json(
+        SERVER_DIRECTORY.parent / "src/config/shelfLimits.generated.json",
+        {
+            "maxChangeCount": MAX_CHANGE_COUNT,
+            "maxLabelLength": MAX_LABEL_LENGTH,
+            "maxNameLength": MAX_PRODUCT_NAME_LENGTH,
+            "maxProductCount": MAX_PRODUCT_COUNT,
+        },
     )
     write_json(
         SERVER_DIRECTORY.parent / "src/assets/exercises.generated.json",

@@ -41,6 +41,7 @@ EXPORTED_TABLES = (
     ExportedTable("plan_changes", ("changed_at",)),
     ExportedTable("checklist_tasks", ("date", "id")),
     ExportedTable("exercise_logs", ("completed_at",)),
+    ExportedTable("products", ("created_at",), ("change_id",)),
     ExportedTable("chat_messages", ("created_at",)),
     ExportedTable("daily_usage", ("date",)),
     ExportedTable("purchases", ("expires_at",), ("transaction_id", "subscription_id")),

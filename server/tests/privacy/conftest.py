@@ -62,6 +62,9 @@ def create_active_member(client, session, run_jobs):
         exercise_id = next(task["exerciseId"] for task in plan["tasks"] if task["exerciseId"])
         log = {"id": log_id, "exerciseId": exercise_id, "completedAt": now}
         post_json("/exercise-logs/sync", {"logs": [log]})
+        product = {"name": name, "type": "serum", "label": "Water", "slots": []}
+        change = {"changeId": log_id, "productId": log_id, "changedAt": now, "fields": product}
+        post_json("/products/sync", {"changes": [change]})
         reply_id = post_json("/chat", {"text": "Is SPF 30 enough? ☀️"})["id"]
         ids = [str(member.user.id), scan_id, plan["id"], task["id"], log_id, reply_id]
         markers = [email, name, *ids]

@@ -38,6 +38,11 @@
     Your plans, ticks (with their time zone) and face yoga sessions, the changes you make to your routine, how you say your
     skin feels and how your patch tests went, and how many scans and messages you have used.
   </dd>
+  <dt>Your shelf</dt>
+  <dd>
+    The name, type and label of each product that you add, and when you use it. A label that you
+    only check is not kept.
+  </dd>
   <dt>Your coach chat</dt>
   <dd>
     Your messages and the replies. The coach is software that runs on our own servers, and it reads

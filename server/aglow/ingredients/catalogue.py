@@ -99,7 +99,7 @@ def read_names(filename: str) -> Iterator[tuple[list[str], dict[str, Any]]]:
 @cache
 def get_ingredients() -> dict[str, Ingredient]:
     """Map the key of each name and alias to its ingredient."""
-    ingredients = {}
+    ingredients: dict[str, Ingredient] = {}
     for filename in ("actives.yaml", "care.yaml", "base.yaml"):
         for names, section in read_names(filename):
             active = Active(section["active"]) if "active" in section else None

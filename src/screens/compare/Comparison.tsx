@@ -7,14 +7,14 @@ import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { radii, sizes, spacing } from '../../config/theme';
+import { AlignedPhoto } from '../../containers/AlignedPhoto';
 import { OfflineNotice } from '../../containers/OfflineNotice';
+import { PhotoSlider } from '../../containers/PhotoSlider';
 import { useFormatScanDate } from '../../hooks/useFormatScanDate';
 import { useAppSelector } from '../../store/hooks';
 import { selectAreScoresHidden } from '../../store/session/slice';
 import type { ScanSummary } from '../../types/api';
-import { AlignedPhoto } from './AlignedPhoto';
 import { MetricChanges } from './MetricChanges';
-import { PhotoSlider } from './PhotoSlider';
 import { ScanPickerSheet } from './ScanPickerSheet';
 
 const SIDES = ['Before', 'After'] as const;

@@ -4,8 +4,8 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { Icon } from '../../components/Icon';
-import { colors, radii, sizes } from '../../config/theme';
+import { Icon } from '../components/Icon';
+import { colors, radii, sizes } from '../config/theme';
 import { AlignedPhoto } from './AlignedPhoto';
 
 const ACCESSIBILITY_STEP = 25;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors } from '../../config/theme';
-import { ScanPhoto } from '../../containers/ScanPhoto';
-import { useScanDetails } from '../../hooks/useScanDetails';
-import { alignPhoto, type PhotoPlacement, type Size } from './photoAlignment';
+import { colors } from '../config/theme';
+import { useScanDetails } from '../hooks/useScanDetails';
+import { alignPhoto, type PhotoPlacement, type Size } from '../utils/photoAlignment';
+import { ScanPhoto } from './ScanPhoto';
 
 function getPlacementStyle({ rotationRadians, ...rectangle }: PhotoPlacement): ViewStyle {
   return { position: 'absolute', ...rectangle, transform: [{ rotate: `${rotationRadians}rad` }] };

@@ -1,4 +1,4 @@
-import type { Schemas } from '../../types/api';
+import type { Schemas } from '../types/api';
 
 // Fractions of the frame's height.
 const EYE_LINE = 0.42;

@@ -8,6 +8,7 @@ import { CameraView } from './camera/CameraView';
 import { photoTools } from './camera/photoTools';
 import { fileSharing } from './fileSharing';
 import { GradientView } from './GradientView';
+import { MirrorView } from './mirror/MirrorView';
 import { network } from './network';
 import { PagerView } from './PagerView';
 import { openPhotoFiles } from './photoFiles';
@@ -21,6 +22,7 @@ export async function createPreviewDevice(): Promise<DeviceAdapters> {
   return {
     CameraView,
     GradientView,
+    MirrorView,
     PagerView,
     TimePickerView,
 

@@ -9,6 +9,8 @@ import type { Session } from '../../src/types/api';
 import { FakeApi } from '../fakeApi';
 import { isFaultName } from '../fakeApi/faults';
 import { createPreviewDevice } from './device';
+import { drawPortrait } from './mirror/drawPortrait';
+import { createMirrorReading } from './mirror/mirrorReading';
 import { offerTestLogins } from './testLogins';
 
 /** `?api=fake` selects the fake API, and `&fault=` makes all its routes fail. */
@@ -48,7 +50,7 @@ async function startPreview(): Promise<void> {
   if (!fakeApi) {
     await offerTestLogins(device, connection.baseUrl, openSession);
   }
-  window.aglowPreview = { device, fakeApi, openSession };
+  window.aglowPreview = { device, fakeApi, createMirrorReading, drawPortrait, openSession };
   launchApp();
 }
 

@@ -11,6 +11,7 @@ const STATIC_DIRECTORIES = {
   '/static/portraits': 'server/dev/assets',
   '/static/sql': 'node_modules/sql.js/dist',
   '/static/face_detection': 'node_modules/@mediapipe/face_detection',
+  '/static/face_mesh': 'node_modules/@mediapipe/face_mesh',
 };
 
 function serveSettings(_request, response) {

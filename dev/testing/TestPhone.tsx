@@ -50,6 +50,7 @@ export class TestPhone {
     });
     this.device = {
       CameraView,
+      MirrorView: (props) => <View testID="mirror" {...props} />,
       PagerView,
       GradientView: ({ style }) => <View style={style} />,
       TimePickerView: ({ label, value, onChange }) => (

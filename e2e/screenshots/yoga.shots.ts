@@ -31,6 +31,28 @@ test('library and player', async ({ page }) => {
   await captureScreenshots(page, 'yoga-library-done');
 });
 
+test('routine', async ({ page }) => {
+  await page.clock.install();
+  await openAppOnFakeApi(page, {});
+  await openTab(page, 'Yoga');
+  await pressButton(page, /^Everyday routine/);
+  await captureScreenshots(page, 'routine-ready');
+
+  await page.getByText('Finish', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'routine-parts');
+
+  await pressButton(page, 'Start');
+  await page.getByRole('switch', { name: 'Voice' }).click();
+  await page.clock.fastForward('00:35');
+  await captureScreenshots(page, 'routine-running-muted');
+
+  await page.clock.fastForward('05:00');
+  await captureScreenshots(page, 'routine-finished');
+
+  await pressButton(page, 'Done');
+  await captureScreenshots(page, 'yoga-library-practised');
+});
+
 test('premium library', async ({ page }) => {
   await openAppOnFakeApi(page, { user: createUser({ isPremium: true }) });
   await openTab(page, 'Yoga');

@@ -6,7 +6,7 @@ from pathlib import Path
 from aglow.accounts.field_types import TIME_ZONES
 from aglow.app import create_app
 from aglow.chat.schemas import MAX_MESSAGE_LENGTH
-from aglow.exercises.catalogue import get_exercises
+from aglow.exercises.catalogue import get_exercises, get_routines
 from aglow.ingredients.labels import MAX_LABEL_LENGTH
 from aglow.products.schemas import MAX_CHANGE_COUNT, MAX_PRODUCT_COUNT, MAX_PRODUCT_NAME_LENGTH
 from dev.dependencies import create_dev_dependencies
@@ -40,6 +40,10 @@ def main() -> None:
     write_json(
         SERVER_DIRECTORY.parent / "src/assets/exercises.generated.json",
         [exercise.model_dump(mode="json") for exercise in get_exercises()],
+    )
+    write_json(
+        SERVER_DIRECTORY.parent / "src/assets/yogaRoutines.generated.json",
+        [routine.model_dump(mode="json") for routine in get_routines()],
     )
 
 

@@ -8,6 +8,7 @@ import { haptics } from './haptics';
 import { createIdentityProviders } from './identityProviders';
 import { keyValueStorage } from './keyValueStorage';
 import { locale } from './locale';
+import { MirrorView } from './mirror/MirrorView';
 import { createNetworkMonitor } from './network';
 import { createNotifications } from './notifications';
 import { PagerView } from './PagerView';
@@ -25,6 +26,7 @@ export function createDevice(): DeviceAdapters {
   return {
     CameraView,
     GradientView,
+    MirrorView,
     PagerView,
     TimePickerView,
     appLock,

@@ -25,6 +25,49 @@ export interface CameraViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** In pixels of the upright, mirrored frame. */
+export interface FacePoint {
+  x: number;
+  y: number;
+}
+
+/** In either order. */
+export type PointPair = readonly [FacePoint, FacePoint];
+
+export interface FaceReading {
+  /** The midpoint of each eye's corners. */
+  eyes: PointPair;
+  /** The middle of each brow's upper edge. */
+  brows: PointPair;
+  mouthCorners: PointPair;
+  /** The middle of each lip's inner edge. */
+  innerLips: PointPair;
+  /** The face's outline at the height of the mouth. */
+  cheeks: PointPair;
+  chin: FacePoint;
+  /** Falls towards 0 as the eyes close. Its scale is the detector's own. */
+  eyeOpenness: number;
+  /** Null from a detector that does not classify smiles. */
+  smileProbability: number | null;
+  yawDegrees: number;
+  /** Positive when the chin lifts. */
+  pitchDegrees: number;
+}
+
+/** What the detector saw in one frame of the mirror. */
+export interface MirrorReading {
+  face: FaceReading | null;
+  sceneBrightness: CameraReading['sceneBrightness'];
+  frameSize: { width: number; height: number };
+}
+
+/** The camera runs while the view is mounted, and its picture covers the view. */
+export interface MirrorViewProps {
+  onReading(reading: MirrorReading): void;
+  onError(error: Error): void;
+  style?: StyleProp<ViewStyle>;
+}
+
 export interface PagerHandle {
   setPage(index: number): void;
 }
@@ -211,6 +254,7 @@ export interface IdentityProvider {
 /** Everything that needs a native library. An entry point passes these to `App`. */
 export interface DeviceAdapters {
   CameraView: ComponentType<CameraViewProps>;
+  MirrorView: ComponentType<MirrorViewProps>;
   PagerView: ComponentType<PagerViewProps>;
   GradientView: ComponentType<GradientViewProps>;
   TimePickerView: ComponentType<TimePickerViewProps>;

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   Scan: undefined;
   Analysing: { scanId: string };
   ScanResult: { scanId: string };
+  /** `exerciseId` may also be the id of a yoga routine. */
   ExercisePlayer: { exerciseId: string };
   Compare: undefined;
   Paywall: { reason: PaywallReason } | undefined;

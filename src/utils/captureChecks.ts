@@ -1,6 +1,6 @@
 import type { CameraReading } from '../device/types';
 
-const MIN_SCENE_BRIGHTNESS = 0.25;
+export const MIN_SCENE_BRIGHTNESS = 0.25;
 /** Fractions of the frame's width. */
 const MIN_FACE_WIDTH = 0.28;
 const MAX_FACE_WIDTH = 0.64;

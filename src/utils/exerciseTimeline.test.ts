@@ -5,7 +5,8 @@ const steps: ExerciseStep[] = [
   { text: 'Smile', seconds: 20, movement: 'smile' },
   { text: 'Rest', seconds: 10, movement: 'rest' },
 ];
-const timeline = createTimeline({ steps, reps: 2 });
+const part = { title: 'Smile and rest', caution: null, steps, reps: 2 };
+const timeline = createTimeline({ parts: [part] });
 
 test.each([
   [0, 0, 0],
@@ -15,6 +16,12 @@ test.each([
   [59_999, 1, 1],
 ])('%i ms falls in repetition %i, step %i', (elapsedMs, repIndex, stepIndex) => {
   expect(findEntryAt(timeline, elapsedMs)).toMatchObject({ repIndex, stepIndex });
+});
+
+test('a part starts at its first step when the previous part ends', () => {
+  const secondPart = { ...part, title: 'Finish' };
+  const entry = findEntryAt(createTimeline({ parts: [part, secondPart] }), 60_000);
+  expect(entry).toMatchObject({ part: secondPart, repIndex: 0, stepIndex: 0 });
 });
 
 test('no entry follows the last repetition', () => {

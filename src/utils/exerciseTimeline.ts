@@ -1,7 +1,9 @@
-import type { Exercise, ExerciseStep } from './exercises';
+import type { ExerciseStep } from './exercises';
+import type { Workout, WorkoutPart } from './workouts';
 
-/** One performance of a step. Times are milliseconds from the start of the exercise. */
+/** One performance of a step. Times are milliseconds from the start of the workout. */
 export interface TimelineEntry {
+  part: WorkoutPart;
   step: ExerciseStep;
   stepIndex: number;
   repIndex: number;
@@ -9,13 +11,16 @@ export interface TimelineEntry {
   endMs: number;
 }
 
-/** Returns every step of every repetition, in order. */
-export function createTimeline({ steps, reps }: Pick<Exercise, 'steps' | 'reps'>): TimelineEntry[] {
+/** Returns every step of every repetition of every part, in order. */
+export function createTimeline({ parts }: Pick<Workout, 'parts'>): TimelineEntry[] {
   const timeline: TimelineEntry[] = [];
-  for (let repIndex = 0; repIndex < reps; repIndex++) {
-    for (const [stepIndex, step] of steps.entries()) {
-      const startMs = timeline.at(-1)?.endMs ?? 0;
-      timeline.push({ step, stepIndex, repIndex, startMs, endMs: startMs + step.seconds * 1000 });
+  for (const part of parts) {
+    for (let repIndex = 0; repIndex < part.reps; repIndex++) {
+      for (const [stepIndex, step] of part.steps.entries()) {
+        const startMs = timeline.at(-1)?.endMs ?? 0;
+        const endMs = startMs + step.seconds * 1000;
+        timeline.push({ part, step, stepIndex, repIndex, startMs, endMs });
+      }
     }
   }
   return timeline;

@@ -21,17 +21,28 @@ export function getExercise(id: string): Exercise | undefined {
   return EXERCISES.find((exercise) => exercise.id === id);
 }
 
-/** Returns the duration of all repetitions in whole minutes, such as "3 min". */
-export function formatExerciseDuration({ steps, reps }: Exercise): string {
-  const totalSeconds = reps * steps.reduce((sum, step) => sum + step.seconds, 0);
-  return `${Math.round(totalSeconds / 60)} min`;
+type RepeatedSteps = Pick<Exercise, 'steps' | 'reps'>;
+
+export function getTotalSeconds({ steps, reps }: RepeatedSteps): number {
+  return reps * steps.reduce((sum, step) => sum + step.seconds, 0);
 }
 
-export function isExerciseLocked(exercise: Exercise, isPremium: boolean): boolean {
-  return exercise.premium && !isPremium;
+/** Returns whole minutes, such as "3 min". */
+export function formatMinutes(seconds: number): string {
+  return `${Math.round(seconds / 60)} min`;
 }
 
-/** Returns the movement that represents `exercise` in pictures. */
-export function getFirstMovement(exercise: Exercise | undefined): Movement {
+export function formatExerciseDuration(exercise: Exercise): string {
+  return formatMinutes(getTotalSeconds(exercise));
+}
+
+export function isExerciseLocked(
+  { premium }: Pick<Exercise, 'premium'>,
+  isPremium: boolean,
+): boolean {
+  return premium && !isPremium;
+}
+
+export function getFirstMovement(exercise: RepeatedSteps | undefined): Movement {
   return exercise?.steps[0]?.movement ?? 'rest';
 }

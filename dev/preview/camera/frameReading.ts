@@ -10,7 +10,7 @@ const BRIGHT_PERCENTILE = 0.95;
 /** How far the nose tip stands out from the eyes, as a fraction of the distance between them. */
 const NOSE_DEPTH = 0.5;
 
-function measureSceneBrightness(frame: HTMLCanvasElement): number {
+export function measureSceneBrightness(frame: HTMLCanvasElement): number {
   const context = getContext(createCanvas(SAMPLES_PER_SIDE, SAMPLES_PER_SIDE));
   context.filter = 'grayscale(1)';
   context.drawImage(frame, 0, 0, SAMPLES_PER_SIDE, SAMPLES_PER_SIDE);

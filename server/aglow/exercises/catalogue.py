@@ -1,13 +1,14 @@
-"""Loads the face yoga catalogue from exercises.yaml."""
+"""Loads the face yoga catalogue from exercises.yaml and routines.yaml."""
 
 from functools import cache
 from pathlib import Path
 
 import yaml
 
-from aglow.exercises.schemas import Exercise
+from aglow.exercises.schemas import Exercise, RoutinePart, YogaRoutine
 
 CATALOGUE_PATH = Path(__file__).with_name("exercises.yaml")
+ROUTINES_PATH = Path(__file__).with_name("routines.yaml")
 
 
 @cache
@@ -15,3 +16,25 @@ def get_exercises() -> tuple[Exercise, ...]:
     """Return every exercise, in display order."""
     entries = yaml.safe_load(CATALOGUE_PATH.read_text(encoding="utf-8"))
     return tuple(Exercise.model_validate(entry) for entry in entries)
+
+
+@cache
+def get_routines() -> tuple[YogaRoutine, ...]:
+    """Return every routine, in display order, with the steps of its exercises."""
+    content = yaml.safe_load(ROUTINES_PATH.read_text(encoding="utf-8"))
+    exercises = {exercise.id: exercise for exercise in get_exercises()}
+    routines = []
+    for entry in content["routines"]:
+        reps_by_id = entry.pop("exercises")
+        exercise_parts = [
+            RoutinePart.model_validate(exercises[exercise_id]).model_copy(update={"reps": reps})
+            for exercise_id, reps in reps_by_id.items()
+        ]
+        routines.append(
+            YogaRoutine(
+                **entry,
+                premium=any(exercises[exercise_id].premium for exercise_id in reps_by_id),
+                parts=[content["warm_up"], *exercise_parts, content["finish"]],
+            )
+        )
+    return tuple(routines)

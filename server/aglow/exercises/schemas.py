@@ -93,3 +93,20 @@ class Exercise(ApiModel):
     @property
     def touches_face(self) -> bool:
         return any(step.movement in FACE_CONTACT_MOVEMENTS for step in self.steps)
+
+
+class RoutinePart(ApiModel):
+    title: str
+    reps: PositiveInt
+    caution: str | None
+    steps: list[ExerciseStep] = Field(min_length=1)
+
+
+class YogaRoutine(ApiModel):
+    id: str
+    title: str
+    target: ExerciseTarget
+    premium: bool
+    benefit: str
+    caution: str | None
+    parts: list[RoutinePart] = Field(description="The warm-up, the exercises and the finish.")

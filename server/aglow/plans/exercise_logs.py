@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aglow.accounts.models import User
 from aglow.core.clock import get_now
 from aglow.core.pagination import MICROSECOND
-from aglow.exercises.catalogue import get_exercises
+from aglow.exercises.catalogue import get_exercises, get_routines
 from aglow.plans.models import ExerciseLog
 from aglow.plans.schemas import ExerciseLogEntry, ExerciseLogResult, ExerciseLogStatus
 
@@ -23,7 +23,7 @@ async def store_exercise_logs(
 ) -> list[ExerciseLogResult]:
     """Return one result per log, in the order of `logs`."""
     now = get_now()
-    exercise_ids = {exercise.id for exercise in get_exercises()}
+    exercise_ids = {entry.id for entry in get_exercises()} | {entry.id for entry in get_routines()}
     stored_ids = await session.scalars(
         select(ExerciseLog.id).where(
             ExerciseLog.user_id == user.id, ExerciseLog.id.in_([log.id for log in logs])
@@ -48,6 +48,7 @@ async def store_exercise_logs(
                     "id": log.id,
                     "exercise_id": log.exercise_id,
                     "completed_at": min(log.completed_at, now).astimezone(UTC),
+                    "practised_seconds": log.practised_seconds,
                     "created_at": first_arrival + len(new_rows) * MICROSECOND,
                 }
             )

@@ -111,7 +111,10 @@ class ExerciseLog(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    # The id of an exercise or of a routine.
     exercise_id: Mapped[str]
     completed_at: Mapped[datetime]
+    # Null for a log from version 1.0.0 of the app.
+    practised_seconds: Mapped[int | None]
     # The time of arrival.
     created_at: Mapped[datetime]

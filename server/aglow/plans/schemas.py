@@ -114,6 +114,7 @@ class ExerciseLogEntry(ApiModel):
     id: UUID
     exercise_id: str = Field(max_length=100)
     completed_at: AwareDatetime
+    practised_seconds: int | None = Field(default=None, ge=0, le=3600)
 
 
 class ExerciseLogSyncRequest(ApiModel):
@@ -139,3 +140,4 @@ class ExerciseLogResponse(ApiModel):
     id: UUID
     exercise_id: str
     completed_at: datetime
+    practised_seconds: int | None = Field(default=None, description="Without skipped steps.")

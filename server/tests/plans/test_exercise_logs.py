@@ -6,7 +6,7 @@ NOW = "2027-03-01T12:00:00Z"
 
 
 def create_log(**overrides):
-    return {"id": str(uuid4()), "exerciseId": "cheek-lift", "completedAt": NOW} | overrides
+    return {"id": str(uuid4()), "exerciseId": "cheek-lift", "completedAt": NOW, "practisedSeconds": 165, **overrides}
 
 
 @pytest.fixture
@@ -31,6 +31,17 @@ def test_replayed_log_is_stored_once(sync_logs, get_page, member):
     statuses = sync_logs(member, log, log) + sync_logs(member, log)
     assert statuses == ["applied", "duplicate", "duplicate"]
     assert get_page(member)["items"] == [log]
+
+
+def test_log_without_practised_time_is_stored(sync_logs, get_page, member):
+    log = create_log()
+    del log["practisedSeconds"]
+    sync_logs(member, log)
+    assert get_page(member)["items"] == [log | {"practisedSeconds": None}]
+
+
+def test_log_of_a_routine_is_stored(sync_logs, member):
+    assert sync_logs(member, create_log(exerciseId="everyday-routine")) == ["applied"]
 
 
 def test_another_members_logs_are_not_listed(sync_logs, get_page, member, premium_member):

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { getExercise, getFirstMovement } from '../../utils/exercises';
+import { getCoverMovement, getWorkout } from '../../utils/workouts';
 import { getExercisePreset } from './exercisePresets';
 import { MovementThumbnail } from './MovementThumbnail';
 
@@ -10,14 +10,14 @@ interface ExerciseThumbnailProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A still portrait that shows the exercise's first movement. */
+/** A still portrait that shows the first movement of an exercise or routine. */
 export const ExerciseThumbnail = memo(function Thumbnail({
   exerciseId,
   style,
 }: ExerciseThumbnailProps): ReactElement {
   return (
     <MovementThumbnail
-      movement={getFirstMovement(getExercise(exerciseId))}
+      movement={getCoverMovement(getWorkout(exerciseId))}
       preset={getExercisePreset(exerciseId)}
       style={style}
     />

@@ -1,4 +1,4 @@
-import { EXERCISES } from '../../utils/exercises';
+import { WORKOUTS } from '../../utils/workouts';
 import type { PortraitPresetName } from './portraitPresets';
 
 /** In catalogue order. Glasses and fringes are kept off exercises that touch the eyes or brow. */
@@ -6,10 +6,11 @@ import type { PortraitPresetName } from './portraitPresets';
 const PRESET_SEQUENCE: readonly PortraitPresetName[] = [
   'bun', 'coils', 'waves', 'fade', 'glasses', 'headscarf', 'beard', 'bun', 'bob', 'glasses',
   'coils', 'waves', 'fade', 'headscarf', 'bun', 'bob', 'beard', 'waves', 'coils', 'fade',
+  'headscarf', 'beard', 'bun', 'coils',
 ];
 
-/** Returns the person who demonstrates `exerciseId` in the library and in the player. */
+/** Returns the person who demonstrates an exercise or routine in the library and in the player. */
 export function getExercisePreset(exerciseId: string): PortraitPresetName {
-  const index = EXERCISES.findIndex((exercise) => exercise.id === exerciseId);
+  const index = WORKOUTS.findIndex((workout) => workout.id === exerciseId);
   return PRESET_SEQUENCE[index % PRESET_SEQUENCE.length] ?? 'bun';
 }

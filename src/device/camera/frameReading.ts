@@ -10,7 +10,7 @@ const MAX_LUMA = 255;
 // The worklet plugin turns function declarations into constants: define each before its callers.
 
 /** A mean would fall with a deeper skin tone. The bright parts fall only with the light. */
-function measureSceneBrightness(lumaPlane: FramePlane): number {
+export function measureSceneBrightness(lumaPlane: FramePlane): number {
   'worklet';
   const { width, height, bytesPerRow } = lumaPlane;
   const pixels = new Uint8Array(lumaPlane.getPixelBuffer());

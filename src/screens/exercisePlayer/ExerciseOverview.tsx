@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Clock from 'lucide-react-native/icons/clock';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -10,75 +11,74 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { getExercisePreset } from '../../components/illustrations/exercisePresets';
 import { MovementAnimation } from '../../components/illustrations/MovementAnimation';
-import { MovementThumbnail } from '../../components/illustrations/MovementThumbnail';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { SwitchRow } from '../../components/SwitchRow';
 import { radii, spacing } from '../../config/theme';
+import { TARGET_LABELS } from '../../utils/exercises';
+import { hasPose } from '../../utils/mirror/poses';
 import {
-  formatExerciseDuration,
-  getFirstMovement,
-  TARGET_LABELS,
-  type Exercise,
-} from '../../utils/exercises';
-import { formatCountdown } from '../../utils/exerciseTimeline';
-import { formatCount } from '../../utils/text';
+  formatWorkoutContents,
+  formatWorkoutDuration,
+  getCoverMovement,
+  type Workout,
+} from '../../utils/workouts';
+import { MirrorProblemNotice } from './mirror/MirrorProblemNotice';
+import type { Mirror } from './mirror/useMirror';
+import { WorkoutOutline } from './WorkoutOutline';
 
-const PICTURE_HEIGHT_FRACTION = 0.25;
+const PICTURE_HEIGHT_FRACTION = 0.22;
 
 interface ExerciseOverviewProps {
-  exercise: Exercise;
+  workout: Workout;
   header: ReactNode;
+  mirror: Mirror;
   onStart(): void;
 }
 
 export function ExerciseOverview({
-  exercise,
+  workout,
   header,
+  mirror,
   onStart,
 }: ExerciseOverviewProps): ReactElement {
   const pictureSize = Math.round(useWindowDimensions().height * PICTURE_HEIGHT_FRACTION);
-  const preset = getExercisePreset(exercise.id);
+  const mirrorPurpose = hasPose(workout) ? 'Counts your holds.' : 'Shows the moves on your face.';
   return (
     <ScrollScreen header={header} footer={<Button label="Start" icon={Play} onPress={onStart} />}>
       <View style={styles.picture}>
         <MovementAnimation
-          movement={getFirstMovement(exercise)}
-          preset={preset}
+          movement={getCoverMovement(workout)}
+          preset={getExercisePreset(workout.id)}
           size={pictureSize}
           isPlaying
         />
       </View>
       <View style={styles.facts}>
         <Pill
-          label={TARGET_LABELS[exercise.target]}
+          label={TARGET_LABELS[workout.target]}
           color="accentText"
           backgroundColor="accentTint"
         />
-        <Pill label={formatExerciseDuration(exercise)} icon={Clock} />
-        <Pill label={formatCount(exercise.reps, 'rep')} icon={Repeat} />
+        <Pill label={formatWorkoutDuration(workout)} icon={Clock} />
+        <Pill label={formatWorkoutContents(workout)} icon={Repeat} />
       </View>
       <AppText color="textSecondary" align="center">
-        {exercise.benefit}
+        {workout.benefit}
       </AppText>
-      {exercise.caution && <Notice tone="gold" icon={TriangleAlert} message={exercise.caution} />}
-      <Card role="list" aria-label="Steps" style={styles.steps}>
-        {exercise.steps.map(({ text, seconds, movement }) => (
-          <View key={text} role="listitem" style={styles.step}>
-            <MovementThumbnail movement={movement} preset={preset} style={styles.stepPicture} />
-            <AppText variant="small" style={styles.stepText}>
-              {text}
-            </AppText>
-            <AppText
-              variant="caption"
-              color="textCaption"
-              aria-label={formatCount(seconds, 'second')}
-            >
-              {formatCountdown(seconds * 1000)}
-            </AppText>
-          </View>
-        ))}
+      {workout.caution && <Notice tone="gold" icon={TriangleAlert} message={workout.caution} />}
+      <Card style={styles.mirror}>
+        <SwitchRow
+          label="Mirror"
+          description={`${mirrorPurpose} The picture never leaves your phone and is never stored.`}
+          icon={Camera}
+          isOn={mirror.isEnabled}
+          onChange={mirror.toggle}
+        />
       </Card>
+      <MirrorProblemNotice mirror={mirror} />
+      <WorkoutOutline workout={workout} />
       <AppText variant="caption" color="textCaption" align="center">
         Use clean hands and a light touch, with a little moisturiser so that your fingers glide.
         Stop if anything hurts.
@@ -90,8 +90,5 @@ export function ExerciseOverview({
 const styles = StyleSheet.create({
   picture: { alignSelf: 'center', borderRadius: radii.capsule, overflow: 'hidden' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.small },
-  steps: { gap: spacing.small, padding: spacing.gap },
-  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  stepPicture: { width: 48, height: 48, borderRadius: radii.small },
-  stepText: { flex: 1 },
+  mirror: { paddingVertical: 0 },
 });

@@ -8,18 +8,23 @@ import { ExerciseThumbnail } from '../../components/illustrations/ExerciseThumbn
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { StateView } from '../../components/StateView';
+import { VoiceSwitch } from '../../components/VoiceSwitch';
 import { radii } from '../../config/theme';
 import { useDevice } from '../../hooks/useDevice';
+import { useStoredSwitch } from '../../hooks/useStoredSwitch';
+import { useVoice } from '../../hooks/useVoice';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { completeExercise } from '../../store/plans/tickThunks';
 import { selectIsPremium } from '../../store/session/slice';
-import { getExercise, isExerciseLocked } from '../../utils/exercises';
+import { isExerciseLocked } from '../../utils/exercises';
+import { getWorkout } from '../../utils/workouts';
 import { ExerciseOverview } from './ExerciseOverview';
 import { ExerciseSession } from './ExerciseSession';
 import { ExerciseSummary } from './ExerciseSummary';
-import { PlayerHeader } from './PlayerHeader';
-import { useHapticCues } from './useHapticCues';
+import { useMirror } from './mirror/useMirror';
+
+type Stage = { name: 'overview' | 'session' } | { name: 'summary'; practisedSeconds: number };
 
 export function ExercisePlayerScreen({
   navigation,
@@ -28,20 +33,16 @@ export function ExercisePlayerScreen({
   const { exerciseId } = route.params;
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
-  const hapticCues = useHapticCues();
+  const hapticCues = useStoredSwitch('exerciseHapticCues', 'on');
+  const mirror = useMirror();
+  const voice = useVoice();
   const isPremium = useAppSelector(selectIsPremium);
-  const [stage, setStage] = useState<'overview' | 'session' | 'summary'>('overview');
-  const exercise = getExercise(exerciseId);
+  const [stage, setStage] = useState<Stage>({ name: 'overview' });
+  const workout = getWorkout(exerciseId);
 
-  function cueStep(): void {
-    if (hapticCues.isEnabled) {
-      haptics.playLight();
-    }
-  }
-
-  function finishExercise(): void {
-    setStage('summary');
-    void dispatch(completeExercise(exerciseId));
+  function finishWorkout(practisedSeconds: number): void {
+    setStage({ name: 'summary', practisedSeconds });
+    void dispatch(completeExercise(exerciseId, practisedSeconds));
     if (hapticCues.isEnabled) {
       haptics.playSuccess();
     }
@@ -51,7 +52,7 @@ export function ExercisePlayerScreen({
     navigation.popTo('Tabs', { screen: 'Yoga' });
   }
 
-  if (!exercise) {
+  if (!workout) {
     return (
       <ScrollScreen header={<StackHeader onClose={navigation.goBack} />}>
         <StateView
@@ -66,13 +67,13 @@ export function ExercisePlayerScreen({
   }
 
   // Premium is checked only before the start, so its expiry never interrupts a session.
-  if (stage === 'overview' && isExerciseLocked(exercise, isPremium)) {
+  if (stage.name === 'overview' && isExerciseLocked(workout, isPremium)) {
     return (
-      <ScrollScreen header={<StackHeader title={exercise.title} onClose={navigation.goBack} />}>
+      <ScrollScreen header={<StackHeader title={workout.title} onClose={navigation.goBack} />}>
         <StateView
           illustration={<ExerciseThumbnail exerciseId={exerciseId} style={styles.thumbnail} />}
           title="Part of Premium"
-          message={exercise.benefit}
+          message={workout.benefit}
         >
           <Button
             label="See Premium"
@@ -85,23 +86,40 @@ export function ExercisePlayerScreen({
     );
   }
 
-  const header = <PlayerHeader title={exercise.title} hapticCues={hapticCues} />;
-  switch (stage) {
+  const header = (
+    <StackHeader title={workout.title} onClose={navigation.goBack}>
+      <VoiceSwitch voice={voice} />
+    </StackHeader>
+  );
+  switch (stage.name) {
     case 'overview':
       return (
-        <ExerciseOverview exercise={exercise} header={header} onStart={() => setStage('session')} />
+        <ExerciseOverview
+          workout={workout}
+          header={header}
+          mirror={mirror}
+          onStart={() => setStage({ name: 'session' })}
+        />
       );
     case 'session':
       return (
         <ExerciseSession
-          exercise={exercise}
+          workout={workout}
           header={header}
-          onStepStart={cueStep}
-          onFinish={finishExercise}
+          hapticCues={hapticCues}
+          mirror={mirror}
+          voice={voice}
+          onFinish={finishWorkout}
         />
       );
     case 'summary':
-      return <ExerciseSummary exercise={exercise} />;
+      return (
+        <ExerciseSummary
+          workout={workout}
+          practisedSeconds={stage.practisedSeconds}
+          voice={voice}
+        />
+      );
   }
 }
 

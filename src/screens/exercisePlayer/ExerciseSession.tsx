@@ -1,98 +1,130 @@
-import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getExercisePreset } from '../../components/illustrations/exercisePresets';
-import { ProgressBar } from '../../components/ProgressBar';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { spacing } from '../../config/theme';
 import { useDevice } from '../../hooks/useDevice';
-import { selectIsInForeground } from '../../store/environment/slice';
-import { useAppSelector } from '../../store/hooks';
-import type { Exercise } from '../../utils/exercises';
-import { createTimeline, findEntryAt, getEntryProgress } from '../../utils/exerciseTimeline';
+import type { StoredSwitch } from '../../hooks/useStoredSwitch';
+import type { Voice } from '../../hooks/useVoice';
+import { createTimeline, findEntryAt, type TimelineEntry } from '../../utils/exerciseTimeline';
+import { hasPose } from '../../utils/mirror/poses';
+import { getWorkoutSeconds, type Workout } from '../../utils/workouts';
 import { CountdownRing } from './CountdownRing';
 import { LeaveConfirmation } from './LeaveConfirmation';
+import { MirrorPanel } from './mirror/MirrorPanel';
+import { MirrorProblemNotice } from './mirror/MirrorProblemNotice';
+import type { Mirror } from './mirror/useMirror';
 import { PlayerControls } from './PlayerControls';
+import { getSpokenCue, PREPARATION_TEXT } from './spokenCues';
 import { StepInstructions } from './StepInstructions';
-import { useStopwatch } from './useStopwatch';
+import { StepProgress } from './StepProgress';
+import { usePlayback } from './usePlayback';
 
 interface ExerciseSessionProps {
-  exercise: Exercise;
+  workout: Workout;
   header: ReactNode;
-  onStepStart(): void;
-  /** Called once, when the last step ends or is skipped. */
-  onFinish(): void;
+  hapticCues: StoredSwitch;
+  mirror: Mirror;
+  voice: Voice;
+  /** Called once, when the last step ends or is skipped. Skipped steps add no seconds. */
+  onFinish(practisedSeconds: number): void;
 }
 
-/** Runs the exercise from mount. */
+/** Runs the workout from mount. */
 export function ExerciseSession({
-  exercise,
+  workout,
   header,
-  onStepStart,
+  hapticCues,
+  mirror,
+  voice: { speak, stop },
   onFinish,
 }: ExerciseSessionProps): ReactElement | null {
-  const { screenWakeLock } = useDevice();
-  const isInForeground = useAppSelector(selectIsInForeground);
-  const { elapsedMs, isRunning, pause, resume, seek } = useStopwatch();
-  const timeline = useMemo(() => createTimeline(exercise), [exercise]);
+  const { haptics } = useDevice();
+  const needsRestingFace = mirror.isAvailable && hasPose(workout);
+  const playback = usePlayback(needsRestingFace);
+  const { elapsedMs, isRunning, isPreparing, pause, resume, seek } = playback;
+  const timeline = useMemo(() => createTimeline(workout), [workout]);
   const entry = findEntryAt(timeline, elapsedMs);
+  const [skippedSeconds, setSkippedSeconds] = useState(0);
+  const [confirmedEntry, setConfirmedEntry] = useState<TimelineEntry | null>(null);
 
-  const reportEntryChange = useEffectEvent(() => (entry ? onStepStart() : onFinish()));
+  function playHapticCue(): void {
+    if (hapticCues.isEnabled) {
+      haptics.playLight();
+    }
+  }
+
+  const reportEntryChange = useEffectEvent(() =>
+    entry ? playHapticCue() : onFinish(getWorkoutSeconds(workout) - skippedSeconds),
+  );
   useEffect(() => {
     reportEntryChange();
   }, [entry]);
 
-  useEffect(() => {
-    if (!isInForeground) {
-      pause();
-    }
-  }, [isInForeground, pause]);
-
-  useEffect(() => {
-    if (!isRunning) {
-      return;
-    }
-    screenWakeLock.acquire();
-    return () => screenWakeLock.release();
-  }, [isRunning, screenWakeLock]);
+  const stepCue = entry && isRunning && getSpokenCue(entry, elapsedMs, entry === confirmedEntry);
+  const spokenCue = isPreparing ? PREPARATION_TEXT : stepCue;
+  useEffect(() => (spokenCue ? speak(spokenCue) : stop()), [speak, spokenCue, stop]);
 
   if (!entry) {
     return null;
   }
-  const repEntries = timeline.filter(({ repIndex }) => repIndex === entry.repIndex);
+
+  const skipStep = () => {
+    setSkippedSeconds(skippedSeconds + entry.step.seconds);
+    seek(entry.endMs);
+  };
+
+  const confirmHold = () => {
+    setConfirmedEntry(entry);
+    playHapticCue();
+  };
+
+  const preset = getExercisePreset(workout.id);
   const controls = (
     <PlayerControls
-      isRunning={isRunning}
-      onPause={pause}
-      onResume={resume}
+      playback={playback}
+      mirror={mirror}
+      hapticCues={hapticCues}
       onRestartStep={() => seek(entry.startMs)}
-      onSkipStep={() => seek(entry.endMs)}
+      onSkipStep={skipStep}
     />
   );
   return (
     <ScrollScreen header={header} footer={controls}>
-      <View style={styles.segments}>
-        {repEntries.map((repEntry) => (
-          <ProgressBar
-            key={repEntry.stepIndex}
-            progress={getEntryProgress(repEntry, elapsedMs)}
-            style={styles.segment}
-          />
-        ))}
-      </View>
+      <StepProgress workout={workout} timeline={timeline} entry={entry} elapsedMs={elapsedMs} />
+      <MirrorProblemNotice mirror={mirror} />
       <View style={styles.step}>
-        <CountdownRing
-          entry={entry}
-          elapsedMs={elapsedMs}
-          isRunning={isRunning}
-          preset={getExercisePreset(exercise.id)}
-        />
+        {mirror.isAvailable ? (
+          <MirrorPanel
+            entry={entry}
+            isRunning={isRunning}
+            needsRestingFace={needsRestingFace}
+            preset={preset}
+            onRestingFaceTaken={() => isPreparing && resume()}
+            onHoldConfirmed={confirmHold}
+            onError={mirror.handleCameraError}
+          />
+        ) : (
+          <CountdownRing
+            entry={entry}
+            elapsedMs={elapsedMs}
+            isRunning={isRunning}
+            preset={preset}
+          />
+        )}
         <StepInstructions
-          exercise={exercise}
           entry={entry}
           nextEntry={findEntryAt(timeline, entry.endMs)}
-          elapsedMs={elapsedMs}
-          isRunning={isRunning}
+          playback={playback}
+          isBesideMirror={mirror.isAvailable}
         />
       </View>
       <LeaveConfirmation onOpen={pause} onCancel={resume} />
@@ -101,7 +133,5 @@ export function ExerciseSession({
 }
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: 'row', gap: 6 },
-  segment: { flex: 1 },
   step: { flexGrow: 1, justifyContent: 'center', gap: spacing.gap },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -15,14 +15,16 @@ import { StateView } from '../../components/StateView';
 import { radii, spacing } from '../../config/theme';
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Voice } from '../../hooks/useVoice';
 import {
-  selectExerciseIdsDoneToday,
   selectExerciseSessionCount,
+  selectPractisedSeconds,
 } from '../../store/exerciseLogs/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayNumber, selectIsTaskDone, selectTasksOfDay } from '../../store/plans/selectors';
 import type { RootState } from '../../store/types';
-import type { Exercise } from '../../utils/exercises';
+import { formatCount } from '../../utils/text';
+import { formatPractisedTime, type Workout } from '../../utils/workouts';
 
 const RING_SIZE = 204;
 const RING_FILL_MS = 900;
@@ -34,30 +36,41 @@ function selectIsYogaTaskDone(state: RootState): boolean {
   );
 }
 
-function SessionCount({ count, caption }: { count: number; caption: string }): ReactElement {
+function PractisedTime({ seconds, caption }: { seconds: number; caption: string }): ReactElement {
   return (
     <Card accessible style={styles.count}>
-      <AppText variant="title">{count}</AppText>
+      <AppText variant="title">{formatPractisedTime(seconds)}</AppText>
       <AppText variant="caption" color="textCaption" align="center">
-        {`${count === 1 ? 'session' : 'sessions'} ${caption}`}
+        {caption}
       </AppText>
     </Card>
   );
 }
 
-export function ExerciseSummary({ exercise }: { exercise: Exercise }): ReactElement {
+interface ExerciseSummaryProps {
+  workout: Workout;
+  practisedSeconds: number;
+  voice: Voice;
+}
+
+export function ExerciseSummary({
+  workout,
+  practisedSeconds,
+  voice: { speak },
+}: ExerciseSummaryProps): ReactElement {
   const navigation = useNavigation();
-  const todayCount = useAppSelector(selectExerciseIdsDoneToday).length;
-  const totalCount = useAppSelector(selectExerciseSessionCount);
+  const totalSeconds = useAppSelector(selectPractisedSeconds);
+  const sessionCount = useAppSelector(selectExerciseSessionCount);
   const isYogaTaskDone = useAppSelector(selectIsYogaTaskDone);
   const progress = useAnimatedTarget(1, RING_FILL_MS, 0);
-  const message = `You finished ${exercise.title}.`;
+  const message = `You finished ${workout.title}.`;
   useAnnouncement(message);
+  useEffect(() => speak(`Nicely done. ${message}`), [message, speak]);
 
   const illustration = (
     <ProgressRing progress={progress} size={RING_SIZE}>
       <Portrait
-        preset={getExercisePreset(exercise.id)}
+        preset={getExercisePreset(workout.id)}
         crop="face"
         expression={HAPPY_EXPRESSION}
         style={styles.portrait}
@@ -68,8 +81,11 @@ export function ExerciseSummary({ exercise }: { exercise: Exercise }): ReactElem
     <ScrollScreen footer={<Button label="Done" onPress={navigation.goBack} />}>
       <StateView title="Nicely done" message={message} illustration={illustration}>
         <View style={styles.counts}>
-          <SessionCount count={todayCount} caption="today" />
-          <SessionCount count={totalCount} caption="so far" />
+          <PractisedTime seconds={practisedSeconds} caption="practised just now" />
+          <PractisedTime
+            seconds={totalSeconds}
+            caption={`in all, over ${formatCount(sessionCount, 'session')}`}
+          />
         </View>
         {isYogaTaskDone && (
           <Notice tone="success" icon={CircleCheck} message="Today's face yoga is ticked off." />

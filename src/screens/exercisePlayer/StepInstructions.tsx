@@ -4,68 +4,74 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Exercise } from '../../utils/exercises';
 import { formatCountdown, type TimelineEntry } from '../../utils/exerciseTimeline';
 import { formatCount } from '../../utils/text';
+import { PREPARATION_TEXT } from './spokenCues';
+import type { Playback } from './usePlayback';
 
 const COMPACT_WINDOW_HEIGHT = 740;
+// Each height fits the longest texts, so that the picture keeps its size from step to step.
+const MIN_HEIGHTS = { besideMirror: 126, compact: 168, regular: 224 };
 
 interface StepInstructionsProps {
-  exercise: Exercise;
   entry: TimelineEntry;
   nextEntry: TimelineEntry | undefined;
-  elapsedMs: number;
-  isRunning: boolean;
+  playback: Playback;
+  isBesideMirror: boolean;
 }
 
 export function StepInstructions({
-  exercise,
-  entry,
+  entry: { part, step, stepIndex, repIndex, endMs },
   nextEntry,
-  elapsedMs,
-  isRunning,
+  playback: { elapsedMs, isRunning, isPreparing },
+  isBesideMirror,
 }: StepInstructionsProps): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const remainingMs = entry.endMs - elapsedMs;
-  const stepCounter = `Step ${entry.stepIndex + 1} of ${exercise.steps.length}`;
-  const repCounter = `Rep ${entry.repIndex + 1} of ${exercise.reps}`;
-  const stepDuration = formatCount(entry.step.seconds, 'second');
-  useAnnouncement(`${stepCounter}. ${repCounter}. ${entry.step.text} ${stepDuration}.`);
+  const windowLayout = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular';
+  const layout = isBesideMirror ? 'besideMirror' : windowLayout;
+  const remainingMs = endMs - elapsedMs;
+  const counters = [
+    `Step ${stepIndex + 1} of ${part.steps.length}`,
+    ...(part.reps > 1 ? [`Rep ${repIndex + 1} of ${part.reps}`] : []),
+  ];
+  const stepAnnouncement = `${counters.join('. ')}. ${step.text} ${formatCount(
+    step.seconds,
+    'second',
+  )}.`;
+  useAnnouncement(isPreparing ? PREPARATION_TEXT : stepAnnouncement);
 
   return (
-    <View style={[styles.instructions, isCompact ? styles.compact : styles.regular]}>
+    <View style={[styles.instructions, { minHeight: MIN_HEIGHTS[layout] }]}>
       <AppText
         role="timer"
         aria-label={`${formatCount(Math.ceil(remainingMs / 1000), 'second')} left`}
         variant="display"
         color={isRunning ? 'text' : 'textCaption'}
         align="center"
-        style={[styles.countdown, !isCompact && styles.largeCountdown]}
+        style={[styles.countdown, layout === 'regular' && styles.largeCountdown]}
       >
         {formatCountdown(remainingMs)}
       </AppText>
       <AppText variant="label" color="accentText" align="center">
-        {`${isRunning ? '' : 'Paused · '}${stepCounter} · ${repCounter}`}
+        {isPreparing ? 'Get ready' : `${isRunning ? '' : 'Paused · '}${counters.join(' · ')}`}
       </AppText>
       <AppText
-        variant={isCompact ? 'section' : 'heading'}
+        variant={layout === 'regular' ? 'heading' : 'section'}
         align="center"
         style={styles.instruction}
       >
-        {entry.step.text}
+        {isPreparing ? PREPARATION_TEXT : step.text}
       </AppText>
-      <AppText variant="small" color="textSecondary" align="center">
-        {nextEntry ? `Next: ${nextEntry.step.text}` : 'Last step. Nearly there.'}
-      </AppText>
+      {!isBesideMirror && (
+        <AppText variant="small" color="textSecondary" align="center">
+          {nextEntry ? `Next: ${nextEntry.step.text}` : 'Last step. Nearly there.'}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   instructions: { gap: spacing.tiny },
-  // Each height fits the longest texts, so that the ring keeps its size from step to step.
-  compact: { minHeight: 168 },
-  regular: { minHeight: 224 },
   countdown: { fontVariant: ['tabular-nums'] },
   largeCountdown: { fontSize: 54, lineHeight: 66 },
   instruction: { marginVertical: spacing.tiny },

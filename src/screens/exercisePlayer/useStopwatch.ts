@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 // React Native provides this monotonic clock but declares no type for it.
 declare const performance: { now(): number };
@@ -11,7 +11,7 @@ interface StopwatchState {
   originMs: number | null;
 }
 
-interface Stopwatch {
+export interface Stopwatch {
   /** Refreshed on each whole second, and by each action. */
   elapsedMs: number;
   isRunning: boolean;
@@ -20,15 +20,19 @@ interface Stopwatch {
   seek(elapsedMs: number): void;
 }
 
-function readElapsedMs({ elapsedMs, originMs }: StopwatchState): number {
-  return originMs === null ? elapsedMs : performance.now() - originMs;
+export function readClockMs(): number {
+  return performance.now();
 }
 
-/** Runs from mount. It reads the clock on each refresh, so a late timer loses no time. */
-export function useStopwatch(): Stopwatch {
+function readElapsedMs({ elapsedMs, originMs }: StopwatchState): number {
+  return originMs === null ? elapsedMs : readClockMs() - originMs;
+}
+
+/** It reads the clock on each refresh, so a late timer loses no time. */
+export function useStopwatch(startsRunning = true): Stopwatch {
   const [state, setState] = useState<StopwatchState>(() => ({
     elapsedMs: 0,
-    originMs: performance.now(),
+    originMs: startsRunning ? readClockMs() : null,
   }));
   const { originMs } = state;
 
@@ -41,25 +45,24 @@ export function useStopwatch(): Stopwatch {
       timer = setTimeout(() => {
         setState((current) => ({ ...current, elapsedMs: readElapsedMs(current) }));
         scheduleRefresh();
-      }, SECOND_MS - ((performance.now() - originMs) % SECOND_MS));
+      }, SECOND_MS - ((readClockMs() - originMs) % SECOND_MS));
     };
     scheduleRefresh();
     return () => clearTimeout(timer);
   }, [originMs]);
 
-  const pause = useCallback(
-    () => setState((current) => ({ elapsedMs: readElapsedMs(current), originMs: null })),
-    [],
-  );
+  function pause(): void {
+    setState((current) => ({ elapsedMs: readElapsedMs(current), originMs: null }));
+  }
 
   function resume(): void {
-    setState((current) => ({ ...current, originMs: performance.now() - readElapsedMs(current) }));
+    setState((current) => ({ ...current, originMs: readClockMs() - readElapsedMs(current) }));
   }
 
   function seek(elapsedMs: number): void {
     setState((current) => ({
       elapsedMs,
-      originMs: current.originMs === null ? null : performance.now() - elapsedMs,
+      originMs: current.originMs === null ? null : readClockMs() - elapsedMs,
     }));
   }
 

@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { spacing } from '../../config/theme';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
-import { selectExerciseIdsDoneToday } from '../../store/exerciseLogs/selectors';
+import {
+  selectExerciseIdsDoneToday,
+  selectPractisedSeconds,
+} from '../../store/exerciseLogs/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/session/slice';
+import { isExerciseLocked, TARGET_LABELS, type ExerciseTarget } from '../../utils/exercises';
 import {
-  EXERCISES,
-  isExerciseLocked,
-  TARGET_LABELS,
-  type Exercise,
-  type ExerciseTarget,
-} from '../../utils/exercises';
-import { ExerciseCard } from './ExerciseCard';
+  EXERCISE_WORKOUTS,
+  formatPractisedTime,
+  ROUTINES,
+  type Workout,
+} from '../../utils/workouts';
+import { WorkoutCard } from './WorkoutCard';
 
 type Filter = ExerciseTarget | 'all';
 
@@ -31,24 +35,63 @@ export function YogaScreen(): ReactElement {
   const navigation = useNavigation();
   const isPremium = useAppSelector(selectIsPremium);
   const idsDoneToday = useAppSelector(selectExerciseIdsDoneToday);
+  const practisedSeconds = useAppSelector(selectPractisedSeconds);
   const paddingBottom = useTabBarClearance();
   const [filter, setFilter] = useState<Filter>('all');
 
-  const openExercise = useCallback(
-    (exercise: Exercise) => {
-      if (isExerciseLocked(exercise, isPremium)) {
+  const openWorkout = useCallback(
+    (workout: Workout) => {
+      if (isExerciseLocked(workout, isPremium)) {
         navigation.navigate('Paywall', { reason: 'yoga' });
       } else {
-        navigation.navigate('ExercisePlayer', { exerciseId: exercise.id });
+        navigation.navigate('ExercisePlayer', { exerciseId: workout.id });
       }
     },
     [isPremium, navigation],
   );
 
+  function matchesFilter({ target }: Workout): boolean {
+    return filter === 'all' || target === filter;
+  }
+
+  function renderCard(workout: Workout): ReactElement {
+    return (
+      <WorkoutCard
+        key={workout.id}
+        workout={workout}
+        isLocked={isExerciseLocked(workout, isPremium)}
+        isDoneToday={idsDoneToday.includes(workout.id)}
+        onPress={openWorkout}
+      />
+    );
+  }
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <AppText variant="section" role="heading" style={styles.heading}>
+        Routines
+      </AppText>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.routines}
+      >
+        {ROUTINES.filter(matchesFilter).map(renderCard)}
+      </ScrollView>
+      <AppText variant="section" role="heading" style={styles.heading}>
+        Exercises
+      </AppText>
+    </View>
+  );
+  const overline =
+    practisedSeconds > 0
+      ? `${formatPractisedTime(practisedSeconds)} practised so far`
+      : 'A few minutes a day';
+
   return (
     <Screen>
       <View style={styles.header}>
-        <TabHeader overline="A few minutes a day" title="Face yoga" />
+        <TabHeader overline={overline} title="Face yoga" />
         <ChipGroup<Filter>
           label="Target"
           options={FILTER_OPTIONS}
@@ -59,17 +102,11 @@ export function YogaScreen(): ReactElement {
       <FlatList
         // A new filter starts at the top of its list.
         key={filter}
-        data={EXERCISES.filter(({ target }) => filter === 'all' || target === filter)}
-        renderItem={({ item }) => (
-          <ExerciseCard
-            exercise={item}
-            isLocked={isExerciseLocked(item, isPremium)}
-            isDoneToday={idsDoneToday.includes(item.id)}
-            onPress={openExercise}
-          />
-        )}
+        data={EXERCISE_WORKOUTS.filter(matchesFilter)}
+        renderItem={({ item }) => renderCard(item)}
+        ListHeaderComponent={listHeader}
         numColumns={2}
-        initialNumToRender={4}
+        initialNumToRender={2}
         maxToRenderPerBatch={2}
         showsVerticalScrollIndicator={false}
         columnWrapperStyle={styles.row}
@@ -81,5 +118,8 @@ export function YogaScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingVertical: spacing.gap },
+  listHeader: { gap: spacing.gap, paddingBottom: spacing.gap },
+  heading: { paddingHorizontal: spacing.screen },
+  routines: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.screen },
   row: { paddingHorizontal: spacing.screen - spacing.gap / 2, paddingBottom: spacing.gap },
 });

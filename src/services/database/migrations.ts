@@ -34,6 +34,11 @@ export const MIGRATIONS: string[][] = [
       "usesPrescription": null,' || substr(json, 2) WHERE key = 'user'`,
   ],
   ['ALTER TABLE scans ADD COLUMN analysis_version INTEGER NOT NULL DEFAULT 1'],
+  [
+    'ALTER TABLE exercise_logs ADD COLUMN practised_seconds INTEGER',
+    // Downloads the logs again, with the times that an already updated phone has sent.
+    "DELETE FROM documents WHERE key = 'newestExerciseLogId'",
+  ],
 ];
 
 /** Applies each missing migration in one transaction with its version number. */

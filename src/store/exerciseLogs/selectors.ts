@@ -16,6 +16,14 @@ export function selectExerciseSessionCount(state: RootState): number {
   return state.exerciseLogs.totalCount + selectUnconfirmedLogs(state).length;
 }
 
+/** A log from version 1.0.0 has no practised time, and adds none. */
+export function selectPractisedSeconds(state: RootState): number {
+  return selectUnconfirmedLogs(state).reduce(
+    (sum, log) => sum + (log.practisedSeconds ?? 0),
+    state.exerciseLogs.totalPractisedSeconds,
+  );
+}
+
 export const selectExerciseIdsDoneToday = createSelector(
   [selectRecentLogs, selectUnconfirmedLogs, selectToday, selectTimeZone],
   (recentLogs, unconfirmedLogs, today, timeZone) =>

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { StoredExerciseLogs } from '../../services/database/exerciseLogs';
 
-const initialState: StoredExerciseLogs = { totalCount: 0, recent: [] };
+const initialState: StoredExerciseLogs = { totalCount: 0, totalPractisedSeconds: 0, recent: [] };
 
 export const exerciseLogsSlice = createSlice({
   name: 'exerciseLogs',

@@ -143,7 +143,7 @@ test('retries back off during an outage, and the tick arrives after it', async (
 test('an exercise is counted once when its response is lost', async () => {
   const { api, store } = await launchOnDayOne();
   api.setFault('lostResponse', 'POST /exercise-logs/sync');
-  await store.dispatch(completeExercise('cheek-lift'));
+  await store.dispatch(completeExercise('cheek-lift', 180));
   await advanceClock(5000);
 
   api.setFault(null, 'POST /exercise-logs/sync');

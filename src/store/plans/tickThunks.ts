@@ -39,10 +39,15 @@ export function toggleTask(task: Task): AppThunk {
 }
 
 /** Logs the exercise and ticks today's yoga task. */
-export function completeExercise(exerciseId: string): AppThunk {
+export function completeExercise(exerciseId: string, practisedSeconds: number): AppThunk {
   return async (dispatch, getState) => {
     dispatch(updateLocalTime());
-    const log = { id: createUuid(), exerciseId, completedAt: new Date().toISOString() };
+    const log = {
+      id: createUuid(),
+      exerciseId,
+      practisedSeconds,
+      completedAt: new Date().toISOString(),
+    };
     const saving = dispatch(queueChange('exerciseLogsById', log.id, log));
     const state = getState();
     const todayTasks = selectTasksOfDay(state, selectDayNumber(state));

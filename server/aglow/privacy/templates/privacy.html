@@ -59,7 +59,8 @@
 
 <h2>What stays on your phone</h2>
 <p>
-  The live camera view is checked for a face on your phone and is never sent anywhere. Your phone
+  The live camera view, in a scan and in the face yoga mirror, is checked on your phone and is
+  never stored or sent anywhere. Your phone
   keeps a copy of your plan, scans and chat so that Aglow works offline, and it schedules your
   reminders itself. Signing out removes all of this.
 </p>

@@ -1,0 +1,64 @@
+import type { FacePoint, FaceReading, PointPair } from '../../device/types';
+
+/** Lengths are multiples of the distance between the eyes, so they ignore the camera's distance. */
+export interface FaceMeasurements {
+  mouthWidth: number;
+  lipGap: number;
+  browHeight: number;
+  cheekWidth: number;
+  eyeOpenness: number;
+  smileProbability: number;
+  rollDegrees: number;
+  yawDegrees: number;
+  pitchDegrees: number;
+}
+
+export function getDistance([first, second]: PointPair): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
+export function getMidpoint([first, second]: PointPair): FacePoint {
+  'worklet';
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+}
+
+/** Returns the vector from the eye on the picture's left to the other eye. */
+export function getEyeAxis({ eyes: [first, second] }: FaceReading): FacePoint {
+  const direction = Math.sign(second.x - first.x);
+  return { x: direction * (second.x - first.x), y: direction * (second.y - first.y) };
+}
+
+export function measureFace(face: FaceReading): FaceMeasurements {
+  const eyeDistance = getDistance(face.eyes);
+  const eyeAxis = getEyeAxis(face);
+  return {
+    mouthWidth: getDistance(face.mouthCorners) / eyeDistance,
+    lipGap: getDistance(face.innerLips) / eyeDistance,
+    browHeight: getDistance([getMidpoint(face.brows), getMidpoint(face.eyes)]) / eyeDistance,
+    cheekWidth: getDistance(face.cheeks) / eyeDistance,
+    eyeOpenness: face.eyeOpenness,
+    smileProbability: face.smileProbability ?? 0,
+    rollDegrees: (Math.atan2(eyeAxis.y, eyeAxis.x) * 180) / Math.PI,
+    yawDegrees: face.yawDegrees,
+    pitchDegrees: face.pitchDegrees,
+  };
+}
+
+/** Returns the median of each measurement, which ignores a blink. `samples` must not be empty. */
+export function getMedianMeasurements(samples: FaceMeasurements[]): FaceMeasurements {
+  function getMedian(name: keyof FaceMeasurements): number {
+    const values = samples.map((sample) => sample[name]).sort((first, second) => first - second);
+    return values[Math.floor(values.length / 2)] ?? NaN;
+  }
+  return {
+    mouthWidth: getMedian('mouthWidth'),
+    lipGap: getMedian('lipGap'),
+    browHeight: getMedian('browHeight'),
+    cheekWidth: getMedian('cheekWidth'),
+    eyeOpenness: getMedian('eyeOpenness'),
+    smileProbability: getMedian('smileProbability'),
+    rollDegrees: getMedian('rollDegrees'),
+    yawDegrees: getMedian('yawDegrees'),
+    pitchDegrees: getMedian('pitchDegrees'),
+  };
+}

@@ -1,0 +1,80 @@
+import { createFace, createPair, SMILING_FACE } from '../../../dev/testing/mirrorReadings';
+import type { FaceReading } from '../../device/types';
+import { EXERCISE_WORKOUTS } from '../workouts';
+import { measureFace } from './faceMeasurements';
+import { hasPose, isPoseShown, MOVEMENT_POSES, type Pose } from './poses';
+
+const POSES = [...new Set(Object.values(MOVEMENT_POSES))];
+
+function findShownPoses(face: FaceReading, restingFace = createFace()) {
+  return POSES.filter((pose) => isPoseShown(pose, measureFace(face), measureFace(restingFace)));
+}
+
+test.each<[Pose, Partial<FaceReading>]>([
+  ['smile', SMILING_FACE],
+  ['smile', { smileProbability: 0.9 }],
+  ['pucker', { mouthCorners: createPair(64, 390) }],
+  [
+    'openMouth',
+    {
+      innerLips: [
+        { x: 240, y: 385 },
+        { x: 240, y: 415 },
+      ],
+    },
+  ],
+  ['puffedCheeks', { cheeks: createPair(204, 390) }],
+  ['raisedBrows', { brows: createPair(110, 238) }],
+  ['closedEyes', { eyeOpenness: 0.1 }],
+  [
+    'headTilt',
+    {
+      eyes: [
+        { x: 192, y: 267 },
+        { x: 288, y: 293 },
+      ],
+    },
+  ],
+  ['chinLift', { pitchDegrees: 15 }],
+])('only %s is shown by its own change (case %#)', (pose, change) => {
+  expect(findShownPoses(createFace(change))).toEqual([pose]);
+});
+
+test('a resting face shows no pose', () => {
+  expect(findShownPoses(createFace())).toEqual([]);
+});
+
+test('a mouth that is wide at rest is no smile', () => {
+  expect(findShownPoses(SMILING_FACE, SMILING_FACE)).toEqual([]);
+});
+
+test('moving towards the camera shows no pose', () => {
+  const nearFace = createFace({
+    eyes: createPair(150, 280),
+    brows: createPair(165, 227.5),
+    mouthCorners: createPair(120, 445),
+    cheeks: createPair(285, 445),
+  });
+  expect(findShownPoses(nearFace)).toEqual([]);
+});
+
+test('the order of the eyes is no head tilt', () => {
+  const [left, right] = createFace().eyes;
+  expect(findShownPoses(createFace({ eyes: [right, left] }))).toEqual([]);
+});
+
+test('a face that is turned away is not judged', () => {
+  expect(findShownPoses({ ...SMILING_FACE, yawDegrees: 35 })).toEqual([]);
+});
+
+describe('exercises with a confirmed movement', () => {
+  const exercises = EXERCISE_WORKOUTS.filter(hasPose);
+
+  test('number at least ten', () => {
+    expect(exercises.length).toBeGreaterThanOrEqual(10);
+  });
+
+  test('include a free one', () => {
+    expect(exercises).toContainEqual(expect.objectContaining({ premium: false }));
+  });
+});

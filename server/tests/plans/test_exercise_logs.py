@@ -6,7 +6,13 @@ NOW = "2027-03-01T12:00:00Z"
 
 
 def create_log(**overrides):
-    return {"id": str(uuid4()), "exerciseId": "cheek-lift", "completedAt": NOW, "practisedSeconds": 165, **overrides}
+    return {
+        "id": str(uuid4()),
+        "exerciseId": "cheek-lift",
+        "completedAt": NOW,
+        "practisedSeconds": 165,
+        **overrides,
+    }
 
 
 @pytest.fixture

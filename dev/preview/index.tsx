@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createServices } from '../../src/services';
 import type { ApiConnection } from '../../src/services/api/clients';
+import { migrateDatabase } from '../../src/services/database/migrations';
 import { openLocalSession, saveLocalSession } from '../../src/services/localSession';
 import type { Session } from '../../src/types/api';
 import { FakeApi } from '../fakeApi';
@@ -27,6 +28,8 @@ function createFakeApiFromUrl(): FakeApi | null {
 
 async function startPreview(): Promise<void> {
   const device = await createPreviewDevice();
+  // Otherwise an early `openSession` would migrate at the same time as the starting app.
+  await migrateDatabase(device.database);
   const fakeApi = createFakeApiFromUrl();
   const connection: ApiConnection = fakeApi?.connection ?? {
     baseUrl: `http://${window.location.hostname}:${window.API_PORT}`,

@@ -4,6 +4,7 @@ import { acceptDisclaimer, fillCredentials, fillProfile } from './support/accoun
 import { createEmail, Member, PORTRAIT_PATH } from './support/Member';
 import { expect, getVisibleText, openApp, openTab, pressButton, test } from './support/preview';
 import { getResultHeading, pickFromGallery } from './support/scan';
+import { tickAllTasks } from './support/today';
 
 test('a new member signs up, scans, builds the plan and finishes day 1', async ({ page }) => {
   await openApp(page);
@@ -19,9 +20,7 @@ test('a new member signs up, scans, builds the plan and finishes day 1', async (
   await pressButton(page, 'Build my 30-day plan');
   await openTab(page, 'Today');
   await expect(page.getByRole('heading', { name: 'Day 1 of 30' })).toBeVisible();
-  for (const checkbox of await page.getByRole('checkbox').all()) {
-    await checkbox.click();
-  }
+  await tickAllTasks(page);
 
   await expect(getVisibleText(page, '100%')).toBeVisible();
 });

@@ -21,6 +21,7 @@ export interface FakeState {
   /** Overrides the result of each upload, such as `{ status: 'rejected' }`. */
   scanOutcome: Partial<Scan>;
   plans: Plan[];
+  checklistTasks: Schemas['ChecklistTaskResponse'][];
   exerciseLogs: ExerciseLog[];
   chatMessages: ChatMessage[];
 }
@@ -35,6 +36,7 @@ export function createFakeState(): FakeState {
     scans: [],
     scanOutcome: {},
     plans: [],
+    checklistTasks: [],
     exerciseLogs: [],
     chatMessages: [],
   };

@@ -1,3 +1,5 @@
+import html2canvas from 'html2canvas-pro';
+
 import type { FileSharing } from '../../src/device/types';
 
 const EMPTY_ZIP = `PK\x05\x06${'\x00'.repeat(18)}`;
@@ -14,13 +16,24 @@ async function fetchFile(url: string, headers: Record<string, string>): Promise<
   return response.blob();
 }
 
+function saveDownload(href: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
 /** Saves the file as a browser download, in place of the share sheet. */
 export const fileSharing: FileSharing = {
   shareText: (text) => navigator.clipboard.writeText(text),
 
   async shareDownload(url, headers, fileName) {
     const href = URL.createObjectURL(await fetchFile(url, headers));
-    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    saveDownload(href, fileName);
     URL.revokeObjectURL(href);
+  },
+
+  async sharePicture(view, fileName) {
+    // In react-native-web, a View's ref is its element.
+    const element = view.current as unknown as HTMLElement;
+    const canvas = await html2canvas(element, { scale: 3, useCORS: true, logging: false });
+    saveDownload(canvas.toDataURL(), fileName);
   },
 };

@@ -60,7 +60,11 @@ export class TestPhone {
       billing: this.billing,
       cameraPermission: this.cameraPermission,
       database,
-      fileSharing: { shareText: jest.fn(async () => {}), shareDownload: jest.fn(async () => {}) },
+      fileSharing: {
+        shareText: jest.fn(async () => {}),
+        shareDownload: jest.fn(async () => {}),
+        sharePicture: jest.fn(async () => {}),
+      },
       haptics: { playLight: jest.fn(), playSuccess: jest.fn() },
       identityProviders: {},
       keyValueStorage: {

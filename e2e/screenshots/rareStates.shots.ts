@@ -35,7 +35,7 @@ test('the Paywall of a subscriber', async ({ page }) => {
     plans: [createPlan('2020-01-01')],
     scans: [createScan()],
   });
-  await expect(getVisibleText(page, 'Plan complete')).toBeVisible();
+  await expect(getVisibleText(page, 'Daily checklist')).toBeVisible();
   // No screen sends a subscriber here unless the phone's profile is out of date.
   await page.evaluate(() => {
     const fakeApi = window.aglowPreview.fakeApi!;

@@ -6,6 +6,8 @@ import { expect } from '@playwright/test';
 import type { Plan, Scan, Schemas, Session } from '../../src/types/api';
 import { API_URL } from './environment';
 
+const HOUR_MS = 3_600_000;
+
 export const PASSWORD = 'correct horse battery';
 export const PORTRAIT_PATH = 'server/dev/assets/portrait.jpg';
 
@@ -28,6 +30,11 @@ export async function callApi(method: string, path: string, body?: object, acces
   return text ? JSON.parse(text) : null;
 }
 
+/** A day that began two hours ago, so that a test runs in the member's morning at any hour. */
+function getRecentDayStart() {
+  return new Date(Date.now() - 2 * HOUR_MS).toISOString().slice(11, 16);
+}
+
 /** A member of the real server, set up through its API. */
 export class Member {
   constructor(readonly session: Session) {}
@@ -47,6 +54,7 @@ export class Member {
       skinType: 'combination',
       goals: ['skin', 'jawline'],
       photoConsent: true,
+      dayStart: getRecentDayStart(),
       ...profile,
     });
     return member;

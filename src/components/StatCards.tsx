@@ -10,7 +10,7 @@ import { IconBadge, type Tone } from './IconBadge';
 export interface Stat {
   icon: IconSource;
   tone: Tone;
-  value: number;
+  value: number | string;
   label: string;
 }
 
@@ -22,7 +22,7 @@ export function StatCards({ stats }: { stats: Stat[] }): ReactElement {
         <Card key={label} accessible style={styles.card}>
           <IconBadge icon={icon} tone={tone} size={40} />
           <View style={styles.text}>
-            <AppText variant="title">{value}</AppText>
+            <AppText variant="heading">{value}</AppText>
             <AppText variant="caption" color="textSecondary">
               {label}
             </AppText>

@@ -1,28 +1,53 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { IconRow } from '../components/IconRow';
 import { Notice } from '../components/Notice';
 import { SwitchRow } from '../components/SwitchRow';
 import { spacing } from '../config/theme';
 import { useDevice } from '../hooks/useDevice';
 import { usePermission } from '../hooks/usePermission';
-import type { ReminderName } from '../services/reminders/schedule';
+import type { ReminderName, Schedule } from '../services/reminders/schedule';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { updateProfile } from '../store/session/profileThunks';
-import { selectUser } from '../store/session/slice';
-import { toastShown } from '../store/toast/slice';
-import { describeError } from '../utils/errorMessages';
+import { selectDayStart } from '../store/plans/clock';
+import { selectHasReminder, selectSchedule } from '../store/reminders/selectors';
+import { changeSchedule, switchReminder } from '../store/reminders/thunks';
+import { reportError } from '../utils/reportError';
 
-export const REMINDERS = {
-  morningReminder: { label: 'Morning reminder', icon: Sunrise, tone: 'gold', defaultTime: '07:30' },
-  nightReminder: { label: 'Night reminder', icon: Moon, tone: 'night', defaultTime: '21:00' },
+const REMINDERS = {
+  morningReminder: { label: 'Morning reminder', icon: Sunrise, tone: 'gold' },
+  nightReminder: { label: 'Night reminder', icon: Moon, tone: 'night' },
 } as const;
+
+interface TimeRowProps {
+  label: string;
+  field: keyof Schedule;
+  time: string;
+}
+
+function TimeRow({ label, field, time }: TimeRowProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { TimePickerView } = useDevice();
+  return (
+    <View style={styles.timeRow}>
+      <AppText color="textSecondary" style={styles.timeLabel}>
+        Time
+      </AppText>
+      <TimePickerView
+        label={label}
+        value={time}
+        onChange={(newTime) => dispatch(changeSchedule(field, newTime))}
+      />
+    </View>
+  );
+}
 
 interface ReminderRowProps {
   name: ReminderName;
@@ -31,51 +56,43 @@ interface ReminderRowProps {
 
 function ReminderRow({ name, onEnable }: ReminderRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { TimePickerView } = useDevice();
-  const savedTime = useAppSelector((state) => selectUser(state)?.[name] ?? null);
-  const [pendingChange, setPendingChange] = useState<{ time: string | null } | null>(null);
-  const time = pendingChange ? pendingChange.time : savedTime;
-  const { label, icon, tone, defaultTime } = REMINDERS[name];
-
-  async function saveTime(newTime: string | null): Promise<void> {
-    const change = { time: newTime };
-    setPendingChange(change);
-    try {
-      await dispatch(updateProfile({ [name]: newTime }));
-    } catch (error) {
-      dispatch(toastShown({ message: describeError(error), tone: 'error' }));
-    }
-    setPendingChange((current) => (current === change ? null : current));
-  }
+  const time = useAppSelector((state) => selectSchedule(state)[name]);
+  const { label, icon, tone } = REMINDERS[name];
 
   function setEnabled(isEnabled: boolean): void {
     if (isEnabled) {
       onEnable();
     }
-    void saveTime(isEnabled ? defaultTime : null);
+    dispatch(switchReminder(name, isEnabled)).catch(reportError);
   }
 
   return (
     <View>
       <SwitchRow label={label} icon={icon} tone={tone} isOn={time !== null} onChange={setEnabled} />
-      {time !== null && (
-        <View style={styles.timeRow}>
-          <AppText color="textSecondary" style={styles.timeLabel}>
-            Time
-          </AppText>
-          <TimePickerView label={`${label} time`} value={time} onChange={saveTime} />
-        </View>
-      )}
+      {time !== null && <TimeRow label={`${label} time`} field={name} time={time} />}
     </View>
   );
 }
 
-/** The reminder switches and times. Switching one on asks for the notification permission. */
+function DayStartCard(): ReactElement {
+  const dayStart = useAppSelector(selectDayStart);
+  return (
+    <Card style={styles.dayStartCard}>
+      <IconRow
+        icon={Clock}
+        title="My day starts"
+        message="Anything earlier counts as the day before. On night shifts, pick a time just before you get up."
+      />
+      <TimeRow label="My day starts at" field="dayStart" time={dayStart} />
+    </Card>
+  );
+}
+
+/** The reminders and the day's start. Switching a reminder on asks for the permission. */
 export function ReminderSettings(): ReactElement {
   const { permission } = useDevice().notifications;
   const { status, request } = usePermission(permission);
-  const user = useAppSelector(selectUser);
-  const hasReminder = Boolean(user?.morningReminder ?? user?.nightReminder);
+  const hasReminder = useAppSelector(selectHasReminder);
   return (
     <>
       <Card style={styles.card}>
@@ -99,12 +116,14 @@ export function ReminderSettings(): ReactElement {
           )}
         </Notice>
       )}
+      <DayStartCard />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.tiny },
+  dayStartCard: { gap: spacing.small, paddingBottom: spacing.tiny },
   timeRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,6 +6,7 @@ import { fileSharing } from './fileSharing';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('../../dev/testing/fakeFileSystem'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'cG5n' }));
 
 const HEADERS = { Authorization: 'Bearer token' };
 
@@ -34,6 +35,13 @@ test('the file is offered, and closing the sheet is no failure', async () => {
 test('an error response is not shared', async () => {
   await expect(shareExport(500)).rejects.toThrow('status 500');
   expect(Share.open).not.toHaveBeenCalled();
+});
+
+test('a picture is offered under its own name', async () => {
+  await fileSharing.sharePicture({ current: null }, 'report.png');
+  expect(Share.open).toHaveBeenLastCalledWith(
+    expect.objectContaining({ url: 'file:///cache/temporary/report.png' }),
+  );
 });
 
 describeOn('ios', () => {

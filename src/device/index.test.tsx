@@ -34,6 +34,7 @@ jest.mock('react-native-localize', () => ({
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-view-shot', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-vision-camera-face-detector', () => ({}));
 

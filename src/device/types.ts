@@ -1,5 +1,5 @@
-import type { ComponentType, ReactNode, Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ComponentType, ReactNode, Ref, RefObject } from 'react';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -138,6 +138,8 @@ export interface FileSharing {
   shareText(text: string): Promise<void>;
   /** Downloads `url` to a temporary file, offers it in the share sheet, then deletes it. */
   shareDownload(url: string, headers: Record<string, string>, fileName: string): Promise<void>;
+  /** Offers a PNG of the mounted `view` in the share sheet, then deletes it. */
+  sharePicture(view: RefObject<View | null>, fileName: string): Promise<void>;
 }
 
 export interface SecretStorage {

@@ -9,7 +9,9 @@ export function useOpenTodayOnReminder(): void {
   useEffect(
     () =>
       notifications.subscribeToPress(() =>
-        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' })),
+        navigation.dispatch(
+          StackActions.popTo('Tabs', { screen: 'Today', params: { openedAt: Date.now() } }),
+        ),
       ),
     [navigation, notifications],
   );

@@ -13,10 +13,13 @@ import { colors } from '../config/theme';
 import { AnalysingScreen } from '../screens/analysing/AnalysingScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ExercisePlayerScreen } from '../screens/exercisePlayer/ExercisePlayerScreen';
+import { GuidedRoutineScreen } from '../screens/guidedRoutine/GuidedRoutineScreen';
 import { PasswordResetScreen } from '../screens/passwordReset/PasswordResetScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
+import { WeekReviewScreen } from '../screens/report/WeekReviewScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { ScanResultScreen } from '../screens/scanResult/ScanResultScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -92,6 +95,9 @@ export function RootNavigator(): ReactElement {
               component={PaywallScreen}
               options={{ animation: 'slide_from_bottom' }}
             />
+            <Stack.Screen name="WeekReview" component={WeekReviewScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} options={SLIDER_SCREEN_OPTIONS} />
+            <Stack.Screen name="GuidedRoutine" component={GuidedRoutineScreen} />
             <Stack.Screen name="ExercisePlayer" component={ExercisePlayerScreen} />
           </Stack.Group>
         )}

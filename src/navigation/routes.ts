@@ -4,7 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type PaywallReason = 'scans' | 'chat' | 'plans' | 'yoga' | 'compare';
 
 export type TabParamList = {
-  Today: undefined;
+  /** A new `openedAt` returns the screen to the current day, at the top. */
+  Today: { openedAt: number } | undefined;
   Plan: undefined;
   Yoga: undefined;
   Coach: undefined;
@@ -23,6 +24,9 @@ export type RootStackParamList = {
   ScanResult: { scanId: string };
   /** `exerciseId` may also be the id of a yoga routine. */
   ExercisePlayer: { exerciseId: string };
+  GuidedRoutine: { date: string; slot: 'morning' | 'night' };
+  WeekReview: { weekIndex: number };
+  Report: undefined;
   Compare: undefined;
   Paywall: { reason: PaywallReason } | undefined;
   Settings: undefined;

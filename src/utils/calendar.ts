@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -7,6 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 export type CalendarDate = string;
 
 const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -55,8 +54,19 @@ export function getLocalDate(instant: number | string, timeZone: string): Calend
   return formatLocalTimestamp(new Date(instant).getTime(), timeZone).slice(0, 10);
 }
 
-export function getLocalHour(timestamp: number, timeZone: string): number {
-  return Number(formatLocalTimestamp(timestamp, timeZone).slice(11, 13));
+/** Returns the calendar date and the "HH:MM" that clocks in `timeZone` show. */
+export function getWallClock(
+  timestamp: number,
+  timeZone: string,
+): { date: CalendarDate; clockTime: string } {
+  const localTimestamp = formatLocalTimestamp(timestamp, timeZone);
+  return { date: localTimestamp.slice(0, 10), clockTime: localTimestamp.slice(11, 16) };
+}
+
+/** Returns the UTC offset, in minutes, of a timestamp from `formatLocalTimestamp`. */
+export function parseUtcOffsetMinutes(localTimestamp: string): number {
+  const wallClockTime = Date.parse(`${localTimestamp.slice(0, -6)}Z`);
+  return (wallClockTime - Date.parse(localTimestamp)) / MINUTE_MS;
 }
 
 /** Returns the epoch milliseconds at which clocks in `timeZone` show `date` and "HH:MM". */
@@ -71,10 +81,11 @@ export function formatDate(date: CalendarDate, pattern: string): string {
   return format(parseISO(date), pattern);
 }
 
+// `Date.parse` reads a date without a time as UTC, in which every day has 24 hours.
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }

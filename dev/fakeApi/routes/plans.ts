@@ -1,20 +1,31 @@
 import type { Plan, Schemas, Tick } from '../../../src/types/api';
-import { getLocalDate } from '../../../src/utils/calendar';
+import { parseUtcOffsetMinutes } from '../../../src/utils/calendar';
+import { getMemberDate } from '../../../src/utils/memberDay';
 import { createPage, FakeHttpError, type FakeRequest, type FakeRoutes } from '../route';
 import { createPlan } from '../samples';
+import type { FakeState } from '../state';
 
 function applyTick(
-  plans: Plan[],
-  { changeId, taskId, done, changedAt }: Tick,
+  state: FakeState,
+  { changeId, taskId, done, changedAt, checklistDay }: Tick,
 ): Schemas['TickResult'] {
-  const task = plans.flatMap((plan) => plan.tasks).find(({ id }) => id === taskId);
+  for (const { id, slot } of checklistDay?.tasks ?? []) {
+    if (checklistDay && !state.checklistTasks.some((task) => task.id === id)) {
+      const unticked = { done: false, doneAt: null, changedAt: null, utcOffsetMinutes: null };
+      const { date } = checklistDay;
+      state.checklistTasks.push({ id, slot, date, updatedAt: changedAt, ...unticked });
+    }
+  }
+  const tasks = [...state.plans.flatMap((plan) => plan.tasks), ...state.checklistTasks];
+  const task = tasks.find(({ id }) => id === taskId);
   if (!task) {
     return { changeId, status: 'refused', reason: 'unknown_task', task: null };
   }
   if (task.changedAt !== null && Date.parse(task.changedAt) > Date.parse(changedAt)) {
     return { changeId, status: 'superseded', reason: null, task };
   }
-  Object.assign(task, { done, changedAt, doneAt: done ? changedAt : null });
+  const utcOffsetMinutes = parseUtcOffsetMinutes(changedAt);
+  Object.assign(task, { done, changedAt, utcOffsetMinutes, doneAt: done ? changedAt : null });
   return { changeId, status: 'applied', reason: null, task };
 }
 
@@ -31,16 +42,17 @@ export const planRoutes: FakeRoutes = {
     if (state.plans[0]?.status === 'active' && !body.replaceActivePlan) {
       throw new FakeHttpError(409, 'plan_exists');
     }
-    const today = getLocalDate(Date.now(), state.user.timeZone);
+    const today = getMemberDate(Date.now(), state.user.timeZone, state.user.dayStart);
     const plan = { ...createPlan(today), scanId: id, createdAt: new Date().toISOString() };
     state.plans.unshift(plan);
     return plan;
   },
+  'GET /checklist-tasks': ({ state }) => createPage(state.checklistTasks),
   'POST /tasks/sync': ({
     state,
     body,
   }: FakeRequest<Schemas['TickSyncRequest']>): Schemas['TickSyncResponse'] => ({
-    results: body.ticks.map((tick) => applyTick(state.plans, tick)),
+    results: body.ticks.map((tick) => applyTick(state, tick)),
   }),
   'POST /plan-changes/sync': ({ state }): Schemas['ChangeSyncResponse'] => ({
     plan: state.plans[0] ?? null,

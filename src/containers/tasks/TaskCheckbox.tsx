@@ -5,22 +5,30 @@ import { CheckMark } from '../../components/CheckMark';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../config/theme';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectDayNumber, selectIsTaskDone } from '../../store/plans/selectors';
+import { selectMemberDate } from '../../store/plans/clock';
+import { selectIsTaskDone } from '../../store/plans/selectors';
 import { toggleTask } from '../../store/plans/tickThunks';
-import type { Task } from '../../types/api';
 import { isTickable } from '../../utils/planProgress';
+import type { DatedTask } from '../../utils/routines';
 
 interface TaskCheckboxProps {
-  task: Task;
+  task: DatedTask;
   label: string;
-  children(isDone: boolean): ReactNode;
+  onLongPress?(): void;
+  /** What stands before the check mark, and ticks the task too. */
+  children?(isDone: boolean): ReactNode;
 }
 
 /** The tickable part of a task's row. It subscribes to that task alone. */
-export function TaskCheckbox({ task, label, children }: TaskCheckboxProps): ReactElement {
+export function TaskCheckbox({
+  task,
+  label,
+  onLongPress,
+  children,
+}: TaskCheckboxProps): ReactElement {
   const dispatch = useAppDispatch();
   const isDone = useAppSelector((state) => selectIsTaskDone(state, task.id));
-  const isEnabled = useAppSelector((state) => isTickable(task, selectDayNumber(state)));
+  const isEnabled = isTickable(task.date, useAppSelector(selectMemberDate));
   return (
     <Touchable
       role="checkbox"
@@ -28,23 +36,26 @@ export function TaskCheckbox({ task, label, children }: TaskCheckboxProps): Reac
       aria-checked={isDone}
       disabled={!isEnabled}
       onPress={() => dispatch(toggleTask(task))}
-      style={styles.row}
+      onLongPress={onLongPress}
+      style={[styles.target, children && styles.wide]}
     >
+      {children?.(isDone)}
       <View style={!isEnabled && styles.disabled}>
         <CheckMark isChecked={isDone} />
       </View>
-      {children(isDone)}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
+  target: {
+    minHeight: sizes.button,
+    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.gap,
   },
+  wide: { flex: 1 },
   disabled: { opacity: 0.45 },
 });

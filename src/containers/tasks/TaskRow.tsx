@@ -1,61 +1,60 @@
-import Info from 'lucide-react-native/icons/info';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { spacing } from '../../config/theme';
-import { useAppSelector } from '../../store/hooks';
-import { selectPlan } from '../../store/plans/selectors';
-import type { Task } from '../../types/api';
-import { HabitSheet } from './HabitSheet';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, spacing } from '../../config/theme';
+import type { DatedTask } from '../../utils/routines';
 import { TaskCheckbox } from './TaskCheckbox';
-import { useTaskExercise } from './useTaskExercise';
+import { TaskPicture } from './TaskPicture';
+import { TaskSheet } from './TaskSheet';
+import { useTaskContent } from './useTaskContent';
 
-export const TaskRow = memo(function TaskRowContent({ task }: { task: Task }): ReactElement {
-  const habit = useAppSelector((state) =>
-    selectPlan(state)?.habits.find(({ id }) => id === task.habitId),
-  );
-  const exercise = useTaskExercise(task);
+/** The row ticks the task. Its picture, or a long press, opens the task's sheet. */
+export const TaskRow = memo(function TaskRowContent({ task }: { task: DatedTask }): ReactElement {
+  const { title, habit } = useTaskContent(task);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = exercise?.title ?? task.title;
-  const details = exercise
-    ? { how: exercise.steps.map((step) => step.text).join('\n'), why: exercise.benefit }
-    : habit;
-
+  const openSheet = () => setIsSheetOpen(true);
   return (
     <View style={styles.row}>
-      <TaskCheckbox task={task} label={title}>
+      <Touchable aria-label={`How and why: ${title}`} onPress={openSheet}>
+        <TaskPicture task={task} />
+        <View style={styles.badge}>
+          <Icon source={Ellipsis} size={12} strokeWidth={2.5} />
+        </View>
+      </Touchable>
+      <TaskCheckbox task={task} label={title} onLongPress={openSheet}>
         {(isDone) => (
           <View style={styles.text}>
-            <AppText color={isDone ? 'textCaption' : 'text'}>{title}</AppText>
+            <AppText variant="strong" color={isDone ? 'textSecondary' : 'text'}>
+              {title}
+            </AppText>
             {habit?.hint ? (
-              <AppText variant="caption" color="textCaption">
+              <AppText variant="caption" color="textSecondary">
                 {habit.hint}
               </AppText>
             ) : null}
           </View>
         )}
       </TaskCheckbox>
-      <IconButton
-        icon={Info}
-        variant="plain"
-        label={`How and why: ${title}`}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && details && (
-        <HabitSheet
-          title={title}
-          how={details.how}
-          why={details.why}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <TaskSheet task={task} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.gap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -3,
+    padding: 2,
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.tabBar,
+  },
   text: { flex: 1, paddingVertical: spacing.tiny },
 });

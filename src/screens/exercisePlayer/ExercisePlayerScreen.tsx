@@ -15,6 +15,7 @@ import { useStoredSwitch } from '../../hooks/useStoredSwitch';
 import { useVoice } from '../../hooks/useVoice';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectMemberDate } from '../../store/plans/clock';
 import { completeExercise } from '../../store/plans/tickThunks';
 import { selectIsPremium } from '../../store/session/slice';
 import { isExerciseLocked } from '../../utils/exercises';
@@ -38,11 +39,18 @@ export function ExercisePlayerScreen({
   const voice = useVoice();
   const isPremium = useAppSelector(selectIsPremium);
   const [stage, setStage] = useState<Stage>({ name: 'overview' });
+  const today = useAppSelector(selectMemberDate);
+  const [startedOn, setStartedOn] = useState(today);
   const workout = getWorkout(exerciseId);
+
+  function startWorkout(): void {
+    setStartedOn(today);
+    setStage({ name: 'session' });
+  }
 
   function finishWorkout(practisedSeconds: number): void {
     setStage({ name: 'summary', practisedSeconds });
-    void dispatch(completeExercise(exerciseId, practisedSeconds));
+    void dispatch(completeExercise(exerciseId, startedOn, practisedSeconds));
     if (hapticCues.isEnabled) {
       haptics.playSuccess();
     }
@@ -98,7 +106,7 @@ export function ExercisePlayerScreen({
           workout={workout}
           header={header}
           mirror={mirror}
-          onStart={() => setStage({ name: 'session' })}
+          onStart={startWorkout}
         />
       );
     case 'session':
@@ -115,6 +123,7 @@ export function ExercisePlayerScreen({
     case 'summary':
       return (
         <ExerciseSummary
+          startedOn={startedOn}
           workout={workout}
           practisedSeconds={stage.practisedSeconds}
           voice={voice}

@@ -21,8 +21,9 @@ import {
   selectPractisedSeconds,
 } from '../../store/exerciseLogs/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectDayNumber, selectIsTaskDone, selectTasksOfDay } from '../../store/plans/selectors';
+import { selectIsTaskDone, selectTasksOfDate } from '../../store/plans/selectors';
 import type { RootState } from '../../store/types';
+import type { CalendarDate } from '../../utils/calendar';
 import { formatCount } from '../../utils/text';
 import { formatPractisedTime, type Workout } from '../../utils/workouts';
 
@@ -30,8 +31,8 @@ const RING_SIZE = 204;
 const RING_FILL_MS = 900;
 const HAPPY_EXPRESSION = { smile: 1, grin: 0.8, browLift: 0.15 };
 
-function selectIsYogaTaskDone(state: RootState): boolean {
-  return selectTasksOfDay(state, selectDayNumber(state)).some(
+function selectIsYogaTaskDone(state: RootState, date: CalendarDate): boolean {
+  return selectTasksOfDate(state, date).some(
     (task) => task.kind === 'yoga' && selectIsTaskDone(state, task.id),
   );
 }
@@ -49,19 +50,21 @@ function PractisedTime({ seconds, caption }: { seconds: number; caption: string 
 
 interface ExerciseSummaryProps {
   workout: Workout;
+  startedOn: CalendarDate;
   practisedSeconds: number;
   voice: Voice;
 }
 
 export function ExerciseSummary({
   workout,
+  startedOn,
   practisedSeconds,
   voice: { speak },
 }: ExerciseSummaryProps): ReactElement {
   const navigation = useNavigation();
   const totalSeconds = useAppSelector(selectPractisedSeconds);
   const sessionCount = useAppSelector(selectExerciseSessionCount);
-  const isYogaTaskDone = useAppSelector(selectIsYogaTaskDone);
+  const isYogaTaskDone = useAppSelector((state) => selectIsYogaTaskDone(state, startedOn));
   const progress = useAnimatedTarget(1, RING_FILL_MS, 0);
   const message = `You finished ${workout.title}.`;
   useAnnouncement(message);

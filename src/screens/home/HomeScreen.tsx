@@ -1,31 +1,23 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { TabScreen } from '../../components/TabScreen';
 import { NoPlanState } from '../../containers/NoPlanState';
-import { OfflineNotice } from '../../containers/OfflineNotice';
 import { RestoreState } from '../../containers/RestoreState';
+import type { TabParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectDayNumber } from '../../store/plans/selectors';
+import { selectMemberDate } from '../../store/plans/clock';
+import { selectPlan } from '../../store/plans/selectors';
 import { selectHasRestored } from '../../store/sync/slice';
-import { PLAN_DAY_COUNT } from '../../utils/planProgress';
-import { ActivePlan } from './ActivePlan';
-import { CompletedPlan } from './CompletedPlan';
 import { HomeTitle } from './HomeTitle';
+import { PlanDay } from './PlanDay';
 
 function HomeContent(): ReactElement {
-  const dayNumber = useAppSelector(selectDayNumber);
+  const plan = useAppSelector(selectPlan);
   const hasRestored = useAppSelector(selectHasRestored);
 
-  if (dayNumber > PLAN_DAY_COUNT) {
-    return <CompletedPlan dayNumber={dayNumber} />;
-  }
-  if (dayNumber > 0) {
-    return (
-      <>
-        <OfflineNotice message="You're offline. Your ticks are saved and will sync later." />
-        <ActivePlan key={dayNumber} dayNumber={dayNumber} />
-      </>
-    );
+  if (plan) {
+    return <PlanDay key={plan.id} plan={plan} />;
   }
   if (!hasRestored) {
     return <RestoreState />;
@@ -39,9 +31,11 @@ function HomeContent(): ReactElement {
   );
 }
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ route }: BottomTabScreenProps<TabParamList, 'Today'>): ReactElement {
+  const today = useAppSelector(selectMemberDate);
+  // A new key discards the selected day and the scroll position.
   return (
-    <TabScreen>
+    <TabScreen key={`${today}-${route.params?.openedAt}`}>
       <HomeTitle />
       <HomeContent />
     </TabScreen>

@@ -1,47 +1,68 @@
 import { useNavigation } from '@react-navigation/native';
-import Flame from 'lucide-react-native/icons/flame';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { Pill } from '../../components/Pill';
 import { TabHeader } from '../../components/TabHeader';
-import { selectHour, selectToday } from '../../store/environment/slice';
 import { useAppSelector } from '../../store/hooks';
-import { selectPlan, selectStreak } from '../../store/plans/selectors';
+import { selectHourOfMemberDay, selectMemberDate } from '../../store/plans/clock';
+import { selectDayNumber, selectPlan } from '../../store/plans/selectors';
+import type { Plan } from '../../types/api';
 import { formatDate } from '../../utils/calendar';
-import { formatCount } from '../../utils/text';
+import { getWeekIndex, PLAN_DAY_COUNT } from '../../utils/planProgress';
+import { StreakButton } from './StreakButton';
 
-function getGreeting(hour: number): string {
-  if (hour >= 4 && hour < 12) {
+// With the default `dayStart`, these hours of the member's day are 12:00 and 17:00.
+const MIDDAY_HOUR = 8;
+const EVENING_GREETING_HOUR = 13;
+
+function getGreeting(hourOfMemberDay: number): string {
+  if (hourOfMemberDay < MIDDAY_HOUR) {
     return 'Good morning';
   }
-  return hour >= 12 && hour < 18 ? 'Hello there' : 'Good evening';
+  return hourOfMemberDay < EVENING_GREETING_HOUR ? 'Hello there' : 'Good evening';
+}
+
+function DayLine({ plan }: { plan: Plan | null }): ReactElement {
+  const today = useAppSelector(selectMemberDate);
+  const dayNumber = useAppSelector(selectDayNumber);
+  const isUnderWay = plan !== null && dayNumber <= PLAN_DAY_COUNT;
+  const theme = isUnderWay ? plan.weeks[getWeekIndex(dayNumber) - 1]?.focus : 'Daily checklist';
+  return (
+    <View style={styles.dayLine}>
+      <AppText variant="small" color="textSecondary" role="heading">
+        {isUnderWay ? `Day ${dayNumber} of ${PLAN_DAY_COUNT}` : formatDate(today, 'EEEE, d MMMM')}
+      </AppText>
+      {plan && (
+        <AppText variant="small" color="textSecondary">
+          · {theme}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 export function HomeTitle(): ReactElement {
   const navigation = useNavigation();
-  const today = useAppSelector(selectToday);
-  const hour = useAppSelector(selectHour);
-  const streak = useAppSelector(selectStreak);
-  const hasPlan = useAppSelector((state) => selectPlan(state) !== null);
+  const greeting = useAppSelector((state) => getGreeting(selectHourOfMemberDay(state)));
+  const plan = useAppSelector(selectPlan);
   return (
-    <TabHeader overline={formatDate(today, 'EEEE, d MMMM')} title={getGreeting(hour)}>
-      {hasPlan && (
-        <Pill
-          accessible
-          role="img"
-          aria-label={`Streak: ${formatCount(streak, 'day')}`}
-          icon={Flame}
-          iconColor={streak > 0 ? 'gold' : 'textCaption'}
-          label={String(streak)}
+    <View>
+      <DayLine plan={plan} />
+      <TabHeader title={greeting}>
+        {plan && <StreakButton plan={plan} />}
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
         />
-      )}
-      <IconButton
-        icon={Settings}
-        label="Settings"
-        onPress={() => navigation.navigate('Settings')}
-      />
-    </TabHeader>
+      </TabHeader>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  dayLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, marginBottom: -2 },
+});

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { sizes, spacing } from '../../config/theme';
+import { sizes } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectDoneScans } from '../../store/scans/slice';
 import { selectAreScoresHidden } from '../../store/session/slice';
@@ -25,36 +23,26 @@ export function LatestScore(): ReactElement | null {
   return (
     <Touchable
       onPress={() => navigation.navigate('ScanResult', { scanId: latest.id })}
-      style={styles.row}
+      style={styles.target}
     >
       {areScoresHidden ? (
-        <AppText color="textSecondary">Your latest scan</AppText>
+        <AppText variant="small" color="textSecondary">
+          Your latest scan
+        </AppText>
       ) : (
-        <AppText color="textSecondary" style={styles.text}>
-          Latest score <AppText variant="strong">{latest.potentialScore}</AppText>
+        <AppText variant="small" color="textSecondary">
+          Latest score <AppText variant="chip">{latest.potentialScore}</AppText>
           {change && isRealChange(change) && (
-            <AppText
-              variant="strong"
-              color={change.direction === 'up' ? 'success' : 'textSecondary'}
-            >
+            <AppText variant="chip" color={change.direction === 'up' ? 'success' : 'textSecondary'}>
               {` ${formatSignedNumber(change.difference)}`}
             </AppText>
           )}
         </AppText>
       )}
-      <Icon source={ChevronRight} size={16} color="textCaption" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.tiny,
-    marginTop: -6,
-    marginBottom: -10,
-  },
-  text: { flexShrink: 1 },
+  target: { minHeight: sizes.touchTarget, flexShrink: 1, justifyContent: 'center' },
 });

@@ -1,64 +1,52 @@
 import Bell from 'lucide-react-native/icons/bell';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { InfoCard } from '../../components/InfoCard';
-import { REMINDERS } from '../../containers/ReminderSettings';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDevice } from '../../hooks/useDevice';
+import { useLoadedData } from '../../hooks/useLoadedData';
+import { readPromptAnswered, writePromptAnswered } from '../../services/reminders/storage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updateProfile } from '../../store/session/profileThunks';
-import { selectUser } from '../../store/session/slice';
+import { selectHasReminder } from '../../store/reminders/selectors';
+import { switchAllReminders } from '../../store/reminders/thunks';
 import { toastShown } from '../../store/toast/slice';
-import { describeError } from '../../utils/errorMessages';
-
-const DISMISSED_KEY = 'reminderPromptDismissed';
 
 /** Offers reminders once on each phone, since a new phone needs its own permission. */
 export function ReminderPrompt(): ReactElement | null {
   const dispatch = useAppDispatch();
   const { keyValueStorage, notifications } = useDevice();
-  const user = useAppSelector(selectUser);
-  const hasReminder = Boolean(user?.morningReminder ?? user?.nightReminder);
-  const [isVisible, setIsVisible] = useState(false);
+  const hasReminder = useAppSelector(selectHasReminder);
+  const { data: isAnswered, reload } = useLoadedData(
+    useCallback(async () => {
+      // Reminders that already work here are an answer, even if they are switched off later.
+      if (hasReminder && (await notifications.permission.check()) === 'granted') {
+        await writePromptAnswered(keyValueStorage);
+      }
+      return readPromptAnswered(keyValueStorage);
+    }, [keyValueStorage, notifications, hasReminder]),
+  );
 
-  useEffect(() => {
-    void Promise.all([
-      keyValueStorage.getItem(DISMISSED_KEY),
-      notifications.permission.check(),
-    ]).then(([dismissal, status]) =>
-      setIsVisible(!dismissal && !(hasReminder && status === 'granted')),
-    );
-  }, [keyValueStorage, notifications, hasReminder]);
+  const decline = useAsyncAction(async () => {
+    await dispatch(switchAllReminders(false));
+    reload();
+  });
 
-  async function dismissPrompt(): Promise<void> {
-    setIsVisible(false);
-    await keyValueStorage.setItem(DISMISSED_KEY, 'true');
-  }
-
-  const enable = useAsyncAction(async () => {
+  const accept = useAsyncAction(async () => {
     if ((await notifications.permission.request()) !== 'granted') {
       const message = "Allow notifications in your phone's settings to get reminders.";
       dispatch(toastShown({ message, tone: 'error' }));
       return;
     }
     if (!hasReminder) {
-      await dispatch(
-        updateProfile({
-          morningReminder: REMINDERS.morningReminder.defaultTime,
-          nightReminder: REMINDERS.nightReminder.defaultTime,
-        }),
-      );
+      await dispatch(switchAllReminders(true));
     }
-    dispatch(
-      toastShown({ message: 'Reminders are on. Change them in Settings.', tone: 'success' }),
-    );
-    await dismissPrompt();
+    const message = 'Reminders are on. Change them in Settings.';
+    dispatch(toastShown({ message, tone: 'success' }));
+    reload();
   });
 
-  if (!isVisible) {
+  if (isAnswered !== false) {
     return null;
   }
   return (
@@ -66,19 +54,15 @@ export function ReminderPrompt(): ReactElement | null {
       icon={Bell}
       tone="night"
       title="Want a gentle nudge?"
-      message={
-        enable.error ? describeError(enable.error) : 'A reminder in the morning and at night.'
-      }
-      accessory={
-        <IconButton icon={X} variant="plain" label="No reminders" onPress={dismissPrompt} />
-      }
+      message="A reminder in the morning and at night, until that routine is done."
     >
       <Button
         variant="secondary"
         label="Turn on reminders"
-        isLoading={enable.isPending}
-        onPress={enable.run}
+        isLoading={accept.isPending}
+        onPress={accept.run}
       />
+      <Button variant="text" label="No reminders" onPress={decline.run} />
     </InfoCard>
   );
 }

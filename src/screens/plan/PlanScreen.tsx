@@ -1,33 +1,54 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { TabHeader } from '../../components/TabHeader';
 import { TabScreen } from '../../components/TabScreen';
 import { NoPlanState } from '../../containers/NoPlanState';
 import { RestoreState } from '../../containers/RestoreState';
+import { ReportCard } from '../../containers/ReviewCards';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayNumber, selectPlan } from '../../store/plans/selectors';
 import { selectHasRestored } from '../../store/sync/slice';
 import type { Plan } from '../../types/api';
-import { formatDate } from '../../utils/calendar';
-import { getWeekIndex, PLAN_DAY_COUNT } from '../../utils/planProgress';
+import { PLAN_DAY_COUNT } from '../../utils/planProgress';
+import { PathStop } from './PathStop';
 import { WeekCard } from './WeekCard';
 
-function WeekList({ plan, dayNumber }: { plan: Plan; dayNumber: number }): ReactElement {
-  const currentIndex = dayNumber > PLAN_DAY_COUNT ? null : getWeekIndex(dayNumber);
-  // A new plan opens as an overview of all four weeks.
-  const [expandedIndex, setExpandedIndex] = useState(dayNumber === 1 ? null : currentIndex);
+const PHASE_NAMES: Record<Plan['phase'], string> = {
+  settle: 'Settle',
+  build: 'Build',
+  maintain: 'Maintain',
+};
+
+function WeekPath({ plan }: { plan: Plan }): ReactElement {
+  const dayNumber = useAppSelector(selectDayNumber);
+  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   return (
-    <>
+    <View>
       {plan.weeks.map((week) => (
         <WeekCard
           key={week.index}
+          plan={plan}
           week={week}
-          dayNumber={dayNumber}
           isExpanded={week.index === expandedIndex}
-          onToggle={() => setExpandedIndex(week.index === expandedIndex ? null : week.index)}
+          onExpandedChange={(isExpanded) => setExpandedIndex(isExpanded ? week.index : null)}
         />
       ))}
-    </>
+      <PathStop status={dayNumber > PLAN_DAY_COUNT ? 'current' : 'future'}>
+        {dayNumber >= PLAN_DAY_COUNT ? (
+          <ReportCard />
+        ) : (
+          <Card>
+            <AppText variant="strong">Month {plan.month + 1}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              After your report on day {PLAN_DAY_COUNT}
+            </AppText>
+          </Card>
+        )}
+      </PathStop>
+    </View>
   );
 }
 
@@ -35,14 +56,15 @@ export function PlanScreen(): ReactElement {
   const plan = useAppSelector(selectPlan);
   const dayNumber = useAppSelector(selectDayNumber);
   const hasRestored = useAppSelector(selectHasRestored);
-  const dates = plan && [plan.startDate, plan.endDate].map((date) => formatDate(date, 'd MMM'));
   return (
     <TabScreen>
       <TabHeader
-        overline={dates?.join(' – ') ?? 'Four weeks, made for you'}
-        title="Your 30-day plan"
+        overline={
+          plan ? `Month ${plan.month} · ${PHASE_NAMES[plan.phase]}` : 'Four weeks, made for you'
+        }
+        title={plan?.title ?? 'Your 30-day plan'}
       />
-      {plan && <WeekList key={`${plan.id}-${dayNumber}`} plan={plan} dayNumber={dayNumber} />}
+      {plan && <WeekPath key={`${plan.id}-${dayNumber}`} plan={plan} />}
       {!plan && !hasRestored && <RestoreState />}
       {!plan && hasRestored && (
         <NoPlanState

@@ -1,100 +1,144 @@
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { GradientFill } from '../../components/GradientFill';
-import { Icon } from '../../components/Icon';
-import { IconBadge } from '../../components/IconBadge';
+import { Chevron } from '../../components/Chevron';
+import { Collapsible } from '../../components/Collapsible';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
-import { colors, durations, radii, sizes, spacing } from '../../config/theme';
-import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
+import { sizes, spacing } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
-import { selectWeekTotals } from '../../store/plans/selectors';
-import type { Schemas } from '../../types/api';
-import { formatCompletion, getDaysOfWeek } from '../../utils/planProgress';
-import { Collapsible } from './Collapsible';
-import { WeekDetails } from './WeekDetails';
-import { WeekPreview } from './WeekPreview';
+import { selectDayNumber } from '../../store/plans/selectors';
+import { selectPlanFigures } from '../../store/plans/summary';
+import type { Plan, Schemas } from '../../types/api';
+import { getDaysOfWeek } from '../../utils/planProgress';
+import { MilestonePreview, Milestones } from './Milestones';
+import { PathStop, type StopStatus } from './PathStop';
+import { WeekDays } from './WeekDays';
 
-interface WeekCardProps {
-  week: Schemas['WeekResponse'];
-  dayNumber: number;
-  isExpanded: boolean;
-  onToggle(): void;
+function getWeekStatus(days: number[], dayNumber: number): StopStatus {
+  if (days.includes(dayNumber)) {
+    return 'current';
+  }
+  return days.every((day) => day < dayNumber) ? 'past' : 'future';
 }
 
-export function WeekCard({ week, dayNumber, isExpanded, onToggle }: WeekCardProps): ReactElement {
+interface WeekCardProps {
+  plan: Plan;
+  week: Schemas['WeekResponse'];
+  isExpanded: boolean;
+  onExpandedChange(isExpanded: boolean): void;
+}
+
+/** The current week always shows its milestones. Expanding any week adds its daily tasks. */
+export function WeekCard({
+  plan,
+  week,
+  isExpanded,
+  onExpandedChange,
+}: WeekCardProps): ReactElement {
+  const navigation = useNavigation();
   const days = getDaysOfWeek(week.index);
-  const isCurrent = days.includes(dayNumber);
-  const isPast = days.every((day) => day < dayNumber);
-  const overline = useAppSelector((state) => {
-    const total = selectWeekTotals(state)[week.index - 1];
-    if (isPast && total) {
-      return `Week ${week.index} · ${formatCompletion(total)} done`;
-    }
-    return isCurrent ? `Week ${week.index} · This week` : `Week ${week.index}`;
-  });
-  const rotation = useAnimatedTarget(isExpanded ? 180 : 0, durations.entry);
-  const chevronStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${rotation.get()}deg` }],
-  }));
+  const status = getWeekStatus(days, useAppSelector(selectDayNumber));
+  const figures = useAppSelector((state) => selectPlanFigures(state, plan).weeks[week.index - 1]);
+  const { onTrackDayCount = 0, percentage = 0 } = figures ?? {};
+  const completion = `${onTrackDayCount} of ${days.length} days on track · ${percentage}%`;
+  const statusText = { past: completion, current: 'This week', future: `From day ${days[0]}` }[
+    status
+  ];
+  const isCurrent = status === 'current';
+
+  const outline = (
+    <View style={styles.section}>
+      {week.summary ? (
+        <AppText variant="small" color="textSecondary">
+          {week.summary}
+        </AppText>
+      ) : null}
+      <Milestones milestones={week.milestones} />
+      {isCurrent && (
+        <View style={styles.completion}>
+          <ProgressBar progress={percentage / 100} />
+          <AppText variant="caption" color="textSecondary">
+            {completion}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
 
   return (
-    <Card isLead={isCurrent} style={styles.card}>
-      <Touchable
-        aria-label={`${overline}: ${week.focus}`}
-        aria-expanded={isExpanded}
-        onPress={onToggle}
-        style={styles.header}
-      >
-        {isPast ? (
-          <IconBadge icon={Check} tone="success" />
-        ) : (
-          <View style={styles.number}>
-            {isCurrent && <GradientFill direction="diagonal" />}
-            <AppText variant="button" color={isCurrent ? 'onAccent' : 'text'}>
-              {week.index}
-            </AppText>
-          </View>
-        )}
-        <View style={styles.titles}>
-          <AppText
-            variant={isCurrent ? 'label' : 'caption'}
-            color={isCurrent ? 'accentText' : 'textSecondary'}
+    <PathStop weekIndex={week.index} status={status}>
+      <Card isLead={isCurrent} style={styles.card}>
+        <View style={styles.header}>
+          <Touchable
+            aria-label={`Week ${week.index}: ${week.focus}. ${statusText}`}
+            aria-expanded={isExpanded}
+            onPress={() => onExpandedChange(!isExpanded)}
+            style={styles.toggle}
           >
-            {overline}
-          </AppText>
-          <AppText variant={isCurrent ? 'section' : 'strong'}>{week.focus}</AppText>
+            <View style={styles.titles}>
+              {isCurrent && (
+                <AppText variant="label" color="accentText">
+                  {statusText}
+                </AppText>
+              )}
+              <AppText variant={isCurrent ? 'section' : 'strong'}>{week.focus}</AppText>
+              {status === 'past' && (
+                <AppText variant="caption" color="textSecondary">
+                  {statusText}
+                </AppText>
+              )}
+              {status === 'future' && !isExpanded && (
+                <MilestonePreview milestones={week.milestones} />
+              )}
+            </View>
+            {status !== 'past' && <Chevron isExpanded={isExpanded} />}
+          </Touchable>
+          {status === 'past' && (
+            <Touchable
+              aria-label={`Review week ${week.index}`}
+              onPress={() => navigation.navigate('WeekReview', { weekIndex: week.index })}
+              style={styles.review}
+            >
+              <Tag label="Review" tone="accent" />
+            </Touchable>
+          )}
         </View>
-        <Animated.View style={chevronStyle}>
-          <Icon source={ChevronDown} />
-        </Animated.View>
-      </Touchable>
-      <Collapsible isExpanded={!isExpanded && !isPast}>
-        <WeekPreview week={week} />
-      </Collapsible>
-      <Collapsible isExpanded={isExpanded}>
-        <WeekDetails week={week} dayNumber={dayNumber} />
-      </Collapsible>
-    </Card>
+        {isCurrent && outline}
+        <Collapsible isExpanded={isExpanded}>
+          {!isCurrent && outline}
+          <WeekDays plan={plan} days={days} />
+        </Collapsible>
+        {isCurrent && !isExpanded && (
+          <Touchable onPress={() => onExpandedChange(true)} style={styles.more}>
+            <AppText variant="chip" color="accentText">
+              See daily tasks
+            </AppText>
+          </Touchable>
+        )}
+      </Card>
+    </PathStop>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.card },
-  number: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+  header: { flexDirection: 'row', gap: spacing.small, paddingHorizontal: spacing.card },
+  toggle: {
+    flex: 1,
+    minHeight: sizes.tabBar,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.capsule,
-    backgroundColor: colors.control,
-    overflow: 'hidden',
+    gap: spacing.small,
+    paddingVertical: spacing.gap,
   },
-  titles: { flex: 1, gap: 2 },
+  titles: { flex: 1 },
+  review: { justifyContent: 'center' },
+  section: { gap: spacing.gap, paddingHorizontal: spacing.card, paddingBottom: spacing.tiny },
+  completion: { gap: 6, marginTop: spacing.tiny },
+  more: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.card },
 });

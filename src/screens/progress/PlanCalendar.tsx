@@ -6,9 +6,12 @@ import { Card } from '../../components/Card';
 import { GradientFill } from '../../components/GradientFill';
 import { colors, radii, spacing } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
-import { selectDayNumber, selectDayTotals } from '../../store/plans/selectors';
+import { selectDayNumber } from '../../store/plans/selectors';
+import { selectPlanFigures } from '../../store/plans/summary';
+import type { Plan } from '../../types/api';
 import { formatDate } from '../../utils/calendar';
-import { countsForStreak, type DayTotal } from '../../utils/planProgress';
+import type { DayTotal } from '../../utils/dayTotals';
+import { isOnTrack } from '../../utils/streak';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 const COLUMN_PERCENTAGE = 14.28;
@@ -17,8 +20,8 @@ const DayCell = memo(function DayCellContent({
   isToday,
   isFuture,
   ...total
-}: DayTotal & { isToday: boolean; isFuture: boolean }): ReactElement {
-  const isAchieved = countsForStreak(total);
+}: Omit<DayTotal, 'utcOffsets'> & { isToday: boolean; isFuture: boolean }): ReactElement {
+  const isAchieved = isOnTrack(total);
   const status = isFuture ? 'still to come' : `${total.doneCount} of ${total.totalCount} done`;
   const restingColor = isFuture ? 'textCaption' : 'text';
   return (
@@ -39,14 +42,11 @@ const DayCell = memo(function DayCellContent({
   );
 });
 
-export function PlanCalendar(): ReactElement | null {
-  const days = useAppSelector(selectDayTotals);
+export function PlanCalendar({ plan }: { plan: Plan }): ReactElement {
+  const { days } = useAppSelector((state) => selectPlanFigures(state, plan));
   const dayNumber = useAppSelector(selectDayNumber);
-  if (!days[0]) {
-    return null;
-  }
   const months = [...new Set(days.map(({ date }) => formatDate(date, 'MMM')))];
-  const leadingColumnCount = Number(formatDate(days[0].date, 'i')) - 1;
+  const leadingColumnCount = Number(formatDate(plan.startDate, 'i')) - 1;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -69,15 +69,14 @@ export function PlanCalendar(): ReactElement | null {
         {days.map((total, index) => (
           <DayCell
             key={total.date}
-            {...total}
+            date={total.date}
+            doneCount={total.doneCount}
+            totalCount={total.totalCount}
             isToday={index + 1 === dayNumber}
             isFuture={index + 1 > dayNumber}
           />
         ))}
       </View>
-      <AppText variant="caption" color="textCaption">
-        Tick 80% of a day to keep your streak.
-      </AppText>
     </Card>
   );
 }

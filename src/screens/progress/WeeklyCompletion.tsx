@@ -6,25 +6,25 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { spacing } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
-import { selectWeekTotals } from '../../store/plans/selectors';
-import { formatCompletion, getFraction } from '../../utils/planProgress';
+import { selectPlanFigures } from '../../store/plans/summary';
+import type { Plan } from '../../types/api';
 
-export function WeeklyCompletion(): ReactElement {
-  const weeks = useAppSelector(selectWeekTotals);
+export function WeeklyCompletion({ plan }: { plan: Plan }): ReactElement {
+  const { weeks } = useAppSelector((state) => selectPlanFigures(state, plan));
   const columnStyle = { minWidth: 52 * useWindowDimensions().fontScale };
   return (
     <Card style={styles.card}>
       <AppText variant="section" role="heading">
         Tasks done
       </AppText>
-      {weeks.map((total, index) => (
+      {weeks.map(({ index, percentage }) => (
         <View key={index} accessible style={styles.row}>
           <AppText color="textSecondary" style={columnStyle}>
-            Week {index + 1}
+            Week {index}
           </AppText>
-          <ProgressBar progress={getFraction(total)} style={styles.bar} />
+          <ProgressBar progress={percentage / 100} style={styles.bar} />
           <AppText variant="strong" align="right" style={columnStyle}>
-            {formatCompletion(total)}
+            {percentage}%
           </AppText>
         </View>
       ))}

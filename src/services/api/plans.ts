@@ -15,6 +15,13 @@ export function fetchPlans(http: AxiosInstance, updatedAfter: string | null): Pr
   return fetchAllPages<Plan>(http, '/plans', { updatedAfter });
 }
 
+export function fetchChecklistTasks(
+  http: AxiosInstance,
+  updatedAfter: string | null,
+): Promise<Schemas['ChecklistTaskResponse'][]> {
+  return fetchAllPages(http, '/checklist-tasks', { updatedAfter });
+}
+
 export async function postTicks(
   http: AxiosInstance,
   ticks: Tick[],

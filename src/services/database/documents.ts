@@ -8,6 +8,7 @@ interface Documents {
   /** True once the member's history has been downloaded in full. */
   hasRestored: boolean;
   plansUpdatedAt: string;
+  checklistUpdatedAt: string;
   newestExerciseLogId: string;
   /** The scan whose photo is on this phone and has no result yet. */
   submittedScanId: string | null;

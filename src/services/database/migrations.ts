@@ -39,6 +39,14 @@ export const MIGRATIONS: string[][] = [
     // Downloads the logs again, with the times that an already updated phone has sent.
     "DELETE FROM documents WHERE key = 'newestExerciseLogId'",
   ],
+  [
+    'ALTER TABLE task_states ADD COLUMN slot TEXT',
+    'ALTER TABLE task_states ADD COLUMN is_optional INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE task_states ADD COLUMN changed_at INTEGER',
+    'ALTER TABLE task_states ADD COLUMN utc_offset INTEGER',
+    // The next sync downloads every plan again, which fills the new columns.
+    "DELETE FROM documents WHERE key = 'plansUpdatedAt'",
+  ],
 ];
 
 /** Applies each missing migration in one transaction with its version number. */

@@ -1,10 +1,12 @@
 import type { KeyValueStorage } from '../../device/types';
 import type { ExerciseLog, Tick } from '../../types/api';
+import type { Schedule } from '../reminders/schedule';
 
 const OUTBOX_KEY = 'outbox';
 
 /** The type of change that each collection holds. The names are a stored format. */
 export interface OutboxChanges {
+  scheduleByField: Partial<Schedule>;
   ticksByTaskId: Tick;
   exerciseLogsById: ExerciseLog;
 }
@@ -15,7 +17,11 @@ export type OutboxCollection = keyof OutboxChanges;
 export type Outbox = { [Name in OutboxCollection]: Record<string, OutboxChanges[Name]> };
 
 /** The collections are sent in this order, so a change comes after those that it depends on. */
-export const EMPTY_OUTBOX: Outbox = { ticksByTaskId: {}, exerciseLogsById: {} };
+export const EMPTY_OUTBOX: Outbox = {
+  scheduleByField: {},
+  ticksByTaskId: {},
+  exerciseLogsById: {},
+};
 
 /** Version 1.0.0 stored exercise logs as an array. */
 type StoredOutbox = Partial<Outbox> & { exerciseLogs?: ExerciseLog[] };

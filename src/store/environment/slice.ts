@@ -4,8 +4,11 @@ import type { CalendarDate } from '../../utils/calendar';
 
 interface LocalTime {
   today: CalendarDate;
-  hour: number;
+  /** "HH:MM" */
+  clockTime: string;
   timeZone: string;
+  /** In minutes. */
+  utcOffset: number;
 }
 
 interface EnvironmentState extends LocalTime {
@@ -16,8 +19,9 @@ interface EnvironmentState extends LocalTime {
 // `updateLocalTime` replaces the time fields before the first screen renders.
 const initialState: EnvironmentState = {
   today: '1970-01-01',
-  hour: 0,
+  clockTime: '00:00',
   timeZone: 'UTC',
+  utcOffset: 0,
   isOnline: true,
   isInForeground: true,
 };
@@ -38,7 +42,7 @@ export const environmentSlice = createSlice({
   },
   selectors: {
     selectToday: (state) => state.today,
-    selectHour: (state) => state.hour,
+    selectHour: (state) => Number(state.clockTime.slice(0, 2)),
     selectTimeZone: (state) => state.timeZone,
     selectIsOnline: (state) => state.isOnline,
     selectIsInForeground: (state) => state.isInForeground,

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 import type { Unsubscribe } from '../../device/types';
-import { getLocalDate, getLocalHour } from '../../utils/calendar';
+import { getUtcOffsetMinutes, getWallClock } from '../../utils/calendar';
 import { resolveTimeZone } from '../../utils/timeZones';
 import type { AppThunk } from '../types';
 import { connectivityChanged, foregroundChanged, localTimeRead } from './slice';
@@ -12,13 +12,9 @@ export function updateLocalTime(): AppThunk<void> {
   return (dispatch, _getState, { device }) => {
     const now = Date.now();
     const timeZone = resolveTimeZone(device.locale.getTimeZone(), now);
-    dispatch(
-      localTimeRead({
-        today: getLocalDate(now, timeZone),
-        hour: getLocalHour(now, timeZone),
-        timeZone,
-      }),
-    );
+    const { date, clockTime } = getWallClock(now, timeZone);
+    const utcOffset = getUtcOffsetMinutes(now, timeZone);
+    dispatch(localTimeRead({ today: date, clockTime, timeZone, utcOffset }));
   };
 }
 

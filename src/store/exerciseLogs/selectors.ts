@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getLocalDate } from '../../utils/calendar';
-import { selectTimeZone, selectToday } from '../environment/slice';
+import { getMemberDate } from '../../utils/memberDay';
+import { selectTimeZone } from '../environment/slice';
+import { selectDayStart, selectMemberDate } from '../plans/clock';
 import type { RootState } from '../types';
 
 const selectRecentLogs = (state: RootState) => state.exerciseLogs.recent;
@@ -25,9 +26,9 @@ export function selectPractisedSeconds(state: RootState): number {
 }
 
 export const selectExerciseIdsDoneToday = createSelector(
-  [selectRecentLogs, selectUnconfirmedLogs, selectToday, selectTimeZone],
-  (recentLogs, unconfirmedLogs, today, timeZone) =>
+  [selectRecentLogs, selectUnconfirmedLogs, selectMemberDate, selectTimeZone, selectDayStart],
+  (recentLogs, unconfirmedLogs, today, timeZone, dayStart) =>
     [...recentLogs, ...unconfirmedLogs]
-      .filter((log) => getLocalDate(log.completedAt, timeZone) === today)
+      .filter((log) => getMemberDate(log.completedAt, timeZone, dayStart) === today)
       .map((log) => log.exerciseId),
 );

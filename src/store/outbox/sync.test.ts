@@ -2,6 +2,7 @@ import { issueSession } from '../../../dev/fakeApi/routes/session';
 import { createPlan, createUser } from '../../../dev/fakeApi/samples';
 import { createSignedInEnvironment, launchStore } from '../../../dev/testing/launch';
 import { advanceClock, startFakeClock } from '../../../dev/testing/time';
+import { getDateOfPlanDay } from '../../utils/planProgress';
 import { selectExerciseSessionCount } from '../exerciseLogs/selectors';
 import { selectIsTaskDone, selectStreak } from '../plans/selectors';
 import { completeExercise, setTaskDone } from '../plans/tickThunks';
@@ -18,7 +19,8 @@ async function launchOnDayOne(earlierPlans = []) {
   startFakeClock('2027-01-10T09:00:00Z');
   const store = await launchStore(environment);
   await advanceClock(1000);
-  // `tasks` are the fake server's own records.
+  // `tasks` are the fake server's own records, dated as the store dates them.
+  plan.tasks.forEach((task) => (task.date = getDateOfPlanDay(plan.startDate, task.day)));
   return { ...environment, environment, store, tasks: plan.tasks };
 }
 
@@ -143,7 +145,7 @@ test('retries back off during an outage, and the tick arrives after it', async (
 test('an exercise is counted once when its response is lost', async () => {
   const { api, store } = await launchOnDayOne();
   api.setFault('lostResponse', 'POST /exercise-logs/sync');
-  await store.dispatch(completeExercise('cheek-lift', 180));
+  await store.dispatch(completeExercise('cheek-lift', '2027-01-10', 180));
   await advanceClock(5000);
 
   api.setFault(null, 'POST /exercise-logs/sync');

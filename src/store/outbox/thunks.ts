@@ -5,6 +5,7 @@ import {
 } from '../../services/sync/outboxStorage';
 import { sendExerciseLogs } from '../exerciseLogs/thunks';
 import { sendTicks } from '../plans/sendTicks';
+import { sendScheduleChanges } from '../reminders/thunks';
 import type { AppThunk } from '../types';
 import { persistOutbox } from './queueThunks';
 import { changesConfirmed } from './slice';
@@ -16,6 +17,7 @@ const BATCH_SIZE = 100;
  * under `locks.planSync`. When it rejects, the batch stays queued.
  */
 const SENDERS: { [Name in OutboxCollection]: (changes: OutboxChanges[Name][]) => AppThunk } = {
+  scheduleByField: sendScheduleChanges,
   ticksByTaskId: sendTicks,
   exerciseLogsById: sendExerciseLogs,
 };

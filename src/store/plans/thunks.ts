@@ -1,14 +1,25 @@
-import { fetchPlans, postPlan } from '../../services/api/plans';
+import { fetchChecklistTasks, fetchPlans, postPlan } from '../../services/api/plans';
 import { createDocumentStatement, readDocument } from '../../services/database/documents';
-import { createPlanStatements, readPlans } from '../../services/database/plans';
+import {
+  createChecklistStatement,
+  createPlanStatements,
+  readPlans,
+} from '../../services/database/plans';
+import { selectToday } from '../environment/slice';
 import { pushOutbox } from '../outbox/thunks';
 import type { AppThunk } from '../types';
 import { plansLoaded } from './slice';
 
 export function loadPlans(): AppThunk {
-  return async (dispatch, _getState, { device }) => {
-    dispatch(plansLoaded(await readPlans(device.database)));
+  return async (dispatch, getState, { device }) => {
+    dispatch(plansLoaded(await readPlans(device.database, selectToday(getState()))));
   };
+}
+
+function getLastUpdatedAt(records: { updatedAt: string }[]): string | undefined {
+  return records
+    .map((record) => record.updatedAt)
+    .sort((first, second) => Date.parse(second) - Date.parse(first))[0];
 }
 
 /** Downloads the plans that changed since the last download. */
@@ -16,13 +27,28 @@ export function pullPlans(): AppThunk {
   return (dispatch, _getState, { device, http, locks }) =>
     locks.planSync(async () => {
       const plans = await fetchPlans(http, await readDocument(device.database, 'plansUpdatedAt'));
-      const [lastUpdatedAt] = plans
-        .map((plan) => plan.updatedAt)
-        .sort((first, second) => Date.parse(second) - Date.parse(first));
+      const lastUpdatedAt = getLastUpdatedAt(plans);
       if (lastUpdatedAt) {
         await device.database.executeBatch([
           ...plans.flatMap(createPlanStatements),
           createDocumentStatement('plansUpdatedAt', lastUpdatedAt),
+        ]);
+        await dispatch(loadPlans());
+      }
+    });
+}
+
+/** Downloads the daily checklist's tasks that changed since the last download. */
+export function pullChecklist(): AppThunk {
+  return (dispatch, _getState, { device, http, locks }) =>
+    locks.planSync(async () => {
+      const updatedAfter = await readDocument(device.database, 'checklistUpdatedAt');
+      const tasks = await fetchChecklistTasks(http, updatedAfter);
+      const lastUpdatedAt = getLastUpdatedAt(tasks);
+      if (lastUpdatedAt) {
+        await device.database.executeBatch([
+          ...tasks.map(createChecklistStatement),
+          createDocumentStatement('checklistUpdatedAt', lastUpdatedAt),
         ]);
         await dispatch(loadPlans());
       }

@@ -1,36 +1,60 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Task } from '../../types/api';
-import { formatLocalTimestamp } from '../../utils/calendar';
-import { isTickable } from '../../utils/planProgress';
+import type { Tick } from '../../types/api';
+import { formatLocalTimestamp, type CalendarDate } from '../../utils/calendar';
+import { isComplete, isTickable } from '../../utils/planProgress';
+import type { DatedTask } from '../../utils/routines';
 import { selectTimeZone } from '../environment/slice';
 import { updateLocalTime } from '../environment/thunks';
 import { queueChange } from '../outbox/queueThunks';
 import { toastShown } from '../toast/slice';
-import type { AppThunk } from '../types';
-import { selectDayNumber, selectDoneCount, selectIsTaskDone, selectTasksOfDay } from './selectors';
+import type { AppThunk, RootState } from '../types';
+import { selectMemberDate } from './clock';
+import { selectDayTotal, selectIsTaskDone, selectTasksOfDate, selectTickState } from './selectors';
 
-/** Shows the change at once, and queues it. Only today's and yesterday's tasks can change. */
-export function setTaskDone(task: Task, done: boolean): AppThunk {
+function createTick(state: RootState, task: DatedTask, done: boolean): Tick {
+  // The latest change wins, so a slow clock must still stamp this one after the last.
+  const timestamp = Math.max(Date.now(), (selectTickState(state, task.id).changedAt ?? 0) + 1);
+  const changedAt = formatLocalTimestamp(timestamp, selectTimeZone(state));
+  const tick = { changeId: createUuid(), taskId: task.id, done, changedAt };
+  if (!task.isChecklist) {
+    return tick;
+  }
+  const tasks = selectTasksOfDate(state, task.date)
+    .filter(({ isChecklist }) => isChecklist)
+    .map(({ id, slot }) => ({ id, slot }));
+  return { ...tick, checklistDay: { date: task.date, tasks } };
+}
+
+/**
+ * Shows the change at once, queues it, and celebrates the day that it finishes. Only today's and
+ * yesterday's tasks can change.
+ */
+export function setTaskDone(task: DatedTask, done: boolean): AppThunk {
   return async (dispatch, getState) => {
     dispatch(updateLocalTime());
-    if (isTickable(task, selectDayNumber(getState()))) {
-      const changedAt = formatLocalTimestamp(Date.now(), selectTimeZone(getState()));
-      const tick = { changeId: createUuid(), taskId: task.id, done, changedAt };
-      await dispatch(queueChange('ticksByTaskId', task.id, tick));
+    if (!isTickable(task.date, selectMemberDate(getState()))) {
+      return;
     }
+    const wasComplete = isComplete(selectDayTotal(getState(), task.date));
+    const tick = createTick(getState(), task, done);
+    const saving = dispatch(queueChange('ticksByTaskId', task.id, tick));
+    if (done && !wasComplete && isComplete(selectDayTotal(getState(), task.date))) {
+      const name = task.isChecklist ? 'Checklist' : `Day ${task.day}`;
+      const message = `${name} complete. Lovely work!`;
+      dispatch(toastShown({ message, tone: 'success', hasConfetti: true }));
+    }
+    await saving;
   };
 }
 
-/** Handles a press on a task, with its haptic cue, and celebrates a finished day. */
-export function toggleTask(task: Task): AppThunk {
+/** Handles a press on a task, with its haptic cue. */
+export function toggleTask(task: DatedTask): AppThunk {
   return async (dispatch, getState, { device }) => {
-    const saving = dispatch(setTaskDone(task, !selectIsTaskDone(getState(), task.id)));
-    const dayTasks = selectTasksOfDay(getState(), task.day);
-    if (selectDoneCount(getState(), dayTasks) === dayTasks.length) {
+    const done = !selectIsTaskDone(getState(), task.id);
+    const saving = dispatch(setTaskDone(task, done));
+    if (done && isComplete(selectDayTotal(getState(), task.date))) {
       device.haptics.playSuccess();
-      const message = `Day ${task.day} complete. Lovely work!`;
-      dispatch(toastShown({ message, tone: 'success', hasConfetti: true }));
     } else {
       device.haptics.playLight();
     }
@@ -38,10 +62,13 @@ export function toggleTask(task: Task): AppThunk {
   };
 }
 
-/** Logs the exercise and ticks today's yoga task. */
-export function completeExercise(exerciseId: string, practisedSeconds: number): AppThunk {
+/** Logs the exercise, and ticks the yoga task of the member's date on which it started. */
+export function completeExercise(
+  exerciseId: string,
+  startedOn: CalendarDate,
+  practisedSeconds: number,
+): AppThunk {
   return async (dispatch, getState) => {
-    dispatch(updateLocalTime());
     const log = {
       id: createUuid(),
       exerciseId,
@@ -49,10 +76,8 @@ export function completeExercise(exerciseId: string, practisedSeconds: number): 
       completedAt: new Date().toISOString(),
     };
     const saving = dispatch(queueChange('exerciseLogsById', log.id, log));
-    const state = getState();
-    const todayTasks = selectTasksOfDay(state, selectDayNumber(state));
-    const yogaTask = todayTasks.find((task) => task.kind === 'yoga');
-    if (yogaTask && !selectIsTaskDone(state, yogaTask.id)) {
+    const yogaTask = selectTasksOfDate(getState(), startedOn).find(({ kind }) => kind === 'yoga');
+    if (yogaTask && !selectIsTaskDone(getState(), yogaTask.id)) {
       await dispatch(setTaskDone(yogaTask, true));
     }
     await saving;

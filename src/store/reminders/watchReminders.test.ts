@@ -1,12 +1,17 @@
-import { createUser } from '../../../dev/fakeApi/samples';
+import { createPlan, createUser } from '../../../dev/fakeApi/samples';
 import { createSignedInEnvironment, launchStore } from '../../../dev/testing/launch';
+import { tickRoutines } from '../../../dev/testing/memberClock';
 import { advanceClock, startFakeClock } from '../../../dev/testing/time';
 import { updateProfile } from '../session/profileThunks';
 import { signOut } from '../session/thunks';
+import { selectSchedule } from './selectors';
+import { changeSchedule, switchReminder } from './thunks';
 
-async function launchWithMorningReminder() {
+async function launchWithMorningReminder(state = {}) {
   const environment = await createSignedInEnvironment({
     user: createUser({ morningReminder: '07:30' }),
+    plans: [createPlan('2027-03-20')],
+    ...state,
   });
   const { phone } = environment;
   phone.timeZone = 'Europe/London';
@@ -15,7 +20,7 @@ async function launchWithMorningReminder() {
   await advanceClock(1000);
   const getTimes = () =>
     phone.notifications.scheduled.map(({ timestamp }) => new Date(timestamp).toISOString());
-  return { phone, store, getTimes };
+  return { ...environment, store, getTimes };
 }
 
 test('reminders stay at their local time across a daylight saving change', async () => {
@@ -50,4 +55,57 @@ test('signing out cancels the reminders', async () => {
   await store.dispatch(signOut());
 
   expect(getTimes()).toEqual([]);
+});
+
+test('a reminder that is switched off and on keeps its time', async () => {
+  const { store } = await launchWithMorningReminder();
+  await store.dispatch(changeSchedule('morningReminder', '06:15'));
+
+  await store.dispatch(switchReminder('morningReminder', false));
+  await advanceClock(1000);
+  await store.dispatch(switchReminder('morningReminder', true));
+
+  expect(selectSchedule(store.getState()).morningReminder).toBe('06:15');
+});
+
+test('a reminder switched off offline stops at once', async () => {
+  const { phone, store, getTimes } = await launchWithMorningReminder();
+  phone.setOnline(false);
+
+  await store.dispatch(switchReminder('morningReminder', false));
+  await advanceClock(1000);
+
+  expect(getTimes()).toEqual([]);
+});
+
+test('a reminder switched off offline reaches the profile later', async () => {
+  const { api, phone, store } = await launchWithMorningReminder();
+  phone.setOnline(false);
+  await store.dispatch(switchReminder('morningReminder', false));
+
+  phone.setOnline(true);
+  await advanceClock(1000);
+
+  expect(api.state.user.morningReminder).toBeNull();
+});
+
+test('a routine that is done gets no reminder, also after midnight', async () => {
+  const user = createUser({ nightReminder: '00:30' });
+  const { store, getTimes } = await launchWithMorningReminder({ user });
+
+  await tickRoutines(store, '2027-03-26', ['night']);
+
+  expect(getTimes()[0]).toBe('2027-03-28T00:30:00.000Z');
+});
+
+test('a member without a plan gets no reminder', async () => {
+  const { getTimes } = await launchWithMorningReminder({ plans: [] });
+
+  expect(getTimes()).toEqual([]);
+});
+
+test('after day 30 a reminder names the checklist', async () => {
+  const { phone } = await launchWithMorningReminder({ plans: [createPlan('2027-02-01')] });
+
+  expect(phone.notifications.scheduled[0].body).toMatch(/daily checklist/);
 });

@@ -1,26 +1,50 @@
 import type { Unsubscribe } from '../../device/types';
-import { createReminderSchedule } from '../../services/reminders/schedule';
+import { createReminderSchedule, type DueRoutine } from '../../services/reminders/schedule';
+import type { CalendarDate } from '../../utils/calendar';
+import type { Slot } from '../../utils/dayTotals';
 import { reportError } from '../../utils/reportError';
 import { addAppListener, startListeners } from '../listeners';
+import { selectMemberDate } from '../plans/clock';
+import { selectIsTaskDone, selectPlan, selectRoutineTasks } from '../plans/selectors';
 import { toastShown } from '../toast/slice';
 import type { AppThunk, RootState } from '../types';
+import { selectSchedule } from './selectors';
 
-const NO_REMINDERS = { morningReminder: null, nightReminder: null };
+function selectDueRoutine(state: RootState, date: CalendarDate, slot: Slot): DueRoutine {
+  const task = selectRoutineTasks(state, date, slot).find(({ id }) => !selectIsTaskDone(state, id));
+  if (!task) {
+    return null;
+  }
+  return task.isChecklist ? 'checklist' : 'plan';
+}
 
-function getScheduleInputs({ session, environment }: RootState): string {
-  const { morningReminder, nightReminder } = session.user ?? NO_REMINDERS;
-  const { today, timeZone, isInForeground } = environment;
-  return JSON.stringify([morningReminder, nightReminder, today, timeZone, isInForeground]);
+function getScheduleInputs(state: RootState): string {
+  const { timeZone, isInForeground } = state.environment;
+  const today = selectMemberDate(state);
+  return JSON.stringify([
+    state.session.status,
+    selectSchedule(state),
+    selectPlan(state)?.id,
+    selectDueRoutine(state, today, 'morning'),
+    selectDueRoutine(state, today, 'night'),
+    today,
+    timeZone,
+    isInForeground,
+  ]);
 }
 
 function scheduleReminders(): AppThunk {
   return (dispatch, getState, { device, locks }) =>
     locks.reminders(async () => {
-      const { session, environment } = getState();
-      const times = session.user ?? NO_REMINDERS;
+      const state = getState();
       try {
         await device.notifications.replaceAll(
-          createReminderSchedule(times, Date.now(), environment.timeZone),
+          createReminderSchedule(
+            selectSchedule(state),
+            Date.now(),
+            state.environment.timeZone,
+            (date, slot) => selectDueRoutine(state, date, slot),
+          ),
         );
       } catch (error) {
         reportError(error);
@@ -29,7 +53,7 @@ function scheduleReminders(): AppThunk {
     });
 }
 
-/** Reschedules when the times, the date or the time zone change, and on each foreground. */
+/** Reschedules when the times, the plan, the day or its routines change, and on each foreground. */
 export function watchReminders(): AppThunk<Unsubscribe> {
   return startListeners(
     addAppListener({

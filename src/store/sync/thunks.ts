@@ -1,6 +1,6 @@
 import { readDocument, writeDocument } from '../../services/database/documents';
 import { pullExerciseLogs } from '../exerciseLogs/thunks';
-import { pullPlans } from '../plans/thunks';
+import { pullChecklist, pullPlans } from '../plans/thunks';
 import { pullScans } from '../scans/thunks';
 import type { AppThunk } from '../types';
 import { restoreStateChanged } from './slice';
@@ -14,7 +14,12 @@ export function loadRestoreState(): AppThunk {
 /** Downloads what Home, Plan and Progress show. */
 export function pullHistory(): AppThunk {
   return async (dispatch, _getState, { device }) => {
-    await Promise.all([dispatch(pullScans()), dispatch(pullPlans()), dispatch(pullExerciseLogs())]);
+    await Promise.all([
+      dispatch(pullScans()),
+      dispatch(pullChecklist()),
+      dispatch(pullPlans()),
+      dispatch(pullExerciseLogs()),
+    ]);
     await writeDocument(device.database, 'hasRestored', true);
     dispatch(restoreStateChanged(true));
   };

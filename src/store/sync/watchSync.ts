@@ -7,6 +7,7 @@ import { SYNC_THUNKS } from '../features';
 import { addAppListener, startListeners } from '../listeners';
 import { changeQueued } from '../outbox/slice';
 import { pushOutbox } from '../outbox/thunks';
+import { selectMemberDate } from '../plans/clock';
 import type { AppDispatch, AppThunk, RootState } from '../types';
 import { syncRequested, syncStepFailed, syncStepSucceeded } from './slice';
 
@@ -28,6 +29,7 @@ function shouldStartSync(state: RootState, previousState: RootState): boolean {
     (!canSync(previousState) ||
       (environment.isInForeground && !previous.isInForeground) ||
       environment.today !== previous.today ||
+      selectMemberDate(state) !== selectMemberDate(previousState) ||
       environment.timeZone !== previous.timeZone)
   );
 }

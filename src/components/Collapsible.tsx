@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { durations } from '../../config/theme';
-import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
+import { durations } from '../config/theme';
+import { useAnimatedTarget } from '../hooks/useAnimatedTarget';
 
 interface CollapsibleProps {
   isExpanded: boolean;

@@ -5,6 +5,7 @@ import { loadExerciseLogs } from './exerciseLogs/thunks';
 import { loadOutbox } from './outbox/queueThunks';
 import { pushOutbox } from './outbox/thunks';
 import { loadPlans } from './plans/thunks';
+import { pullSubmission } from './scans/submissionThunks';
 import { loadScans } from './scans/thunks';
 import { pullProfile } from './session/profileThunks';
 import { loadRestoreState, pullHistory } from './sync/thunks';
@@ -30,5 +31,6 @@ export const SYNC_THUNKS: (() => AppThunk)[] = [
   pullChat,
   pullHistory,
   pullProfile,
+  pullSubmission,
   pullUsage,
 ];

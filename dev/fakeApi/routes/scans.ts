@@ -34,6 +34,10 @@ export const scanRoutes: FakeRoutes = {
     };
   },
   'GET /scans/{scan_id}': ({ state, id }): Scan => getScan(state, id),
+  'POST /scans/{scan_id}/cancel': ({ state, id }): Scan => {
+    const scan = getScan(state, id);
+    return scan.status === 'done' ? scan : Object.assign(scan, { status: 'failed' });
+  },
   'DELETE /scans/{scan_id}': ({ state, id }): void => {
     state.scans.splice(state.scans.indexOf(getScan(state, id)), 1);
   },

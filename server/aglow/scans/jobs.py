@@ -16,10 +16,9 @@ from aglow.core.jobs import QueueName, use_queue
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.runtime.job_context import JobContext
 from aglow.runtime.transactions import publish_after_commit, send_event_after_commit
-from aglow.scans.models import PhotoDeletion, Scan
-from aglow.scans.photo_deletion import delete_due_photos
+from aglow.scans.models import Scan
+from aglow.scans.refunds import refund_and_delete_photo
 from aglow.scans.schemas import UNFINISHED_STATUSES, ScanFinishedEvent, ScanStatus
-from aglow.usage.service import refund_scan
 
 logger = structlog.get_logger()
 
@@ -88,9 +87,7 @@ def finish_scan(context: JobContext, scan: Scan, result_columns: dict[str, Any])
         if finished_id is None:
             return
         if not is_done:
-            refund_scan(session, scan.user_id, scan.usage_date)
-            session.add(PhotoDeletion(photo_path=scan.photo_path, due_at=get_now()))
-            publish_after_commit(session, delete_due_photos)
+            refund_and_delete_photo(session, scan)
         event = ScanFinishedEvent(scan_id=scan.id, status=status)
         send_event_after_commit(session, scan.user_id, event)
     logger.info("scan_finished", scan_id=str(scan.id), status=status)

@@ -15,7 +15,8 @@ from aglow.runtime.rate_limits import enforce_rate_limit
 from aglow.runtime.transactions import publish_after_commit, release_connection
 from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.photo_deletion import delete_due_photos
-from aglow.scans.schemas import ScanIdsResponse, ScanResponse, ScanStatus
+from aglow.scans.refunds import refund_and_delete_photo
+from aglow.scans.schemas import UNFINISHED_STATUSES, ScanIdsResponse, ScanResponse, ScanStatus
 from aglow.scans.service import create_scan_response, get_user_scan
 from aglow.scans.upload import accept_upload
 from aglow.scans.upload_form import UPLOAD_FORM_OPENAPI, open_upload_form
@@ -75,6 +76,20 @@ async def get_scan(
     scan_id: UUID, user: CurrentUser, session: DatabaseSession, context: Context
 ) -> ScanResponse:
     scan = await get_user_scan(session, user.id, scan_id)
+    return create_scan_response(scan, context.dependencies.photo_store)
+
+
+@router.post("/{scan_id}/cancel")
+async def cancel_scan(
+    scan_id: UUID, user: LockedUser, session: DatabaseSession, context: Context
+) -> ScanResponse:
+    """Fail an unfinished scan, which refunds it. A finished scan is returned unchanged."""
+    scan = await get_user_scan(session, user.id, scan_id)
+    if scan.status in UNFINISHED_STATUSES:
+        await session.run_sync(refund_and_delete_photo, scan)
+        scan.status = ScanStatus.FAILED
+        scan.error_reason = "cancelled"
+        scan.photo_path = None
     return create_scan_response(scan, context.dependencies.photo_store)
 
 

@@ -34,7 +34,7 @@ class ScanResponse(ApiModel):
 
     id: UUID
     status: ScanStatus
-    error_reason: RejectionReason | Literal["analysis_failed"] | None
+    error_reason: RejectionReason | Literal["analysis_failed", "cancelled"] | None
     photo_url: str | None = None
     analysis_version: int | None
     face_shape: FaceShape | None

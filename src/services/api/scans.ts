@@ -28,6 +28,15 @@ export function fetchScanIfPresent(http: AxiosInstance, scanId: string): Promise
   return fetchScan(http, scanId).catch(ignoreNotFound);
 }
 
+/** Resolves to the scan as the cancellation left it, or to null if it was never uploaded. */
+export async function cancelScanIfPresent(
+  http: AxiosInstance,
+  scanId: string,
+): Promise<Scan | null> {
+  const response = await http.post<Scan>(`/scans/${scanId}/cancel`).catch(ignoreNotFound);
+  return response?.data ?? null;
+}
+
 export async function deleteScanIfPresent(http: AxiosInstance, scanId: string): Promise<void> {
   await http.delete(`/scans/${scanId}`).catch(ignoreNotFound);
 }

@@ -10,8 +10,9 @@ interface Documents {
   plansUpdatedAt: string;
   checklistUpdatedAt: string;
   newestExerciseLogId: string;
-  /** The scan whose photo is on this phone and has no result yet. */
+  /** The scan that this phone submitted, until it has a result or the member discards it. */
   submittedScanId: string | null;
+  lastRejection: { scanId: string; reason: string | null };
 }
 
 export async function readDocument<Key extends keyof Documents>(

@@ -18,9 +18,11 @@ export interface Submission {
 interface ScansState {
   items: ScanSummary[];
   submission: Submission | null;
+  /** A submitted scan whose result the member has not opened. */
+  unseenScanId: string | null;
 }
 
-const initialState: ScansState = { items: [], submission: null };
+const initialState: ScansState = { items: [], submission: null, unseenScanId: null };
 
 function mergeScans(scans: ScanSummary[]): ScanSummary[] {
   return [...new Map(scans.map((scan) => [scan.id, scan])).values()]
@@ -35,8 +37,15 @@ export const scansSlice = createSlice({
   reducers: {
     scansAdded(state, { payload }: PayloadAction<ScanSummary[]>) {
       state.items = mergeScans([...state.items, ...payload]);
-      if (payload.some((scan) => scan.id === state.submission?.scanId)) {
+      const submittedScan = payload.find((scan) => scan.id === state.submission?.scanId);
+      if (submittedScan) {
         state.submission = null;
+        state.unseenScanId = submittedScan.id;
+      }
+    },
+    scanOpened(state, { payload: scanId }: PayloadAction<string>) {
+      if (state.unseenScanId === scanId) {
+        state.unseenScanId = null;
       }
     },
     scansRemoved(state, { payload }: PayloadAction<string[]>) {
@@ -63,11 +72,21 @@ export const scansSlice = createSlice({
     selectDoneScans: (state) => state.items,
     selectLatestScan: (state) => state.items[0] ?? null,
     selectHasScan: (state, scanId: string) => state.items.some((scan) => scan.id === scanId),
+    /** Undefined when the scan is not on this phone. */
+    selectScanVersion: (state, scanId: string) =>
+      state.items.find((scan) => scan.id === scanId)?.analysisVersion,
     selectSubmission: (state) => state.submission,
+    selectUnseenScanId: (state) => state.unseenScanId,
   },
 });
 
-export const { scansAdded, scansRemoved, submissionReplaced, submissionUpdated } =
+export const { scansAdded, scanOpened, scansRemoved, submissionReplaced, submissionUpdated } =
   scansSlice.actions;
-export const { selectDoneScans, selectLatestScan, selectHasScan, selectSubmission } =
-  scansSlice.selectors;
+export const {
+  selectDoneScans,
+  selectLatestScan,
+  selectHasScan,
+  selectScanVersion,
+  selectSubmission,
+  selectUnseenScanId,
+} = scansSlice.selectors;

@@ -1,5 +1,6 @@
 import { createSignedInEnvironment, launchStore } from '../../../dev/testing/launch';
 import type { Scan } from '../../types/api';
+import { syncRequested } from '../sync/slice';
 import { selectDoneScans, selectSubmission } from './slice';
 import { discardSubmission, retrySubmission, submitPhoto } from './submissionThunks';
 
@@ -86,7 +87,8 @@ test('retry uploads nothing when the server has finished', async () => {
 
   await store.dispatch(retrySubmission());
 
-  expect([countDoneScans(), countUploads()]).toEqual([1, 1]);
+  expect(countDoneScans()).toBe(1);
+  expect(countUploads()).toBe(1);
 });
 
 test('retry uploads a scan that failed on the server under the same id', async () => {
@@ -156,5 +158,66 @@ test('a discarded photo is removed from the phone', async () => {
 
   await store.dispatch(discardSubmission());
 
-  expect([getSubmission(), countPhotos()]).toEqual([null, 0]);
+  expect(getSubmission()).toBeNull();
+  expect(countPhotos()).toBe(0);
+});
+
+describe('after the timeout', () => {
+  async function timeOutScan() {
+    const context = await launchScanStore({ status: 'analysing' });
+    await context.submit();
+    await jest.advanceTimersByTimeAsync(30_000);
+    return context;
+  }
+
+  test('discarding cancels the scan on the server', async () => {
+    const { api, store } = await timeOutScan();
+
+    await store.dispatch(discardSubmission());
+
+    expect(api.state.scans[0].status).toBe('failed');
+  });
+
+  test('discarding a scan that finished meanwhile keeps its result and photo', async () => {
+    const { api, store, countDoneScans, countPhotos } = await timeOutScan();
+    api.state.scans[0].status = 'done';
+
+    await store.dispatch(discardSubmission());
+
+    expect(countDoneScans()).toBe(1);
+    expect(countPhotos()).toBe(1);
+  });
+
+  test('a scan that cannot be cancelled is kept', async () => {
+    const { api, store, getSubmission } = await timeOutScan();
+    api.setFault('500');
+
+    await expect(store.dispatch(discardSubmission())).rejects.toThrow();
+
+    expect(getSubmission()?.status).toBe('failed');
+  });
+
+  test('a sync brings a late rejection', async () => {
+    const { api, store, getSubmission } = await timeOutScan();
+    Object.assign(api.state.scans[0], { status: 'rejected', errorReason: 'blurred' });
+
+    store.dispatch(syncRequested());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSubmission()).toMatchObject({ status: 'rejected', errorCode: 'blurred' });
+  });
+});
+
+test('a rejection survives an offline restart', async () => {
+  const { api, phone, store, submit } = await launchScanStore({
+    status: 'rejected',
+    errorReason: 'blurred',
+  });
+  await submit();
+  store.stop();
+  phone.setOnline(false);
+
+  const restartedStore = await launchStore({ api, phone });
+
+  expect(selectSubmission(restartedStore.getState())?.errorCode).toBe('blurred');
 });

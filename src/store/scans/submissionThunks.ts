@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Services } from '../../services';
 import { ApiError, getErrorCode } from '../../services/api/ApiError';
 import { isScanFinished, waitUntilScanFinishes } from '../../services/api/scanCompletion';
-import { fetchScanIfPresent, postScan } from '../../services/api/scans';
+import { cancelScanIfPresent, fetchScanIfPresent, postScan } from '../../services/api/scans';
 import { writeDocument } from '../../services/database/documents';
 import type { Scan } from '../../types/api';
 import { reportError } from '../../utils/reportError';
@@ -26,22 +26,18 @@ async function uploadPhoto({ device, http }: Services, scanId: string): Promise<
   return postScan(http, form, SCAN_TIMEOUT_MS);
 }
 
-function forgetSubmittedPhoto(scanId: string): AppThunk {
-  return async (_dispatch, getState, { device }) => {
-    await device.photoFiles.remove(getPhotoFileName(scanId));
-    if (selectSubmission(getState())?.scanId === scanId) {
-      await writeDocument(device.database, 'submittedScanId', null);
-    }
-  };
+function deleteSubmittedPhoto(scanId: string): AppThunk {
+  return (_dispatch, _getState, { device }) => device.photoFiles.remove(getPhotoFileName(scanId));
 }
 
 function storeOutcome(scan: Scan): AppThunk {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { device }) => {
     const { id: scanId, errorReason: errorCode } = scan;
     if (scan.status === 'done') {
       await dispatch(storeDoneScans([scan]));
     } else if (scan.status === 'rejected') {
-      await dispatch(forgetSubmittedPhoto(scanId));
+      await writeDocument(device.database, 'lastRejection', { scanId, reason: errorCode });
+      await dispatch(deleteSubmittedPhoto(scanId));
       dispatch(submissionUpdated({ scanId, status: 'rejected', errorCode }));
     } else {
       dispatch(submissionUpdated({ scanId, status: 'failed', errorCode }));
@@ -64,6 +60,7 @@ function runAttempt(scanId: string, startScan: () => Promise<Scan>): AppThunk {
       }
       await dispatch(storeOutcome(scan));
     } catch (error) {
+      reportError(error);
       dispatch(submissionUpdated({ scanId, status: 'failed', errorCode: getErrorCode(error) }));
     }
     // The next sync corrects the quota if this request fails.
@@ -71,12 +68,41 @@ function runAttempt(scanId: string, startScan: () => Promise<Scan>): AppThunk {
   };
 }
 
-export function discardSubmission(): AppThunk {
-  return async (dispatch, getState) => {
+/**
+ * Drops the submission at no cost to the quota, which for an unrejected one needs the network.
+ * Resolves to false when the server had finished it: its result is then stored instead.
+ */
+export function discardSubmission(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { device, http }) => {
     const submission = selectSubmission(getState());
-    if (submission) {
-      await dispatch(forgetSubmittedPhoto(submission.scanId));
-      dispatch(submissionReplaced(null));
+    if (!submission) {
+      return true;
+    }
+    const { scanId, status } = submission;
+    if (status !== 'rejected') {
+      const scan = await cancelScanIfPresent(http, scanId);
+      await dispatch(pullUsage());
+      if (scan?.status === 'done') {
+        await dispatch(storeDoneScans([scan]));
+        return false;
+      }
+    }
+    await dispatch(deleteSubmittedPhoto(scanId));
+    await writeDocument(device.database, 'submittedScanId', null);
+    dispatch(submissionReplaced(null));
+    return true;
+  };
+}
+
+/** Fetches the outcome of a submission that the phone stopped waiting for. */
+export function pullSubmission(): AppThunk {
+  return async (dispatch, getState, { http }) => {
+    const submission = selectSubmission(getState());
+    if (submission?.status === 'failed') {
+      const scan = await fetchScanIfPresent(http, submission.scanId);
+      if (scan?.status === 'done' || scan?.status === 'rejected') {
+        await dispatch(storeOutcome(scan));
+      }
     }
   };
 }

@@ -24,14 +24,17 @@ const MAX_PAGE_SIZE = 100;
 
 export function loadScans(): AppThunk {
   return async (dispatch, _getState, { device }) => {
-    const [summaries, scanId] = await Promise.all([
+    const [summaries, scanId, rejection] = await Promise.all([
       readScanSummaries(device.database, STARTUP_SCAN_COUNT),
       readDocument(device.database, 'submittedScanId'),
+      readDocument(device.database, 'lastRejection'),
     ]);
     if (scanId) {
-      dispatch(
-        submissionReplaced({ scanId, status: 'failed', errorCode: null, wasInterrupted: false }),
-      );
+      const outcome =
+        rejection?.scanId === scanId
+          ? ({ status: 'rejected', errorCode: rejection.reason } as const)
+          : ({ status: 'failed', errorCode: null } as const);
+      dispatch(submissionReplaced({ scanId, ...outcome, wasInterrupted: false }));
     }
     dispatch(scansAdded(summaries));
   };

@@ -89,6 +89,7 @@ export class TestPhone {
       notifications: this.notifications,
       photoFiles: this.photoFiles,
       photoTools: {
+        keepSharpest: jest.fn(async ([uri]) => uri),
         pickFromGallery: jest.fn(async () => 'file:///picked.jpg'),
         resizeForUpload: jest.fn(async (uri) => uri),
         detectFaceWidths: jest.fn(async () => [0.5]),

@@ -28,6 +28,14 @@ export async function exists(path: string): Promise<boolean> {
   return files.has(path) || directories.has(path);
 }
 
+export async function stat(path: string): Promise<{ size: number }> {
+  const contents = files.get(path);
+  if (contents === undefined) {
+    throw new Error(`ENOENT: ${path} does not exist`);
+  }
+  return { size: contents.length };
+}
+
 export async function unlink(path: string): Promise<void> {
   if (!files.delete(path) && !directories.delete(path)) {
     throw new Error(`ENOENT: ${path} does not exist`);

@@ -57,7 +57,8 @@ test('stored items are read back', async () => {
 });
 
 test("the locale gives the phone's time zone and region", () => {
-  expect([device.locale.getTimeZone(), device.locale.getRegion()]).toEqual(['Europe/London', 'GB']);
+  expect(device.locale.getTimeZone()).toBe('Europe/London');
+  expect(device.locale.getRegion()).toBe('GB');
 });
 
 test.each([

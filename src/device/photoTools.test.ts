@@ -92,3 +92,14 @@ test("detectFaceWidths gives fractions of the photo's width", async () => {
   (createImageFaceDetector as jest.Mock).mockReturnValue({ detectFaces: () => faces });
   expect(await photoTools.detectFaceWidths('file:///a.jpg')).toEqual([0.5, 0.125]);
 });
+
+test('keepSharpest keeps only the photo with the most detail', async () => {
+  files.set('/cache/a.jpg', 'soft').set('/cache/b.jpg', 'most detail').set('/cache/c.jpg', 'blur');
+
+  const uri = await photoTools.keepSharpest(
+    ['a', 'b', 'c'].map((name) => `file:///cache/${name}.jpg`),
+  );
+
+  expect(uri).toBe('file:///cache/b.jpg');
+  expect([...files.keys()]).toEqual(['/cache/b.jpg']);
+});

@@ -1,5 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import { moveFile } from '@dr.pogodin/react-native-fs';
+import { moveFile, stat } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { createImageFaceDetector } from 'react-native-vision-camera-face-detector';
@@ -26,6 +26,15 @@ async function waitForPickerDismissal(): Promise<void> {
 }
 
 export const photoTools: PhotoTools = {
+  /** Blur removes detail, so among photos of one scene the sharpest is the largest JPEG. */
+  async keepSharpest(uris) {
+    const sizes = await Promise.all(uris.map(async (uri) => (await stat(getFilePath(uri))).size));
+    const sharpestUri = uris[sizes.indexOf(Math.max(...sizes))] as string;
+    const otherPaths = uris.filter((uri) => uri !== sharpestUri).map(getFilePath);
+    await Promise.all(otherPaths.map(removeIfPresent));
+    return sharpestUri;
+  },
+
   /** The system picker needs no permission, and returns a copy of the photo. */
   async pickFromGallery() {
     const { didCancel, assets, errorCode, errorMessage } = await launchImageLibrary({

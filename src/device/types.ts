@@ -3,11 +3,23 @@ import type { StyleProp, View, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
 
+export interface CameraFace {
+  /** A fraction of the upright frame's width. */
+  width: number;
+  /** In the unit of `width`. Only differences mean anything: the axes depend on the platform. */
+  centre: { x: number; y: number };
+  yawDegrees: number;
+  pitchDegrees: number;
+  rollDegrees: number;
+  smileProbability: number | null;
+  /** The luma of each cheek, 0 to 1. */
+  cheekLevels: [number, number] | null;
+}
+
 /** What the face detector saw in one camera frame. */
 export interface CameraReading {
   faceCount: number;
-  /** The largest face. Its width is a fraction of the upright frame's width. */
-  largestFace: { width: number; yawDegrees: number; pitchDegrees: number } | null;
+  largestFace: CameraFace | null;
   /** The luma, 0 to 1, of the frame's bright parts, so that skin tone does not lower it. */
   sceneBrightness: number;
 }
@@ -104,6 +116,8 @@ export interface Permission {
 }
 
 export interface PhotoTools {
+  /** Resolves to the sharpest JPEG of a burst, and deletes the others. */
+  keepSharpest(uris: string[]): Promise<string>;
   /** Resolves to a temporary URI, or null when the member cancels. */
   pickFromGallery(): Promise<string | null>;
   /**

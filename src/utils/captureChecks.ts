@@ -1,4 +1,5 @@
-import type { CameraReading } from '../device/types';
+import type { CameraFace, CameraReading } from '../device/types';
+import type { Schemas } from '../types/api';
 
 export const MIN_SCENE_BRIGHTNESS = 0.25;
 /** Fractions of the frame's width. */
@@ -6,6 +7,14 @@ const MIN_FACE_WIDTH = 0.28;
 const MAX_FACE_WIDTH = 0.64;
 const MAX_YAW_DEGREES = 14;
 const MAX_PITCH_DEGREES = 18;
+const MAX_ROLL_DEGREES = 10;
+const MAX_SMILE_PROBABILITY = 0.7;
+/** Ratios compare a face with itself, so skin tone cancels out. */
+const MAX_CHEEK_LEVEL_RATIO = 1.5;
+const MAX_LEVEL_RATIO_TO_LAST_PHOTO = 1.5;
+const MAX_WIDTH_RATIO_TO_LAST_PHOTO = 1.25;
+/** The movement between two readings, as a fraction of the face's width. */
+const MAX_MOVEMENT = 0.06;
 /** A face narrower than this fraction of the largest face is part of the background. */
 const MIN_RELATIVE_FACE_WIDTH = 0.5;
 
@@ -17,6 +26,14 @@ export type CaptureHint =
   | 'moveCloser'
   | 'moveBack'
   | 'lookStraight'
+  | 'levelHead'
+  | 'evenLight'
+  | 'matchCloser'
+  | 'matchFurther'
+  | 'matchBrighter'
+  | 'matchDimmer'
+  | 'relaxFace'
+  | 'holdStill'
   | 'ready';
 
 export interface CaptureChecks {
@@ -25,6 +42,11 @@ export interface CaptureChecks {
   hasLight: boolean;
   hasDistance: boolean;
   hint: CaptureHint;
+}
+
+export interface CaptureContext {
+  previousFace?: CameraFace | null;
+  lastPhoto?: Schemas['CaptureConditions'] | null;
 }
 
 export const STARTING_CHECKS: CaptureChecks = {
@@ -39,34 +61,83 @@ export function countForegroundFaces(faceWidths: number[]): number {
   return faceWidths.filter((width) => width >= largestWidth * MIN_RELATIVE_FACE_WIDTH).length;
 }
 
-function getHint({ faceCount, largestFace, sceneBrightness }: CameraReading): CaptureHint {
-  if (faceCount > 1) {
-    return 'severalFaces';
-  }
-  if (!largestFace) {
-    return 'noFace';
-  }
-  if (sceneBrightness < MIN_SCENE_BRIGHTNESS) {
-    return 'moreLight';
-  }
-  if (largestFace.width < MIN_FACE_WIDTH) {
+function getDistanceHint({ width }: CameraFace, { lastPhoto }: CaptureContext): CaptureHint | null {
+  if (width < MIN_FACE_WIDTH) {
     return 'moveCloser';
   }
-  if (largestFace.width > MAX_FACE_WIDTH) {
+  if (width > MAX_FACE_WIDTH) {
     return 'moveBack';
   }
-  const isTurned =
-    Math.abs(largestFace.yawDegrees) > MAX_YAW_DEGREES ||
-    Math.abs(largestFace.pitchDegrees) > MAX_PITCH_DEGREES;
-  return isTurned ? 'lookStraight' : 'ready';
+  // A last photo outside the limits is matched only as far as the nearest limit.
+  const lastWidth = Math.min(
+    Math.max(lastPhoto?.faceWidth ?? width, MIN_FACE_WIDTH),
+    MAX_FACE_WIDTH,
+  );
+  if (lastWidth > width * MAX_WIDTH_RATIO_TO_LAST_PHOTO) {
+    return 'matchCloser';
+  }
+  return width > lastWidth * MAX_WIDTH_RATIO_TO_LAST_PHOTO ? 'matchFurther' : null;
 }
 
-export function checkReading(reading: CameraReading): CaptureChecks {
-  const faceWidth = reading.largestFace?.width ?? 0;
+function getFaceLightHint(face: CameraFace, { lastPhoto }: CaptureContext): CaptureHint | null {
+  if (!face.cheekLevels) {
+    return null;
+  }
+  const [first, second] = face.cheekLevels;
+  if (Math.max(first, second) > Math.min(first, second) * MAX_CHEEK_LEVEL_RATIO) {
+    return 'evenLight';
+  }
+  const level = (first + second) / 2;
+  const lastLevel = lastPhoto?.brightness ?? level;
+  if (lastLevel > level * MAX_LEVEL_RATIO_TO_LAST_PHOTO) {
+    return 'matchBrighter';
+  }
+  return level > lastLevel * MAX_LEVEL_RATIO_TO_LAST_PHOTO ? 'matchDimmer' : null;
+}
+
+function getPoseHint(face: CameraFace): CaptureHint | null {
+  if (
+    Math.abs(face.yawDegrees) > MAX_YAW_DEGREES ||
+    Math.abs(face.pitchDegrees) > MAX_PITCH_DEGREES
+  ) {
+    return 'lookStraight';
+  }
+  return Math.abs(face.rollDegrees) > MAX_ROLL_DEGREES ? 'levelHead' : null;
+}
+
+function getStillnessHint(face: CameraFace, { previousFace }: CaptureContext): CaptureHint | null {
+  if ((face.smileProbability ?? 0) > MAX_SMILE_PROBABILITY) {
+    return 'relaxFace';
+  }
+  const { x, y } = (previousFace ?? face).centre;
+  const movement = Math.hypot(face.centre.x - x, face.centre.y - y) / face.width;
+  return movement > MAX_MOVEMENT ? 'holdStill' : null;
+}
+
+/** The hint names the first problem in the order: faces, room, distance, pose, light, stillness. */
+export function checkReading(
+  { faceCount, largestFace: face, sceneBrightness }: CameraReading,
+  context: CaptureContext = {},
+): CaptureChecks {
+  const roomHint = sceneBrightness < MIN_SCENE_BRIGHTNESS ? 'moreLight' : null;
+  if (!face) {
+    return { hasOneFace: false, hasLight: !roomHint, hasDistance: false, hint: 'noFace' };
+  }
+  const countHint = faceCount > 1 ? 'severalFaces' : null;
+  const distanceHint = getDistanceHint(face, context);
+  const faceLightHint = getFaceLightHint(face, context);
+  const hints = [
+    countHint,
+    roomHint,
+    distanceHint,
+    getPoseHint(face),
+    faceLightHint,
+    getStillnessHint(face, context),
+  ] as const;
   return {
-    hasOneFace: reading.faceCount === 1,
-    hasLight: reading.sceneBrightness >= MIN_SCENE_BRIGHTNESS,
-    hasDistance: faceWidth >= MIN_FACE_WIDTH && faceWidth <= MAX_FACE_WIDTH,
-    hint: getHint(reading),
+    hasOneFace: !countHint,
+    hasLight: !roomHint && !faceLightHint,
+    hasDistance: !distanceHint,
+    hint: hints.find((hint) => hint !== null) ?? 'ready',
   };
 }

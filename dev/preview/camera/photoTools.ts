@@ -17,6 +17,10 @@ async function drawScaledDown(uri: string): Promise<HTMLCanvasElement> {
 }
 
 export const photoTools: PhotoTools = {
+  // The captures are data URIs, so the longest holds the most detail.
+  keepSharpest: async (uris) =>
+    uris.reduce((longest, uri) => (uri.length > longest.length ? uri : longest)),
+
   pickFromGallery: () =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), {

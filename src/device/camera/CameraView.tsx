@@ -10,7 +10,12 @@ import { useReadingOutput } from './useReadingOutput';
 const READING_INTERVAL_MS = 200;
 
 // With contours the detector sees only one face.
-const DETECTOR_OPTIONS: FaceDetectorOptions = { performanceMode: 'fast', runContours: false };
+const DETECTOR_OPTIONS: FaceDetectorOptions = {
+  performanceMode: 'fast',
+  runClassifications: true,
+  runLandmarks: true,
+  runContours: false,
+};
 
 /** The front camera, mirrored. */
 export function CameraView({
@@ -37,7 +42,11 @@ export function CameraView({
     ref,
     () => ({
       async capturePhoto() {
-        const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: 'off' }, {});
+        // A burst would sound once for each photo.
+        const { filePath } = await photoOutput.capturePhotoToFile(
+          { flashMode: 'off', enableShutterSound: false },
+          {},
+        );
         return getFileUri(filePath);
       },
     }),

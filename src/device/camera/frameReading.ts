@@ -1,7 +1,8 @@
 import type { Frame, FramePlane } from 'react-native-vision-camera';
 import type { Face } from 'react-native-vision-camera-face-detector';
 
-import type { CameraReading } from '../types';
+import type { CameraFace, CameraReading } from '../types';
+import { measureCheekLevels } from './cheekLevels';
 
 const SAMPLES_PER_SIDE = 24;
 const BRIGHT_PERCENTILE = 0.95;
@@ -26,26 +27,35 @@ export function measureSceneBrightness(lumaPlane: FramePlane): number {
   return (samples[Math.floor(samples.length * BRIGHT_PERCENTILE)] ?? 0) / MAX_LUMA;
 }
 
-/** Android reports upright bounds. iOS reports them in the sensor's landscape coordinates. */
-function getUprightWidthFraction({ bounds, frameWidth, frameHeight }: Face): number {
+function createCameraFace(frame: Frame, lumaPlane: FramePlane, face: Face): CameraFace {
   'worklet';
-  return frameWidth > frameHeight ? bounds.height / frameHeight : bounds.width / frameWidth;
+  const { bounds, frameWidth, frameHeight } = face;
+  // Android reports upright bounds. iOS reports them in the sensor's landscape coordinates.
+  const uprightFrameWidth = Math.min(frameWidth, frameHeight);
+  return {
+    width: (frameWidth > frameHeight ? bounds.height : bounds.width) / uprightFrameWidth,
+    centre: {
+      x: (bounds.x + bounds.width / 2) / uprightFrameWidth,
+      y: (bounds.y + bounds.height / 2) / uprightFrameWidth,
+    },
+    yawDegrees: face.yawAngle,
+    pitchDegrees: face.pitchAngle,
+    rollDegrees: face.rollAngle,
+    smileProbability: face.smilingProbability ?? null,
+    cheekLevels: measureCheekLevels(frame, lumaPlane, face),
+  };
 }
 
 /** `frame` must be YUV. The result holds only numbers, so it outlives the frame. */
 export function createFrameReading(frame: Frame, faces: Face[]): CameraReading {
   'worklet';
-  const [largestFace = null] = faces
-    .map((face) => ({
-      width: getUprightWidthFraction(face),
-      yawDegrees: face.yawAngle,
-      pitchDegrees: face.pitchAngle,
-    }))
-    .sort((first, second) => second.width - first.width);
   const [lumaPlane] = frame.getPlanes();
   if (!lumaPlane) {
     throw new Error(`Expected a planar frame, but pixelFormat is ${frame.pixelFormat}.`);
   }
+  const [largestFace = null] = faces
+    .map((face) => createCameraFace(frame, lumaPlane, face))
+    .sort((first, second) => second.width - first.width);
   return {
     faceCount: faces.length,
     largestFace,

@@ -60,7 +60,7 @@ test('a failed upload keeps its photo across a restart', async ({ page }) => {
 
   await page.unroute(`${API_URL}/scans`);
   await page.reload();
-  await pressButton(page, 'Take your first scan');
+  await pressButton(page, 'Continue my scan');
   await pressButton(page, 'Finish this scan');
 
   await expect(getResultHeading(page)).toBeVisible();
@@ -88,7 +88,7 @@ test('a free member who scanned today waits 7 days (check 6)', async ({ page }) 
   await pressButton(page, 'Delete this scan');
   await pressButton(page, 'Delete scan');
 
-  await pressButton(page, 'Take your first scan');
+  await pressButton(page, 'Next scan in 7 days');
 
   await expect(getVisibleText(page, 'Your next scan is available in 7 days')).toBeVisible();
   await pressButton(page, 'Scan more with Premium');

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { createPlan, createScan, createUsage, createUser } from '../../dev/fakeApi/samples';
+import {
+  createConditions,
+  createPlan,
+  createScan,
+  createUsage,
+  createUser,
+} from '../../dev/fakeApi/samples';
 import type { FakeState } from '../../dev/fakeApi/state';
 import { captureScreenshots } from '../support/capture';
 import { Member } from '../support/Member';
@@ -28,7 +34,7 @@ test.use({ launchOptions: createWebcamOptions('portrait'), permissions: ['camera
 
 async function openScanOnFakeApi(page: Page, state: Partial<FakeState>) {
   await openAppOnFakeApi(page, state);
-  await pressButton(page, 'Take your first scan');
+  await pressButton(page, /^(Take your first scan|Next scan)/);
 }
 
 /** The webcam shows a wall the first time that it opens, and fails after that. */
@@ -55,7 +61,7 @@ test('from consent to the result', async ({ page }) => {
   await pickFromGallery(page, await drawPhoto(page, { portraits: [] }));
   await expect(getVisibleText(page, "We couldn't find a face")).toBeVisible();
   await captureScreenshots(page, 'scan-gallery-refused');
-  await pressButton(page, 'Try another photo');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
   await takePhoto(page);
   await expect(getResultHeading(page)).toBeVisible();
@@ -65,6 +71,7 @@ test('from consent to the result', async ({ page }) => {
     [/^Skin clarity/, 'result-skin'],
     [/^Jawline/, 'result-jawline'],
     [/^Symmetry/, 'result-symmetry'],
+    [/^Potential/, 'result-potential'],
     [/ face$/, 'result-face-shape'],
   ] as const) {
     await pressButton(page, buttonName);
@@ -82,6 +89,36 @@ test("a minor's result with scores hidden", async ({ page }) => {
   await captureScreenshots(page, 'result-hidden-scores');
 });
 
+test('the layers of a result', async ({ page }) => {
+  await openAppOnFakeApi(page, { scans: [createScan()] });
+  await pressButton(page, 'See my results');
+  await page.waitForTimeout(500);
+  for (const name of ['Marks', 'Jawline', 'Symmetry']) {
+    await page.getByRole('radio', { name }).click();
+    await captureScreenshots(page, `result-layer-${name.toLowerCase()}`);
+  }
+});
+
+test("a minor's choice about scores", async ({ page }) => {
+  await openScanOnFakeApi(page, { user: createUser({ isMinor: true }) });
+  await captureScreenshots(page, 'scan-score-choice');
+});
+
+test('two scans of one day in different light', async ({ page }) => {
+  const scans = [
+    createScan({ createdAt: '2027-01-04T19:30:00Z', skinClarity: 61 }),
+    createScan({
+      createdAt: '2027-01-04T08:05:00Z',
+      conditions: createConditions({ brightness: 0.2 }),
+    }),
+  ];
+  await openAppOnFakeApi(page, { scans, user: createUser({ isPremium: true }) });
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await pressButton(page, /^Compare/);
+  await expect(getVisibleText(page, 'too different to judge')).toBeVisible();
+  await captureScreenshots(page, 'compare-mismatch');
+});
+
 test('analysing, then the timeout, then the kept photo', async ({ page }) => {
   await openScanOnFakeApi(page, { scanOutcome: { status: 'analysing' } });
   await takePhoto(page);
@@ -90,7 +127,8 @@ test('analysing, then the timeout, then the kept photo', async ({ page }) => {
   await expect(getVisibleText(page, 'longer than usual')).toBeVisible({ timeout: 45_000 });
   await captureScreenshots(page, 'analysing-timeout');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Take your first scan');
+  await captureScreenshots(page, 'today-scan-failed');
+  await pressButton(page, 'Continue my scan');
   await captureScreenshots(page, 'scan-unfinished');
 });
 
@@ -99,6 +137,8 @@ test('a rejected photo', async ({ page }) => {
   await takePhoto(page);
   await expect(getVisibleText(page, 'needs more light')).toBeVisible();
   await captureScreenshots(page, 'analysing-rejected');
+  await pressButton(page, 'Close');
+  await captureScreenshots(page, 'today-scan-rejected');
 });
 
 test('the limit', async ({ page }) => {

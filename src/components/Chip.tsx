@@ -12,6 +12,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Gives the chip a dark ground, for contrast on any photo. */
+  isOnPhoto?: boolean;
   icon?: IconSource;
 }
 
@@ -21,8 +23,10 @@ export function Chip({
   role = 'button',
   isSelected = false,
   isDisabled = false,
+  isOnPhoto = false,
   icon,
 }: ChipProps): ReactElement {
+  const unselectedColor = isOnPhoto ? 'scrim' : 'control';
   return (
     <Touchable
       role={role}
@@ -36,7 +40,7 @@ export function Chip({
         label={label}
         icon={icon}
         color={isSelected ? 'onAccent' : 'text'}
-        backgroundColor={isSelected ? 'text' : 'control'}
+        backgroundColor={isSelected ? 'text' : unselectedColor}
       />
     </Touchable>
   );

@@ -9,9 +9,12 @@ import type { PortraitPresetName } from '../components/illustrations/portraitPre
 import { StateView } from '../components/StateView';
 import { radii } from '../config/theme';
 import { useAppSelector } from '../store/hooks';
-import { selectLatestScan } from '../store/scans/slice';
+import { selectLatestScan, selectSubmission } from '../store/scans/slice';
+import { selectHasUsedScanQuota } from '../store/usage/selectors';
 import { BuildPlanButton } from './BuildPlanButton';
+import { NextScanCard } from './NextScanCard';
 import { ScanPhoto } from './ScanPhoto';
+import { ScanStatusCard } from './ScanStatusCard';
 
 const PICTURE_HEIGHT_FRACTION = 0.32;
 
@@ -26,6 +29,8 @@ interface NoPlanStateProps {
 export function NoPlanState({ title, message, preset }: NoPlanStateProps): ReactElement {
   const navigation = useNavigation();
   const scanId = useAppSelector((state) => selectLatestScan(state)?.id);
+  const hasSubmission = useAppSelector(selectSubmission) !== null;
+  const hasUsedScanQuota = useAppSelector(selectHasUsedScanQuota);
   const height = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
   const picture = (
     <View
@@ -42,14 +47,26 @@ export function NoPlanState({ title, message, preset }: NoPlanStateProps): React
     </View>
   );
 
+  function renderScanAction(): ReactElement {
+    if (hasSubmission) {
+      return <ScanStatusCard />;
+    }
+    if (hasUsedScanQuota) {
+      return <NextScanCard />;
+    }
+    return (
+      <Button
+        icon={ScanFace}
+        label="Take your first scan"
+        onPress={() => navigation.navigate('Scan')}
+      />
+    );
+  }
+
   if (!scanId) {
     return (
       <StateView illustration={picture} title={title} message={message}>
-        <Button
-          icon={ScanFace}
-          label="Take your first scan"
-          onPress={() => navigation.navigate('Scan')}
-        />
+        {renderScanAction()}
       </StateView>
     );
   }
@@ -59,6 +76,7 @@ export function NoPlanState({ title, message, preset }: NoPlanStateProps): React
       title="Your scan is ready"
       message="Turn it into 30 days of small steps, made for your skin and your goals."
     >
+      {hasSubmission && <ScanStatusCard />}
       <BuildPlanButton scanId={scanId} />
       <Button
         variant="text"

@@ -1,45 +1,23 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { colors, radii } from '../config/theme';
-import { selectIsOnline } from '../store/environment/slice';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { getScanPhotoUri } from '../store/scans/photoThunks';
+import { useScanPhotoUri } from '../hooks/useScanPhotoUri';
 
 interface ScanPhotoProps {
   scanId: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A scan's photo, covering its box. An unavailable photo is tried again on reconnect. */
+/** A scan's photo, covering its box. */
 export function ScanPhoto({ scanId, style }: ScanPhotoProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
-  const [photo, setPhoto] = useState<{ scanId: string; uri: string | null }>();
-  const uri = photo?.scanId === scanId ? photo.uri : undefined;
-
-  useEffect(() => {
-    let isCurrent = true;
-    void dispatch(getScanPhotoUri(scanId))
-      .catch(() => null)
-      .then((photoUri) => isCurrent && setPhoto({ scanId, uri: photoUri }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [dispatch, scanId, isOnline]);
-
+  const { uri, reportImageError } = useScanPhotoUri(scanId);
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {uri === null && <Icon source={ImageOff} color="textCaption" />}
-      {uri ? (
-        <Image
-          source={{ uri }}
-          onError={() => setPhoto({ scanId, uri: null })}
-          style={styles.image}
-        />
-      ) : null}
+      {uri ? <Image source={{ uri }} onError={reportImageError} style={styles.image} /> : null}
     </View>
   );
 }

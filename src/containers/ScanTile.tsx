@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { colors, radii, spacing } from '../config/theme';
-import { useFormatScanDate } from '../hooks/useFormatScanDate';
+import { useScanLabel } from '../hooks/useScanLabel';
 import { useAppSelector } from '../store/hooks';
 import { selectAreScoresHidden } from '../store/session/slice';
 import type { ScanSummary } from '../types/api';
@@ -24,7 +24,7 @@ export const ScanTile = memo(function ScanTileContent({
   isSelected = false,
   onPress,
 }: ScanTileProps): ReactElement {
-  const date = useFormatScanDate()(scan.createdAt);
+  const date = useScanLabel(scan);
   const areScoresHidden = useAppSelector(selectAreScoresHidden);
   const scoreLabel = areScoresHidden ? '' : `, potential ${scan.potentialScore}`;
   return (

@@ -5,6 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { StateView } from '../../components/StateView';
 import { ScanPhotoCard } from '../../containers/ScanPhoto';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,6 +14,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { discardSubmission, retrySubmission } from '../../store/scans/submissionThunks';
 import { selectIsPremium } from '../../store/session/slice';
 import { syncRequested } from '../../store/sync/slice';
+import { selectNextScanDate } from '../../store/usage/selectors';
+import { describeError } from '../../utils/errorMessages';
 import { getFailureMessage } from './failureMessages';
 
 interface FailedScanProps {
@@ -25,14 +28,17 @@ export function FailedScan({ scanId, errorCode, onRetake }: FailedScanProps): Re
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isPremium = useAppSelector(selectIsPremium);
-  const { title, message, canRetry } = getFailureMessage(errorCode);
+  const nextScanDate = useAppSelector(selectNextScanDate);
+  const { title, message, canRetry } = getFailureMessage(errorCode, nextScanDate);
   useAnnouncement(title);
 
   const retake = useAsyncAction(async () => {
-    await dispatch(discardSubmission());
-    // The server may have finished this scan, or know of withdrawn consent.
-    dispatch(syncRequested());
-    onRetake();
+    // When the scan turns out to be done, Analysing opens its result.
+    if (await dispatch(discardSubmission())) {
+      // The server may know of withdrawn consent.
+      dispatch(syncRequested());
+      onRetake();
+    }
   });
 
   return (
@@ -43,6 +49,7 @@ export function FailedScan({ scanId, errorCode, onRetake }: FailedScanProps): Re
       title={title}
       message={message}
     >
+      {retake.error ? <Notice tone="error" message={describeError(retake.error)} /> : null}
       {errorCode === 'scan_limit' && !isPremium ? (
         <Button
           icon={Crown}
@@ -57,6 +64,7 @@ export function FailedScan({ scanId, errorCode, onRetake }: FailedScanProps): Re
       <Button
         variant={canRetry ? 'secondary' : 'primary'}
         label="Take a new photo"
+        isLoading={retake.isPending}
         onPress={retake.run}
       />
     </StateView>

@@ -1,3 +1,5 @@
+import { formatDate, type CalendarDate } from '../../utils/calendar';
+
 interface FailureMessage {
   title: string;
   message: string;
@@ -51,7 +53,17 @@ const FAILURE_MESSAGES: Partial<Record<string, FailureMessage>> = {
   photo_unsupported_format: UNREADABLE_PHOTO,
 };
 
-export function getFailureMessage(errorCode: string | null): FailureMessage {
+export function getFailureMessage(
+  errorCode: string | null,
+  nextScanDate: CalendarDate | null,
+): FailureMessage {
+  if (errorCode === 'scan_limit' && nextScanDate) {
+    return {
+      title: `Your next scan opens on ${formatDate(nextScanDate, 'EEEE d MMMM')}`,
+      message: `You've no scans left until then. ${PHOTO_KEPT}.`,
+      canRetry: true,
+    };
+  }
   return (
     FAILURE_MESSAGES[errorCode ?? ''] ?? {
       title: "We couldn't finish your scan",

@@ -8,8 +8,13 @@ import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { colors, spacing } from '../../config/theme';
 import type { ScanSummary } from '../../types/api';
-import { getScoreChange, METRICS } from '../../utils/scoreChange';
+import { getScoreChange, METRICS, type Direction } from '../../utils/scoreChange';
 import { formatSignedNumber } from '../../utils/text';
+
+const CAPTIONS: Partial<Record<Direction, string>> = {
+  same: 'About the same',
+  unknown: "Can't be judged",
+};
 
 interface MetricChangesProps {
   before: ScanSummary;
@@ -22,32 +27,40 @@ export function MetricChanges({ before, after }: MetricChangesProps): ReactEleme
       {METRICS.map(({ value: metric, label }, index) => {
         const { difference, direction } = getScoreChange(before, after, metric);
         const change = formatSignedNumber(difference);
-        const verdict = direction === 'same' ? ', about the same' : '';
+        const caption = CAPTIONS[direction];
+        const isJudged = direction !== 'unknown';
+        const labelParts = [
+          `${label}: from ${before[metric]} to ${after[metric]}`,
+          isJudged && change,
+          caption?.toLowerCase(),
+        ];
         return (
           <View
             key={metric}
             accessible
             role="group"
-            aria-label={`${label}: from ${before[metric]} to ${after[metric]}, ${change}${verdict}`}
+            aria-label={labelParts.filter(Boolean).join(', ')}
             style={[styles.row, index > 0 && styles.divided]}
           >
             <View style={styles.name}>
               <AppText variant="strong">{label}</AppText>
-              {direction === 'same' && (
+              {caption !== undefined && (
                 <AppText variant="caption" color="textCaption">
-                  About the same
+                  {caption}
                 </AppText>
               )}
             </View>
             <AppText color="textSecondary">{before[metric]}</AppText>
             <Icon source={ArrowRight} size={14} color="textCaption" />
             <AppText variant="strong">{after[metric]}</AppText>
-            <Pill
-              label={change}
-              color={direction === 'up' ? 'success' : 'text'}
-              backgroundColor={direction === 'up' ? 'successTint' : 'control'}
-              style={styles.change}
-            />
+            {isJudged && (
+              <Pill
+                label={change}
+                color={direction === 'up' ? 'success' : 'text'}
+                backgroundColor={direction === 'up' ? 'successTint' : 'control'}
+                style={styles.change}
+              />
+            )}
           </View>
         );
       })}

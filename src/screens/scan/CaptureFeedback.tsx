@@ -24,6 +24,14 @@ const HINTS: Record<CaptureHint, { label: string; icon: IconSource }> = {
   moveCloser: { label: 'Move closer', icon: ZoomIn },
   moveBack: { label: 'Move back a little', icon: ZoomOut },
   lookStraight: { label: 'Look straight ahead', icon: ScanFace },
+  levelHead: { label: 'Keep your head level', icon: ScanFace },
+  evenLight: { label: 'Face the light, so both cheeks are lit', icon: Sun },
+  matchCloser: { label: 'Closer, to match your last photo', icon: ZoomIn },
+  matchFurther: { label: 'Further back, to match your last photo', icon: ZoomOut },
+  matchBrighter: { label: 'More light, to match your last photo', icon: Sun },
+  matchDimmer: { label: 'Softer light, to match your last photo', icon: Sun },
+  relaxFace: { label: 'Relax your face', icon: ScanFace },
+  holdStill: { label: 'Keep the phone still', icon: Camera },
   ready: { label: 'Looking good. Hold still', icon: Check },
 };
 

@@ -6,7 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import type { PhotoSubmission } from './usePhotoSubmission';
 
 export function PhotoProblemSheet({
-  photoSubmission: { problem, dismissProblem },
+  photoSubmission: { problem, dismissProblem, submitGalleryPick },
 }: {
   photoSubmission: PhotoSubmission;
 }): ReactElement | null {
@@ -14,10 +14,12 @@ export function PhotoProblemSheet({
     problem && (
       <Sheet isVisible title={problem.title} onClose={dismissProblem}>
         <AppText color="textSecondary">{problem.tip}</AppText>
-        <Button
-          label={problem.source === 'camera' ? 'Try again' : 'Try another photo'}
-          onPress={dismissProblem}
-        />
+        {problem.source === 'camera' ? (
+          <Button label="Try again" onPress={dismissProblem} />
+        ) : (
+          // The sheet stays until a photo is picked: iOS drops a picker opened while it closes.
+          <Button label="Try another photo" onPress={submitGalleryPick} />
+        )}
       </Sheet>
     )
   );

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { createPlan, createScan, createUsage, createUser } from '../../../dev/fakeApi/samples';
 import type { FakeState } from '../../../dev/fakeApi/state';
+import { createCameraFace, createCameraReading } from '../../../dev/testing/cameraReadings';
 import { pressControl } from '../../../dev/testing/forms';
 import {
   createSignedInEnvironment,
@@ -14,7 +15,7 @@ const DAY_MS = 86_400_000;
 
 async function openScan(environment: TestEnvironment) {
   await renderApp(environment);
-  await pressControl('Take your first scan');
+  await pressControl(/^(Take your first scan|Next scan)/);
   return environment;
 }
 
@@ -23,8 +24,8 @@ async function openScanWith(state: Partial<FakeState> = {}) {
 }
 
 async function showFaces(faceCount: number, width = 0.45) {
-  const largestFace = faceCount > 0 ? { width, yawDegrees: 0, pitchDegrees: 0 } : null;
-  const reading = { faceCount, largestFace, sceneBrightness: 0.7 };
+  const largestFace = faceCount > 0 ? createCameraFace({ width }) : null;
+  const reading = createCameraReading({ faceCount, largestFace });
   fireEvent(await screen.findByTestId('camera'), 'reading', reading);
 }
 
@@ -50,6 +51,16 @@ describe('before the camera', () => {
 
     expect(await screen.findByTestId('camera')).toBeOnTheScreen();
     expect(api.state.user.photoConsent).toBe(true);
+  });
+
+  test('a minor chooses whether to see scores before the first scan', async () => {
+    await openScanWith({ user: createUser({ isMinor: true }) });
+
+    await pressControl('Tips only');
+    await takePhoto();
+
+    expect(await screen.findByText('Where to focus')).toBeOnTheScreen();
+    expect(screen.queryByText(/give or take/)).toBeNull();
   });
 
   test('a free member at the limit sees the wait and a premium link', async () => {
@@ -158,6 +169,25 @@ describe('the viewfinder', () => {
     expect(api.requestLog).not.toContain('POST /scans');
   });
 
+  test('"Try another photo" opens the gallery', async () => {
+    const { phone } = await openScanWith();
+    jest.mocked(phone.device.photoTools.detectFaceWidths).mockResolvedValueOnce([]);
+    await pressControl('Choose from gallery');
+
+    await pressControl('Try another photo');
+
+    expect(await findSymmetryScore()).toBeOnTheScreen();
+  });
+
+  test('a broken face detector does not blame the photo', async () => {
+    const { phone } = await openScanWith();
+    jest.mocked(phone.device.photoTools.detectFaceWidths).mockRejectedValue(new Error('no model'));
+
+    await pressControl('Choose from gallery');
+
+    expect(await screen.findByText(/not your photo/)).toBeOnTheScreen();
+  });
+
   test('a small face in the background of a gallery photo is ignored', async () => {
     const { phone } = await openScanWith();
     jest.mocked(phone.device.photoTools.detectFaceWidths).mockResolvedValue([0.5, 0.06]);
@@ -176,6 +206,18 @@ describe('after the photo', () => {
 
     expect(await screen.findByText(REJECTION_MESSAGES.too_dark.title)).toBeOnTheScreen();
     expect(screen.getByText(REJECTION_MESSAGES.too_dark.tip)).toBeOnTheScreen();
+  });
+
+  test('Today shows a running scan, then its rejection', async () => {
+    const { api } = await openScanWith({ scanOutcome: { status: 'analysing' } });
+    await takePhoto();
+    await screen.findByText('Uploaded securely');
+    await pressControl('Close');
+    await screen.findByText('Your scan is running');
+
+    Object.assign(api.state.scans[0], { status: 'rejected', errorReason: 'too_dark' });
+
+    expect(await screen.findByText(REJECTION_MESSAGES.too_dark.title)).toBeOnTheScreen();
   });
 
   test('a failed upload can be retried', async () => {
@@ -197,18 +239,21 @@ describe('after the photo', () => {
     screen.unmount();
     environment.api.state.scanOutcome = {};
 
-    await openScan(environment);
+    await renderApp(environment);
+    await pressControl('Continue my scan');
     await pressControl('Finish this scan');
 
     expect(await findSymmetryScore()).toBeOnTheScreen();
   });
 
-  test('a limit reached on another phone offers premium', async () => {
+  test('a limit reached on another phone gives the next date and offers premium', async () => {
     const { api } = await openScanWith();
-    api.state.usage.scansLeft = 0;
+    await showFaces(1);
+    api.state.usage = createUsage({ scansLeft: 0, nextScanAt: '2099-01-05T00:00:00Z' });
 
     await takePhoto();
 
-    expect(await screen.findByRole('button', { name: 'Scan more with Premium' })).toBeOnTheScreen();
+    expect(await screen.findByText('Your next scan opens on Monday 5 January')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Scan more with Premium' })).toBeOnTheScreen();
   });
 });

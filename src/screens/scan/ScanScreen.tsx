@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectIsOnline } from '../../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSubmission } from '../../store/scans/slice';
+import { selectLatestScan, selectSubmission } from '../../store/scans/slice';
 import { selectUser } from '../../store/session/slice';
 import { selectDaysUntilNextScan } from '../../store/usage/selectors';
 import { pullUsage } from '../../store/usage/thunks';
@@ -15,6 +15,7 @@ import { CaptureView } from './CaptureView';
 import { PhotoConsent } from './PhotoConsent';
 import { ScanLimit } from './ScanLimit';
 import { ScanState } from './ScanState';
+import { ScoreChoice } from './ScoreChoice';
 import { UnfinishedScan } from './UnfinishedScan';
 import { usePhotoSubmission } from './usePhotoSubmission';
 
@@ -24,6 +25,10 @@ export function ScanScreen({ navigation }: StackScreenProps<'Scan'>): ReactEleme
   const daysUntilNextScan = useAppSelector(selectDaysUntilNextScan);
   const isOnline = useAppSelector(selectIsOnline);
   const hasConsent = useAppSelector((state) => selectUser(state)?.photoConsent);
+  const isMinorsFirstScan = useAppSelector(
+    (state) => selectUser(state)?.isMinor && !selectLatestScan(state),
+  );
+  const [hasChosenScores, setHasChosenScores] = useState(submission !== null);
 
   function openAnalysing(scanId: string): void {
     if (navigation.isFocused()) {
@@ -57,6 +62,9 @@ export function ScanScreen({ navigation }: StackScreenProps<'Scan'>): ReactEleme
         <Button label="Not now" variant="secondary" onPress={navigation.goBack} />
       </ScanState>
     );
+  }
+  if (isMinorsFirstScan && !hasChosenScores) {
+    return <ScoreChoice onChosen={() => setHasChosenScores(true)} />;
   }
   return hasConsent ? <CaptureView photoSubmission={photoSubmission} /> : <PhotoConsent />;
 }

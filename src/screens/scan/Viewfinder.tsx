@@ -11,7 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { StackHeader } from '../../components/StackHeader';
 import { colors, sizes, spacing } from '../../config/theme';
 import { ScanPhoto } from '../../containers/ScanPhoto';
-import type { CameraHandle, CameraReading } from '../../device/types';
+import type { CameraFace, CameraHandle, CameraReading } from '../../device/types';
 import { useDevice } from '../../hooks/useDevice';
 import { selectIsInForeground } from '../../store/environment/slice';
 import { useAppSelector } from '../../store/hooks';
@@ -40,6 +40,8 @@ export function Viewfinder({
   const { CameraView, haptics } = useDevice();
   const camera = useRef<CameraHandle>(null);
   const lastScanId = useAppSelector((state) => selectLatestScan(state)?.id);
+  const lastPhoto = useAppSelector((state) => selectLatestScan(state)?.conditions);
+  const previousFace = useRef<CameraFace | null>(null);
   const isInForeground = useAppSelector(selectIsInForeground);
   const isActive = useIsFocused() && isInForeground;
   const [checks, setChecks] = useState(STARTING_CHECKS);
@@ -52,10 +54,14 @@ export function Viewfinder({
     setChecks(STARTING_CHECKS);
   }
 
-  const updateChecks = useCallback((reading: CameraReading) => {
-    const nextChecks = checkReading(reading);
-    setChecks((current) => (shallowEqual(current, nextChecks) ? current : nextChecks));
-  }, []);
+  const updateChecks = useCallback(
+    (reading: CameraReading) => {
+      const nextChecks = checkReading(reading, { previousFace: previousFace.current, lastPhoto });
+      previousFace.current = reading.largestFace;
+      setChecks((current) => (shallowEqual(current, nextChecks) ? current : nextChecks));
+    },
+    [lastPhoto],
+  );
 
   function takePhoto(): void {
     const handle = camera.current;

@@ -8,12 +8,17 @@ import { countForegroundFaces } from '../../utils/captureChecks';
 import { REJECTION_MESSAGES } from '../../utils/rejectionMessages';
 import { reportError } from '../../utils/reportError';
 
+const BURST_LENGTH = 3;
+
 type PhotoSource = 'camera' | 'gallery';
 
-interface PhotoProblem {
-  source: PhotoSource;
+interface ProblemMessage {
   title: string;
   tip: string;
+}
+
+interface PhotoProblem extends ProblemMessage {
+  source: PhotoSource;
 }
 
 export interface PhotoSubmission {
@@ -25,7 +30,7 @@ export interface PhotoSubmission {
   submitGalleryPick(): void;
 }
 
-const ERROR_MESSAGES: Record<PhotoSource, Omit<PhotoProblem, 'source'>> = {
+const ERROR_MESSAGES: Record<PhotoSource, ProblemMessage> = {
   camera: {
     title: "We couldn't take the photo",
     tip: 'Check that your phone has free storage, then try again.',
@@ -36,6 +41,11 @@ const ERROR_MESSAGES: Record<PhotoSource, Omit<PhotoProblem, 'source'>> = {
   },
 };
 
+const DETECTOR_ERROR_MESSAGE: ProblemMessage = {
+  title: "We couldn't check that photo",
+  tip: 'The problem is in the app, not your photo. Close Aglow, open it and try again.',
+};
+
 /** Takes a photo from the camera or the gallery, checks it and starts its upload. */
 export function usePhotoSubmission(onSubmitted: (scanId: string) => void): PhotoSubmission {
   const dispatch = useAppDispatch();
@@ -43,13 +53,30 @@ export function usePhotoSubmission(onSubmitted: (scanId: string) => void): Photo
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
+  async function captureBurst(capturePhoto: () => Promise<string>): Promise<string> {
+    const uris: string[] = [];
+    while (uris.length < BURST_LENGTH) {
+      uris.push(await capturePhoto());
+    }
+    return photoTools.keepSharpest(uris);
+  }
+
+  async function findFaceProblem(uri: string): Promise<ProblemMessage | null> {
+    try {
+      const faceCount = countForegroundFaces(await photoTools.detectFaceWidths(uri));
+      return faceCount === 1 ? null : REJECTION_MESSAGES[faceCount ? 'several_faces' : 'no_face'];
+    } catch (error) {
+      reportError(error);
+      return DETECTOR_ERROR_MESSAGE;
+    }
+  }
+
   async function submitFrom(source: PhotoSource, sourceUri: string): Promise<void> {
     const uri = await photoTools.resizeForUpload(sourceUri);
     // The live check has already found one face in a captured photo.
-    const faceCount =
-      source === 'camera' ? 1 : countForegroundFaces(await photoTools.detectFaceWidths(uri));
-    if (faceCount !== 1) {
-      setProblem({ source, ...REJECTION_MESSAGES[faceCount === 0 ? 'no_face' : 'several_faces'] });
+    const faceProblem = source === 'gallery' && (await findFaceProblem(uri));
+    if (faceProblem) {
+      setProblem({ source, ...faceProblem });
       return;
     }
     const scanId = await dispatch(submitPhoto(uri));
@@ -59,10 +86,10 @@ export function usePhotoSubmission(onSubmitted: (scanId: string) => void): Photo
 
   const action = useAsyncAction(
     async (source: PhotoSource, getPhotoUri: () => Promise<string | null>) => {
-      setProblem(null);
       try {
         const sourceUri = await getPhotoUri();
         if (sourceUri) {
+          setProblem(null);
           await submitFrom(source, sourceUri);
         }
       } catch (error) {
@@ -76,7 +103,7 @@ export function usePhotoSubmission(onSubmitted: (scanId: string) => void): Photo
     isBusy: action.isPending || hasSubmitted,
     problem,
     dismissProblem: () => setProblem(null),
-    submitCapture: (capturePhoto) => action.run('camera', capturePhoto),
+    submitCapture: (capturePhoto) => action.run('camera', () => captureBurst(capturePhoto)),
     submitGalleryPick: () => action.run('gallery', () => photoTools.pickFromGallery()),
   };
 }

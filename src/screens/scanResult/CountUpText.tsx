@@ -3,9 +3,8 @@ import { Easing, useReducedMotion } from 'react-native-reanimated';
 
 import { AppText, type AppTextProps } from '../../components/AppText';
 
-export const COUNT_UP_DURATION_MS = 700;
+const COUNT_UP_DURATION_MS = 700;
 const STEP_INTERVAL_MS = 35;
-// The default easing of `withTiming`, so that the number keeps pace with its ring.
 const applyEasing = Easing.inOut(Easing.quad);
 
 /** Counts from 0 to `value`. The control around it carries the final value in its label. */

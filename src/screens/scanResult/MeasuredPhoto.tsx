@@ -3,17 +3,38 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
-import { colors, fonts, radii } from '../../config/theme';
+import { colors, fonts, radii, type ColorName } from '../../config/theme';
 import { ScanPhoto } from '../../containers/ScanPhoto';
 import type { ScanDetails, Schemas } from '../../types/api';
 import { getFaceCrop } from './faceCrop';
 
-export type MeasurementLayer = 'faceOutline' | 'jawLine' | 'midline' | 'skinZones' | 'zoneScores';
+export type MeasurementLayer =
+  | 'faceOutline'
+  | 'jawLine'
+  | 'midline'
+  | 'featurePairs'
+  | 'marks'
+  | 'skinZones'
+  | 'zoneScores';
+
+export const MARK_STYLES: Record<Schemas['MarkKind'], { label: string; color: ColorName }> = {
+  red_spot: { label: 'Red spots', color: 'text' },
+  dark_mark: { label: 'Dark marks', color: 'gold' },
+};
 
 export const SHEET_PHOTO_ASPECT_RATIO = 1.15;
 
 /** The drawing is this many units wide, so line widths do not depend on the photo's size. */
 const DRAWING_WIDTH = 100;
+
+const MIN_MARK_RADIUS = 1.6;
+const MIRRORED_FEATURES = [
+  'brows',
+  'outerEyeCorners',
+  'nostrils',
+  'mouthCorners',
+  'jawAngles',
+] as const;
 
 const ZONE_NAMES: Record<Schemas['SkinZoneName'], string> = {
   forehead: 'Forehead',
@@ -54,6 +75,9 @@ export function MeasuredPhoto({
   const createOpenPath = line(getX, getY).curve(curveCatmullRom);
   const createClosedPath = line(getX, getY).curve(curveCatmullRomClosed);
   const scoredZones = layers.includes('zoneScores') ? skinZones : [];
+  const marks = (layers.includes('marks') && scan.findings?.marks) || [];
+  const landmarks = layers.includes('featurePairs') ? scan.landmarks : null;
+  const featurePairs = landmarks ? MIRRORED_FEATURES.map((name) => landmarks[name]) : [];
   const photoPlacement: ViewStyle = {
     left: `${(-100 * crop.x) / crop.width}%`,
     top: `${(-100 * crop.y) / crop.height}%`,
@@ -61,7 +85,7 @@ export function MeasuredPhoto({
     height: `${(100 * photoHeight) / crop.height}%`,
   };
   const label = [
-    'Your photo, marked with what was measured',
+    layers.length > 0 ? 'Your photo, marked with what was measured' : 'Your photo',
     ...scoredZones.map(({ name, clarity }) => `${ZONE_NAMES[name]}, ${clarity}`),
   ].join('. ');
 
@@ -88,6 +112,23 @@ export function MeasuredPhoto({
                 strokeDasharray={[1, 2.2]}
               />
             )}
+            {featurePairs.map(({ left, right }, index) => (
+              <G key={index} fill={colors.text}>
+                <Path d={createOpenPath([left, right]) ?? ''} strokeWidth={0.3} opacity={0.7} />
+                <Circle cx={getX(left)} cy={getY(left)} r={0.6} />
+                <Circle cx={getX(right)} cy={getY(right)} r={0.6} />
+              </G>
+            ))}
+            {marks.map(({ kind, centre, radius }, index) => (
+              <Circle
+                key={index}
+                cx={getX(centre)}
+                cy={getY(centre)}
+                r={Math.max(radius * photoWidth * scale, MIN_MARK_RADIUS)}
+                stroke={colors[MARK_STYLES[kind].color]}
+                strokeWidth={0.4}
+              />
+            ))}
             {layers.includes('skinZones') &&
               skinZones.map(({ name, outline }) => (
                 <Path key={name} d={createClosedPath(outline) ?? ''} fill={colors.track} />

@@ -1,4 +1,5 @@
 import Anchor from 'lucide-react-native/icons/anchor';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
@@ -12,6 +13,7 @@ import type { ScanDetails } from '../../types/api';
 import type { Metric } from '../../utils/scoreChange';
 import { MeasuredPhoto, SHEET_PHOTO_ASPECT_RATIO } from './MeasuredPhoto';
 import { METRIC_EXPLANATIONS } from './metricExplanations';
+import { describeScoreParts, hasZoneAverage } from './scoreParts';
 
 interface MetricSheetProps {
   scan: ScanDetails;
@@ -23,7 +25,8 @@ export function MetricSheet({ scan, metric, onClose }: MetricSheetProps): ReactE
   const areScoresHidden = useAppSelector(selectAreScoresHidden);
   const { label, layers, measured, canChange, cannotChange } = METRIC_EXPLANATIONS[metric];
   const threshold = scan.changeThresholds?.[metric];
-  const hasZoneScores = metric === 'skinClarity' && !areScoresHidden;
+  const hasZoneScores = metric === 'skinClarity' && !areScoresHidden && hasZoneAverage(scan);
+  const parts = areScoresHidden ? null : describeScoreParts(scan, metric);
   return (
     <Sheet
       isVisible
@@ -36,6 +39,9 @@ export function MetricSheet({ scan, metric, onClose }: MetricSheetProps): ReactE
         aspectRatio={SHEET_PHOTO_ASPECT_RATIO}
       />
       <IconRow icon={Ruler} title="What we measured" message={measured} />
+      {parts ? (
+        <IconRow icon={Calculator} tone="gold" title="How it adds up" message={parts} />
+      ) : null}
       <IconRow icon={Sprout} tone="success" title="What can change it" message={canChange} />
       <IconRow icon={Anchor} tone="night" title="What stays the same" message={cannotChange} />
       {threshold && !areScoresHidden ? (

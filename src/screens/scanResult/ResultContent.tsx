@@ -1,4 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Droplets from 'lucide-react-native/icons/droplets';
 import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Moon from 'lucide-react-native/icons/moon';
@@ -15,16 +16,19 @@ import { Notice } from '../../components/Notice';
 import { spacing } from '../../config/theme';
 import { selectTimeZone } from '../../store/environment/slice';
 import { useAppSelector } from '../../store/hooks';
-import { selectUser } from '../../store/session/slice';
+import { selectAreScoresHidden, selectUser } from '../../store/session/slice';
 import type { ScanDetails, Schemas } from '../../types/api';
 import { formatDate, getLocalDate } from '../../utils/calendar';
 import type { Metric } from '../../utils/scoreChange';
+import { FaceLayers } from './FaceLayers';
+import { FaceShapeCard } from './FaceShapeCard';
+import { FACE_SHAPES } from './faceShapes';
 import { FaceShapeSheet } from './FaceShapeSheet';
 import { MetricSheet } from './MetricSheet';
 import { ScoreTile } from './ScoreTile';
-import { SummaryCard } from './SummaryCard';
 
-const TILE_METRICS = ['skinClarity', 'jawline', 'symmetry'] as const;
+const MEASURED_METRICS: Metric[] = ['skinClarity', 'jawline', 'symmetry'];
+const ALL_METRICS: Metric[] = [...MEASURED_METRICS, 'potentialScore'];
 
 const FOCUS_AREAS: Record<Schemas['FocusArea'], { title: string; icon: IconSource }> = {
   skin: { title: 'Skin', icon: Droplets },
@@ -36,6 +40,8 @@ const FOCUS_AREAS: Record<Schemas['FocusArea'], { title: string; icon: IconSourc
 
 export function ResultContent({ scan }: { scan: ScanDetails }): ReactElement {
   const isMinor = useAppSelector((state) => selectUser(state)?.isMinor);
+  const areScoresHidden = useAppSelector(selectAreScoresHidden);
+  const strengths = scan.findings?.strengths.join(' ');
   const scanDate = getLocalDate(scan.createdAt, useAppSelector(selectTimeZone));
   const [openTopic, setOpenTopic] = useState<Metric | 'faceShape' | null>(null);
   const improvements = [...scan.improvements].sort(
@@ -48,21 +54,28 @@ export function ResultContent({ scan }: { scan: ScanDetails }): ReactElement {
 
   return (
     <>
-      <SummaryCard
-        scan={scan}
-        onScorePress={() => setOpenTopic('potentialScore')}
-        onFaceShapePress={() => setOpenTopic('faceShape')}
-      />
+      <FaceLayers scan={scan} />
+      {scan.findings && <AppText variant="section">{scan.findings.summary}</AppText>}
       <View style={styles.tiles}>
-        {TILE_METRICS.map((metric) => (
+        {(areScoresHidden ? MEASURED_METRICS : ALL_METRICS).map((metric) => (
           <ScoreTile
             key={metric}
+            scan={scan}
             metric={metric}
-            score={scan[metric] ?? 0}
+            isScoreHidden={areScoresHidden}
             onPress={() => setOpenTopic(metric)}
           />
         ))}
+        {scan.faceShape && (
+          <FaceShapeCard
+            label={FACE_SHAPES[scan.faceShape].label}
+            onPress={() => setOpenTopic('faceShape')}
+          />
+        )}
       </View>
+      {scan.findings?.hasBeard && (
+        <Notice message="Your beard hides your jaw, so Jawline describes the beard's outline." />
+      )}
       {isMinor && (
         <Notice
           tone="success"
@@ -78,6 +91,14 @@ export function ResultContent({ scan }: { scan: ScanDetails }): ReactElement {
           <IconRow {...FOCUS_AREAS[area]} message={note} />
         </Card>
       ))}
+      {strengths ? (
+        <>
+          <AppText variant="section" role="heading" style={styles.heading}>
+            Going well
+          </AppText>
+          <Notice tone="success" icon={CircleCheck} message={strengths} />
+        </>
+      ) : null}
       <AppText variant="caption" color="textCaption" align="center">
         Scanned on {formatDate(scanDate, 'd MMMM yyyy')}
       </AppText>

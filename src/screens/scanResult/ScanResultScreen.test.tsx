@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { createScan, createUser } from '../../../dev/fakeApi/samples';
+import { createScan, createUsage, createUser } from '../../../dev/fakeApi/samples';
 import { pressControl } from '../../../dev/testing/forms';
 import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
 import type { User } from '../../types/api';
@@ -11,6 +11,7 @@ async function openResult(user: Partial<User> = {}) {
   const environment = await createSignedInEnvironment({
     user: createUser(user),
     scans: [createScan()],
+    usage: createUsage({ scansLeft: 0, nextScanAt: '2099-01-05T00:00:00Z' }),
   });
   await renderApp(environment);
   await pressControl('See my results');
@@ -42,6 +43,40 @@ test('a score opens what was measured and what can change it', async () => {
   expect(screen.getByText(METRIC_EXPLANATIONS.skinClarity.canChange)).toBeOnTheScreen();
 });
 
+test('each score has its margin', async () => {
+  await openResult();
+
+  expect(screen.getByRole('button', { name: /^Symmetry, 88.*give or take 8/ })).toBeOnTheScreen();
+});
+
+test('Potential explains its added 15', async () => {
+  await openResult();
+
+  await pressControl(/^Potential/);
+
+  expect(screen.getByText(/35% of skin \(72\).*plus 15/)).toBeOnTheScreen();
+});
+
+test.each([
+  [{}, 'Marks'],
+  [{ isMinor: true }, 'Photo'],
+  [{ hideScores: true }, 'Photo'],
+])('for a member with %j, the photo starts on the layer %s', async (user, layerName) => {
+  await openResult(user);
+
+  expect(screen.getByRole('radio', { name: layerName })).toBeChecked();
+});
+
+test('a scan deleted on another phone closes', async () => {
+  const { api, phone } = await openResult();
+  api.state.scans = [];
+
+  await act(async () => phone.setOnline(false));
+  await act(async () => phone.setOnline(true));
+
+  expect(await screen.findByText('This scan is no longer here')).toBeOnTheScreen();
+});
+
 test('the face shape opens its suggestions', async () => {
   await openResult();
 
@@ -71,7 +106,7 @@ test('deleting the scan removes it from the server and the phone', async () => {
   await pressControl('Delete this scan');
   await pressControl('Delete scan');
 
-  expect(await screen.findByRole('button', { name: 'Take your first scan' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Next scan in/ })).toBeOnTheScreen();
   expect(api.state.scans).toEqual([]);
 });
 

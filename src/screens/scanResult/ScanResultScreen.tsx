@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -12,6 +12,8 @@ import { StateView } from '../../components/StateView';
 import { BuildPlanButton } from '../../containers/BuildPlanButton';
 import { useScanDetails } from '../../hooks/useScanDetails';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { scanOpened } from '../../store/scans/slice';
 import { DeleteScanButton } from './DeleteScanButton';
 import { ResultContent } from './ResultContent';
 
@@ -21,6 +23,11 @@ export function ScanResultScreen({
 }: StackScreenProps<'ScanResult'>): ReactElement {
   const { scanId } = route.params;
   const scan = useScanDetails(scanId);
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    dispatch(scanOpened(scanId));
+  }, [dispatch, scanId]);
 
   const header = (
     <StackHeader title="Your scan" onClose={navigation.goBack}>

@@ -13,8 +13,7 @@ export const METRIC_EXPLANATIONS: Record<Metric, MetricExplanation> = {
   skinClarity: {
     label: 'Skin clarity',
     layers: ['skinZones'],
-    measured:
-      'Spots, marks, redness and unevenness in the outlined zones, compared with your own surrounding skin.',
+    measured: 'Spots and marks in the outlined zones, compared with your own surrounding skin.',
     canChange:
       'Gentle cleansing, moisturiser, daily sunscreen and sleep. Give a routine four to eight weeks.',
     cannotChange:
@@ -24,7 +23,7 @@ export const METRIC_EXPLANATIONS: Record<Metric, MetricExplanation> = {
     label: 'Jawline',
     layers: ['jawLine'],
     measured:
-      'How the line of your jaw tapers from your cheeks to your chin, allowing for the angle of your head.',
+      'How defined the line of your jaw is, allowing for your expression and the angle of your head.',
     canChange:
       'Posture, sleep and morning puffiness can shift it a little. Face yoga may help slightly, though the evidence is thin.',
     cannotChange:
@@ -32,7 +31,7 @@ export const METRIC_EXPLANATIONS: Record<Metric, MetricExplanation> = {
   },
   symmetry: {
     label: 'Symmetry',
-    layers: ['faceOutline', 'midline'],
+    layers: ['midline', 'featurePairs'],
     measured:
       'How closely your eyes, nose, mouth and jaw mirror each other across the dotted line.',
     canChange:
@@ -50,20 +49,3 @@ export const METRIC_EXPLANATIONS: Record<Metric, MetricExplanation> = {
       "Your bone structure. This number doesn't rate your looks or rank you against anyone.",
   },
 };
-
-const HIGH_SCORE = 80;
-const MIDDLE_SCORE = 60;
-
-const SCORE_DESCRIPTIONS = {
-  skinClarity: { high: 'Clear', middle: 'Mostly clear', low: 'Room to grow' },
-  jawline: { high: 'Defined', middle: 'Gentle curve', low: 'Soft' },
-  symmetry: { high: 'Balanced', middle: 'Natural', low: 'Individual' },
-};
-
-export function describeScore(metric: keyof typeof SCORE_DESCRIPTIONS, score: number): string {
-  const { high, middle, low } = SCORE_DESCRIPTIONS[metric];
-  if (score >= HIGH_SCORE) {
-    return high;
-  }
-  return score >= MIDDLE_SCORE ? middle : low;
-}

@@ -169,10 +169,10 @@ test('permission denied, then offline', async ({ page, context }) => {
 
 test('the overlay of the last photo', async ({ page }) => {
   const scan = createScan({ createdAt: '2020-01-01T00:00:00Z' });
-  const plan = { ...createPlan('2020-01-01'), scanId: scan.id };
+  const plan = { ...createPlan(new Date().toISOString().slice(0, 10)), scanId: scan.id };
   await showWallOnce(page);
   await openAppOnFakeApi(page, { scans: [scan], plans: [plan] });
-  await pressButton(page, 'Take a new scan');
+  await pressButton(page, 'Your next scan is open');
   await page.getByRole('switch', { name: 'Line up with my last photo' }).click();
   await waitForHint(page, 'No face in view');
   await captureScreenshots(page, 'scan-overlay');

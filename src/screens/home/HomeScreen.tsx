@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { TabScreen } from '../../components/TabScreen';
 import { NoPlanState } from '../../containers/NoPlanState';
 import { RestoreState } from '../../containers/RestoreState';
+import { ScanStatusCard } from '../../containers/ScanStatusCard';
 import type { TabParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectMemberDate } from '../../store/plans/clock';
@@ -17,7 +18,12 @@ function HomeContent(): ReactElement {
   const hasRestored = useAppSelector(selectHasRestored);
 
   if (plan) {
-    return <PlanDay key={plan.id} plan={plan} />;
+    return (
+      <>
+        <ScanStatusCard />
+        <PlanDay key={plan.id} plan={plan} />
+      </>
+    );
   }
   if (!hasRestored) {
     return <RestoreState />;

@@ -9,6 +9,7 @@ import {
   renderApp,
   type TestEnvironment,
 } from '../../../dev/testing/launch';
+import { getLocalDate } from '../../utils/calendar';
 import { REJECTION_MESSAGES } from '../../utils/rejectionMessages';
 
 const DAY_MS = 86_400_000;
@@ -150,9 +151,9 @@ describe('the viewfinder', () => {
 
   test('the last photo can be laid over the camera', async () => {
     const scans = [createScan({ createdAt: '2020-01-01T00:00:00Z' })];
-    const plans = [{ ...createPlan('2020-01-01'), scanId: scans[0].id }];
+    const plans = [{ ...createPlan(getLocalDate(Date.now(), 'UTC')), scanId: scans[0].id }];
     await renderApp(await createSignedInEnvironment({ scans, plans }));
-    await pressControl('Take a new scan');
+    await pressControl('Your next scan is open');
 
     await userEvent.press(await screen.findByRole('switch', { name: /my last photo/ }));
 

@@ -36,14 +36,14 @@ def create_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it to the newest revision."""
+def prepare_database(database_url: str, revision: str = "head") -> None:
+    """Create the database if it is missing, and migrate it to `revision`."""
     name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
         rows = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name])
         if rows.fetchone() is None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(create_alembic_config(database_url), revision)
 
 
 def drop_database(database_url: str) -> None:

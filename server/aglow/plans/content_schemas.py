@@ -24,8 +24,6 @@ class TaskKind(StrEnum):
 
 
 class HabitRole(StrEnum):
-    """Declared in the order in which steps keep their place in a full routine."""
-
     PRESCRIBED = "prescribed"
     BASIC = "basic"
     # Added by the member, or from their shelf.

@@ -1,49 +1,65 @@
-"""The planner's input, and the needs derived from it."""
+"""Who the member is, and what their plan took from its scan and from the previous plan."""
 
-from collections import Counter
 from dataclasses import dataclass
 
-from aglow.analysis.schemas import Improvement
-from aglow.core.profile_types import FocusArea, SkinType
+from pydantic import Field
 
-GOAL_WEIGHT = 3
-PRIORITY_WEIGHTS = {1: 3, 2: 2, 3: 1}
-# A goal, or an improvement of priority 1 or 2.
-MIN_TREATMENT_WEIGHT = 2
-# A minor's plan covers these areas only when they are goals.
-OPT_IN_AREAS_FOR_MINORS = {FocusArea.JAWLINE, FocusArea.SYMMETRY}
+from aglow.core.profile_types import FocusArea, SkinConcern, SkinType
+from aglow.core.schemas import ApiModel
+from aglow.ingredients.shelf import ShelfItem
+from aglow.plans.content_schemas import Phase
+
+SHAPE_AREAS = frozenset({FocusArea.JAWLINE, FocusArea.SYMMETRY})
+PHASES_BY_MONTH = {1: Phase.SETTLE, 2: Phase.BUILD}
+
+
+class Baseline(ApiModel):
+    """Fixed when a plan is built, so that it outlives the scan."""
+
+    month: int = 1
+    scan_concern: SkinConcern | None = None
+    scan_areas: list[FocusArea] = Field(default=[])
+    has_rested_eyes: bool = False
+    has_beard: bool = False
+    # Maps the habit id of an active or a patch test to its ticks in earlier plans.
+    use_counts: dict[str, int] = Field(default={})
+    kept_habit_ids: list[str] = Field(default=[])
 
 
 @dataclass(frozen=True)
 class PlanProfile:
+    """Satisfies `CareAnswers`."""
+
     skin_type: SkinType
     goals: frozenset[FocusArea]
-    improvements: tuple[Improvement, ...]
+    concern: SkinConcern | None
     is_minor: bool
+    has_sensitive_skin: bool | None
+    is_pregnant: bool | None
+    uses_prescription: bool | None
     is_premium: bool
-    previous_plan_count: int = 0
+    sleeps_by_day: bool
+    shelf: tuple[ShelfItem, ...]
 
 
-def get_need_weights(profile: PlanProfile) -> Counter[FocusArea]:
-    weights = Counter(dict.fromkeys(profile.goals, GOAL_WEIGHT))
-    for improvement in profile.improvements:
-        weights[improvement.area] += PRIORITY_WEIGHTS[improvement.priority]
-    if profile.is_minor:
-        for area in OPT_IN_AREAS_FOR_MINORS - profile.goals:
-            del weights[area]
-    return weights
+def get_phase(month: int) -> Phase:
+    return PHASES_BY_MONTH.get(month, Phase.MAINTAIN)
 
 
-def rank_needs(profile: PlanProfile) -> list[FocusArea]:
-    """Return at least three areas, most important first. A goal wins a tie."""
-    weights = get_need_weights(profile)
-    needs = [area for area in FocusArea if area in weights]
-    needs.sort(key=lambda area: (-weights[area], area not in profile.goals))
-    defaults = [FocusArea.HABITS, FocusArea.SKIN, FocusArea.PUFFINESS]
-    return needs + [area for area in defaults if area not in needs]
+def choose_concern(profile: PlanProfile, baseline: Baseline) -> SkinConcern:
+    default = SkinConcern.DRYNESS if profile.skin_type == SkinType.DRY else SkinConcern.UPKEEP
+    return profile.concern or baseline.scan_concern or default
 
 
-def get_treatment_areas(profile: PlanProfile) -> list[FocusArea]:
-    """Return the needs that justify an active ingredient, most important first."""
-    weights = get_need_weights(profile)
-    return [area for area in rank_needs(profile) if weights[area] >= MIN_TREATMENT_WEIGHT]
+def list_side_areas(profile: PlanProfile, baseline: Baseline) -> list[FocusArea]:
+    """Return the areas that get a habit and an exercise beside the track. Never empty."""
+    areas = [area for area in FocusArea if area in profile.goals]
+    areas += [
+        area for area in baseline.scan_areas if not (profile.is_minor and area in SHAPE_AREAS)
+    ]
+    if profile.sleeps_by_day:
+        areas.insert(0, FocusArea.HABITS)
+    excluded = (
+        {FocusArea.SKIN, FocusArea.PUFFINESS} if baseline.has_rested_eyes else {FocusArea.SKIN}
+    )
+    return [area for area in dict.fromkeys(areas) if area not in excluded] or [FocusArea.HABITS]

@@ -8,9 +8,11 @@ from sqlalchemy import select
 from aglow.accounts.authentication import CurrentUser, LockedUser
 from aglow.core.pagination import Cursor, PageSize, fetch_page
 from aglow.core.schemas import Page
+from aglow.plans.adjusting import adjust_plan, refresh_plan
 from aglow.plans.change_log import store_changes
 from aglow.plans.change_schemas import ChangeSyncRequest, ChangeSyncResponse
 from aglow.plans.exercise_logs import store_exercise_logs
+from aglow.plans.loading import load_profile
 from aglow.plans.models import ExerciseLog, Plan
 from aglow.plans.schedule import get_member_today
 from aglow.plans.schemas import (
@@ -47,6 +49,7 @@ async def list_plans(
     cursor: Cursor = None,
     limit: Annotated[int, Query(ge=1, le=12)] = 2,
 ) -> Page[PlanResponse]:
+    await refresh_plan(session, user)
     query = select(Plan).where(Plan.user_id == user.id)
     if updated_after is not None:
         query = query.where(Plan.updated_at > updated_after)
@@ -84,9 +87,11 @@ async def list_exercise_logs(
 async def sync_plan_changes(
     body: ChangeSyncRequest, user: LockedUser, session: DatabaseSession
 ) -> ChangeSyncResponse:
-    await store_changes(
-        session, user, body.changes, get_member_today(user.time_zone, user.day_start)
-    )
+    today = get_member_today(user.time_zone, user.day_start)
+    new_changes = await store_changes(session, user, body.changes, today)
     plan = await get_latest_plan(session, user)
-    responses = await load_plan_responses(session, user, [plan] if plan else [])
-    return ChangeSyncResponse(plan=responses[0] if responses else None)
+    if plan is None:
+        return ChangeSyncResponse(plan=None)
+    await adjust_plan(session, user, await load_profile(session, user), plan, today, new_changes)
+    [response] = await load_plan_responses(session, user, [plan])
+    return ChangeSyncResponse(plan=response)

@@ -1,86 +1,161 @@
-"""The morning and night routine of every plan day."""
+"""The morning and night routine of each remaining day."""
 
-from random import Random
+from collections.abc import Iterable, Iterator
+from itertools import product
 
-from aglow.core.profile_types import FocusArea
-from aglow.plans.actives import schedule_actives
-from aglow.plans.catalogue import (
-    BASICS,
-    CARE_HABITS,
-    LIFESTYLE_HABITS,
-    WEEKLY_HABITS,
-    Habit,
-    Step,
+from aglow.ingredients.actives import do_actives_clash
+from aglow.plans.candidates import (
+    RoutineStep,
+    apply_preferences,
+    list_added_steps,
+    list_essential_steps,
+    list_filler_steps,
+    list_optional_steps,
 )
-from aglow.plans.content_schemas import TaskSlot
-from aglow.plans.profile import PlanProfile, rank_needs
+from aglow.plans.catalogue import Habit, Step
+from aglow.plans.content_schemas import Feeling, TaskSlot
+from aglow.plans.inputs import PlanInputs
 from aglow.plans.schedule import WEEK_DAYS
+from aglow.plans.treatments import Treatment, get_due_day, schedule_patch_test
 
-STEP_INDEXES = {step: index for index, step in enumerate(Step)}
-ROUTINE_SLOTS = (TaskSlot.MORNING, TaskSlot.NIGHT)
-# The first week in which a slot has a care habit.
-ADULT_CARE_START_WEEKS = {TaskSlot.MORNING: 2, TaskSlot.NIGHT: 1}
-MINOR_CARE_START_WEEKS = {TaskSlot.MORNING: 3, TaskSlot.NIGHT: 2}
-
-# Maps (day, slot) to habits in order of use.
-Routines = dict[tuple[int, TaskSlot], list[Habit]]
+MIN_STEP_COUNT = 2
+MAX_STEP_COUNT = 5
+# The night habit that answers a check-in, on that day and the next.
+FEELING_HABIT_IDS = {Feeling.DRY: "extra-moisturiser", Feeling.SPOTTY: "leave-spots"}
 
 
-class HabitSelector:
-    """Selects habits without repeating one. Equal profiles give equal selections."""
+def do_habits_clash(first: Habit, second: Habit) -> bool:
+    return any(do_actives_clash(*pair) for pair in product(first.actives, second.actives))
 
-    def __init__(self, profile: PlanProfile) -> None:
-        self.profile = profile
-        self.needs = rank_needs(profile)
-        self.random = Random(f"{profile.skin_type} {self.needs[:3]} {profile.previous_plan_count}")
-        self.selected_ids: set[str] = set()
 
-    def select(self, habits: list[Habit], slot: TaskSlot, week: int, area: FocusArea) -> Habit:
-        """Return a habit for `area` or, when none is left, for the most important other need."""
-        available = [
-            habit
-            for habit in habits
-            if slot in habit.slots
-            and habit.first_week <= week
-            and habit.id not in self.selected_ids
-            and habit.is_suitable(self.profile)
+class Routine:
+    """Takes steps in order of importance, and refuses those that don't fit."""
+
+    def __init__(self, ticked_step_ids: Iterable[str] = ()) -> None:
+        self.steps: list[RoutineStep] = []
+        self.habit_ids: set[str] = set()
+        # A ticked step stays on the list, so it keeps its place even when it is no longer planned.
+        self.unclaimed_step_ids = set(ticked_step_ids)
+        self.step_ids: set[str] = set()
+
+    def add_step(self, step: RoutineStep) -> bool:
+        if step.step_id in self.step_ids or step.habit.id in self.habit_ids:
+            return False
+        is_full = len(self.steps) + len(self.unclaimed_step_ids) >= MAX_STEP_COUNT
+        if is_full and step.step_id not in self.unclaimed_step_ids:
+            return False
+        self.steps.append(step)
+        self.step_ids.add(step.step_id)
+        self.habit_ids.add(step.habit.id)
+        self.unclaimed_step_ids.discard(step.step_id)
+        return True
+
+    def add_steps(self, steps: Iterable[RoutineStep]) -> None:
+        for step in steps:
+            self.add_step(step)
+
+    def add_active(self, habit: Habit) -> bool:
+        if any(do_habits_clash(habit, step.habit) for step in self.steps):
+            return False
+        return self.add_step(RoutineStep(habit.id, habit))
+
+    def drop_replaced_cleanser(self) -> None:
+        """A wash with an active takes the place of the plain cleanser."""
+        if sum(step.habit.step == Step.CLEANSE for step in self.steps) > 1:
+            self.steps = [step for step in self.steps if step.step_id != Step.CLEANSE]
+
+    def finish(self, filler_steps: list[RoutineStep]) -> list[RoutineStep]:
+        """Return at least the minimum number of steps, in order of use."""
+        for step in filler_steps:
+            if len(self.steps) + len(self.unclaimed_step_ids) >= MIN_STEP_COUNT:
+                break
+            self.add_step(step)
+        return sorted(self.steps, key=lambda step: step.habit.order)
+
+
+class SlotPlanner:
+    """Plans one slot day by day, because each use of an active sets the day of the next."""
+
+    def __init__(self, inputs: PlanInputs, treatments: list[Treatment], slot: TaskSlot) -> None:
+        self.inputs = inputs
+        self.slot = slot
+        self.has_treatment = bool(treatments or inputs.profile.uses_prescription)
+        self.essential_steps = list_essential_steps(inputs, slot)
+        self.added_steps = list_added_steps(inputs, slot)
+        self.filler_steps = list_filler_steps(inputs, slot)
+        self.treatments = [
+            treatment
+            for treatment in treatments
+            if treatment.is_tolerated
+            and slot in treatment.habit.slots
+            and not any(do_habits_clash(treatment.habit, s.habit) for s in self.essential_steps)
         ]
-        for need in (area, *self.needs):
-            if candidates := [habit for habit in available if need in habit.areas]:
-                habit = self.random.choice(candidates)
-                self.selected_ids.add(habit.id)
-                return habit
-        raise LookupError(f"the catalogue has no {slot} habit left for week {week}")
+        self.due_days = {t.habit.id: get_due_day(inputs, t, slot) for t in self.treatments}
+        tested = next((t for t in treatments if not t.is_tolerated), None)
+        self.patch_tests = (
+            {
+                day: RoutineStep(tested.habit.id, tested.patch_test)
+                for day in schedule_patch_test(inputs, tested)
+            }
+            if tested and slot in tested.patch_test.slots
+            else {}
+        )
 
+    def list_optional_steps(self, week_index: int) -> list[RoutineStep]:
+        return list_optional_steps(
+            self.inputs, self.slot, week_index, has_treatment=self.has_treatment
+        )
 
-def get_basics(profile: PlanProfile, slot: TaskSlot) -> list[Habit]:
-    return [habit for habit in BASICS if slot in habit.slots and habit.is_suitable(profile)]
-
-
-def generate_routines(profile: PlanProfile, week_areas: dict[int, FocusArea]) -> Routines:
-    """Fill each routine with the basics, one treatment or care habit, and lifestyle habits."""
-    selector = HabitSelector(profile)
-    treatments = schedule_actives(profile)
-    care_start_weeks = MINOR_CARE_START_WEEKS if profile.is_minor else ADULT_CARE_START_WEEKS
-    routines: Routines = {}
-    for slot in ROUTINE_SLOTS:
-        basics = get_basics(profile, slot)
-        previous_lifestyle_habit = None
-        for week, days in WEEK_DAYS.items():
-            area = week_areas[week]
-            lifestyle_habit = selector.select(LIFESTYLE_HABITS, slot, week, area)
-            has_care = week >= care_start_weeks[slot]
-            care_habit = selector.select(CARE_HABITS, slot, week, area) if has_care else None
+    def plan_days(self) -> Iterator[tuple[int, list[RoutineStep]]]:
+        for week_index, days in WEEK_DAYS.items():
+            if days[-1] < self.inputs.first_day:
+                continue
+            steps = self.list_optional_steps(week_index)
+            daily_steps = [step for step in steps if not step.habit.is_weekly]
             for day in days:
-                habits = [*basics, treatments.get((day, slot), care_habit), lifestyle_habit]
-                if slot == TaskSlot.NIGHT:
-                    # The fifth task keeps last week's habit going, until the week's last night.
-                    if day == days[-1]:
-                        habits.append(selector.select(WEEKLY_HABITS, slot, week, area))
-                    elif not profile.is_minor:
-                        habits.append(previous_lifestyle_habit)
-                routines[day, slot] = sorted(
-                    filter(None, habits), key=lambda habit: STEP_INDEXES[habit.step]
-                )
-            previous_lifestyle_habit = lifestyle_habit
-    return routines
+                if day >= self.inputs.first_day:
+                    yield (
+                        day,
+                        self.plan_day(day, steps if day == get_weekly_day(days) else daily_steps),
+                    )
+
+    def plan_day(self, day: int, optional_steps: list[RoutineStep]) -> list[RoutineStep]:
+        inputs = self.inputs
+        history = inputs.history if day == inputs.first_day else ()
+        tasks = [task for task in history if task.day == day and task.slot == self.slot]
+        ticked_step_ids = [task.step_id for task in tasks if task.done]
+        routine = Routine(ticked_step_ids)
+        routine.add_steps(self.essential_steps)
+        if day in inputs.basics_days:
+            return routine.finish(self.filler_steps)
+
+        routine.add_steps(self.added_steps)
+        listed_habit_ids = {task.habit_id for task in tasks}
+        # The longest overdue goes first, so that two actives that clash take turns.
+        for treatment in sorted(
+            self.treatments, key=lambda t: (self.due_days[t.habit.id], -t.interval)
+        ):
+            habit = treatment.habit
+            # A routine that has begun gets no new active: a ticked step could clash with it.
+            is_welcome = not ticked_step_ids or habit.id in listed_habit_ids
+            if day >= self.due_days[habit.id] and is_welcome and routine.add_active(habit):
+                self.due_days[habit.id] = day + treatment.interval
+        routine.drop_replaced_cleanser()
+        if day in self.patch_tests:
+            routine.add_step(self.patch_tests[day])
+        routine.add_steps(self.list_check_in_steps(day))
+        routine.add_steps(optional_steps)
+        return routine.finish(self.filler_steps)
+
+    def list_check_in_steps(self, day: int) -> list[RoutineStep]:
+        feelings = self.inputs.feelings_by_day
+        feeling = feelings.get(day) or feelings.get(day - 1)
+        if self.slot != TaskSlot.NIGHT or feeling not in FEELING_HABIT_IDS:
+            return []
+        habit = self.inputs.allowed_habits[FEELING_HABIT_IDS[feeling]]
+        return apply_preferences(self.inputs, self.slot, [habit])
+
+
+def get_weekly_day(week_days: range) -> int:
+    """Return the day of a week's once-only habit: early, so that the rest of the week gains."""
+    return week_days[1]

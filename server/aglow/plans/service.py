@@ -4,19 +4,26 @@ from collections import defaultdict
 from datetime import date, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, insert, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
-from aglow.analysis.schemas import Improvement
+from aglow.analysis.schemas import Findings, Improvement
 from aglow.core.errors import ApiError, NotFoundError
-from aglow.core.profile_types import FocusArea, SkinType
-from aglow.plans.content_schemas import HabitResponse
+from aglow.plans.baselines import create_baseline
+from aglow.plans.inputs import PlanInputs
+from aglow.plans.loading import (
+    get_profile_digest,
+    load_inputs,
+    load_preferences,
+    load_profile,
+    load_task_rows,
+)
 from aglow.plans.models import Plan, Task
 from aglow.plans.planner import generate_plan
-from aglow.plans.profile import PlanProfile
 from aglow.plans.schedule import PLAN_DAY_COUNT, get_day_date, get_member_today, is_member_evening
 from aglow.plans.schemas import PlanResponse, PlanStatus
+from aglow.plans.task_storage import group_routines, store_routines
 from aglow.plans.update_times import get_next_update_time
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
@@ -59,14 +66,22 @@ async def request_plan(
 
 async def create_plan(session: AsyncSession, user: User, scan: Scan, start_date: date) -> Plan:
     """Store a plan that begins on `start_date` and close the previous one. Checks no limit."""
-    previous_plan_count = await session.scalar(select(func.count()).where(Plan.user_id == user.id))
     now = await get_next_update_time(session, user.id)
-
+    profile = await load_profile(session, user)
+    previous_inputs = None
     if previous_plan := await get_latest_plan(session, user):
+        rows = await load_task_rows(session, previous_plan)
+        previous_inputs = await load_inputs(session, user, profile, previous_plan, rows, start_date)
         previous_plan.end_date = min(previous_plan.end_date, start_date - timedelta(days=1))
         previous_plan.closed_at = previous_plan.updated_at = now
 
-    content = generate_plan(create_profile(user, scan, previous_plan_count or 0))
+    baseline = create_baseline(
+        [Improvement.model_validate(item) for item in scan.improvements],
+        Findings.model_validate(scan.findings) if scan.findings else None,
+        previous_inputs,
+    )
+    preferences = await load_preferences(session, user, start_date)
+    content = generate_plan(PlanInputs(profile, start_date, baseline, preferences))
     plan = Plan(
         id=uuid4(),
         user_id=user.id,
@@ -74,33 +89,19 @@ async def create_plan(session: AsyncSession, user: User, scan: Scan, start_date:
         start_date=start_date,
         end_date=get_day_date(start_date, PLAN_DAY_COUNT),
         closed_at=None,
-        weeks=[week.model_dump() for week in content.weeks],
-        habits=[HabitResponse.model_validate(habit).model_dump() for habit in content.habits],
-        overview={},
-        baseline={},
+        overview=content.overview.model_dump(mode="json"),
+        weeks=[week.model_dump(mode="json") for week in content.weeks],
+        habits=[habit.model_dump(mode="json") for habit in content.habits],
+        baseline=baseline.model_dump(mode="json"),
+        profile_digest=get_profile_digest(profile),
+        adjusted_on=start_date,
         created_at=now,
         updated_at=now,
     )
     session.add(plan)
     await session.flush()
-    task_rows = [
-        {**vars(task), "id": uuid4(), "plan_id": plan.id, "position": position, "done": False}
-        | {"step_id": task.habit_id or "yoga", "is_removed": False}
-        for position, task in enumerate(content.tasks)
-    ]
-    await session.execute(insert(Task).execution_options(render_nulls=True), task_rows)
+    await store_routines(session, plan.id, group_routines(content.tasks))
     return plan
-
-
-def create_profile(user: User, scan: Scan, previous_plan_count: int) -> PlanProfile:
-    return PlanProfile(
-        skin_type=SkinType(user.skin_type or SkinType.UNSURE),
-        goals=frozenset(FocusArea(goal) for goal in user.goals),
-        improvements=tuple(Improvement.model_validate(item) for item in scan.improvements),
-        is_minor=user.is_minor,
-        is_premium=user.is_premium,
-        previous_plan_count=previous_plan_count,
-    )
 
 
 async def load_plan_responses(

@@ -17,8 +17,12 @@ from aglow.billing.service import record_purchase
 from aglow.core.clock import get_local_midnight, get_now
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.core.storage import get_user_photo_prefix
-from aglow.plans.content_schemas import TaskSlot
+from aglow.plans.adjusting import adjust_plan
+from aglow.plans.change_log import store_changes
+from aglow.plans.change_schemas import AnswerPatchTest
+from aglow.plans.content_schemas import PlanOverview, TaskSlot
 from aglow.plans.exercise_logs import store_exercise_logs
+from aglow.plans.loading import load_profile
 from aglow.plans.models import Plan, Task
 from aglow.plans.schedule import get_day_date, get_member_today
 from aglow.plans.schemas import ExerciseLogEntry, Tick
@@ -69,10 +73,27 @@ def create_scan_usage(user: User, scan: Scan) -> DailyUsage:
     )
 
 
+async def pass_patch_test(session: AsyncSession, user: User, plan: Plan, day: int) -> None:
+    [patch_test] = PlanOverview.model_validate(plan.overview).patch_tests
+    answer_date = get_day_date(plan.start_date, day)
+    answer = AnswerPatchTest(
+        type="answer_patch_test",
+        id=uuid4(),
+        date=answer_date,
+        changed_at=get_local_time(user, answer_date, SCAN_HOUR),
+        step_id=patch_test.step_id,
+        is_calm=True,
+    )
+    await store_changes(session, user, [answer], answer_date)
+    await adjust_plan(session, user, await load_profile(session, user), plan, answer_date)
+
+
 async def complete_tasks(session: AsyncSession, user: User, plan: Plan, persona: Persona) -> None:
     ticks, logs = [], []
-    query = select(Task).where(Task.plan_id == plan.id, Task.day <= persona.plan_day)
-    for task in await session.scalars(query.order_by(Task.position)):
+    query = select(Task).where(
+        Task.plan_id == plan.id, Task.day <= persona.plan_day, Task.is_visible
+    )
+    for task in await session.scalars(query.order_by(Task.day, Task.position)):
         is_partial_day = task.day in (*persona.partial_days, persona.plan_day)
         if is_partial_day and task.slot != TaskSlot.MORNING:
             continue
@@ -102,6 +123,8 @@ async def add_history(
     plan = await create_plan(session, user, scans[0], start_date)
     user.photo_consent = True
     user.created_at = user.disclaimer_accepted_at = plan.created_at = scans[0].created_at
+    if persona.patch_test_day:
+        await pass_patch_test(session, user, plan, persona.patch_test_day)
     await complete_tasks(session, user, plan, persona)
 
 
@@ -113,6 +136,9 @@ async def create_member(
     user.birth_year = 1998
     user.skin_type = SkinType.COMBINATION
     user.goals = [FocusArea.SKIN, FocusArea.JAWLINE, FocusArea.PUFFINESS]
+    if persona.concern:
+        user.concern = persona.concern
+        user.has_sensitive_skin = user.is_pregnant = user.uses_prescription = False
     if persona.is_premium:
         purchase = dependencies.purchase_verifier.verify_receipt("apple", "dev:yearly", user.id)
         await session.run_sync(record_purchase, purchase, user.id)

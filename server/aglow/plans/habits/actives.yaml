@@ -1,91 +1,79 @@
-# In order of preference. Each active has one slot, and strong ones are for adults at night.
+# `aglow.ingredients` decides who may have each, and adds the cautions. Each has one slot.
+- id: benzoyl-peroxide
+  title: Benzoyl peroxide 2.5%
+  hint: A thin layer where you get spots
+  how: Spread a thin layer over the whole area that gets spots, clear of your eyes and lips, then moisturise. It bleaches fabric, so use a white towel and pillowcase. A little dryness is normal. Stop if your skin burns or swells.
+  why: It reduces the bacteria that inflame spots, and prevents new ones. Expect six to eight weeks.
+  slots: [night]
+  actives: [benzoyl_peroxide]
+  product_type: treatment
+  purchase: { title: Benzoyl peroxide gel, note: "2.5%, from a pharmacy", product_type: treatment }
+- id: salicylic-wash
+  title: Salicylic acid wash
+  hint: 2% or less, then rinse well
+  how: Use it in place of your cleanser. Massage it over damp skin for 30 seconds, clear of your eyes, and rinse well. Ask a pharmacist first if you are allergic to aspirin.
+  why: It loosens the oil and dead skin that block pores and trap hairs. Expect six to eight weeks.
+  step: cleanse
+  slots: [night]
+  seconds: 60
+  timer_seconds: 30
+  actives: [salicylic_acid_wash]
+  product_type: cleanser
+  purchase: { title: Salicylic acid wash, note: 2% or less, product_type: cleanser }
 - id: salicylic-acid
   title: Salicylic acid
   hint: 2% or less, away from your eyes
-  how: If your patch test stayed calm, put a thin layer on oily areas, then moisturise. Use no scrub, other acid or retinoid that night. Stop if it burns or peels. Ask a pharmacist first if you are pregnant, allergic to aspirin or using a prescribed skin treatment.
-  why: It loosens the oil and dead skin that block pores. Changes usually take six to eight weeks.
+  how: Put a thin layer on oily areas, then moisturise. Stop if it burns or peels. Ask a pharmacist first if you are allergic to aspirin.
+  why: It loosens the oil and dead skin that block pores. Expect six to eight weeks.
   slots: [night]
-  areas: [skin]
-  skin_types: [oily]
+  actives: [salicylic_acid]
+  product_type: exfoliant
+  purchase: { title: Salicylic acid, note: "Leave-on, 2% or less", product_type: exfoliant }
+- id: azelaic-acid
+  title: Azelaic acid
+  hint: A pea-sized amount
+  how: Spread a pea-sized amount over clean, dry skin, clear of your eyes and lips, then moisturise. A brief tingle is normal at first. Stop if it burns.
+  why: It calms spots and fades the marks that they leave, without lightening your own skin tone. Expect about three months.
+  slots: [night]
+  actives: [azelaic_acid]
   adults_only: true
-  is_strong: true
-  patch_test: &night-patch-test
-    id: patch-test-salicylic-acid
-    title: Patch test salicylic acid
-    hint: On your inner arm, not your face
-    how: Dab a little of a leave-on product, 2% or less, inside your elbow, on the same spot each time. If it itches, burns or swells, wash it off and stop. Ask a pharmacist first if you are pregnant or allergic to aspirin. Going without it? Just tick this off.
-    why: A week on one small spot shows whether a product suits you before it goes on your face.
-    step: patch_test
-    slots: [night]
+  product_type: serum
+  purchase: { title: Azelaic acid, note: A 10% cream or gel, product_type: serum }
 - id: retinol
   title: Low-strength retinol
-  hint: Skip if pregnant, trying or breastfeeding
-  how: Don't use retinol if you are pregnant, trying for a baby or breastfeeding. If your patch test stayed calm, spread a pea-sized amount on dry skin, avoiding eyes and lips, then moisturise. Use no acid or scrub that night. Stop if sore. On a prescribed skin treatment? Ask a pharmacist first.
-  why: It smooths texture over about three months. It also makes skin more sensitive to sun, so sunscreen matters even more.
+  hint: A pea-sized amount, on dry skin
+  how: Spread a pea-sized amount on dry skin, clear of your eyes and lips, then moisturise. Stop if your skin gets sore. Stop and tell us if you become pregnant or start trying.
+  why: It softens fine lines over three to six months. It also makes skin more sensitive to sun, so sunscreen matters even more.
   slots: [night]
-  areas: [skin]
-  skin_types: [combination, normal]
-  adults_only: true
-  is_strong: true
-  patch_test:
-    <<: *night-patch-test
-    id: patch-test-retinol
-    title: Patch test retinol
-    hint: Skip if pregnant, trying or breastfeeding
-    how: Don't use retinol if you are pregnant, trying for a baby or breastfeeding. Otherwise, dab a little of a 0.1 to 0.3% product inside your elbow, on the same spot each time. If it itches, burns or swells, wash it off and stop. Going without it? Just tick this off.
+  actives: [retinoid]
+  product_type: serum
+  purchase: { title: Retinol, note: 0.1 to 0.3%, product_type: serum }
 - id: lactic-acid
   title: Lactic acid
   hint: 5% or less, then plenty of moisturiser
-  how: If your patch test stayed calm, smooth on a thin layer, avoiding your eyes and any sore or cracked skin, then moisturise. Use no scrub, other acid or retinoid that night. Stop if it stings for more than a moment. On a prescribed skin treatment? Ask a pharmacist first.
+  how: Smooth on a thin layer, clear of your eyes and any sore or cracked skin, then moisturise. Stop if it stings for more than a moment.
   why: It lifts dry flakes and draws in water. It also makes skin more sensitive to sun, so keep up your sunscreen.
   slots: [night]
-  areas: [skin]
-  skin_types: [dry]
-  adults_only: true
-  is_strong: true
-  patch_test:
-    <<: *night-patch-test
-    id: patch-test-lactic-acid
-    title: Patch test lactic acid
-    how: Dab a little of a product with 5% or less inside your elbow, on the same spot each time. If it itches, burns or swells, wash it off and stop. Going without it? Just tick this off.
+  actives: [strong_acid]
+  excluded_in_pregnancy: true
+  product_type: exfoliant
+  purchase: { title: Lactic acid, note: 5% or less, product_type: exfoliant }
 - id: niacinamide
   title: Niacinamide serum
   hint: A few drops before moisturiser
-  how: If your patch test stayed calm, pat two or three drops of a serum with 5% or less over clean skin, then moisturise. Stop if your skin feels hot or itchy.
-  why: This mild form of vitamin B3 supports your skin's barrier and can reduce shine.
+  how: Pat two or three drops over clean skin, then moisturise. Stop if your skin feels hot or itchy.
+  why: This mild form of vitamin B3 supports your skin's barrier, and can ease shine and marks over two to three months.
   slots: [morning]
-  areas: [skin]
-  skin_types: [oily, combination, unsure]
-  patch_test: &morning-patch-test
-    <<: *night-patch-test
-    id: patch-test-niacinamide
-    title: Patch test niacinamide
-    how: Dab a little of a serum with 5% or less inside your elbow, on the same spot each time. If it itches, burns or swells, wash it off and stop. Going without it? Just tick this off.
-    slots: [morning]
+  actives: [niacinamide]
+  product_type: serum
+  purchase: { title: Niacinamide serum, note: 5% or less, product_type: serum }
 - id: vitamin-c
   title: Vitamin C serum
   hint: A few drops before moisturiser
-  how: If your patch test stayed calm, pat three or four drops over clean skin, then follow with moisturiser and sunscreen. Keep the bottle out of the light, and stop if it stings.
-  why: It is an antioxidant that works alongside sunscreen and can help marks fade over a few months.
+  how: Pat three or four drops over clean skin, then follow with moisturiser and sunscreen. Keep the bottle out of the light, and stop if it stings.
+  why: It is an antioxidant that works alongside sunscreen, and can help marks fade over a few months.
   slots: [morning]
-  areas: [skin]
-  skin_types: [dry, normal]
+  actives: [vitamin_c]
   adults_only: true
-  patch_test:
-    <<: *morning-patch-test
-    id: patch-test-vitamin-c
-    title: Patch test vitamin C
-    how: Dab a little of a serum with 10% or less inside your elbow, on the same spot each time. If it itches, burns or swells, wash it off and stop. Going without it? Just tick this off.
-- id: caffeine-eye-gel
-  title: Caffeine eye gel
-  hint: Tap it on with your ring finger
-  how: If your patch test stayed calm, tap a rice-grain amount along the bone under each eye, clear of your lashes. Stop if it stings or your eyes water.
-  why: Caffeine may ease morning puffiness a little, for a few hours.
-  slots: [morning]
-  areas: [puffiness]
-  adults_only: true
-  patch_test:
-    <<: *morning-patch-test
-    id: patch-test-caffeine-eye-gel
-    title: Patch test caffeine eye gel
-    how: Dab a little inside your elbow, on the same spot each time. If it itches, burns or swells, wash it off and stop. Going without it? Just tick this off.
+  product_type: serum
+  purchase: { title: Vitamin C serum, note: About 10%, product_type: serum }

@@ -1,4 +1,4 @@
-# Gentle skincare with no active ingredient, for routines that have no active or patch test.
+# Skincare with no active ingredient.
 - id: cool-compress
   title: Cool compress
   hint: Two minutes over closed eyes
@@ -7,6 +7,8 @@
   step: prepare
   slots: [morning, night]
   areas: [puffiness]
+  seconds: 120
+  timer_seconds: 120
 - id: chilled-spoons
   title: Chilled spoons
   hint: From the fridge, not the freezer
@@ -15,6 +17,7 @@
   step: prepare
   slots: [morning]
   areas: [puffiness]
+  timer_seconds: 30
 - id: outward-sweep
   title: Light face sweep
   hint: While your moisturiser still slips
@@ -38,6 +41,8 @@
   step: seal
   slots: [morning, night]
   areas: [jawline, symmetry]
+  seconds: 60
+  timer_seconds: 60
 - id: temple-massage
   title: Brow and temple massage
   how: After moisturising, smooth outwards along both brows, then circle your temples for five slow breaths.
@@ -53,54 +58,48 @@
   step: prepare
   slots: [night]
   areas: [jawline, symmetry]
+  seconds: 60
+  timer_seconds: 60
 - id: hydrating-serum
   title: Hydrating serum
-  hint: Or an extra layer of moisturiser
+  hint: On damp skin
   how: Pat a plain glycerin or hyaluronic acid serum onto damp skin, then moisturise. If it is new to you, try it on your inner arm for a few days first.
   why: It draws water into the surface of your skin, so it feels plumper and less tight.
   step: treat
   slots: [morning, night]
-  areas: [skin]
-  skin_types: [dry, combination, normal]
   adults_only: true
-  first_week: 3
+  product_type: serum
+  purchase: { title: Hydrating serum, note: Glycerin or hyaluronic acid, product_type: serum }
 - id: dry-patch-balm
   title: Seal dry patches
   how: After moisturiser, press a rice-grain amount of plain petroleum jelly onto rough patches. Keep it off areas that get spots.
   why: It slows water loss overnight while dry skin recovers.
   step: seal
   slots: [night]
-  areas: [skin]
-  skin_types: [dry, combination]
+  product_type: other
+  purchase: { title: Petroleum jelly, note: The plain kind, product_type: other }
 - id: night-lip-balm
   title: Lip balm
   how: Smooth on a plain, unflavoured balm. Skip any that tingle.
   why: Lips make almost no oil of their own, so they dry out quickly overnight.
   step: seal
   slots: [night]
-  areas: [habits, skin]
+  product_type: lip_balm
+  purchase: { title: Lip balm, note: Plain and unflavoured, product_type: lip_balm }
 - id: spf-lip-balm
   title: Lip balm with SPF
   how: Put on a balm with SPF 30 or higher, and take it with you to top up after meals.
   why: Lips burn easily, and sunscreen usually misses them.
   step: seal
   slots: [morning]
-  areas: [habits, skin]
-- id: remove-sunscreen
-  title: Double cleanse
-  hint: Micellar water first
-  how: Before your cleanser, sweep micellar water over your face with a soft pad. If you have none, give your cleanser an extra 20 seconds.
-  why: Sunscreen and make-up are made to cling, and a first pass saves you from scrubbing.
-  step: prepare
-  slots: [night]
-  areas: [skin]
+  product_type: lip_balm
+  purchase: { title: Lip balm with SPF, note: SPF 30 or more, product_type: lip_balm }
 - id: blot-shine
   title: Blot any shine
   how: Before your sunscreen, press a clean tissue on any shiny areas for a few seconds. Do the same later instead of washing again.
   why: Blotting lifts extra oil without irritating your skin.
   step: seal
   slots: [morning]
-  areas: [skin]
   skin_types: [oily, combination]
 - id: wash-hands
   title: Wash your hands first
@@ -108,14 +107,15 @@
   why: Whatever is on your fingers would otherwise go on with your skincare.
   step: prepare
   slots: [morning, night]
-  areas: [habits, skin]
+  areas: [habits]
+  timer_seconds: 20
 - id: hair-back
   title: Clear your hairline
   how: Move your hair off your face, and wipe any styling product from your hairline with a damp flannel.
   why: Hair oils and waxes can block pores on the forehead and temples.
   step: prepare
   slots: [morning, night]
-  areas: [skin, habits]
+  areas: [habits]
 - id: eye-moisturiser
   title: Tap around your eyes
   how: With your ring finger, tap a dot of your usual moisturiser along the bone beneath each eye. Use very little.
@@ -123,18 +123,84 @@
   step: seal
   slots: [night]
   areas: [puffiness]
-- id: skin-check-in
-  title: Notice how your skin feels
-  how: Before washing, notice whether your skin feels tight, shiny or comfortable. Ten seconds is plenty, and you need no mirror.
-  why: Tight all over suggests dry skin, shiny all over oily, and a shiny nose and forehead combination.
-  step: prepare
-  slots: [morning, night]
-  areas: [skin, habits]
-  skin_types: [unsure]
-- id: hand-cream
-  title: Moisturise your hands
-  how: Rub what is left of your moisturiser into the backs of your hands and around your nails.
-  why: Hands get washed and weathered all day, and this adds only seconds to your routine.
+- id: extra-moisturiser
+  title: A second layer of moisturiser
+  hint: Wherever your skin feels tight
+  how: Wait a minute after your moisturiser, then press a little more onto the dry areas.
+  why: Two thin layers hold more water than one thick one.
   step: seal
   slots: [night]
-  areas: [habits]
+- id: warm-compress
+  title: Warm compress on sore spots
+  hint: Warm, never hot, and no squeezing
+  how: Soak a clean flannel in warm water and hold it on a sore spot for three minutes. Skip it when nothing is sore. Don't use toothpaste, lemon juice or scrubs, which irritate.
+  why: Warmth eases a deep spot and helps it settle by itself, and it costs nothing.
+  step: treat
+  slots: [night]
+  seconds: 180
+  timer_seconds: 180
+- id: pat-dry
+  title: Pat dry, don't rub
+  how: Press a soft towel on your face, and moisturise while it is still a little damp.
+  why: Rubbing irritates skin, and irritated skin dries out and marks more easily.
+  step: treat
+  slots: [morning, night]
+  seconds: 10
+- id: cover-edges
+  title: Sunscreen on the edges
+  hint: Ears, hairline, neck and hands
+  how: Use what is left on your fingers, or a little more, on the places that are easy to miss.
+  why: They get as much sun as your cheeks, and show it in the same way.
+  step: protect
+  slots: [morning]
+  seconds: 15
+  product_type: sunscreen
+  purchase: { title: Sunscreen, note: "Broad-spectrum, SPF 30 or more", product_type: sunscreen }
+- id: beard-care
+  title: Wash and comb your beard
+  hint: Shave the edges with the grain
+  how: Work your cleanser down to the skin with your fingertips and rinse well. Comb while it is damp. If you shave the edges, do it last, the way the hair grows.
+  why: Oil and flakes gather under a beard, and combing frees hairs before they grow in.
+  step: cleanse
+  slots: [morning]
+  seconds: 120
+  product_type: shaving
+  needs_beard: true
+- id: shave
+  title: Shave or tidy your beard
+  hint: With the grain, in light strokes
+  how: Soften the hair with warm water and a lather for two minutes. Shave the way it grows, without stretching the skin, and rinse the blade after each stroke. Not shaving today? Wash and comb your beard instead.
+  why: Hair that is cut soft and with the grain is less likely to curl back in and cause a bump.
+  step: cleanse
+  slots: [morning]
+  seconds: 300
+  timer_seconds: 120
+  product_type: shaving
+- id: cool-rinse
+  title: Cool cloth after shaving
+  hint: No aftershave with alcohol
+  how: Hold a cool, damp flannel on the shaved skin for a minute before you moisturise.
+  why: It calms the heat and redness that a blade leaves.
+  step: treat
+  slots: [morning]
+  seconds: 60
+  timer_seconds: 60
+- id: beard-moisture
+  title: Moisturise under the hair
+  how: Massage a little moisturiser through your stubble or beard until it reaches the skin.
+  why: Most beard itch and flaking comes from dry skin underneath.
+  step: seal
+  slots: [night]
+- id: brush-stubble
+  title: Brush the hair one way
+  hint: Never pluck or dig at a bump
+  how: With a soft, clean brush or flannel, stroke your neck and jaw in the direction of growth.
+  why: It lifts hairs that are starting to curl in, without breaking the skin.
+  step: prepare
+  slots: [night]
+- id: dry-razor
+  title: Rinse and dry your razor
+  how: Rinse your razor or trimmer, shake it dry and keep it away from the shower.
+  why: A dry blade stays sharp and clean for longer.
+  slots: [morning]
+  seconds: 0

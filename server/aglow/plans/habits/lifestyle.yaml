@@ -15,13 +15,13 @@
   why: Morning light sets your body clock, so sleep comes more easily at night.
   slots: [morning]
   areas: [habits, puffiness]
+  sleeps_by_day: false
 - id: brisk-walk
   title: A 15-minute walk
   how: Walk, wheel or cycle at a pace that warms you up. Part of your usual journey counts.
   why: Moving gets your circulation going, helps overnight puffiness settle and lifts your mood.
   slots: [morning]
   areas: [habits, puffiness]
-  first_week: 2
 - id: steady-wake-time
   title: Get up at your usual time
   hint: Within an hour, weekends too
@@ -29,7 +29,7 @@
   why: A steady wake time makes for better sleep, and rested eyes look fresher.
   slots: [morning]
   areas: [habits, puffiness]
-  first_week: 2
+  sleeps_by_day: false
 - id: wake-up-stretch
   title: Two-minute stretch
   how: Reach overhead, lean gently to each side and roll your shoulders back five times.
@@ -56,7 +56,6 @@
   why: It shows you how upright feels, so you can find it again during the day.
   slots: [morning]
   areas: [jawline, symmetry]
-  first_week: 2
 - id: shoulder-squeeze
   title: Shoulder blade squeezes
   hint: Stop if anything hurts
@@ -64,7 +63,6 @@
   why: A stronger upper back makes good head posture easier to keep.
   slots: [morning]
   areas: [jawline]
-  first_week: 3
 - id: balanced-bag
   title: Balance your bag
   how: Wear both straps of a backpack, or start the day with your bag on the other shoulder.
@@ -78,65 +76,89 @@
   why: It shares the work between your jaw muscles. Every face is a little uneven, and that is normal.
   slots: [morning]
   areas: [symmetry]
-  first_week: 2
 - id: hands-off
   title: Hands off your face
   how: Choose something else for your hands to do today, such as holding a pen. Leave spots alone, and don't lean on your chin.
   why: Picking and rubbing make spots last longer and leave marks.
   slots: [morning]
-  areas: [skin]
 - id: sun-kit
   title: Pack a hat or sunglasses
   how: Put them by the door or in your bag, and choose the shade around midday.
   why: Shade covers what sunscreen misses, and saves you from squinting.
   slots: [morning]
-  areas: [skin]
 - id: sunscreen-top-up
   title: Take sunscreen with you
   how: Slip a small tube in your bag. Top up at lunchtime if you will be outside.
   why: Sunscreen wears off after about two hours outdoors.
   slots: [morning]
-  areas: [skin]
-  first_week: 2
+  purchase: { title: Sunscreen, note: "Broad-spectrum, SPF 30 or more", product_type: sunscreen }
+  product_type: sunscreen
 - id: colourful-breakfast
   title: Add fruit or veg
   how: Add a piece of fruit or a handful of vegetables to what you already eat. Frozen and tinned count.
   why: They bring vitamin C and other nutrients that skin uses to repair itself.
   slots: [morning]
-  areas: [skin, habits]
+  areas: [habits]
   adults_only: true
-  first_week: 2
 - id: lukewarm-shower
   title: Keep your shower lukewarm
   how: Turn the heat down a little, aim for five to ten minutes and keep your face out of the spray.
   why: Long, hot showers wash away the oils that keep skin comfortable.
   slots: [morning]
-  areas: [skin]
-  skin_types: [dry, normal, unsure]
 - id: rinse-after-sweat
   title: Plan a post-sport rinse
   how: If you will be active today, pack a clean towel. Rinse your face soon afterwards and pat it dry.
   why: Sweat left under caps, straps and helmets can bring on spots.
   slots: [morning]
-  areas: [skin]
-  skin_types: [oily, combination]
-  first_week: 2
 - id: kind-thought
   title: One kind thought
   how: Name one thing that you like about yourself and that has nothing to do with looks.
   why: Habits last longer when they come from care rather than criticism.
   slots: [morning]
   areas: [habits]
-  first_week: 2
+
+- id: seek-shade
+  title: Keep to the shade
+  hint: Most of all around midday
+  how: Walk on the shady side, sit away from sunny windows and wear a hat with a brim if you have one.
+  why: Daylight deepens marks and lines on every skin tone, even through cloud.
+  slots: [morning]
+- id: clean-straps
+  title: Keep straps and caps clean
+  how: Wear a clean mask, cap or scarf today, and loosen anything that rubs your face.
+  why: Rubbing and trapped sweat bring on spots in the same places.
+  slots: [morning]
+- id: wrap-up
+  title: Shield your face from wind
+  how: Take a soft scarf on cold or windy days, and sit away from heaters and air vents.
+  why: Moving air, hot or cold, pulls water from your skin.
+  slots: [morning]
 
 # Night
+- id: dark-bedroom
+  title: Make your bedroom dark
+  hint: For sleep after a shift
+  how: Wear sunglasses on the way home, close the curtains, silence your phone and cover your eyes. Aim for seven hours or more.
+  why: Daylight tells your body to wake up, and skin recovers best when you are rested.
+  slots: [night]
+  areas: [habits, puffiness]
+  sleeps_by_day: true
+- id: shift-wind-down
+  title: Wind down after your shift
+  hint: The same 20 minutes each time
+  how: Wash, dim the lights and do something quiet before bed, in the same order every day.
+  why: A routine stands in for the dusk that your body clock misses.
+  slots: [night]
+  areas: [habits]
+  sleeps_by_day: true
 - id: enough-sleep
   title: Make time for sleep
   hint: Teens 8 to 10 hours, adults 7 to 9
   how: Count back from your alarm to find your bedtime, and start getting ready half an hour before it.
   why: Short nights show first around the eyes, and skin recovers best when you are rested.
   slots: [night]
-  areas: [habits, puffiness, skin]
+  areas: [habits, puffiness]
+  sleeps_by_day: false
 - id: screens-off
   title: Screens off before bed
   hint: Tick this, then put your phone away
@@ -150,14 +172,6 @@
   why: A slight slope leaves less fluid around your eyes by morning.
   slots: [night]
   areas: [puffiness]
-- id: lighter-salt
-  title: Go easy on evening salt
-  how: Eat as much as usual, and try herbs, lemon or spices in place of some of the salt.
-  why: A salty evening can leave you holding more water the next morning.
-  slots: [night]
-  areas: [puffiness]
-  adults_only: true
-  first_week: 2
 - id: calm-evening-drink
   title: A calm evening drink
   hint: No caffeine or alcohol
@@ -166,14 +180,12 @@
   slots: [night]
   areas: [puffiness, habits]
   adults_only: true
-  first_week: 2
 - id: rest-eyes
   title: Rest your eyes
   how: When your eyes feel tired, close them and cup your palms over them for five breaths.
   why: Rubbing irritates thin eyelid skin and makes it swell.
   slots: [night]
   areas: [puffiness]
-  first_week: 2
 - id: unclench-jaw
   title: Unclench your jaw
   hint: Lips together, teeth apart
@@ -188,6 +200,7 @@
   why: It releases the tightness that can tilt your head to one side.
   slots: [night]
   areas: [jawline, symmetry]
+  timer_seconds: 40
 - id: chest-opener
   title: Doorway chest stretch
   hint: Stop if anything hurts
@@ -195,7 +208,6 @@
   why: An open chest lets your shoulders and head sit further back.
   slots: [night]
   areas: [jawline]
-  first_week: 2
 - id: chin-tucks
   title: Five slow chin tucks
   hint: Stop if it hurts or you feel dizzy
@@ -203,15 +215,7 @@
   why: It works the deep neck muscles that keep your head upright.
   slots: [night]
   areas: [jawline]
-  first_week: 2
-- id: back-sleeping
-  title: Settle on your back
-  hint: Only if it suits you
-  how: Start the night on your back, with a pillow under your knees. Stay on your side if you are pregnant, snore heavily or get heartburn.
-  why: Neither cheek is pressed into the pillow, so you wake with fewer creases on one side.
-  slots: [night]
-  areas: [symmetry]
-  first_week: 2
+  excluded_in_pregnancy: true
 - id: face-relaxation
   title: Relax your face
   how: Lying down, soften your forehead, then your eyes, cheeks and jaw, with one breath for each.
@@ -223,28 +227,25 @@
   how: Breathe in for a count of four and out for six, with your shoulders loose.
   why: It helps you unwind, and stress can make both sleep and spots worse.
   slots: [night]
-  areas: [skin, habits]
+  areas: [habits]
+  timer_seconds: 120
 - id: leave-spots
-  title: Leave spots to heal
+  title: No picking
+  hint: Leave every spot to heal
   how: Step back from the mirror once your routine is done. If spots are painful or keep coming back, a pharmacist or doctor can help.
   why: Squeezing pushes irritation deeper and makes a mark more likely.
   slots: [night]
-  areas: [skin]
-  skin_types: [oily, combination, unsure]
 - id: cool-bedroom
   title: Keep your bedroom cool
   how: Turn the heating down or air the room before bed, and point fans and heaters away from your face.
   why: Hot, dry air draws water from your skin and makes sleep lighter.
   slots: [night]
-  areas: [skin, habits]
-  first_week: 2
+  areas: [habits]
 - id: hair-off-face
   title: Sleep with your hair back
   how: Tie, wrap or brush your hair loosely away from your face, or cover your pillow with a clean T-shirt.
   why: It keeps hair oil and styling products off your cheeks and forehead.
   slots: [night]
-  areas: [skin]
-  first_week: 2
 - id: set-out-routine
   title: Set out tomorrow's things
   how: Put your moisturiser and sunscreen next to your toothbrush.
@@ -257,4 +258,3 @@
   why: Noticing progress keeps you going while slower changes take their time.
   slots: [night]
   areas: [habits]
-  first_week: 3

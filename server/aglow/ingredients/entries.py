@@ -12,8 +12,8 @@ ABSENCE_CLAIM = re.compile(
     r"""
     \b(?: without | (?<!-)free\ (?:from|of) | (?:does\ not|doesn.t)\ contain | contains\ no
         | (?:do\ not|don.t)\ (?:use|mix|combine|layer) | avoid\ (?:using|use) )\b
-      (?: \ *:\s* (?:[-•*][^\n,:]*\n\s*)*+ )?             # a colon, and one bullet per line
-      (?: (?!\b(?:ingredients|aqua|water|but)\b) [^.:?!)\n] )*
+      (?: \ *:\s* (?:[-•][^\n,:]*(?:\n|$))+               # one bullet per line
+        | (?:\ *:\s*)? (?: (?!\b(?:ingredients|aqua|water|but)\b) [^.:?!)\n] )* )
     | \bno\ (?:added\ )?[a-z]+(?:\ (?:acid|palmitate))?
     | \b[a-z]+(?:\ acid)?(?:-free\b|\ free\b(?!\ (?:from|of)))
     """,

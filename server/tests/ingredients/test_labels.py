@@ -98,6 +98,7 @@ def test_only_an_aromatic_plants_oil_is_a_fragrance(text, expected):
         "Paraben-free Retinol",
         "No parabens, Retinol",
         "Made without parabens. Retinol",
+        "Free from:\n- Parabens\n\nSqualane, Retinol",
         "This one is made with retinol",
     ],
 )

@@ -18,6 +18,7 @@ test('a new member signs up, scans, builds the plan and finishes day 1', async (
   await pickFromGallery(page, readFileSync(PORTRAIT_PATH));
   await expect(getResultHeading(page)).toBeVisible();
   await pressButton(page, 'Build my 30-day plan');
+  await pressButton(page, 'Skip for now');
   await openTab(page, 'Today');
   await expect(page.getByRole('heading', { name: 'Day 1 of 30' })).toBeVisible();
   await tickAllTasks(page);

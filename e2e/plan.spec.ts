@@ -33,6 +33,7 @@ test('check 4: building the plan shows four weeks, and day 1 on Home', async ({ 
   await pressButton(page, 'See my results');
 
   await pressButton(page, 'Build my 30-day plan');
+  await pressButton(page, 'Skip for now');
 
   await expect(page.getByRole('button', { name: /^Week \d/ })).toHaveCount(4);
   await openTab(page, 'Today');

@@ -6,6 +6,7 @@ import type {
   Schemas,
   Usage,
   User,
+  Product,
 } from '../../src/types/api';
 import { createUsage, createUser } from './samples';
 
@@ -22,6 +23,7 @@ export interface FakeState {
   scanOutcome: Partial<Scan>;
   plans: Plan[];
   checklistTasks: Schemas['ChecklistTaskResponse'][];
+  products: Product[];
   exerciseLogs: ExerciseLog[];
   chatMessages: ChatMessage[];
 }
@@ -37,6 +39,7 @@ export function createFakeState(): FakeState {
     scanOutcome: {},
     plans: [],
     checklistTasks: [],
+    products: [],
     exerciseLogs: [],
     chatMessages: [],
   };

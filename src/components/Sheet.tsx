@@ -13,6 +13,9 @@ const SLIDE_DISTANCE = 80;
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
+  /** Shown before the title. */
+  picture?: ReactNode;
   isVisible: boolean;
   onClose(): void;
   /** False when `children` is a list that scrolls by itself. */
@@ -22,6 +25,8 @@ interface SheetProps {
 
 export function Sheet({
   title,
+  subtitle,
+  picture,
   isVisible,
   onClose,
   isScrollable = true,
@@ -38,9 +43,17 @@ export function Sheet({
     >
       <EntryAnimation offset={SLIDE_DISTANCE} duration={durations.sheet} style={styles.sheet}>
         <View style={styles.header}>
-          <AppText variant="heading" role="heading" style={styles.title}>
-            {title}
-          </AppText>
+          {picture}
+          <View style={styles.title}>
+            <AppText variant="heading" role="heading" numberOfLines={3}>
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="small" color="textSecondary">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
           <IconButton icon={X} label="Close" onPress={() => onClose()} />
         </View>
         {isScrollable ? (

@@ -1,51 +1,38 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { getErrorCode } from '../services/api/ApiError';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { OPEN_PLAN_ACTION, useBuildPlan } from '../hooks/useBuildPlan';
+import { useAppSelector } from '../store/hooks';
 import { selectPlan } from '../store/plans/selectors';
-import { buildPlan } from '../store/plans/thunks';
-import { pullProfile } from '../store/session/profileThunks';
-import { toastShown } from '../store/toast/slice';
-import { describeError } from '../utils/errorMessages';
-import { reportError } from '../utils/reportError';
+import { selectUser } from '../store/session/slice';
+import { hasOpenCareQuestions } from '../utils/careProfile';
 
-/** Builds the plan for a scan and opens it. Asks before replacing a plan that is under way. */
+/**
+ * Builds the plan for a scan and opens it. Asks the care questions before a first plan, and asks
+ * before replacing a plan that is under way.
+ */
 export function BuildPlanButton({ scanId }: { scanId: string }): ReactElement {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const hasPlanFromScan = useAppSelector((state) => selectPlan(state)?.scanId === scanId);
+  const plan = useAppSelector(selectPlan);
+  const user = useAppSelector(selectUser);
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function openPlan(): void {
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Plan' }));
-  }
+  const buildPlan = useBuildPlan(() => setIsConfirming(true));
 
   const build = useAsyncAction(async (replaceActivePlan: boolean) => {
     setIsConfirming(false);
-    try {
-      await dispatch(buildPlan(scanId, replaceActivePlan));
-      openPlan();
-    } catch (error) {
-      const code = getErrorCode(error);
-      if (code === 'plan_exists') {
-        setIsConfirming(true);
-      } else if (code === 'premium_required') {
-        // Premium may have ended since the last sync, and the Paywall must not claim otherwise.
-        await dispatch(pullProfile()).catch(reportError);
-        navigation.navigate('Paywall', { reason: 'plans' });
-      } else {
-        dispatch(toastShown({ message: describeError(error), tone: 'error' }));
-      }
+    if (!plan && user && hasOpenCareQuestions(user)) {
+      navigation.navigate('CareProfile', { scanId });
+    } else {
+      await buildPlan(scanId, replaceActivePlan);
     }
   });
 
-  if (hasPlanFromScan && !build.isPending) {
-    return <Button label="See my plan" onPress={openPlan} />;
+  if (plan?.scanId === scanId && !build.isPending) {
+    return <Button label="See my plan" onPress={() => navigation.dispatch(OPEN_PLAN_ACTION)} />;
   }
   return (
     <>

@@ -11,6 +11,7 @@ import { FailureScreen } from '../components/FailureScreen';
 import { Screen } from '../components/Screen';
 import { colors } from '../config/theme';
 import { AnalysingScreen } from '../screens/analysing/AnalysingScreen';
+import { CareProfileScreen } from '../screens/careProfile/CareProfileScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ExercisePlayerScreen } from '../screens/exercisePlayer/ExercisePlayerScreen';
 import { GuidedRoutineScreen } from '../screens/guidedRoutine/GuidedRoutineScreen';
@@ -23,6 +24,9 @@ import { WeekReviewScreen } from '../screens/report/WeekReviewScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { ScanResultScreen } from '../screens/scanResult/ScanResultScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { LabelCheckScreen } from '../screens/shelf/LabelCheckScreen';
+import { ProductFormScreen } from '../screens/shelf/ProductFormScreen';
+import { ShelfScreen } from '../screens/shelf/ShelfScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -88,6 +92,10 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Analysing" component={AnalysingScreen} />
               <Stack.Screen name="ScanResult" component={ScanResultScreen} />
             </Stack.Group>
+            <Stack.Screen name="CareProfile" component={CareProfileScreen} />
+            <Stack.Screen name="Shelf" component={ShelfScreen} />
+            <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+            <Stack.Screen name="LabelCheck" component={LabelCheckScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen

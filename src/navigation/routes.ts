@@ -29,6 +29,12 @@ export type RootStackParamList = {
   Report: undefined;
   Compare: undefined;
   Paywall: { reason: PaywallReason } | undefined;
+  /** With a `scanId`, it ends by building that scan's plan. */
+  CareProfile: { scanId: string } | undefined;
+  /** `productId` opens that product's sheet. */
+  Shelf: { productId?: string } | undefined;
+  ProductForm: { productId?: string; label?: string } | undefined;
+  LabelCheck: undefined;
   Settings: undefined;
   EditProfile: undefined;
 };

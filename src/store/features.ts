@@ -5,6 +5,7 @@ import { loadExerciseLogs } from './exerciseLogs/thunks';
 import { loadOutbox } from './outbox/queueThunks';
 import { pushOutbox } from './outbox/thunks';
 import { loadPlans } from './plans/thunks';
+import { loadProducts, pullProducts } from './products/thunks';
 import { pullSubmission } from './scans/submissionThunks';
 import { loadScans } from './scans/thunks';
 import { pullProfile } from './session/profileThunks';
@@ -19,6 +20,7 @@ export const LOAD_THUNKS: (() => AppThunk)[] = [
   loadExerciseLogs,
   loadOutbox,
   loadPlans,
+  loadProducts,
   loadRestoreState,
   loadScans,
   loadUsage,
@@ -30,6 +32,7 @@ export const SYNC_THUNKS: (() => AppThunk)[] = [
   pushUnfinishedPurchases,
   pullChat,
   pullHistory,
+  pullProducts,
   pullProfile,
   pullSubmission,
   pullUsage,

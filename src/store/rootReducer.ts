@@ -6,6 +6,7 @@ import { environmentSlice } from './environment/slice';
 import { exerciseLogsSlice } from './exerciseLogs/slice';
 import { outboxSlice } from './outbox/slice';
 import { plansSlice } from './plans/slice';
+import { productsSlice } from './products/slice';
 import { scansSlice } from './scans/slice';
 import { sessionEnded, sessionSlice } from './session/slice';
 import { syncSlice } from './sync/slice';
@@ -19,6 +20,7 @@ const combinedReducer = combineSlices(
   exerciseLogsSlice,
   outboxSlice,
   plansSlice,
+  productsSlice,
   scansSlice,
   sessionSlice,
   syncSlice,

@@ -17,3 +17,7 @@ export type ChatMessage = Schemas['ChatMessageResponse'];
 export type Tick = Schemas['Tick'];
 export type ErrorCode = Schemas['ErrorResponse']['code'];
 export type FieldErrorCode = NonNullable<Schemas['ErrorResponse']['fieldErrors']>[string];
+export type Product = Schemas['ProductResponse'];
+export type ProductFields = Schemas['ProductFields'];
+export type ProductChange = Schemas['ProductChange'];
+export type LabelCheck = Schemas['LabelCheckResponse'];

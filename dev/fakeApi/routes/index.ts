@@ -4,6 +4,7 @@ import { billingRoutes } from './billing';
 import { chatRoutes } from './chat';
 import { planRoutes } from './plans';
 import { privacyRoutes } from './privacy';
+import { productRoutes } from './products';
 import { scanRoutes } from './scans';
 import { sessionRoutes } from './session';
 
@@ -13,6 +14,7 @@ export const FAKE_ROUTES: FakeRoutes = {
   ...chatRoutes,
   ...planRoutes,
   ...privacyRoutes,
+  ...productRoutes,
   ...scanRoutes,
   ...sessionRoutes,
 };

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { TabHeader } from '../../components/TabHeader';
 import { TabScreen } from '../../components/TabScreen';
 import { NoPlanState } from '../../containers/NoPlanState';
@@ -53,6 +56,7 @@ function WeekPath({ plan }: { plan: Plan }): ReactElement {
 }
 
 export function PlanScreen(): ReactElement {
+  const navigation = useNavigation();
   const plan = useAppSelector(selectPlan);
   const dayNumber = useAppSelector(selectDayNumber);
   const hasRestored = useAppSelector(selectHasRestored);
@@ -63,7 +67,9 @@ export function PlanScreen(): ReactElement {
           plan ? `Month ${plan.month} · ${PHASE_NAMES[plan.phase]}` : 'Four weeks, made for you'
         }
         title={plan?.title ?? 'Your 30-day plan'}
-      />
+      >
+        <Chip label="Shelf" icon={Package} onPress={() => navigation.navigate('Shelf')} />
+      </TabHeader>
       {plan && <WeekPath key={`${plan.id}-${dayNumber}`} plan={plan} />}
       {!plan && !hasRestored && <RestoreState />}
       {!plan && hasRestored && (

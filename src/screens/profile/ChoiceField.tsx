@@ -18,7 +18,7 @@ export interface Choice<Value extends string = string> {
 
 interface ChoiceFieldProps {
   control: Control<ProfileValues>;
-  name: 'hasHadBirthday' | 'skinType' | 'goals';
+  name: 'hasHadBirthday' | 'goals';
   label: string;
   choices: Choice[];
   hint?: string;

@@ -1,13 +1,12 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
+import { DiscardChangesDialog } from '../../containers/DiscardChangesDialog';
 import { FormStatus } from '../../containers/FormStatus';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -23,7 +22,6 @@ export function EditProfileScreen({ navigation }: StackScreenProps<'EditProfile'
   const user = useAppSelector(selectUser);
   const form = useForm({ defaultValues: createProfileValues(user) });
   const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { submit, isPending, error } = useFormSubmission(
     form,
     async (values) => {
@@ -34,20 +32,12 @@ export function EditProfileScreen({ navigation }: StackScreenProps<'EditProfile'
     PROFILE_FIELD_MESSAGES,
   );
 
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
-  // Leaves after the render that lifts the guard above.
+  // Leaves after the render that lifts the discard guard.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
     }
   }, [isSaved, navigation]);
-
-  function discardChanges(): void {
-    setBlockedAction(null);
-    if (blockedAction) {
-      navigation.dispatch(blockedAction);
-    }
-  }
 
   return (
     <ScrollScreen header={<StackHeader title="Edit profile" onBack={navigation.goBack} />}>
@@ -62,13 +52,9 @@ export function EditProfileScreen({ navigation }: StackScreenProps<'EditProfile'
       />
       <FormStatus error={error} />
       <Button label="Save changes" isLoading={isPending} onPress={submit} />
-      <Dialog
-        isVisible={blockedAction !== null}
-        title="Discard your changes?"
+      <DiscardChangesDialog
+        hasChanges={form.formState.isDirty && !isSaved}
         message="Your profile will stay as it was."
-        confirmButton={{ label: 'Discard', variant: 'danger', onPress: discardChanges }}
-        cancelLabel="Keep editing"
-        onCancel={() => setBlockedAction(null)}
       />
     </ScrollScreen>
   );

@@ -4,7 +4,7 @@ import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
 import Moon from 'lucide-react-native/icons/moon';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement, ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '../../components/forms/FormField';
@@ -13,14 +13,7 @@ import type { Schemas } from '../../types/api';
 import { validateDisplayName } from '../../utils/accountRules';
 import { ChoiceField, type Choice } from './ChoiceField';
 import type { ProfileValues } from './profileValues';
-
-const SKIN_TYPES: (Choice<Schemas['SkinType']> & { hint: string })[] = [
-  { value: 'dry', label: 'Dry', hint: 'Often feels tight or flaky.' },
-  { value: 'oily', label: 'Oily', hint: 'Shiny all over by midday.' },
-  { value: 'combination', label: 'Combination', hint: 'Shiny forehead and nose, drier cheeks.' },
-  { value: 'normal', label: 'Normal', hint: 'Comfortable on most days.' },
-  { value: 'unsure', label: 'Not sure', hint: "That's fine. We'll start gently." },
-];
+import { SkinTypeField } from './SkinTypeField';
 
 const GOALS: Choice<Schemas['FocusArea']>[] = [
   { value: 'skin', label: 'Skin', icon: Droplets },
@@ -38,7 +31,6 @@ interface ProfileFieldsProps {
 
 /** The form that Profile Setup and Edit Profile share. */
 export function ProfileFields({ control, ageFields }: ProfileFieldsProps): ReactElement {
-  const skinType = useWatch({ control, name: 'skinType' });
   return (
     <View style={styles.fields}>
       <FormField
@@ -53,14 +45,7 @@ export function ProfileFields({ control, ageFields }: ProfileFieldsProps): React
         enterKeyHint="done"
       />
       {ageFields}
-      <ChoiceField
-        control={control}
-        name="skinType"
-        label="Skin type"
-        choices={SKIN_TYPES}
-        hint={SKIN_TYPES.find(({ value }) => value === skinType)?.hint ?? 'Pick the closest.'}
-        requiredMessage="Pick a skin type, or Not sure."
-      />
+      <SkinTypeField control={control} />
       <ChoiceField
         control={control}
         name="goals"

@@ -1,3 +1,5 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Package from 'lucide-react-native/icons/package';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -48,6 +50,16 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <ProfileCard user={user} onPress={() => navigation.navigate('EditProfile')} />
       <Card style={styles.rows}>
         <SubscriptionRows user={user} onUpgrade={() => navigation.navigate('Paywall')} />
+      </Card>
+
+      <SectionTitle title="Your care" />
+      <Card style={styles.rows}>
+        <SettingsRow
+          label="About your skin"
+          icon={HeartPulse}
+          onPress={() => navigation.navigate('CareProfile')}
+        />
+        <SettingsRow label="My shelf" icon={Package} onPress={() => navigation.navigate('Shelf')} />
       </Card>
 
       <SectionTitle title="Reminders" />

@@ -1,10 +1,11 @@
 import type { SqlDatabase, SqlStatement } from '../../device/types';
-import type { Usage, User } from '../../types/api';
+import type { Usage, User, Product } from '../../types/api';
 
 /** Single values that the server last confirmed. */
 interface Documents {
   user: User;
   usage: Usage;
+  products: Product[];
   /** True once the member's history has been downloaded in full. */
   hasRestored: boolean;
   plansUpdatedAt: string;

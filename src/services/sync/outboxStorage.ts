@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../device/types';
-import type { ExerciseLog, Tick } from '../../types/api';
+import type { ExerciseLog, ProductChange, Tick } from '../../types/api';
 import type { Schedule } from '../reminders/schedule';
 
 const OUTBOX_KEY = 'outbox';
@@ -7,6 +7,7 @@ const OUTBOX_KEY = 'outbox';
 /** The type of change that each collection holds. The names are a stored format. */
 export interface OutboxChanges {
   scheduleByField: Partial<Schedule>;
+  productChangesById: ProductChange;
   ticksByTaskId: Tick;
   exerciseLogsById: ExerciseLog;
 }
@@ -19,6 +20,7 @@ export type Outbox = { [Name in OutboxCollection]: Record<string, OutboxChanges[
 /** The collections are sent in this order, so a change comes after those that it depends on. */
 export const EMPTY_OUTBOX: Outbox = {
   scheduleByField: {},
+  productChangesById: {},
   ticksByTaskId: {},
   exerciseLogsById: {},
 };

@@ -5,6 +5,7 @@ import {
 } from '../../services/sync/outboxStorage';
 import { sendExerciseLogs } from '../exerciseLogs/thunks';
 import { sendTicks } from '../plans/sendTicks';
+import { sendProductChanges } from '../products/thunks';
 import { sendScheduleChanges } from '../reminders/thunks';
 import type { AppThunk } from '../types';
 import { persistOutbox } from './queueThunks';
@@ -18,6 +19,7 @@ const BATCH_SIZE = 100;
  */
 const SENDERS: { [Name in OutboxCollection]: (changes: OutboxChanges[Name][]) => AppThunk } = {
   scheduleByField: sendScheduleChanges,
+  productChangesById: sendProductChanges,
   ticksByTaskId: sendTicks,
   exerciseLogsById: sendExerciseLogs,
 };

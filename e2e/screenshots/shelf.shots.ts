@@ -4,6 +4,7 @@ import {
   expect,
   getVisibleText,
   openApp,
+  openTab,
   pressButton,
   setAirplaneMode,
   test,
@@ -63,4 +64,15 @@ test('a shelf in pregnancy', async ({ page }) => {
   await setAirplaneMode(page, true);
   await pressButton(page, /^Invisible/);
   await captureScreenshots(page, 'product-offline');
+});
+
+test('Today asks an existing member', async ({ page }) => {
+  const member = await Member.create();
+  await member.addPlan();
+  await openApp(page, member);
+  await page.getByRole('button', { name: 'Not now' }).scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'care-card');
+  await openTab(page, 'Plan');
+  await pressButton(page, 'Shelf');
+  await expect(getVisibleText(page, 'Use what you already own')).toBeVisible();
 });

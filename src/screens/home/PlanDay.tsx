@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
+import { CareProfileCard } from '../../containers/CareProfileCard';
 import { NextScanCard } from '../../containers/NextScanCard';
 import { ReportCard, WeekReviewCard } from '../../containers/ReviewCards';
 import { useAppSelector } from '../../store/hooks';
@@ -42,6 +43,7 @@ export function PlanDay({ plan }: { plan: Plan }): ReactElement {
       {isReportNew && <ReportCard />}
       <WeekReviewCard plan={plan} />
       <DayRoutines key={date} date={date} />
+      <CareProfileCard />
       {dayNumber > PLAN_DAY_COUNT ? <NextPlanCard plan={plan} /> : isScanDue && <NextScanCard />}
       <ReminderPrompt />
     </>

@@ -5,14 +5,16 @@ import {
   acceptDisclaimer,
   fillCredentials,
   fillProfile,
+  submitProfile,
   getField,
   readMailedCode,
 } from './support/accounts';
-import { callApi, createEmail, Member } from './support/Member';
+import { callApi, createEmail, Member, PASSWORD } from './support/Member';
 import {
   expect,
   getVisibleText,
   openApp,
+  openAppAndAwaitSocket,
   pressButton,
   setAirplaneMode,
   test,
@@ -54,7 +56,7 @@ test('check 1: a new account ends on "Take your first scan"', async ({ page }) =
   await fillCredentials(page, createEmail());
   await pressButton(page, 'Create account');
   await fillProfile(page);
-  await pressButton(page, 'Continue');
+  await submitProfile(page);
 
   await pressButton(page, 'Close');
 
@@ -111,50 +113,90 @@ test('a sign-in that failed offline works once reconnected', async ({ page }) =>
   await expect(getFirstScanButton(page)).toBeVisible();
 });
 
-test('a mailed code resets the password', async ({ page }) => {
+test("a mailed code, a name and a birth year reset an unconfirmed account's password", async ({
+  page,
+}) => {
   const email = await createMemberEmail();
   await openSignIn(page);
   await getField(page, 'Email').fill(email);
   await pressButton(page, 'Forgot password?');
   await pressButton(page, 'Send code');
-  await getField(page, 'Code').fill(await readMailedCode(email));
+  await getField(page, 'Code').fill(await readMailedCode(email, 'choose'));
   await getField(page, 'New password').fill('a new password');
-
   await pressButton(page, 'Save and sign in');
+  await getField(page, 'Your name in Aglow').fill('member');
+  await getField(page, 'Birth year').fill('1998');
+
+  await pressButton(page, 'Open my account');
 
   await expect(getFirstScanButton(page)).toBeVisible();
   const session = await callApi('POST', '/auth/login', { email, password: 'a new password' });
   expect(session.user.email).toBe(email);
 });
 
-test('a reset elsewhere ends the session on this phone', async ({ page }) => {
+test('a reset elsewhere ends the session on an open phone', async ({ page }) => {
   const member = await Member.create();
   const email = member.session.user.email!;
+  await openAppAndAwaitSocket(page, member);
   await callApi('POST', '/auth/code', { email });
-  await callApi('POST', '/auth/code/verify', { email, code: await readMailedCode(email) });
+  const code = await readMailedCode(email, 'choose');
 
-  await openApp(page, member);
+  await callApi('POST', '/auth/code/verify', {
+    email,
+    code,
+    ownershipProof: { password: PASSWORD },
+  });
 
   await expect(getVisibleText(page, 'Your session has ended')).toBeVisible();
 });
 
-for (const label of ['Apple', 'Google'] as const) {
-  test(`${label} creates an account`, async ({ page }) => {
-    await openSignUp(page);
+test('the code that the preview shows after sign-up confirms the email', async ({ page }) => {
+  await openSignUp(page);
+  await fillCredentials(page, createEmail());
+  await pressButton(page, 'Create account');
+  await fillProfile(page);
+  await submitProfile(page);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Confirm your email');
+  await getField(page, 'Code').fill(await page.getByText(/^Development mail/).innerText());
 
-    await continueWithProvider(page, label, createEmail());
+  await pressButton(page, 'Confirm email');
 
-    await expect(getVisibleText(page, 'Make it yours')).toBeVisible();
-  });
+  await expect(getFirstScanButton(page)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Confirm your email' })).toBeHidden();
+});
 
-  test(`${label} joins the account that has its email`, async ({ page }) => {
-    await openSignUp(page);
+test('Apple creates an account', async ({ page }) => {
+  await openSignUp(page);
 
-    await continueWithProvider(page, label, await createMemberEmail());
+  await continueWithProvider(page, 'Apple', createEmail());
 
-    await expect(getFirstScanButton(page)).toBeVisible();
-  });
-}
+  await expect(getVisibleText(page, 'Make it yours')).toBeVisible();
+});
+
+test("the owner of a mistyped address gets a new account, not the member's", async ({ page }) => {
+  const member = await Member.create();
+  await openSignUp(page);
+  await continueWithProvider(page, 'Google', member.session.user.email!);
+
+  await pressButton(page, 'Start a new account');
+  await pressButton(page, 'Use my email for a new account');
+
+  await expect(getVisibleText(page, 'Make it yours')).toBeVisible();
+  expect(await member.call('GET', '/me')).toMatchObject({ email: null, birthYear: 1998 });
+});
+
+test('an open phone shows a change made on another', async ({ page }) => {
+  const member = await Member.create();
+  const credentials = { email: member.session.user.email, password: PASSWORD };
+  const otherPhone = new Member(await callApi('POST', '/auth/login', credentials));
+  await openAppAndAwaitSocket(page, member);
+  await pressButton(page, 'Settings');
+
+  await otherPhone.call('PATCH', '/me', { displayName: 'Noor' });
+
+  await expect(getVisibleText(page, 'Noor')).toBeVisible();
+});
 
 test('an edited profile reaches the server', async ({ page }) => {
   const member = await Member.create();

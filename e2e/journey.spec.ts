@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { acceptDisclaimer, fillCredentials, fillProfile } from './support/accounts';
+import { acceptDisclaimer, fillCredentials, fillProfile, submitProfile } from './support/accounts';
 import { createEmail, Member, PORTRAIT_PATH } from './support/Member';
 import { expect, getVisibleText, openApp, openTab, pressButton, test } from './support/preview';
 import { getResultHeading, pickFromGallery } from './support/scan';
@@ -12,7 +12,7 @@ test('a new member signs up, scans, builds the plan and finishes day 1', async (
   await fillCredentials(page, createEmail());
   await pressButton(page, 'Create account');
   await fillProfile(page);
-  await pressButton(page, 'Continue');
+  await submitProfile(page);
 
   await pressButton(page, 'Agree and continue');
   await pickFromGallery(page, readFileSync(PORTRAIT_PATH));

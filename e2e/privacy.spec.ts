@@ -3,10 +3,23 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { acceptDisclaimer, fillCredentials, fillProfile, readMailedCode } from './support/accounts';
+import {
+  acceptDisclaimer,
+  fillCredentials,
+  fillProfile,
+  submitProfile,
+  readMailedCode,
+} from './support/accounts';
 import { API_URL, DATA_DIRECTORY } from './support/environment';
 import { Member } from './support/Member';
-import { expect, getVisibleText, openApp, pressButton, test } from './support/preview';
+import {
+  expect,
+  getVisibleText,
+  openApp,
+  openAppAndAwaitSocket,
+  pressButton,
+  test,
+} from './support/preview';
 
 const EMPTY_PHONE = { tablesWithRows: [], storageKeys: [] };
 
@@ -55,7 +68,7 @@ test('check 12: deletion signs out, wipes the phone and leaves no scans', async 
   await fillCredentials(page, member.session.user.email!);
   await pressButton(page, 'Create account');
   await fillProfile(page);
-  await pressButton(page, 'Continue');
+  await submitProfile(page);
   await pressButton(page, 'Close');
   await expect(page.getByRole('button', { name: 'Take your first scan' })).toBeVisible();
 });
@@ -67,7 +80,7 @@ test('signing out wipes the phone and keeps the account', async ({ page }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
-  expect(await inspectPhone(page)).toEqual(EMPTY_PHONE);
+  await expect.poll(() => inspectPhone(page)).toEqual(EMPTY_PHONE);
   expect((await member.call('GET', '/scans')).items).toHaveLength(4);
 });
 
@@ -95,16 +108,22 @@ test('hiding scores removes the score from Home, also after a restart', async ({
   await expect(getVisibleText(page, /Latest score/)).toHaveCount(0);
 });
 
-test('the web page deletes an account by mailed code', async ({ page }) => {
+test('deletion on the web page wipes an open phone, which says so', async ({ page, context }) => {
   const member = await Member.createWithHistory('free');
   const email = member.session.user.email!;
-  await page.goto(`${API_URL}/delete-account`);
+  await openAppAndAwaitSocket(page, member);
+  const webPage = await context.newPage();
+  await webPage.goto(`${API_URL}/delete-account`);
+  await webPage.getByRole('textbox').fill(email);
+  await pressButton(webPage, 'Email me a code');
+  const code = await readMailedCode(email, 'delete');
+  await webPage.reload();
+  await webPage.getByLabel('Code').fill(code);
 
-  await page.getByRole('textbox').fill(email);
-  await pressButton(page, 'Email me a code');
-  await page.getByLabel('Code').fill(await readMailedCode(email));
-  await pressButton(page, 'Delete my account for good');
+  await pressButton(webPage, 'Delete my account for good');
 
-  await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
+  await expect(webPage.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
+  await expect(getVisibleText(page, 'Your account was deleted')).toBeVisible();
+  expect(await inspectPhone(page)).toEqual(EMPTY_PHONE);
   await expect.poll(() => countStoredPhotos(member)).toBe(0);
 });

@@ -1,4 +1,4 @@
-import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
 export type NativeProduct = {
   id: string;
@@ -26,6 +26,12 @@ export interface Spec extends TurboModule {
   restore(): Promise<NativeTransaction[]>;
   getUnfinishedTransactions(): Promise<NativeTransaction[]>;
   finishTransaction(transactionId: string): Promise<void>;
+  /** Always false on iOS. */
+  hasPendingPurchase(): Promise<boolean>;
+  /** Starts `onTransactionUpdate`. Calling it again changes nothing. */
+  observeTransactions(): void;
+  /** A transaction that arrived outside `purchase`: an approval, a renewal or a refund. */
+  readonly onTransactionUpdate: CodegenTypes.EventEmitter<NativeTransaction>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeBilling');

@@ -3,7 +3,8 @@ import type { EventSocket } from '../../src/services/api/clients';
 /** The fake API's `WS /events`. It opens at once and answers the token with `ready`. */
 export class FakeSocket implements EventSocket {
   onopen: (() => void) | null = null;
-  onmessage: (() => void) | null = null;
+  onmessage: ((event: { data: string }) => void) | null = null;
+  onclose: (() => void) | null = null;
   isClosed = false;
 
   constructor() {
@@ -11,14 +12,15 @@ export class FakeSocket implements EventSocket {
   }
 
   send(): void {
-    this.emitEvent();
+    this.emitEvent('ready');
   }
 
   close(): void {
     this.isClosed = true;
+    this.onclose?.();
   }
 
-  emitEvent(): void {
-    this.onmessage?.();
+  emitEvent(type = 'changed'): void {
+    this.onmessage?.({ data: JSON.stringify({ type }) });
   }
 }

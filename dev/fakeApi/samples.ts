@@ -11,6 +11,8 @@ export function createUser(overrides: Partial<User> = {}): User {
   return {
     id: '00000000-0000-4000-8000-000000000001',
     email: 'member@example.com',
+    isEmailConfirmed: true,
+    hasPassword: true,
     displayName: 'Member',
     birthYear: 1998,
     isMinor: false,
@@ -29,6 +31,7 @@ export function createUser(overrides: Partial<User> = {}): User {
     disclaimerAcceptedAt: now,
     isPremium: false,
     premiumUntil: null,
+    isPremiumRefunded: false,
     createdAt: now,
     ...overrides,
   };

@@ -16,6 +16,7 @@ export interface FakeState {
   accessToken: string;
   /** Null makes a refresh fail, as for an expired session. */
   refreshToken: string | null;
+  isDeleted: boolean;
   identityProviders: Schemas['IdentityProvider'][];
   usage: Usage;
   scans: Scan[];
@@ -33,6 +34,7 @@ export function createFakeState(): FakeState {
     user: createUser(),
     accessToken: 'fake-access-token',
     refreshToken: 'fake-refresh-token',
+    isDeleted: false,
     identityProviders: ['apple', 'google'],
     usage: createUsage(),
     scans: [],

@@ -4,7 +4,8 @@ const STORAGE_KEY = 'aglow.storeAccount';
 
 /**
  * The store account outlives a sign-out and a reload, as on a phone. `?store=` sets how checkouts
- * end, and a reload approves a pending purchase.
+ * end. A reload without `?store=pending` approves a pending purchase, and `?store=ended` declines
+ * it, or ends a paid one.
  */
 export function createPreviewBilling(): FakeBilling {
   const billing = new FakeBilling(
@@ -13,6 +14,10 @@ export function createPreviewBilling(): FakeBilling {
   );
   const behaviour = new URLSearchParams(window.location.search).get('store');
   billing.behaviour = isStoreBehaviour(behaviour) ? behaviour : 'purchased';
-  billing.approvePendingPurchase();
+  if (behaviour === 'ended') {
+    billing.endSubscription();
+  } else if (behaviour !== 'pending') {
+    billing.approvePendingPurchase();
+  }
   return billing;
 }

@@ -4,16 +4,12 @@ import type { FileSharing } from '../../src/device/types';
 
 const EMPTY_ZIP = `PK\x05\x06${'\x00'.repeat(18)}`;
 
-async function fetchFile(url: string, headers: Record<string, string>): Promise<Blob> {
+async function fetchFile(url: string, headers: Record<string, string>): Promise<Response> {
   // The fake API has no origin, and no files.
   if (url.startsWith('/')) {
-    return new Blob([EMPTY_ZIP]);
+    return new Response(EMPTY_ZIP);
   }
-  const response = await fetch(url, { headers });
-  if (!response.ok) {
-    throw new Error(`The download answered ${response.status}`);
-  }
-  return response.blob();
+  return fetch(url, { headers });
 }
 
 function saveDownload(href: string, fileName: string): void {
@@ -25,9 +21,13 @@ export const fileSharing: FileSharing = {
   shareText: (text) => navigator.clipboard.writeText(text),
 
   async shareDownload(url, headers, fileName) {
-    const href = URL.createObjectURL(await fetchFile(url, headers));
-    saveDownload(href, fileName);
-    URL.revokeObjectURL(href);
+    const response = await fetchFile(url, headers);
+    if (response.ok) {
+      const href = URL.createObjectURL(await response.blob());
+      saveDownload(href, fileName);
+      URL.revokeObjectURL(href);
+    }
+    return response.status;
   },
 
   async sharePicture(view, fileName) {

@@ -10,6 +10,7 @@ import type { Session } from '../../src/types/api';
 import { FakeApi } from '../fakeApi';
 import { isFaultName } from '../fakeApi/faults';
 import { createPreviewDevice } from './device';
+import { createMailWatchingAdapter } from './mailedCodes';
 import { drawPortrait } from './mirror/drawPortrait';
 import { createMirrorReading } from './mirror/mirrorReading';
 import { offerTestLogins } from './testLogins';
@@ -31,8 +32,10 @@ async function startPreview(): Promise<void> {
   // Otherwise an early `openSession` would migrate at the same time as the starting app.
   await migrateDatabase(device.database);
   const fakeApi = createFakeApiFromUrl();
+  const baseUrl = `http://${window.location.hostname}:${window.API_PORT}`;
   const connection: ApiConnection = fakeApi?.connection ?? {
-    baseUrl: `http://${window.location.hostname}:${window.API_PORT}`,
+    baseUrl,
+    httpAdapter: createMailWatchingAdapter(baseUrl),
   };
   const root = createRoot(document.getElementById('root') as HTMLElement);
   let launchCount = 0;

@@ -27,5 +27,11 @@ export async function openDatabase(): Promise<SqlDatabase> {
     openBlobStore<Uint8Array>('sqlite'),
   ]);
   const database = new sqlJs.Database(await files.get('database'));
-  return createSqlJsDatabase(database, () => files.put('database', database.export()));
+  return createSqlJsDatabase(database, () => {
+    const [setting] = database.exec('PRAGMA secure_delete');
+    const bytes = database.export();
+    // `export` reopens the connection, which a phone never does.
+    database.run(`PRAGMA secure_delete = ${setting?.values[0]?.[0]}`);
+    return files.put('database', bytes);
+  });
 }

@@ -36,7 +36,7 @@ export async function offerTestLogins(
 
   const keychain = device.secretStorage;
   async function updateBar(): Promise<void> {
-    bar.hidden = (await keychain.read()) !== null;
+    bar.hidden = 'accessToken' in JSON.parse((await keychain.read()) ?? '{}');
   }
   device.secretStorage = {
     read: () => keychain.read(),

@@ -1,11 +1,18 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Billing, Offer, PurchaseOutcome, StorePurchase } from '../../src/device/types';
+import type {
+  Billing,
+  Offer,
+  PurchaseOutcome,
+  StorePurchase,
+  Unsubscribe,
+} from '../../src/device/types';
 
 const OFFERS: Offer[] = [
   { id: 'aglow.premium.monthly', period: 'month', displayPrice: '$7.99', price: 7.99 },
   { id: 'aglow.premium.yearly', period: 'year', displayPrice: '$39.99', price: 39.99 },
 ];
+const DAY_MS = 86_400_000;
 const BEHAVIOURS = ['purchased', 'pending', 'cancelled', 'failed', 'unavailable'] as const;
 
 export type StoreBehaviour = (typeof BEHAVIOURS)[number];
@@ -18,6 +25,8 @@ export interface FakeSubscription {
   purchase: StorePurchase;
   userId: string;
   status: 'pending' | 'unfinished' | 'finished';
+  /** Epoch milliseconds. Without it, the subscription never expires. */
+  expiresAt?: number;
 }
 
 /** A store account with at most one subscription. Only the dev server accepts its receipts. */
@@ -25,10 +34,11 @@ export class FakeBilling implements Billing {
   /** How the next checkout ends. `unavailable` also fails the offers and the restore. */
   behaviour: StoreBehaviour = 'purchased';
   openSettingsCount = 0;
+  private readonly updateListeners = new Set<(purchase: StorePurchase) => void>();
 
   constructor(
     public subscription: FakeSubscription | null = null,
-    private readonly onChange: (subscription: FakeSubscription) => void = () => {},
+    private readonly onChange: (subscription: FakeSubscription | null) => void = () => {},
   ) {}
 
   async getOffers(): Promise<Offer[]> {
@@ -44,26 +54,37 @@ export class FakeBilling implements Billing {
     if (this.behaviour === 'cancelled') {
       return { status: 'cancelled' };
     }
-    if (this.subscription?.userId === userId && this.subscription.status !== 'pending') {
+    if (this.getActiveSubscription()?.userId === userId) {
       return { status: 'alreadyOwned' };
     }
     const transactionId = createUuid();
     const receipt = `dev:${offerId.split('.').pop()}:${transactionId}`;
     const purchase: StorePurchase = { store: 'apple', transactionId, receipt };
     const isPending = this.behaviour === 'pending';
-    this.save({ purchase, userId, status: isPending ? 'pending' : 'unfinished' });
+    const expiresAt = Date.now() + (offerId.endsWith('yearly') ? 365 : 30) * DAY_MS;
+    this.save({ purchase, userId, status: isPending ? 'pending' : 'unfinished', expiresAt });
     return isPending ? { status: 'pending' } : { status: 'purchased', purchase };
   }
 
   async restore(): Promise<StorePurchase[]> {
     this.requireStore();
-    const { subscription } = this;
-    return subscription && subscription.status !== 'pending' ? [subscription.purchase] : [];
+    const subscription = this.getActiveSubscription();
+    return subscription ? [subscription.purchase] : [];
   }
 
   async getUnfinishedPurchases(): Promise<StorePurchase[]> {
     this.requireStore();
     return this.subscription?.status === 'unfinished' ? [this.subscription.purchase] : [];
+  }
+
+  async hasPendingPurchase(): Promise<boolean | null> {
+    this.requireStore();
+    return this.subscription?.status === 'pending';
+  }
+
+  subscribeToUpdates(listener: (purchase: StorePurchase) => void): Unsubscribe {
+    this.updateListeners.add(listener);
+    return () => this.updateListeners.delete(listener);
   }
 
   async finish({ transactionId }: StorePurchase): Promise<void> {
@@ -79,11 +100,23 @@ export class FakeBilling implements Billing {
   /** Acts as a parent or a bank that approves the pending purchase. */
   approvePendingPurchase(): void {
     if (this.subscription?.status === 'pending') {
+      const { purchase } = this.subscription;
       this.save({ ...this.subscription, status: 'unfinished' });
+      this.updateListeners.forEach((listener) => listener(purchase));
     }
   }
 
-  private save(subscription: FakeSubscription): void {
+  /** Drops the subscription, as a decline, an expiry or a refund does. */
+  endSubscription(): void {
+    this.save(null);
+  }
+
+  private getActiveSubscription(): FakeSubscription | null {
+    const { status = 'pending', expiresAt = Infinity } = this.subscription ?? {};
+    return status !== 'pending' && Date.now() < expiresAt ? this.subscription : null;
+  }
+
+  private save(subscription: FakeSubscription | null): void {
     this.subscription = subscription;
     this.onChange(subscription);
   }

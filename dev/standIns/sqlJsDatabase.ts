@@ -2,7 +2,7 @@ import type { Database } from 'sql.js';
 
 import type { SqlDatabase, SqlValue } from '../../src/device/types';
 
-/** Adapts sql.js, a real SQLite. `onCommit` runs after each batch. */
+/** Adapts sql.js, a real SQLite. `onCommit` runs after each batch and each VACUUM. */
 export function createSqlJsDatabase(
   database: Database,
   onCommit: () => Promise<void> = async () => {},
@@ -16,6 +16,9 @@ export function createSqlJsDatabase(
         (row) => rows.push(row as Row),
         () => {},
       );
+      if (sql === 'VACUUM') {
+        await onCommit();
+      }
       return rows;
     },
     async executeBatch(statements) {

@@ -62,7 +62,7 @@ export class TestPhone {
       database,
       fileSharing: {
         shareText: jest.fn(async () => {}),
-        shareDownload: jest.fn(async () => {}),
+        shareDownload: jest.fn(async () => 200),
         sharePicture: jest.fn(async () => {}),
       },
       haptics: { playLight: jest.fn(), playSuccess: jest.fn() },

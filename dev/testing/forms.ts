@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { writeDisclaimerAcceptance } from '../../src/services/disclaimerStorage';
+import { writeAccountValue } from '../../src/services/accountStorage';
 import type { FakeState } from '../fakeApi/state';
 import { createEnvironment } from './launch';
 
 /** As `createEnvironment`, for a guest who has accepted the disclaimer: it opens on Sign-in. */
 export async function createGuestEnvironment(state: Partial<FakeState> = {}) {
   const environment = await createEnvironment(state);
-  await writeDisclaimerAcceptance(environment.phone.device.keyValueStorage);
+  await writeAccountValue(environment.phone.device.keyValueStorage, 'disclaimerAccepted', true);
   return environment;
 }
 

@@ -1,3 +1,4 @@
+import { FAKE_EXPIRED_CODE } from '../../dev/fakeApi/routes/accounts';
 import { createUser } from '../../dev/fakeApi/samples';
 import { acceptDisclaimer, fillCredentials, fillProfile, getField } from '../support/accounts';
 import { captureScreenshots } from '../support/capture';
@@ -76,7 +77,48 @@ test('Profile Setup', async ({ page }) => {
   await page.getByRole('radio', { name: 'Not yet' }).click();
   await captureScreenshots(page, 'profile-setup-age-13');
   await pressButton(page, 'Continue');
+  await captureScreenshots(page, 'profile-setup-confirm-year');
+  await pressButton(page, "Yes, that's right");
+  await page.getByText("We've deleted the account").waitFor();
   await captureScreenshots(page, 'profile-setup-under-13');
+});
+
+test('Email confirmation, and the end of premium', async ({ page }) => {
+  const user = createUser({ isEmailConfirmed: false, isPremiumRefunded: true });
+  await openAppOnFakeApi(page, { user });
+  await page.getByText('Premium was refunded').waitFor();
+  await captureScreenshots(page, 'today-account-notices');
+  await pressButton(page, 'Confirm your email');
+  await captureScreenshots(page, 'email-confirm');
+  await pressButton(page, 'Send code');
+  await getField(page, 'Code').fill(FAKE_EXPIRED_CODE);
+  await pressButton(page, 'Confirm email');
+  await captureScreenshots(page, 'email-code-expired');
+});
+
+test('Proof of ownership', async ({ page }) => {
+  await openApp(page, undefined, '?api=fake');
+  await page.evaluate(() => (window.aglowPreview.fakeApi!.state.user.isEmailConfirmed = false));
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Continue with Apple');
+  await captureScreenshots(page, 'ownership-password');
+  await page.getByRole('radio', { name: 'Name and birth year' }).click();
+  await getField(page, 'Your name in Aglow').fill('Maya');
+  await getField(page, 'Birth year').fill('1990');
+  await pressButton(page, 'Open my account');
+  await captureScreenshots(page, 'ownership-wrong');
+  await pressButton(page, 'Start a new account');
+  await captureScreenshots(page, 'ownership-new-account');
+});
+
+test('Deleted account', async ({ page }) => {
+  await openAppOnFakeApi(page, {});
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Delete my data');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await pressButton(page, 'Delete everything');
+  await page.getByText('Your account was deleted').waitFor();
+  await captureScreenshots(page, 'welcome-deleted');
 });
 
 test('Edit Profile', async ({ page }) => {

@@ -71,3 +71,13 @@ test("paywall with another account's purchase", async ({ page }) => {
   await pressButton(page, 'Restore purchase');
   await captureWithText(page, 'paywall-other-account', /another Aglow account/);
 });
+
+test('a pending purchase outside the paywall', async ({ page }) => {
+  await openSettings(page, '&store=pending');
+  await pressButton(page, 'Get Premium');
+  await pressButton(page, SUBSCRIBE_LABEL);
+  await pressButton(page, 'Close');
+  await captureWithText(page, 'settings-pending', 'Premium is waiting for approval');
+  await pressButton(page, 'Delete my data');
+  await captureWithText(page, 'settings-delete-pending', /Once approved/);
+});

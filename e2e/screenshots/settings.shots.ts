@@ -1,4 +1,5 @@
 import { createUser } from '../../dev/fakeApi/samples';
+import { readMailedCode } from '../support/accounts';
 import { captureScreenshots } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { Member } from '../support/Member';
@@ -64,8 +65,19 @@ test.describe('web pages', () => {
     }
     await page.getByRole('textbox').fill(`nobody-${Date.now()}@example.com`);
     await pressButton(page, 'Email me a code');
-    await page.getByRole('textbox').fill('000000');
+    await page.getByLabel('Code').fill('000000');
     await pressButton(page, 'Delete my account for good');
     await captureScreenshots(page, 'page-delete-account-code');
+  });
+
+  test('deletion of an unconfirmed account', async ({ page }) => {
+    const email = (await Member.create()).session.user.email!;
+    await page.route('**/favicon.ico', (route) => route.fulfill());
+    await page.goto(`${API_URL}/delete-account`);
+    await page.getByRole('textbox').fill(email);
+    await pressButton(page, 'Email me a code');
+    await page.getByLabel('Code').fill(await readMailedCode(email, 'delete'));
+    await pressButton(page, 'Delete my account for good');
+    await captureScreenshots(page, 'page-delete-account-proof');
   });
 });

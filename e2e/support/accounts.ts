@@ -31,11 +31,18 @@ export async function fillProfile(page: Page, birthYear = 1998) {
   await page.getByRole('checkbox', { name: 'Puffiness' }).click();
 }
 
-/** Waits for the development mailer to write a mail to `email`, and returns its code. */
-export async function readMailedCode(email: string) {
+/** Saves the filled Profile Setup. */
+export async function submitProfile(page: Page) {
+  await pressButton(page, 'Continue');
+  await pressButton(page, "Yes, that's right");
+}
+
+/** Waits for the development mailer to write a mail to `email` about `action`, and returns its code. */
+export async function readMailedCode(email: string, action: 'confirm' | 'choose' | 'delete') {
   const mailPath = path.join(DATA_DIRECTORY, 'mail', `${email}.txt`);
+  const pattern = new RegExp(`code is (\\d+)\\s+Enter it .* to ${action} `);
   const findCode = () =>
-    existsSync(mailPath) ? /code is (\d+)/.exec(readFileSync(mailPath, 'utf8'))?.[1] : undefined;
+    existsSync(mailPath) ? pattern.exec(readFileSync(mailPath, 'utf8'))?.[1] : undefined;
   await expect.poll(findCode).toBeDefined();
   return findCode()!;
 }

@@ -60,7 +60,7 @@ function findSmallTargets() {
 /** Saves the current state to screenshots/<phone>/<name>.png, and checks its accessibility. */
 export async function captureScreenshots(page: Page, name: string) {
   const devTools = await page.context().newCDPSession(page);
-  await page.addStyleTag({ content: '#test-logins { display: none !important; }' });
+  await page.addStyleTag({ content: '#test-logins, #mailed-code { display: none !important; }' });
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   for (const { name: phoneName, width, height, top, bottom, textScale } of PHONES) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });

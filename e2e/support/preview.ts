@@ -34,6 +34,15 @@ export async function openApp(page: Page, member?: Member, query = '') {
   }
 }
 
+/** Opens the app signed in, and waits until the server can send it events. */
+export async function openAppAndAwaitSocket(page: Page, member: Member) {
+  const firstFrame = page
+    .waitForEvent('websocket', (socket) => socket.url().endsWith('/events'))
+    .then((socket) => socket.waitForEvent('framereceived'));
+  await openApp(page, member);
+  await firstFrame;
+}
+
 /** Opens the app signed in on the fake API, which then holds `state`. */
 export async function openAppOnFakeApi(page: Page, state: Partial<FakeState>, query = '') {
   await openApp(page, undefined, `?api=fake${query}`);

@@ -1,7 +1,7 @@
 """Every router of the API."""
 
 from aglow import health
-from aglow.accounts import auth_routes, code_routes, profile_routes
+from aglow.accounts import auth_routes, code_routes, email_routes, profile_routes
 from aglow.accounts.identities import routes as identity_routes
 from aglow.billing import routes as billing_routes
 from aglow.chat import routes as chat_routes
@@ -20,6 +20,7 @@ ROUTERS = [
     chat_routes.router,
     code_routes.router,
     deletion_page.router,
+    email_routes.router,
     event_routes.router,
     exercise_routes.router,
     product_routes.router,

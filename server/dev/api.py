@@ -9,7 +9,8 @@ from fastapi.middleware.cors import CORSMiddleware
 from aglow.app import create_app
 from aglow.core.logs import configure_logging
 from aglow.main import UVICORN_OPTIONS
-from dev.dependencies import create_dev_dependencies, create_photo_store
+from dev.dependencies import create_dev_dependencies, create_mailer, create_photo_store
+from dev.mail_routes import create_mail_router
 from dev.seeds.routes import create_seed_router
 from dev.settings import DevSettings
 
@@ -17,6 +18,7 @@ from dev.settings import DevSettings
 def create_dev_app(settings: DevSettings) -> FastAPI:
     app = create_app(create_dev_dependencies(settings))
     app.include_router(create_photo_store(settings).create_router())
+    app.include_router(create_mail_router(create_mailer(settings)))
     # The browser preview is served from another port.
     app.add_middleware(
         CORSMiddleware,

@@ -14,6 +14,10 @@ def create_photo_store(settings: DevSettings) -> DirectoryPhotoStore:
     return DirectoryPhotoStore(settings.data_directory, settings.secret_key.get_secret_value())
 
 
+def create_mailer(settings: DevSettings) -> PrintingMailer:
+    return PrintingMailer(settings.data_directory / "mail")
+
+
 def create_dev_dependencies(settings: DevSettings | None = None) -> Dependencies:
     settings = settings or DevSettings()
     return Dependencies(
@@ -24,5 +28,5 @@ def create_dev_dependencies(settings: DevSettings | None = None) -> Dependencies
         photo_store=create_photo_store(settings),
         purchase_verifier=FakePurchaseVerifier(),
         coach=create_coach(settings),
-        mailer=PrintingMailer(settings.data_directory / "mail"),
+        mailer=create_mailer(settings),
     )

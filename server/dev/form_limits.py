@@ -2,12 +2,12 @@
 
 from aglow.accounts.code_delivery import CODE_LIFETIME_MINUTES
 from aglow.accounts.models import MIN_AGE
-from aglow.accounts.schemas import CodeVerificationRequest, ProfileUpdate, SignupRequest
+from aglow.accounts.schemas import CodeVerificationRequest, ProfileProof, SignupRequest
 
 
 def collect_form_limits() -> dict[str, int]:
     signup = SignupRequest.model_json_schema()["properties"]
-    profile = ProfileUpdate.model_json_schema()["properties"]
+    profile = ProfileProof.model_json_schema()["properties"]
     verification = CodeVerificationRequest.model_json_schema()["properties"]
     return {
         "codeLength": verification["code"]["maxLength"],

@@ -12,4 +12,13 @@ class PrintingMailer:
         text = f"To: {recipient}\nSubject: {subject}\n\n{body}"
         print(text, flush=True)
         self._directory.mkdir(parents=True, exist_ok=True)
-        (self._directory / f"{quote(recipient, safe='@')}.txt").write_text(text)
+        self._get_path(recipient).write_text(text)
+
+    def read_newest_mail(self, recipient: str) -> str:
+        try:
+            return self._get_path(recipient).read_text()
+        except OSError:
+            return ""
+
+    def _get_path(self, recipient: str) -> Path:
+        return self._directory / f"{quote(recipient, safe='@')}.txt"

@@ -47,6 +47,17 @@ export const billing: Billing = {
     return (await NativeBilling.getUnfinishedTransactions()).map(createStorePurchase);
   },
 
+  // StoreKit does not list the purchases that await approval.
+  hasPendingPurchase: async () => (STORE === 'apple' ? null : NativeBilling.hasPendingPurchase()),
+
+  subscribeToUpdates(listener) {
+    const subscription = NativeBilling.onTransactionUpdate((transaction) =>
+      listener(createStorePurchase(transaction)),
+    );
+    NativeBilling.observeTransactions();
+    return () => subscription.remove();
+  },
+
   finish: ({ transactionId }) => NativeBilling.finishTransaction(transactionId),
 
   openSubscriptionSettings: () => Linking.openURL(SUBSCRIPTION_SETTINGS_URLS[STORE]),

@@ -33,9 +33,10 @@ export const fileSharing: FileSharing = {
       readTimeout: READ_TIMEOUT_MS,
     }).promise;
     if (statusCode !== 200) {
-      throw new Error(`The download of ${fileName} failed with status ${statusCode}.`);
+      return statusCode;
     }
     await shareTemporaryFile(path);
+    return statusCode;
   },
 
   async sharePicture(view, fileName) {

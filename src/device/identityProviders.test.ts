@@ -11,7 +11,7 @@ jest.mock('@invertase/react-native-apple-authentication', () => ({
     isSupported: require('react-native').Platform.OS === 'ios',
     performRequest: jest.fn(),
     Operation: { LOGIN: 1 },
-    Scope: { EMAIL: 0 },
+    Scope: { EMAIL: 0, FULL_NAME: 1 },
     Error: { CANCELED: '1001' },
   },
 }));
@@ -74,6 +74,15 @@ describeOn('ios', () => {
     const credential = await apple?.signIn();
     const { nonce } = appleRequest.mock.lastCall[0];
     expect(credential).toEqual({ identityToken: 'token', authorizationCode: 'code', nonce });
+  });
+
+  test('Apple is asked for the name, and returns it', async () => {
+    appleRequest.mockImplementation(async ({ requestedScopes }) => ({
+      identityToken: 'token',
+      authorizationCode: 'code',
+      fullName: requestedScopes.includes(appleAuth.Scope.FULL_NAME) ? { givenName: 'Maya' } : null,
+    }));
+    expect(await apple?.signIn()).toMatchObject({ givenName: 'Maya' });
   });
 
   test('Apple resolves to null when cancelled', async () => {

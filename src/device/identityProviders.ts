@@ -20,15 +20,15 @@ async function signInWithApple(): Promise<IdentityCredential | null> {
   // The library sends Apple the SHA-256 of this value.
   const nonce = createUuid();
   try {
-    const { identityToken, authorizationCode } = await appleAuth.performRequest({
+    const { identityToken, authorizationCode, fullName } = await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
-      requestedScopes: [appleAuth.Scope.EMAIL],
+      requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
       nonce,
     });
     if (!identityToken || !authorizationCode) {
       throw new Error("Apple's response lacks identityToken or authorizationCode.");
     }
-    return { identityToken, authorizationCode, nonce };
+    return { identityToken, authorizationCode, nonce, givenName: fullName?.givenName };
   } catch (error) {
     if ((error as NativeError).code === appleAuth.Error.CANCELED) {
       return null;
@@ -44,7 +44,7 @@ async function signInWithGoogle(clientId: string): Promise<IdentityCredential | 
       issuer: GOOGLE_ISSUER,
       clientId,
       redirectUrl: GOOGLE_REDIRECT_URL,
-      scopes: ['openid', 'email'],
+      scopes: ['openid', 'email', 'profile'],
       additionalParameters: { nonce, prompt: 'select_account' },
     });
     return { identityToken: idToken, nonce };

@@ -150,8 +150,11 @@ export interface AppLock {
 
 export interface FileSharing {
   shareText(text: string): Promise<void>;
-  /** Downloads `url` to a temporary file, offers it in the share sheet, then deletes it. */
-  shareDownload(url: string, headers: Record<string, string>, fileName: string): Promise<void>;
+  /**
+   * Downloads `url` to a temporary file and resolves to the HTTP status. On 200, it first offers
+   * the file in the share sheet, then deletes it.
+   */
+  shareDownload(url: string, headers: Record<string, string>, fileName: string): Promise<number>;
   /** Offers a PNG of the mounted `view` in the share sheet, then deletes it. */
   sharePicture(view: RefObject<View | null>, fileName: string): Promise<void>;
 }
@@ -249,7 +252,11 @@ export interface Billing {
   restore(): Promise<StorePurchase[]>;
   /** Purchases that the server may not have recorded: approved later, renewed or interrupted. */
   getUnfinishedPurchases(): Promise<StorePurchase[]>;
-  /** Call only after the server has recorded `purchase`. */
+  /** Whether a purchase awaits approval or payment. Null when the store does not say. */
+  hasPendingPurchase(): Promise<boolean | null>;
+  /** Reports the approvals, renewals and refunds that arrive while the app is open. */
+  subscribeToUpdates(listener: (purchase: StorePurchase) => void): Unsubscribe;
+  /** Call only after the server has recorded or refused `purchase`. */
   finish(purchase: StorePurchase): Promise<void>;
   openSubscriptionSettings(): Promise<void>;
 }
@@ -260,6 +267,8 @@ export interface IdentityCredential {
   nonce: string;
   /** Apple only. */
   authorizationCode?: string;
+  /** Apple only, and only the first time that the member signs in to this app. */
+  givenName?: string | null;
 }
 
 export interface IdentityProvider {

@@ -13,10 +13,12 @@ import { colors } from '../config/theme';
 import { AnalysingScreen } from '../screens/analysing/AnalysingScreen';
 import { CareProfileScreen } from '../screens/careProfile/CareProfileScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
+import { EmailScreen } from '../screens/email/EmailScreen';
 import { ExercisePlayerScreen } from '../screens/exercisePlayer/ExercisePlayerScreen';
 import { GuidedRoutineScreen } from '../screens/guidedRoutine/GuidedRoutineScreen';
 import { PasswordResetScreen } from '../screens/passwordReset/PasswordResetScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { AgeRefusedScreen } from '../screens/profile/AgeRefusedScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
@@ -27,10 +29,17 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { LabelCheckScreen } from '../screens/shelf/LabelCheckScreen';
 import { ProductFormScreen } from '../screens/shelf/ProductFormScreen';
 import { ShelfScreen } from '../screens/shelf/ShelfScreen';
+import { AccountSwitchDialog } from '../screens/signIn/AccountSwitchDialog';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { selectIsAgeRefused } from '../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectHasProfile, selectNeedsWelcome, selectSessionStatus } from '../store/session/slice';
+import {
+  selectHasProfile,
+  selectIsInSetup,
+  selectNeedsWelcome,
+  selectSessionStatus,
+} from '../store/session/slice';
 import { restoreSession } from '../store/session/thunks';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -51,7 +60,8 @@ export function RootNavigator(): ReactElement {
   const status = useAppSelector(selectSessionStatus);
   const needsWelcome = useAppSelector(selectNeedsWelcome);
   const hasProfile = useAppSelector(selectHasProfile);
-  const isInSetup = status === 'signedIn' && !hasProfile;
+  const isInSetup = useAppSelector(selectIsInSetup);
+  const isAgeRefused = useAppSelector(selectIsAgeRefused);
   const navigation = useNavigationContainerRef<RootStackParamList>();
   useScanAfterSetup(navigation, isInSetup, hasProfile);
 
@@ -70,14 +80,25 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigation} theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {status === 'signedOut' && (
-          <Stack.Group>
-            {needsWelcome && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+          // A new key returns to the first screen when an expired account turns out to be deleted.
+          <Stack.Group navigationKey={needsWelcome ? 'newcomer' : 'returning'}>
+            {needsWelcome && (
+              <Stack.Screen
+                name="Welcome"
+                component={isAgeRefused ? AgeRefusedScreen : WelcomeScreen}
+              />
+            )}
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
           </Stack.Group>
         )}
 
-        {isInSetup && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {isInSetup && (
+          <Stack.Screen
+            name="ProfileSetup"
+            component={isAgeRefused ? AgeRefusedScreen : ProfileSetupScreen}
+          />
+        )}
 
         {hasProfile && (
           <Stack.Group>
@@ -98,6 +119,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="LabelCheck" component={LabelCheckScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="Email" component={EmailScreen} />
             <Stack.Screen
               name="Paywall"
               component={PaywallScreen}
@@ -110,6 +132,7 @@ export function RootNavigator(): ReactElement {
           </Stack.Group>
         )}
       </Stack.Navigator>
+      <AccountSwitchDialog />
     </NavigationContainer>
   );
 }

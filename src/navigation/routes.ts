@@ -37,6 +37,7 @@ export type RootStackParamList = {
   LabelCheck: undefined;
   Settings: undefined;
   EditProfile: undefined;
+  Email: undefined;
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

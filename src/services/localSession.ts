@@ -1,11 +1,33 @@
+import type { DeviceAdapters } from '../device/types';
 import type { Session, User } from '../types/api';
 import type { Services } from '.';
+import { clearMemberStorage } from './accountStorage';
+import { readUnsentMessages } from './database/chat';
 import { readDocument, writeDocument } from './database/documents';
 import { eraseDatabase } from './database/erase';
 import { migrateDatabase } from './database/migrations';
+import { readOutbox } from './sync/outboxStorage';
+
+/** An account whose data is on this phone. */
+export interface RetainedAccount extends Pick<User, 'id' | 'email'> {
+  /** The changes and messages that the server does not have. */
+  unsentCount: number;
+}
+
+export async function readRetainedAccount(device: DeviceAdapters): Promise<RetainedAccount | null> {
+  const [user, outbox, messages] = await Promise.all([
+    readDocument(device.database, 'user'),
+    readOutbox(device.keyValueStorage),
+    readUnsentMessages(device.database),
+  ]);
+  const changeCount = Object.values(outbox).flatMap((changes) => Object.keys(changes)).length;
+  return user && { id: user.id, email: user.email, unsentCount: changeCount + messages.length };
+}
 
 /** Resolves to the member who is signed in on this phone, if any. */
 export async function openLocalSession({ device, tokens }: Services): Promise<User | null> {
+  // Overwrites each row as it is deleted. The setting lasts for this connection only.
+  await device.database.query('PRAGMA secure_delete = ON');
   await migrateDatabase(device.database);
   const [user, hasTokens] = await Promise.all([
     readDocument(device.database, 'user'),
@@ -24,7 +46,7 @@ export async function eraseLocalSession({ device, tokens, locks }: Services): Pr
   await Promise.all([
     eraseDatabase(device.database),
     device.photoFiles.removeAll(),
-    locks.keyValueStorage(() => device.keyValueStorage.clear()),
+    locks.keyValueStorage(() => clearMemberStorage(device.keyValueStorage)),
     locks.reminders(() => device.notifications.replaceAll([])),
   ]);
 }

@@ -1,5 +1,5 @@
 import { loadAppLock } from './appLock/thunks';
-import { pushUnfinishedPurchases } from './billing/thunks';
+import { loadBilling, syncPurchases } from './billing/thunks';
 import { loadChat, pullChat } from './chat/historyThunks';
 import { loadExerciseLogs } from './exerciseLogs/thunks';
 import { loadOutbox } from './outbox/queueThunks';
@@ -16,6 +16,7 @@ import { loadUsage, pullUsage } from './usage/thunks';
 /** Read from the phone before the first screen of a session. Keep them fast for any history. */
 export const LOAD_THUNKS: (() => AppThunk)[] = [
   loadAppLock,
+  loadBilling,
   loadChat,
   loadExerciseLogs,
   loadOutbox,
@@ -26,10 +27,13 @@ export const LOAD_THUNKS: (() => AppThunk)[] = [
   loadUsage,
 ];
 
-/** Run in parallel on start, foreground, reconnect and a new day. Each is retried on its own. */
+/**
+ * Run in parallel on start, foreground, reconnect, a new day and a change on another phone. Each is
+ * retried on its own. A write makes the other phones sync, so none may write without a change.
+ */
 export const SYNC_THUNKS: (() => AppThunk)[] = [
   pushOutbox,
-  pushUnfinishedPurchases,
+  syncPurchases,
   pullChat,
   pullHistory,
   pullProducts,

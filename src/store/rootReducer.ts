@@ -1,6 +1,8 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
+import { accountsSlice } from './accounts/slice';
 import { appLockSlice } from './appLock/slice';
+import { billingSlice } from './billing/slice';
 import { chatSlice } from './chat/slice';
 import { environmentSlice } from './environment/slice';
 import { exerciseLogsSlice } from './exerciseLogs/slice';
@@ -15,6 +17,8 @@ import { usageSlice } from './usage/slice';
 
 const combinedReducer = combineSlices(
   appLockSlice,
+  accountsSlice,
+  billingSlice,
   chatSlice,
   environmentSlice,
   exerciseLogsSlice,

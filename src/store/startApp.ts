@@ -1,18 +1,19 @@
 import type { Unsubscribe } from '../device/types';
 import { watchAppLock } from './appLock/thunks';
+import { watchBilling } from './billing/watchBilling';
 import { watchEnvironment } from './environment/thunks';
 import { watchErrors } from './errorLog/thunks';
-import { watchUnconfirmedDeletion } from './privacy/thunks';
 import { watchReminders } from './reminders/watchReminders';
 import { watchScans } from './scans/watchScans';
-import { sessionEnded } from './session/slice';
 import { restoreSession } from './session/thunks';
+import { watchSession } from './session/watchSession';
+import { watchEvents } from './sync/watchEvents';
 import { watchSync } from './sync/watchSync';
 import type { AppThunk } from './types';
 
 /** Starts the background work and opens the stored session. Returns a function that stops it. */
 export function startApp(): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, { tokens }) => {
+  return (dispatch) => {
     const subscriptions = [
       dispatch(watchErrors()),
       dispatch(watchEnvironment()),
@@ -20,9 +21,9 @@ export function startApp(): AppThunk<Unsubscribe> {
       dispatch(watchSync()),
       dispatch(watchScans()),
       dispatch(watchReminders()),
-      dispatch(watchUnconfirmedDeletion()),
-      // Local data stays, so the same member signs back in with unsent changes intact.
-      tokens.subscribeToExpiry(() => dispatch(sessionEnded('expired'))),
+      dispatch(watchSession()),
+      dispatch(watchEvents()),
+      dispatch(watchBilling()),
     ];
     void dispatch(restoreSession());
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -21,3 +21,8 @@ export type Product = Schemas['ProductResponse'];
 export type ProductFields = Schemas['ProductFields'];
 export type ProductChange = Schemas['ProductChange'];
 export type LabelCheck = Schemas['LabelCheckResponse'];
+/** The answer to `ownership_proof_required`. */
+export type AddressClaim = Pick<
+  Schemas['IdentitySignInRequest'],
+  'ownershipProof' | 'startsNewAccount'
+>;

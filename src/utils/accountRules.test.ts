@@ -7,12 +7,14 @@ import {
   validateNewPassword,
 } from './accountRules';
 
-test.each([' Maya@Example.com ', 'maya+glow@mail.example.co.uk', 'zoë@exämple.com'])(
-  'accepts the email %p',
-  (email) => {
-    expect(validateEmail(email)).toBeUndefined();
-  },
-);
+test.each([
+  ' Maya@Example.com ',
+  'maya+glow@mail.example.co.uk',
+  'zoë@exämple.com',
+  '\u202amaya@example.com\u202c\u200f',
+])('accepts the email %p', (email) => {
+  expect(validateEmail(email)).toBeUndefined();
+});
 
 test.each(['', 'maya', 'maya@example', 'ma ya@example.com', 'maya@example.com.'])(
   'refuses the email %p',
@@ -34,7 +36,7 @@ test('an accented letter counts once in a name', () => {
   expect(validateDisplayName('e\u0301'.repeat(40))).toBeUndefined();
 });
 
-test.each(['  ', 'x'.repeat(41)])('refuses the name %p', (name) => {
+test.each(['  ', '\u3164', '\u2800 \u200b', 'x'.repeat(41)])('refuses the name %p', (name) => {
   expect(validateDisplayName(name)).toBeDefined();
 });
 
@@ -51,7 +53,7 @@ test.each([
   expect(isOldEnough(year, 2030, hasHadBirthday)).toBe(expected);
 });
 
-test.each(['Code: 190 258', '١٩٠٢٥٨', '१९०२५८', '１９０２５８'])(
+test.each(['Code: 190 258', '١٩٠٢٥٨', '१९०२५८', '１９０２５８', '๑๙๐๒๕๘', '𝟷𝟿𝟶𝟸𝟻𝟾'])(
   'reads the digits of %p',
   (text) => {
     expect(extractDigits(text)).toBe('190258');

@@ -3,9 +3,11 @@ import LIMITS from '../config/accountLimits.generated.json';
 
 // Catches slips only; the server decides what an address is.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
-// The code point of zero in the digits that keypads type: Latin, Arabic, Persian, Devanagari,
-// Bengali and full-width.
-const ZERO_CODE_POINTS = [0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
+const DIGIT_PATTERN = /\p{Nd}/u;
+// Direction marks and zero-width spaces, which come along when an address is copied.
+const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
+// Anything but format characters, marks, spaces, the Hangul fillers and the empty Braille pattern.
+const VISIBLE_CHARACTER_PATTERN = /[^\p{Cf}\p{M}\p{Z}\s\u115f\u1160\u3164\uffa0\u2800]/u;
 
 export const INVALID_EMAIL_MESSAGE = 'Enter an email like name@example.com.';
 export const INVALID_BIRTH_YEAR_MESSAGE = 'Enter the year you were born, in four digits.';
@@ -15,16 +17,39 @@ function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-/** Returns the digits of `text` as 0 to 9, without anything else. */
+/** Unicode stores the digits of every script in runs of ten, from zero. */
+function getDigitValue(digit: string): number {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (DIGIT_PATTERN.test(String.fromCodePoint(codePoint - offset - 1))) {
+    offset += 1;
+  }
+  return offset % 10;
+}
+
+/** Returns the digits of `text`, in any script, as 0 to 9 and without anything else. */
 export function extractDigits(text: string): string {
   return Array.from(text)
-    .flatMap((character) => ZERO_CODE_POINTS.map((zero) => character.charCodeAt(0) - zero))
-    .filter((digit) => digit >= 0 && digit <= 9)
+    .filter((character) => DIGIT_PATTERN.test(character))
+    .map(getDigitValue)
     .join('');
 }
 
+export function removeFormatCharacters(text: string): string {
+  return text.replace(FORMAT_CHARACTER_PATTERN, '');
+}
+
+/** Returns the address as the server stores it. */
+export function normaliseEmail(text: string): string {
+  return removeFormatCharacters(text).trim().toLowerCase();
+}
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE_CHARACTER_PATTERN.test(text);
+}
+
 export function validateEmail(text: string): string | undefined {
-  const email = text.trim();
+  const email = normaliseEmail(text);
   if (email === '') {
     return 'Enter your email.';
   }
@@ -56,12 +81,16 @@ export function validateCode(code: string): string | undefined {
 
 export function validateDisplayName(text: string): string | undefined {
   const characterCount = countCharacters(text.trim().normalize('NFC'));
-  if (characterCount === 0) {
-    return 'Tell us what to call you.';
+  if (isBlank(text)) {
+    return 'Enter a name.';
   }
   return characterCount > LIMITS.maxDisplayNameLength
     ? `Use ${LIMITS.maxDisplayNameLength} characters or fewer.`
     : undefined;
+}
+
+export function validateOptionalName(text: string): string | undefined {
+  return isBlank(text) ? undefined : validateDisplayName(text);
 }
 
 export function validateBirthYear(text: string, currentYear: number): string | undefined {

@@ -43,6 +43,7 @@
         flex: 1;
         min-height: 0;
       }
+      #mailed-code:not([hidden]),
       #test-logins:not([hidden]) {
         display: flex;
         align-items: center;
@@ -76,6 +77,7 @@
   </head>
   <body>
     <aside id="test-logins" aria-label="Test logins" hidden><span>Test login</span></aside>
+    <aside id="mailed-code" aria-label="Development mail" hidden></aside>
     <div id="root"></div>
     <script>
       // Metro refuses the fonts and the face detector to every origin but localhost.

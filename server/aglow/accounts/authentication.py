@@ -11,6 +11,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
+from aglow.accounts.change_events import announce_change
 from aglow.accounts.locking import lock_user
 from aglow.accounts.models import User
 from aglow.accounts.row_limit import limit_inserted_rows
@@ -23,6 +24,7 @@ from aglow.runtime.api_context import DatabaseSession, get_context
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ACCESS_TOKEN_AUDIENCE = "aglow:access"
 TOKEN_ALGORITHM = "HS256"
+WRITE_METHODS = ("POST", "PUT", "PATCH", "DELETE")
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -34,9 +36,12 @@ class UnauthorizedError(ApiError):
         super().__init__(401, "unauthorized", message, headers={"WWW-Authenticate": "Bearer"})
 
 
-def create_access_token(settings: Settings, user: User) -> str:
+def create_access_token(
+    settings: Settings, user: User, login_session_id: UUID | None = None
+) -> str:
     claims = {
         "sub": str(user.id),
+        "sid": str(login_session_id or user.id),
         "ver": user.token_version,
         "aud": ACCESS_TOKEN_AUDIENCE,
         "exp": get_now() + ACCESS_TOKEN_LIFETIME,
@@ -64,6 +69,8 @@ async def authenticate_user(
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the access token is invalid or expired") from error
     user_id = UUID(claims["sub"])
+    # Tokens of version 1.0.0 have no `sid`.
+    connection.state.origin_id = UUID(claims.get("sid", claims["sub"]))
     await admit_member(connection.scope, user_id)
     async with context.pool_semaphore:
         if lock_row:
@@ -72,6 +79,8 @@ async def authenticate_user(
             user = await session.get(User, user_id)
     if user is None or user.token_version != claims["ver"]:
         raise UnauthorizedError("the access token is revoked")
+    if connection.scope.get("method") in WRITE_METHODS:
+        announce_change(session, user.id, connection.state.origin_id)
     return user
 
 

@@ -13,7 +13,7 @@ from sqlalchemy import ColumnElement, and_, exists, select
 from sqlalchemy.orm import Session
 
 from aglow.accounts.field_types import CODE_LENGTH
-from aglow.accounts.models import CodePurpose, EmailCode, User
+from aglow.accounts.models import CodePurpose, EmailCode
 from aglow.core.backoff import get_next_attempt_time
 from aglow.core.clock import get_now
 from aglow.core.jobs import QueueName, use_queue
@@ -29,10 +29,12 @@ ATTEMPT_TIMEOUT = timedelta(seconds=90)
 
 MAIL_SUBJECTS = {
     CodePurpose.SIGN_IN: "Your Aglow code",
+    CodePurpose.CONFIRM_EMAIL: "Confirm your email for Aglow",
     CodePurpose.DELETE_ACCOUNT: "Your code to delete your Aglow account",
 }
 MAIL_ACTIONS = {
     CodePurpose.SIGN_IN: "Enter it in the app to choose a new password.",
+    CodePurpose.CONFIRM_EMAIL: "Enter it in the app to confirm that this address is yours.",
     CodePurpose.DELETE_ACCOUNT: "Enter it on the page to delete your account and all your data.",
 }
 MAIL_BODY = """\
@@ -84,8 +86,7 @@ def start_attempt(session: Session, settings: Settings, code_id: UUID) -> CodeMa
     email_code = session.scalar(query.with_for_update(skip_locked=True))
     if email_code is None:
         return None
-    recipient = session.get_one(User, email_code.user_id).email
-    if recipient is None or is_replaced(session, email_code):
+    if is_replaced(session, email_code):
         email_code.next_attempt_at = None
         return None
     code = derive_code(settings, code_id)
@@ -93,7 +94,7 @@ def start_attempt(session: Session, settings: Settings, code_id: UUID) -> CodeMa
     email_code.next_attempt_at = get_now() + ATTEMPT_TIMEOUT
     purpose = CodePurpose(email_code.purpose)
     body = MAIL_BODY.format(code=code, action=MAIL_ACTIONS[purpose], minutes=CODE_LIFETIME_MINUTES)
-    return CodeMail(recipient, MAIL_SUBJECTS[purpose], body)
+    return CodeMail(email_code.recipient, MAIL_SUBJECTS[purpose], body)
 
 
 def finish_attempt(context: JobContext, code_id: UUID, *, should_retry: bool) -> None:

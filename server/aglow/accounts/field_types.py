@@ -15,6 +15,8 @@ MAX_EMAIL_LENGTH = 254
 MAX_PASSWORD_LENGTH = 200
 CODE_LENGTH = 6
 MAX_PASTED_CODE_LENGTH = 64
+# Letters and a symbol that draw nothing: the Hangul fillers and the empty Braille pattern.
+BLANK_CHARACTERS = frozenset("\u115f\u1160\u3164\uffa0\u2800")
 
 
 def check_time_zone(time_zone: str) -> str:
@@ -28,16 +30,27 @@ def compose_characters(value: object) -> object:
     return unicodedata.normalize("NFC", value) if isinstance(value, str) else value
 
 
+def remove_format_characters(value: object) -> object:
+    """Copying an address can bring direction marks and zero-width spaces with it."""
+    if not isinstance(value, str):
+        return value
+    return "".join(character for character in value if unicodedata.category(character) != "Cf")
+
+
+def is_visible(character: str) -> bool:
+    category = unicodedata.category(character)
+    return category != "Cf" and category[0] not in "MZ" and character not in BLANK_CHARACTERS
+
+
 def check_display_name(display_name: str) -> str:
-    categories = {unicodedata.category(character) for character in display_name}
-    if "Cc" in categories:
+    if "Cc" in map(unicodedata.category, display_name):
         raise ValueError("must not contain control characters")
-    if all(category == "Cf" or category[0] in "MZ" for category in categories):
+    if not any(map(is_visible, display_name)):
         raise ValueError("must contain a visible character")
     return display_name
 
 
-def normalize_code(value: object) -> object:
+def normalise_code(value: object) -> object:
     """Accept a pasted code with separators, and the digits of any script."""
     if not isinstance(value, str) or len(value) > MAX_PASTED_CODE_LENGTH:
         return value
@@ -52,12 +65,13 @@ Email = Annotated[
     EmailStr,
     Field(max_length=MAX_EMAIL_LENGTH),
     AfterValidator(str.lower),
+    BeforeValidator(remove_format_characters),
     limit_raw_length(MAX_EMAIL_LENGTH),
 ]
 NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
 EnteredPassword = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
 Code = Annotated[
-    str, Field(min_length=CODE_LENGTH, max_length=CODE_LENGTH), BeforeValidator(normalize_code)
+    str, Field(min_length=CODE_LENGTH, max_length=CODE_LENGTH), BeforeValidator(normalise_code)
 ]
 Token = Annotated[str, Field(min_length=1, max_length=8192)]
 TimeZone = Annotated[str, Field(max_length=64), AfterValidator(check_time_zone)]

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ForeignKey, Text, UniqueConstraint
+from sqlalchemy import ARRAY, ForeignKey, Text, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aglow.core.clock import get_local_today, get_now
@@ -15,6 +15,7 @@ DEFAULT_DAY_START = "04:00"
 
 class CodePurpose(StrEnum):
     SIGN_IN = "sign_in"
+    CONFIRM_EMAIL = "confirm_email"
     DELETE_ACCOUNT = "delete_account"
 
 
@@ -27,9 +28,12 @@ class User(Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # Lower case. Null when an identity provider gave none, and once deletion is requested.
+    # Lower case. Null when an identity provider gave none, when the address went to its real
+    # owner, and once deletion is requested.
     email: Mapped[str | None] = mapped_column(unique=True)
     email_confirmed_at: Mapped[datetime | None]
+    # Wrong names and birth years that were given as proof of owning the account.
+    failed_proof_count: Mapped[int] = mapped_column(default=0, server_default="0")
     password_hash: Mapped[str | None]
     # Tokens carry this number, so incrementing it revokes all of them.
     token_version: Mapped[int] = mapped_column(default=0)
@@ -57,7 +61,17 @@ class User(Base):
     # The rows that the user's requests inserted on this UTC date.
     row_count_date: Mapped[date | None]
     daily_row_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    # Whether the store took back the newest purchase.
+    is_premium_refunded: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    @property
+    def is_email_confirmed(self) -> bool:
+        return self.email is not None and self.email_confirmed_at is not None
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
 
     @property
     def is_premium(self) -> bool:
@@ -88,6 +102,7 @@ class EmailCode(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    recipient: Mapped[str]
     purpose: Mapped[str]
     # Null until the first attempt to mail the code.
     code_hash: Mapped[str | None]

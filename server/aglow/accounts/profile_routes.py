@@ -28,6 +28,8 @@ async def get_profile(user: CurrentUser) -> UserResponse:
 async def update_profile(body: ProfileUpdate, user: LockedUser) -> UserResponse:
     if body.birth_year is not None:
         check_birth_year(user, body.birth_year, body.time_zone or user.time_zone)
+    if "display_name" in body.model_fields_set and body.display_name is None and user.has_password:
+        raise FieldError("displayName", "required", "an account with a password needs displayName")
     for name, value in body.model_dump(mode="json", by_alias=False, exclude_unset=True).items():
         setattr(user, name, value)
     if body.is_pregnant is not None and user.is_minor:

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import field_validator
+from pydantic import Field, field_validator
 from pydantic.json_schema import SkipJsonSchema
 
 from aglow.accounts.field_types import (
@@ -25,6 +25,8 @@ from aglow.core.schemas import ApiModel
 class UserResponse(ApiModel):
     id: UUID
     email: str | None
+    is_email_confirmed: bool
+    has_password: bool
     display_name: str | None
     birth_year: int | None
     is_minor: bool
@@ -43,13 +45,15 @@ class UserResponse(ApiModel):
     disclaimer_accepted_at: datetime
     is_premium: bool
     premium_until: datetime | None
+    is_premium_refunded: bool
     created_at: datetime
 
 
 class ProfileUpdate(ApiModel):
     """Only the fields that are sent change. Null switches a reminder off or clears an answer."""
 
-    display_name: DisplayName | SkipJsonSchema[None] = None
+    # Null only for an account without a password.
+    display_name: DisplayName | None = None
     birth_year: BirthYear | SkipJsonSchema[None] = None
     skin_type: SkinType | SkipJsonSchema[None] = None
     goals: Goals | SkipJsonSchema[None] = None
@@ -65,7 +69,6 @@ class ProfileUpdate(ApiModel):
     uses_prescription: bool | None = None
 
     @field_validator(
-        "display_name",
         "birth_year",
         "skin_type",
         "goals",
@@ -100,15 +103,40 @@ class CodeRequest(ApiModel):
     email: Email
 
 
-class CodeVerificationRequest(ApiModel):
-    email: Email
+class CodeEntry(CodeRequest):
     code: Code
+
+
+class PasswordProof(ApiModel):
+    password: EnteredPassword
+
+
+class ProfileProof(ApiModel):
+    display_name: DisplayName
+    birth_year: BirthYear
+
+
+OwnershipProof = PasswordProof | ProfileProof
+
+
+class AddressClaim(ApiModel):
+    """Answers `ownership_proof_required`. Both fields are ignored for a confirmed email."""
+
+    ownership_proof: OwnershipProof | None = None
+    starts_new_account: bool = False
+
+
+class CodeVerificationRequest(CodeEntry, AddressClaim):
     new_password: NewPassword | None = None
+    # For a new account.
+    time_zone: TimeZone = "UTC"
 
 
-class IdentitySignInRequest(NewAccountFields):
+class IdentitySignInRequest(NewAccountFields, AddressClaim):
     identity_token: Token
     nonce: Token
+    # Prefills a new account's name. One that is not a valid display name is ignored.
+    given_name: str | None = Field(default=None, max_length=1000)
 
 
 class AppleSignInRequest(IdentitySignInRequest):
@@ -121,6 +149,14 @@ class ProvidersResponse(ApiModel):
 
 class RefreshRequest(ApiModel):
     refresh_token: Token
+
+
+class AccountStatusRequest(ApiModel):
+    user_id: UUID
+
+
+class AccountStatusResponse(ApiModel):
+    is_deleted: bool
 
 
 class TokenResponse(ApiModel):

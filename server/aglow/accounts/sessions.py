@@ -61,7 +61,7 @@ async def start_session(settings: Settings, session: AsyncSession, user: User) -
     except IntegrityError as error:
         raise UnauthorizedError("the account was deleted during the sign-in") from error
     return SessionResponse(
-        access_token=create_access_token(settings, user),
+        access_token=create_access_token(settings, user, login_session.id),
         refresh_token=create_refresh_token(settings, user, login_session),
         user=UserResponse.model_validate(user),
     )
@@ -81,7 +81,7 @@ async def rotate_tokens(
     login_session.generation = claims["gen"] + 1
     login_session.expires_at = get_now() + SESSION_IDLE_LIFETIME
     return TokenResponse(
-        access_token=create_access_token(settings, user),
+        access_token=create_access_token(settings, user, login_session.id),
         refresh_token=create_refresh_token(settings, user, login_session),
     )
 

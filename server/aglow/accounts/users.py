@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aglow.accounts.change_events import announce_change
 from aglow.accounts.locking import lock_user
 from aglow.accounts.models import Identity, User
 from aglow.core.clock import get_now
@@ -44,14 +45,7 @@ async def release_identities(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(update(Identity).where(Identity.user_id == user_id).values(subject=None))
 
 
-def revoke_password_and_tokens(user: User) -> None:
+def revoke_password_and_tokens(session: AsyncSession, user: User) -> None:
     user.password_hash = None
     user.token_version += 1
-
-
-async def confirm_email(session: AsyncSession, user: User) -> None:
-    """Record proof that the caller owns the address, and lock out whoever registered it first."""
-    if user.email_confirmed_at is None:
-        user.email_confirmed_at = get_now()
-        revoke_password_and_tokens(user)
-        await release_identities(session, user.id)
+    announce_change(session, user.id)

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
+from aglow.accounts.change_events import announce_change
 from aglow.accounts.deletion_models import DeletionRequest
 from aglow.accounts.locking import lock_user
 from aglow.accounts.models import User
@@ -66,11 +67,14 @@ def save_purchase(session: Session, verified: VerifiedPurchase, owner: User | No
         purchase.next_check_at = verified.next_check_at
 
 
-def update_premium_until(session: Session, user: User) -> None:
+def update_premium(session: Session, user: User) -> None:
     access_ends_at = func.greatest(Purchase.expires_at, Purchase.grace_period_ends_at)
     user.premium_until = session.scalar(
         select(func.max(access_ends_at)).where(Purchase.user_id == user.id, ~Purchase.is_revoked)
     )
+    newest_first = Purchase.expires_at.desc().nulls_last()
+    query = select(Purchase.is_revoked).filter_by(user_id=user.id).order_by(newest_first).limit(1)
+    user.is_premium_refunded = bool(session.scalar(query))
 
 
 def record_purchase(
@@ -86,7 +90,10 @@ def record_purchase(
         owner = owner or lock_live_user(session, claimant_id)
     save_purchase(session, verified, owner)
     if owner is not None:
-        update_premium_until(session, owner)
+        previous_end = owner.premium_until
+        update_premium(session, owner)
+        if claimant_id is None and owner.premium_until != previous_end:
+            announce_change(session, owner.id)
 
 
 def release_purchases(session: Session, user_id: UUID) -> None:

@@ -25,9 +25,13 @@ def get_event_channel(settings: Settings) -> str:
     return f"{settings.redis_key_prefix}:events"
 
 
+def format_event(user_id: UUID, event: ApiModel) -> str:
+    return f"{user_id} {event.model_dump_json()}"
+
+
 def publish_event(redis: SyncRedis, settings: Settings, user_id: UUID, event: ApiModel) -> None:
     try:
-        redis.publish(get_event_channel(settings), f"{user_id} {event.model_dump_json()}")
+        redis.publish(get_event_channel(settings), format_event(user_id, event))
     except RedisError:
         logger.warning("event_publish_failed", type=type(event).__name__)
 

@@ -13,6 +13,8 @@ class VerifiedIdentity:
     # Whether the provider's word proves that the caller owns `email`.
     is_email_authoritative: bool
     refresh_token: str | None = field(default=None, repr=False)
+    # Apple's token has none: Apple gives the name only to the app.
+    given_name: str | None = field(default=None, repr=False)
 
 
 class InvalidIdentityError(ApiError):

@@ -13,6 +13,7 @@ from aglow.accounts.authentication import (
     UnauthorizedError,
     authenticate_user,
 )
+from aglow.accounts.change_events import ChangeEvent
 from aglow.core.database import DATABASE_OUTAGE_ERRORS
 from aglow.core.schemas import ApiModel
 from aglow.runtime.api_context import ApiContext, Context
@@ -42,10 +43,12 @@ async def authenticate_connection(context: ApiContext, websocket: WebSocket) -> 
 
 
 async def send_events(websocket: WebSocket, queue: asyncio.Queue[str]) -> None:
+    own_change = ChangeEvent(origin_id=websocket.state.origin_id).model_dump_json()
     with suppress(WebSocketDisconnect):
         await websocket.send_json({"type": "ready"})
         while True:
-            await websocket.send_text(await queue.get())
+            if (event := await queue.get()) != own_change:
+                await websocket.send_text(event)
 
 
 async def wait_for_disconnect(websocket: WebSocket) -> None:

@@ -31,7 +31,15 @@ class ExportedTable:
 
 EXPORTED_TABLES = (
     ExportedTable(
-        "users", ("id",), ("password_hash", "token_version", "row_count_date", "daily_row_count")
+        "users",
+        ("id",),
+        (
+            "password_hash",
+            "token_version",
+            "failed_proof_count",
+            "row_count_date",
+            "daily_row_count",
+        ),
     ),
     ExportedTable("identities", ("provider",), ("encrypted_refresh_token",)),
     ExportedTable("login_sessions", ("expires_at",), ("id", "generation")),

@@ -1,8 +1,9 @@
 import structlog
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.deletion_models import DeletionRequest
-from aglow.accounts.models import User
+from aglow.accounts.models import EmailCode, User
 from aglow.accounts.users import release_identities, revoke_password_and_tokens
 from aglow.billing.service import release_purchases
 from aglow.privacy.jobs import erase_account
@@ -17,7 +18,8 @@ async def request_deletion(session: AsyncSession, user: User) -> None:
     The email, identities and purchases are free for a new account when this returns.
     """
     user.email = None
-    revoke_password_and_tokens(user)
+    revoke_password_and_tokens(session, user)
+    await session.execute(delete(EmailCode).filter_by(user_id=user.id))
     await release_identities(session, user.id)
     await session.run_sync(release_purchases, user.id)
     request = DeletionRequest(user_id=user.id)

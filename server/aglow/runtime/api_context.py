@@ -2,20 +2,26 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import AbstractAsyncContextManager
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from typing import Annotated
+from typing import Annotated, Any
 
+import structlog
 from fastapi import Depends
 from redis.asyncio import Redis
+from redis.asyncio.client import Pipeline
+from redis.exceptions import RedisError
+from redis.exceptions import TimeoutError as RedisTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
 from aglow.core.circuit_breaker import CircuitBreaker
-from aglow.core.event_hub import EventHub
+from aglow.core.event_hub import EventHub, format_event, get_event_channel
 from aglow.core.jobs import JobQueue
 from aglow.runtime.dependencies import Dependencies
-from aglow.runtime.transactions import begin_request_transaction
+from aglow.runtime.transactions import begin_request_transaction, get_pending_events
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -30,8 +36,30 @@ class ApiContext:
     job_queue: JobQueue
     event_hub: EventHub
 
-    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
-        return begin_request_transaction(self.create_session, self.job_queue)
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        async with begin_request_transaction(self.create_session, self.job_queue) as session:
+            yield session
+        if events := get_pending_events(session):
+            channel = get_event_channel(self.dependencies.settings)
+            pipeline = self.redis.pipeline(transaction=False)
+            for user_id, event in events:
+                pipeline.publish(channel, format_event(user_id, event))
+            await self.execute_pipeline(pipeline)
+
+    async def execute_pipeline(self, pipeline: Pipeline) -> list[Any] | None:
+        """Return the replies, or None if Redis is unreachable."""
+        if not self.redis_breaker.allow_call():
+            return None
+        try:
+            replies = await pipeline.execute()
+        except RedisError as error:
+            logger.warning("redis_unavailable")
+            if isinstance(error, RedisTimeoutError):
+                self.redis_breaker.record_timeout()
+            return None
+        self.redis_breaker.record_success()
+        return replies
 
 
 async def get_context(connection: HTTPConnection) -> ApiContext:

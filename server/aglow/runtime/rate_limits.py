@@ -4,17 +4,9 @@ Requests pass while Redis is unreachable; quotas live in PostgreSQL and still ho
 """
 
 import hashlib
-from typing import Any
-
-import structlog
-from redis.asyncio.client import Pipeline
-from redis.exceptions import RedisError
-from redis.exceptions import TimeoutError as RedisTimeoutError
 
 from aglow.core.errors import RateLimitedError
 from aglow.runtime.api_context import ApiContext
-
-logger = structlog.get_logger()
 
 
 def build_counter_key(context: ApiContext, name: str, subject: str) -> str:
@@ -22,25 +14,10 @@ def build_counter_key(context: ApiContext, name: str, subject: str) -> str:
     return f"{context.dependencies.settings.redis_key_prefix}:rate:{name}:{subject_digest}"
 
 
-async def execute_pipeline(context: ApiContext, pipeline: Pipeline) -> list[Any] | None:
-    """Return the replies, or None if Redis is unreachable."""
-    if not context.redis_breaker.allow_call():
-        return None
-    try:
-        replies = await pipeline.execute()
-    except RedisError as error:
-        logger.warning("rate_limit_unavailable")
-        if isinstance(error, RedisTimeoutError):
-            context.redis_breaker.record_timeout()
-        return None
-    context.redis_breaker.record_success()
-    return replies
-
-
 async def reset_rate_limit(context: ApiContext, name: str, subject: str) -> None:
     pipeline = context.redis.pipeline()
     pipeline.delete(build_counter_key(context, name, subject))
-    await execute_pipeline(context, pipeline)
+    await context.execute_pipeline(pipeline)
 
 
 async def add_to_counter(
@@ -52,7 +29,7 @@ async def add_to_counter(
     pipeline.set(key, 0, ex=window_seconds, nx=True)
     pipeline.incrby(key, amount)
     pipeline.ttl(key)
-    _, count, remaining_seconds = await execute_pipeline(context, pipeline) or (None, 0, 0)
+    _, count, remaining_seconds = await context.execute_pipeline(pipeline) or (None, 0, 0)
     return count, remaining_seconds
 
 

@@ -26,9 +26,15 @@ def publish_after_commit(session: Session | AsyncSession, job: Job, *arguments: 
     session.info.setdefault(JOBS_KEY, []).append((job, arguments))
 
 
-def send_event_after_commit(session: Session, user_id: UUID, event: ApiModel) -> None:
-    """From a job, send `event` to the user's open WebSockets. It may be lost, so phones poll."""
+def send_event_after_commit(
+    session: Session | AsyncSession, user_id: UUID, event: ApiModel
+) -> None:
+    """Send `event` to the user's open WebSockets. It may be lost, so phones poll."""
     session.info.setdefault(EVENTS_KEY, []).append((user_id, event))
+
+
+def get_pending_events(session: Session | AsyncSession) -> list[tuple[UUID, ApiModel]]:
+    return list(session.info.get(EVENTS_KEY, ()))
 
 
 async def release_connection(session: AsyncSession) -> None:
@@ -62,7 +68,7 @@ def begin_job_transaction(
 ) -> Iterator[Session]:
     with create_session.begin() as session:
         yield session
-    for user_id, event in session.info.get(EVENTS_KEY, ()):
+    for user_id, event in get_pending_events(session):
         publish_event(redis, settings, user_id, event)
     for job, arguments in session.info.get(JOBS_KEY, ()):
         job_queue.publish(job, *arguments)

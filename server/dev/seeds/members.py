@@ -132,6 +132,7 @@ async def create_member(
     dependencies: Dependencies, session: AsyncSession, persona: Persona, email: str, time_zone: str
 ) -> User:
     user = await create_user(session, email, time_zone, await hash_password(PASSWORD))
+    user.email_confirmed_at = get_now()
     user.display_name = persona.display_name
     user.birth_year = 1998
     user.skin_type = SkinType.COMBINATION

@@ -10,12 +10,12 @@ from aglow.accounts.models import EmailCode, LoginSession
 from aglow.accounts.purge import purge_expired_credentials
 from aglow.core.clock import get_now
 from aglow.core.mail import MailRefusedError
-from tests.support.accounts import EMAIL, find_code, request_code, sign_up, verify_code
+from tests.support.accounts import EMAIL, find_code, request_code, verify_code
 
 
 @pytest.fixture(autouse=True)
-def create_account(client):
-    sign_up(client)
+def create_account(create_confirmed_account):
+    create_confirmed_account()
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ import bcrypt
 import pytest
 from sqlalchemy import delete
 
-from aglow.accounts.auth_routes import MAX_FAILED_LOGINS
+from aglow.accounts.login_limits import MAX_FAILED_LOGINS
 from aglow.accounts.models import User
 from tests.support.accounts import EMAIL, get_profile, log_in, sign_up
 

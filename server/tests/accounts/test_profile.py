@@ -81,6 +81,15 @@ def test_display_name_is_trimmed_and_composed(client, member):
     )
 
 
+@pytest.mark.parametrize(("password_hash", "expected_status"), [(None, 200), ("hash", 422)])
+def test_name_is_optional_only_without_a_password(
+    client, create_member, password_hash, expected_status
+):
+    member = create_member(password_hash=password_hash)
+
+    assert update_profile(client, member, displayName=None).status_code == expected_status
+
+
 def test_repeated_goal_is_stored_once(client, member):
     assert update_profile(client, member, goals=["skin", "skin"]).json()["goals"] == ["skin"]
 
@@ -93,7 +102,8 @@ def test_repeated_goal_is_stored_once(client, member):
         ("displayName", "a\x00b", "invalid"),
         ("displayName", "\ud800", "invalid"),
         ("displayName", "\u200b", "invalid"),
-        ("displayName", None, "invalid"),
+        ("displayName", "\u3164", "invalid"),
+        ("displayName", "\u2800\u2800", "invalid"),
         ("birthYear", 1899, "invalid"),
         ("birthYear", 9000, "invalid"),
         ("birthYear", 10**30, "invalid"),

@@ -8,7 +8,7 @@ import httpx
 import pytest
 
 from aglow.core.mail import SmtpMailer
-from tests.support.accounts import find_code, log_in, request_code, sign_up, verify_code
+from tests.support.accounts import find_code, log_in, request_code, verify_code
 
 SMTP_URL = os.environ.get("TEST_SMTP_URL")
 MAILPIT_URL = os.environ.get("TEST_MAILPIT_URL")
@@ -43,8 +43,10 @@ def test_mail_arrives_with_its_text_intact(mailer, email):
     assert (mail["Subject"], mail["Text"].strip()) == ("Café 🌸", "<b>Crème</b> 🌸")
 
 
-def test_password_is_reset_with_the_code_that_arrives(client, run_jobs, email):
-    sign_up(client, email=email)
+def test_password_is_reset_with_the_code_that_arrives(
+    client, run_jobs, email, create_confirmed_account
+):
+    create_confirmed_account(email)
     request_code(client, email)
     run_jobs()
 

@@ -19,6 +19,7 @@ OPERATIONS_WITH_FIELDS = [operation for operation in OPERATIONS if list_fields(o
 # The known values name a taken email, a code that was never mailed and an unsigned payload.
 EXPECTED_REFUSALS = {
     "/auth/signup": "email_taken",
+    "/me/email": "invalid_code",
     "/auth/code/verify": "invalid_code",
     "/billing/apple/notifications": "invalid_receipt",
 }

@@ -7,8 +7,11 @@ from uuid import uuid4
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
+from aglow.accounts.models import User
 from aglow.core.event_hub import get_event_channel, publish_event
 from aglow.scans.schemas import ScanFinishedEvent
+from tests.support.accounts import get_headers, log_in, sign_up
+from tests.support.members import Member
 from tests.support.scans import upload_photo
 
 
@@ -90,6 +93,39 @@ def test_finished_scan_is_announced(client, connect, member, run_jobs):
 
         expected_event = {"type": "scan_finished", "scanId": scan_id, "status": "done"}
         assert websocket.receive_json() == expected_event
+
+
+@pytest.fixture
+def phones(client):
+    """Two sessions of one account."""
+    sessions = [sign_up(client).json(), log_in(client).json()]
+    user = User(id=sessions[0]["user"]["id"])
+    return [Member(user, get_headers(tokens)) for tokens in sessions]
+
+
+@pytest.mark.parametrize(("method", "body"), [("PATCH", {"hideScores": True}), ("DELETE", None)])
+def test_write_is_announced_to_another_phone(client, connect, phones, method, body):
+    with connect(phones[1]) as websocket:
+        client.request(method, "/me", json=body, headers=phones[0].headers)
+
+        assert websocket.receive_json()["type"] == "changed"
+
+
+def test_write_is_not_announced_to_its_own_phone(client, connect, phones, job_context):
+    with connect(phones[0]) as websocket:
+        client.patch("/me", json={"hideScores": True}, headers=phones[0].headers)
+        later_event = publish_scan_event(job_context, phones[0])
+
+        assert websocket.receive_json() == later_event
+
+
+def test_read_or_refused_write_is_not_announced(client, connect, phones, job_context):
+    with connect(phones[1]) as websocket:
+        client.get("/me", headers=phones[0].headers)
+        client.patch("/me", json={"birthYear": 9000}, headers=phones[0].headers)
+        later_event = publish_scan_event(job_context, phones[0])
+
+        assert websocket.receive_json() == later_event
 
 
 def test_event_reaches_only_its_member(connect, member, create_member, job_context):

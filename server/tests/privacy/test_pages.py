@@ -1,8 +1,10 @@
 import re
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 
 import pytest
 
+from aglow.core.clock import get_now
 from tests.support.accounts import RecordingMailer, find_code, request_code
 
 
@@ -17,6 +19,11 @@ def dependencies(dependencies, mailer):
 
 
 @pytest.fixture
+def member(create_member):
+    return create_member(email_confirmed_at=get_now())
+
+
+@pytest.fixture
 def deletion_code(client, member, mailer, run_jobs):
     submit_email(client, member.user.email)
     run_jobs()
@@ -27,8 +34,9 @@ def submit_email(client, email):
     return client.post("/delete-account", data={"email": email})
 
 
-def submit_code(client, member, code):
-    return client.post("/delete-account/confirm", data={"email": member.user.email, "code": code})
+def submit_code(client, member, code, **proof):
+    form = {"email": member.user.email, "code": code} | proof
+    return client.post("/delete-account/confirm", data=form)
 
 
 def has_account(client, member):
@@ -59,8 +67,58 @@ def test_mailed_code_deletes_the_account(client, member, deletion_code):
 def test_wrong_code_keeps_the_account(client, member, deletion_code):
     response = submit_code(client, member, f"{(int(deletion_code) + 1) % 10**6:06d}")
 
-    assert "wrong or has expired" in response.text
+    assert "Check the newest email" in response.text
     assert has_account(client, member)
+
+
+def test_double_tap_reports_the_deletion_both_times(client, member, deletion_code):
+    with ThreadPoolExecutor(2) as pool:
+        responses = pool.map(lambda _: submit_code(client, member, deletion_code), range(2))
+
+    assert {response.url.path for response in responses} == {"/delete-account/done"}
+
+
+def test_form_sent_again_after_the_erasure_reports_the_deletion(
+    client, member, deletion_code, run_jobs
+):
+    submit_code(client, member, deletion_code)
+    run_jobs()
+
+    assert "Your account is deleted" in submit_code(client, member, deletion_code).text
+
+
+def test_reloading_the_code_page_keeps_the_code(client, member, mailer, run_jobs):
+    code_page = submit_email(client, member.user.email)
+
+    reloaded_page = client.request(code_page.request.method, code_page.url)
+    run_jobs()
+
+    assert member.user.email in reloaded_page.text
+    assert len(mailer.bodies) == 1
+
+
+def test_code_page_opens_directly(client):
+    assert "six-digit code" in client.get("/delete-account/confirm").text
+
+
+@pytest.mark.parametrize(
+    ("proof", "is_deleted"),
+    [
+        ({}, False),
+        ({"display_name": "Member", "birth_year": "1999"}, False),
+        ({"display_name": "Member", "birth_year": "1998"}, True),
+    ],
+)
+def test_unconfirmed_account_is_deleted_only_with_proof(
+    client, create_member, mailer, run_jobs, proof, is_deleted
+):
+    member = create_member()
+    submit_email(client, member.user.email)
+    run_jobs()
+
+    submit_code(client, member, find_code(mailer.bodies[-1]), **proof)
+
+    assert has_account(client, member) is not is_deleted
 
 
 def test_sign_in_code_cannot_delete_the_account(client, member, mailer, run_jobs):

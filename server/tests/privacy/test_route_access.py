@@ -12,6 +12,7 @@ from tests.support.plans import create_tick
 from tests.support.scans import upload_photo
 
 PUBLIC_PATHS = {
+    "/auth/account-status",
     "/auth/apple",
     "/auth/code",
     "/auth/code/verify",

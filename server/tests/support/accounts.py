@@ -21,8 +21,12 @@ def refresh_tokens(client, tokens):
     return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
 
+def get_headers(tokens):
+    return {"Authorization": f"Bearer {tokens['accessToken']}"}
+
+
 def get_profile(client, tokens):
-    return client.get("/me", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+    return client.get("/me", headers=get_headers(tokens))
 
 
 def request_code(client, email=EMAIL):
@@ -40,6 +44,7 @@ def find_code(mail_body):
 @dataclass
 class RecordingMailer:
     bodies: list = field(default_factory=list)
+    recipients: list = field(default_factory=list)
     failed_bodies: list = field(default_factory=list)
     # Maps a recipient to the exception that sending to it raises.
     errors: dict = field(default_factory=dict)
@@ -49,3 +54,4 @@ class RecordingMailer:
             self.failed_bodies.append(body)
             raise self.errors[recipient]
         self.bodies.append(body)
+        self.recipients.append(recipient)

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { validateEmail } from '../../utils/accountRules';
+import { removeFormatCharacters, validateEmail } from '../../utils/accountRules';
 import { FormField, type FormFieldProps } from './FormField';
 
 export function EmailField<Values extends FieldValues>(
@@ -11,6 +11,7 @@ export function EmailField<Values extends FieldValues>(
     <FormField
       label="Email"
       validate={validateEmail}
+      sanitize={removeFormatCharacters}
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,10 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { TabScreen } from '../../components/TabScreen';
+import { AccountNotices } from '../../containers/AccountNotices';
 import { NoPlanState } from '../../containers/NoPlanState';
 import { RestoreState } from '../../containers/RestoreState';
 import { ScanStatusCard } from '../../containers/ScanStatusCard';
+import { TabScreen } from '../../containers/TabScreen';
 import type { TabParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectMemberDate } from '../../store/plans/clock';
@@ -43,6 +44,7 @@ export function HomeScreen({ route }: BottomTabScreenProps<TabParamList, 'Today'
   return (
     <TabScreen key={`${today}-${route.params?.openedAt}`}>
       <HomeTitle />
+      <AccountNotices />
       <HomeContent />
     </TabScreen>
   );

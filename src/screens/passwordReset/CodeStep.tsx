@@ -1,39 +1,56 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/forms/FormField';
+import { CodeField } from '../../components/forms/CodeField';
 import { FormHeading } from '../../components/forms/FormHeading';
 import { PasswordField } from '../../components/forms/PasswordField';
 import LIMITS from '../../config/accountLimits.generated.json';
-import { fonts } from '../../config/theme';
+import { CODE_ENTRY_ERROR_MESSAGES, CODE_FIELD_MESSAGES } from '../../containers/codes/messages';
 import { FormStatus } from '../../containers/FormStatus';
+import { OwnershipStep } from '../../containers/OwnershipStep';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { resetPassword } from '../../store/accounts/thunks';
+import { getErrorCode } from '../../services/api/ApiError';
+import { resetPassword, type PasswordReset } from '../../store/accounts/thunks';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toast/slice';
-import { extractDigits, validateCode } from '../../utils/accountRules';
-import { CODE_ERROR_MESSAGES } from './messages';
-import { ResendButton } from './ResendButton';
+import type { AddressClaim } from '../../types/api';
 
 interface CodeStepProps {
   email: string;
-  onChangeEmail(): void;
+  actions: ReactNode;
 }
 
-export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
+export function CodeStep({ email, actions }: CodeStepProps): ReactElement {
   const dispatch = useAppDispatch();
   const form = useForm({ defaultValues: { code: '', newPassword: '' } });
+  const [unprovenReset, setUnprovenReset] = useState<PasswordReset | null>(null);
+
+  async function saveReset(reset: PasswordReset, claim?: AddressClaim): Promise<void> {
+    try {
+      await dispatch(resetPassword(reset, claim));
+      dispatch(toastShown({ tone: 'success', message: 'Your new password is saved.' }));
+    } catch (error) {
+      if (getErrorCode(error) !== 'ownership_proof_required') {
+        throw error;
+      }
+      setUnprovenReset(reset);
+    }
+  }
   const { submit, isPending, error } = useFormSubmission(
     form,
-    async (values) => {
-      await dispatch(resetPassword({ email, ...values }));
-      dispatch(toastShown({ tone: 'success', message: 'Your new password is saved.' }));
-    },
-    { code: { incorrect: "That code isn't right, or it has expired." } },
+    (values) => saveReset({ email, ...values }),
+    CODE_FIELD_MESSAGES,
   );
+
+  if (unprovenReset) {
+    return (
+      <OwnershipStep initialMethod="profile" onClaim={(claim) => saveReset(unprovenReset, claim)}>
+        <Button variant="text" label="Back to the code" onPress={() => setUnprovenReset(null)} />
+      </OwnershipStep>
+    );
+  }
   return (
     <>
       <FormHeading
@@ -41,18 +58,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         title="Check your email"
         message={`If ${email} has an account, we've sent it a code that works for ${LIMITS.codeLifetimeMinutes} minutes.`}
       />
-      <FormField
-        control={form.control}
-        name="code"
-        label="Code"
-        validate={validateCode}
-        // `maxLength` would cut a pasted "123 456" before its space is removed.
-        sanitize={(text) => extractDigits(text).slice(0, LIMITS.codeLength)}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        style={styles.code}
-      />
+      <CodeField control={form.control} name="code" />
       <PasswordField
         control={form.control}
         name="newPassword"
@@ -60,16 +66,9 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         isNew
         onSubmitEditing={submit}
       />
-      <FormStatus error={error} messages={CODE_ERROR_MESSAGES} />
+      <FormStatus error={error} messages={CODE_ENTRY_ERROR_MESSAGES} />
       <Button label="Save and sign in" isLoading={isPending} onPress={submit} />
-      <View>
-        <ResendButton email={email} />
-        <Button variant="text" label="Use a different email" onPress={onChangeEmail} />
-      </View>
+      {actions}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontFamily: fonts.bold, fontSize: 24, letterSpacing: 10, textAlign: 'center' },
-});

@@ -71,3 +71,26 @@ test('a mistyped email can be corrected', async () => {
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
 });
+
+test('the code can be entered after a restart, without a new one', async () => {
+  const environment = await requestCode();
+  screen.unmount();
+  await renderApp(environment);
+
+  await pressControl('Forgot password?');
+  await submitCode(FAKE_CODE);
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});
+
+test('a code requested elsewhere can be entered', async () => {
+  const environment = await createGuestEnvironment();
+  await renderApp(environment);
+  await fillField('Email', EMAIL);
+  await pressControl('Forgot password?');
+
+  await pressControl('I already have a code');
+
+  expect(screen.getByLabelText('Code')).toBeOnTheScreen();
+  expect(environment.api.requestLog).not.toContain('POST /auth/code');
+});

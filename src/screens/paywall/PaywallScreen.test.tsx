@@ -103,11 +103,21 @@ test('an approval that arrives in the background closes the Paywall', async () =
   await openPaywall();
   await pressControl(SUBSCRIBE_LABEL);
 
-  phone.billing.approvePendingPurchase();
-  await act(async () => phone.setAppState('background'));
-  await act(async () => phone.setAppState('active'));
+  await act(async () => phone.billing.approvePendingPurchase());
 
   await expectUnlockedSettings();
+});
+
+test('a pending purchase shows in Settings and in the deletion dialog', async () => {
+  phone.billing.behaviour = 'pending';
+  await openPaywall();
+  await pressControl(SUBSCRIBE_LABEL);
+
+  await pressControl('Close');
+  expect(await screen.findByText('Premium is waiting for approval')).toBeOnTheScreen();
+
+  await pressControl('Delete my data');
+  expect(screen.getByText(/Once approved, the store bills you/)).toBeOnTheScreen();
 });
 
 test('a payment that the server has not recorded is not offered again', async () => {

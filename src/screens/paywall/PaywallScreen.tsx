@@ -9,7 +9,7 @@ import { spacing } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDevice } from '../../hooks/useDevice';
 import type { PaywallReason, StackScreenProps } from '../../navigation/routes';
-import { openSubscriptionSettings } from '../../store/billing/thunks';
+import { forgetPendingPurchase, openSubscriptionSettings } from '../../store/billing/thunks';
 import { selectIsOnline } from '../../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/session/slice';
@@ -61,7 +61,9 @@ function CheckoutView({ reason, onClose }: CheckoutViewProps): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const isPremium = useAppSelector(selectIsPremium);
   const { offers, reload } = useOffers();
-  const { activeStep, notice, isAwaitingPayment, purchase, restore } = useCheckout();
+  const { activeStep, result, notice, pendingStatus, purchase, restore, checkPendingPurchase } =
+    useCheckout();
+  const isAwaitingPayment = pendingStatus !== null && activeStep !== 'purchase';
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedOffer = offers?.find(({ id }) => id === selectedId) ?? offers?.[0];
   const isBusy = activeStep !== null;
@@ -72,14 +74,22 @@ function CheckoutView({ reason, onClose }: CheckoutViewProps): ReactElement {
   useEffect(() => {
     if (isUnlocked) {
       haptics.playSuccess();
-      dispatch(toastShown({ message: 'Premium is unlocked. Enjoy!', tone: 'success' }));
+      const message =
+        result === 'alreadyPremium'
+          ? "You already have Premium, so you haven't been charged."
+          : 'Premium is unlocked. Enjoy!';
+      dispatch(toastShown({ message, tone: 'success' }));
       onClose();
     }
-  }, [dispatch, haptics, isUnlocked, onClose]);
+  }, [dispatch, haptics, isUnlocked, onClose, result]);
 
   function getMainButton(): ButtonProps {
     if (isAwaitingPayment || activeStep === 'restore') {
-      return { label: isBusy ? 'Checking' : 'Check again', isLoading: isBusy, onPress: restore };
+      return {
+        label: isBusy ? 'Checking' : 'Check again',
+        isLoading: isBusy,
+        onPress: checkPendingPurchase,
+      };
     }
     if (selectedOffer) {
       const label = `Subscribe for ${formatPrice(selectedOffer)}`;
@@ -98,6 +108,14 @@ function CheckoutView({ reason, onClose }: CheckoutViewProps): ReactElement {
         <Notice {...notice} icon={notice.tone === 'gold' ? Clock : undefined} />
       )}
       <Button {...getMainButton()} isDisabled={!isOnline} />
+      {pendingStatus === 'pending' && (
+        <Button
+          variant="text"
+          label="It was declined"
+          isDisabled={isBusy}
+          onPress={() => dispatch(forgetPendingPurchase())}
+        />
+      )}
       <PaywallLinks canRestore={isOnline && !isBusy} onRestore={restore} />
     </>
   );

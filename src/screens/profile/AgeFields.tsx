@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import { FormField } from '../../components/forms/FormField';
-import { extractDigits, isBirthdayDecisive, validateBirthYear } from '../../utils/accountRules';
+import { BirthYearField } from '../../components/forms/BirthYearField';
+import { isBirthdayDecisive } from '../../utils/accountRules';
 import { ChoiceField, type Choice } from './ChoiceField';
 import type { ProfileValues } from './profileValues';
 
@@ -20,17 +20,11 @@ export function AgeFields({ control, currentYear }: AgeFieldsProps): ReactElemen
   const birthYear = Number(useWatch({ control, name: 'birthYear' }));
   return (
     <>
-      <FormField
+      <BirthYearField
         control={control}
         name="birthYear"
-        label="Birth year"
-        validate={(text) => validateBirthYear(text, currentYear)}
-        sanitize={extractDigits}
+        currentYear={currentYear}
         hint="So your plan suits your age. It can't be changed later."
-        placeholder="YYYY"
-        inputMode="numeric"
-        maxLength={4}
-        enterKeyHint="done"
       />
       {isBirthdayDecisive(birthYear, currentYear) && (
         <ChoiceField

@@ -20,6 +20,16 @@ test('Settings shows the saved name', async () => {
   expect(await screen.findByText('Maya')).toBeOnTheScreen();
 });
 
+test('a new name leaves what another phone changed', async () => {
+  const { api } = await openEditProfile();
+  Object.assign(api.state.user, { skinType: 'dry', goals: ['habits'] });
+  await fillField('Name', 'Maya');
+
+  await pressControl('Save changes');
+
+  expect(api.state.user).toMatchObject({ displayName: 'Maya', skinType: 'dry', goals: ['habits'] });
+});
+
 test('a goal can be removed', async () => {
   const { api } = await openEditProfile();
   await pressControl('Habits', 'checkbox');
@@ -65,6 +75,6 @@ test('a failed save keeps the changes', async () => {
 
   await pressControl('Save changes');
 
-  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(await screen.findByText(/trouble on our side/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya');
 });

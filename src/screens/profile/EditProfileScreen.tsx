@@ -15,17 +15,18 @@ import { updateProfile } from '../../store/session/profileThunks';
 import { selectUser } from '../../store/session/slice';
 import { toastShown } from '../../store/toast/slice';
 import { ProfileFields } from './ProfileFields';
-import { createProfileValues, getEditableFields, PROFILE_FIELD_MESSAGES } from './profileValues';
+import { createProfileValues, getChangedFields, PROFILE_FIELD_MESSAGES } from './profileValues';
 
 export function EditProfileScreen({ navigation }: StackScreenProps<'EditProfile'>): ReactElement {
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
-  const form = useForm({ defaultValues: createProfileValues(user) });
+  const [initialValues] = useState(() => createProfileValues(user));
+  const form = useForm({ defaultValues: initialValues });
   const [isSaved, setIsSaved] = useState(false);
   const { submit, isPending, error } = useFormSubmission(
     form,
     async (values) => {
-      await dispatch(updateProfile(getEditableFields(values)));
+      await dispatch(updateProfile(getChangedFields(values, initialValues)));
       dispatch(toastShown({ tone: 'success', message: 'Profile saved.' }));
       setIsSaved(true);
     },

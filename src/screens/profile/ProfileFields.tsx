@@ -9,8 +9,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '../../components/forms/FormField';
 import { spacing } from '../../config/theme';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/session/slice';
 import type { Schemas } from '../../types/api';
-import { validateDisplayName } from '../../utils/accountRules';
+import { validateDisplayName, validateOptionalName } from '../../utils/accountRules';
 import { ChoiceField, type Choice } from './ChoiceField';
 import type { ProfileValues } from './profileValues';
 import { SkinTypeField } from './SkinTypeField';
@@ -31,13 +33,16 @@ interface ProfileFieldsProps {
 
 /** The form that Profile Setup and Edit Profile share. */
 export function ProfileFields({ control, ageFields }: ProfileFieldsProps): ReactElement {
+  // Apple rejects an app that requires a name after Sign in with Apple.
+  const isNameOptional = useAppSelector(selectUser)?.hasPassword === false;
   return (
     <View style={styles.fields}>
       <FormField
         control={control}
         name="displayName"
         label="Name"
-        validate={validateDisplayName}
+        validate={isNameOptional ? validateOptionalName : validateDisplayName}
+        hint={isNameOptional ? 'Optional' : undefined}
         placeholder="What should we call you?"
         autoCapitalize="words"
         autoComplete="given-name"

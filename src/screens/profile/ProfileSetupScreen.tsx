@@ -9,13 +9,17 @@ import { StackHeader } from '../../components/StackHeader';
 import { FormStatus } from '../../containers/FormStatus';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { selectToday } from '../../store/environment/slice';
+import { ApiError } from '../../services/api/ApiError';
+import { refuseAge } from '../../store/accounts/ageThunks';
+import { selectCurrentYear } from '../../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updateProfile } from '../../store/session/profileThunks';
+import { pullProfile, updateProfile } from '../../store/session/profileThunks';
 import { selectUser } from '../../store/session/slice';
 import { signOut } from '../../store/session/thunks';
+import { toastShown } from '../../store/toast/slice';
 import { isOldEnough } from '../../utils/accountRules';
 import { AgeFields } from './AgeFields';
+import { BirthYearDialog } from './BirthYearDialog';
 import { ProfileFields } from './ProfileFields';
 import {
   createProfileValues,
@@ -23,25 +27,38 @@ import {
   PROFILE_FIELD_MESSAGES,
   type ProfileValues,
 } from './profileValues';
-import { UnderageDialog } from './UnderageDialog';
 
 export function ProfileSetupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
-  const currentYear = Number(useAppSelector(selectToday).slice(0, 4));
-  const [isUnderage, setIsUnderage] = useState(false);
+  const currentYear = useAppSelector(selectCurrentYear);
+  const [yearToConfirm, setYearToConfirm] = useState<number | null>(null);
   const form = useForm({ defaultValues: createProfileValues(user) });
   const signOutAction = useAsyncAction(() => dispatch(signOut()));
 
   async function saveProfile(values: ProfileValues): Promise<void> {
     const birthYear = Number(values.birthYear);
-    if (isOldEnough(birthYear, currentYear, values.hasHadBirthday === 'yes')) {
+    if (!isOldEnough(birthYear, currentYear, values.hasHadBirthday === 'yes')) {
+      return dispatch(refuseAge(birthYear));
+    }
+    try {
       await dispatch(updateProfile({ ...getEditableFields(values), birthYear }));
-    } else {
-      setIsUnderage(true);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.fieldErrors.birthYear === 'immutable')) {
+        throw error;
+      }
+      await dispatch(pullProfile());
+      const message = "Your profile was already set up on another phone, so we've kept that one.";
+      dispatch(toastShown({ tone: 'success', message }));
     }
   }
   const { submit, isPending, error } = useFormSubmission(form, saveProfile, PROFILE_FIELD_MESSAGES);
+  const askToConfirm = form.handleSubmit(({ birthYear }) => setYearToConfirm(Number(birthYear)));
+
+  function confirmYear(): void {
+    setYearToConfirm(null);
+    void submit();
+  }
 
   return (
     <ScrollScreen
@@ -57,8 +74,15 @@ export function ProfileSetupScreen(): ReactElement {
         ageFields={<AgeFields control={form.control} currentYear={currentYear} />}
       />
       <FormStatus error={error} />
-      <Button label="Continue" isLoading={isPending} onPress={submit} />
-      <UnderageDialog isVisible={isUnderage} onClose={() => setIsUnderage(false)} />
+      <Button label="Continue" isLoading={isPending} onPress={() => askToConfirm()} />
+      {yearToConfirm !== null && (
+        <BirthYearDialog
+          birthYear={yearToConfirm}
+          currentYear={currentYear}
+          onConfirm={confirmYear}
+          onCancel={() => setYearToConfirm(null)}
+        />
+      )}
     </ScrollScreen>
   );
 }

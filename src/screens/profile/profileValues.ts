@@ -1,7 +1,7 @@
 import LIMITS from '../../config/accountLimits.generated.json';
 import type { FieldMessages } from '../../hooks/useFormSubmission';
 import type { Schemas, User } from '../../types/api';
-import { INVALID_BIRTH_YEAR_MESSAGE } from '../../utils/accountRules';
+import { INVALID_BIRTH_YEAR_MESSAGE, isBlank } from '../../utils/accountRules';
 
 export interface ProfileValues {
   displayName: string;
@@ -33,5 +33,22 @@ export function createProfileValues(user: User | null): ProfileValues {
 /** Returns the fields that a member can change at any time. */
 export function getEditableFields(values: ProfileValues): Schemas['ProfileUpdate'] {
   const { displayName, skinType, goals } = values;
-  return { displayName, skinType: skinType ?? undefined, goals };
+  return {
+    displayName: isBlank(displayName) ? null : displayName,
+    skinType: skinType ?? undefined,
+    goals,
+  };
+}
+
+/** Leaves out what the member did not edit, so that a change made on another phone stays. */
+export function getChangedFields(
+  values: ProfileValues,
+  initialValues: ProfileValues,
+): Schemas['ProfileUpdate'] {
+  const initialFields: Record<string, unknown> = getEditableFields(initialValues);
+  return Object.fromEntries(
+    Object.entries(getEditableFields(values)).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name]),
+    ),
+  );
 }

@@ -7,17 +7,31 @@ import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { selectPendingStatus, selectPremiumEnd } from '../../store/billing/selectors';
 import { openSubscriptionSettings } from '../../store/billing/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { deleteAccount } from '../../store/privacy/thunks';
 import { selectIsPremium } from '../../store/session/slice';
+import type { RootState } from '../../store/types';
 import { describeError } from '../../utils/errorMessages';
 
 const CONFIRMATION_WORD = 'DELETE';
 
+function selectBillingWarning(state: RootState): string | null {
+  const pendingStatus = selectPendingStatus(state);
+  if (pendingStatus === 'pending') {
+    return 'A purchase is waiting for approval. Once approved, the store bills you until you cancel it there.';
+  }
+  const mayBeSubscribed =
+    selectIsPremium(state) || pendingStatus !== null || selectPremiumEnd(state) === 'unconfirmed';
+  return mayBeSubscribed
+    ? 'The store keeps billing you for Premium until you cancel it there.'
+    : null;
+}
+
 export function DeleteDataDialog({ onClose }: { onClose(): void }): ReactElement {
   const dispatch = useAppDispatch();
-  const isPremium = useAppSelector(selectIsPremium);
+  const billingWarning = useAppSelector(selectBillingWarning);
   const [typedText, setTypedText] = useState('');
   const { run, isPending, error } = useAsyncAction(() => dispatch(deleteAccount()));
   return (
@@ -37,13 +51,9 @@ export function DeleteDataDialog({ onClose }: { onClose(): void }): ReactElement
       }}
       onCancel={() => !isPending && onClose()}
     >
-      {isPremium && (
+      {billingWarning !== null && (
         <>
-          <Notice
-            tone="gold"
-            icon={Crown}
-            message="The store keeps billing you for Premium until you cancel it there."
-          />
+          <Notice tone="gold" icon={Crown} message={billingWarning} />
           <Button
             label="Manage subscription"
             variant="text"

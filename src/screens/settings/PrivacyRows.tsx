@@ -12,13 +12,17 @@ import { toastShown } from '../../store/toast/slice';
 import { describeError } from '../../utils/errorMessages';
 import { SettingsRow } from './SettingsRow';
 
-function useErrorToast(error: unknown): void {
+const EXPORT_ERROR_MESSAGES = {
+  rate_limited: "You've reached this hour's limit for exports. Please try again in an hour.",
+};
+
+function useErrorToast(error: unknown, messages?: Record<string, string>): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
     if (error) {
-      dispatch(toastShown({ message: describeError(error), tone: 'error' }));
+      dispatch(toastShown({ message: describeError(error, messages), tone: 'error' }));
     }
-  }, [dispatch, error]);
+  }, [dispatch, error, messages]);
 }
 
 export function HideScoresRow(): ReactElement {
@@ -44,7 +48,7 @@ export function HideScoresRow(): ReactElement {
 export function ExportRow(): ReactElement {
   const dispatch = useAppDispatch();
   const { run, isPending, error } = useAsyncAction(() => dispatch(exportData()));
-  useErrorToast(error);
+  useErrorToast(error, EXPORT_ERROR_MESSAGES);
   return (
     <SettingsRow
       label="Export my data"

@@ -1,13 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { RefreshControl } from 'react-native';
+import { FAKE_CODE } from '../../../dev/fakeApi/routes/accounts';
 import { createPlan, createUser } from '../../../dev/fakeApi/samples';
 import type { FakeState } from '../../../dev/fakeApi/state';
+import { fillField } from '../../../dev/testing/forms';
 import {
   createSignedInEnvironment,
   launchStore,
   renderApp,
   type TestEnvironment,
 } from '../../../dev/testing/launch';
+import { writeUnsentMessage } from '../../services/database/chat';
 import { readDocument } from '../../services/database/documents';
 import { queueChange } from '../../store/outbox/queueThunks';
 
@@ -34,7 +38,8 @@ async function typeConfirmation(text: string) {
 async function expectWipedPhone({ phone }: TestEnvironment) {
   await waitFor(async () => expect(await readDocument(phone.device.database, 'user')).toBeNull());
   expect(await phone.device.database.query('SELECT * FROM plans')).toEqual([]);
-  expect([phone.secret, phone.storedItems.size]).toEqual([null, 0]);
+  await waitFor(() => expect(phone.secret).toBeNull());
+  expect(phone.storedItems.size).toBe(0);
 }
 
 test('a subscriber sees the end date and can open the store', async () => {
@@ -76,13 +81,52 @@ test('the export is downloaded with a renewed token', async () => {
   );
 });
 
-test('a failed export is explained', async () => {
+test.each([
+  [429, /this hour's limit for exports/],
+  [503, /trouble on our side/],
+])('an export that answers %i is explained', async (status, expectedMessage) => {
   const { phone } = await openSettings();
-  jest.mocked(phone.device.fileSharing.shareDownload).mockRejectedValue(new Error('503'));
+  jest.mocked(phone.device.fileSharing.shareDownload).mockResolvedValue(status);
 
   await pressButton('Export my data');
 
-  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('the email changes once its code is entered', async () => {
+  await openSettings();
+  await pressButton('Change email');
+  await fillField('Email', 'new@example.com');
+  await pressButton('Send code');
+  await fillField('Code', FAKE_CODE);
+
+  await pressButton('Confirm email');
+
+  expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+});
+
+test('pulling a tab down syncs', async () => {
+  const environment = await createSignedInEnvironment();
+  await renderApp(environment);
+  await screen.findByRole('button', { name: 'Take your first scan' });
+  environment.api.state.user.isEmailConfirmed = false;
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Confirm your email')).toBeOnTheScreen();
+});
+
+test('signing out warns about an unsent message', async () => {
+  const environment = await createSignedInEnvironment();
+  const message = { id: '1', text: 'Hello', createdAt: '2027-01-01T08:00:00Z' };
+  await writeUnsentMessage(environment.phone.device.database, message);
+  environment.phone.setOnline(false);
+  await renderApp(environment);
+
+  await pressButton('Settings');
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/1 unsent message/)).toBeOnTheScreen();
 });
 
 test('signing out wipes the phone', async () => {

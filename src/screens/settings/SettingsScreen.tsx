@@ -20,6 +20,7 @@ import { selectUser } from '../../store/session/slice';
 import { AboutRows } from './AboutRows';
 import { AppLockRow } from './AppLockRow';
 import { DeleteDataDialog } from './DeleteDataDialog';
+import { EmailRow } from './EmailRow';
 import { ErrorLogRow } from './ErrorLogRow';
 import { ExportRow, HideScoresRow } from './PrivacyRows';
 import { ProfileCard } from './ProfileCard';
@@ -80,6 +81,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
 
       <SectionTitle title="Account" />
       <Card style={styles.rows}>
+        <EmailRow user={user} />
         <SettingsRow label="Sign out" icon={LogOut} onPress={() => setOpenDialog('signOut')} />
         <SettingsRow
           label="Delete my data"

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { FAKE_PASSWORD } from '../../../dev/fakeApi/routes/accounts';
+import { createUser } from '../../../dev/fakeApi/samples';
 import { createFakeIdentityProviders } from '../../../dev/standIns/identityProviders';
 import { createGuestEnvironment, fillField, pressControl } from '../../../dev/testing/forms';
 import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
@@ -88,7 +89,8 @@ describe('with an email', () => {
   test.each([
     ['offline', /You're offline/],
     ['429', /Too many tries/],
-    ['500', /Something went wrong/],
+    ['500', /trouble on our side/],
+    ['outage', /can't reach Aglow/],
   ] as const)('the fault %s is explained and keeps the input', async (fault, expectedMessage) => {
     const { api } = await openSignIn();
     api.setFault(fault);
@@ -153,6 +155,30 @@ describe('with a provider', () => {
     expect(await screen.findByRole('button', { name: 'Continue with Apple' })).toBeOnTheScreen();
   });
 
+  test("the email form is disabled while the provider's sign-in is pending", async () => {
+    const environment = await createGuestEnvironment();
+    environment.phone.device.identityProviders = { apple: { signIn: () => new Promise(() => {}) } };
+    await renderApp(environment);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Continue with Apple' }));
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+  });
+
+  test('an unconfirmed account opens once its password is given', async () => {
+    const environment = await createGuestEnvironment({
+      user: createUser({ isEmailConfirmed: false }),
+    });
+    environment.phone.device.identityProviders = createFakeIdentityProviders();
+    await renderApp(environment);
+    await pressControl('Continue with Apple');
+    await fillField('Aglow password', FAKE_PASSWORD);
+
+    await pressControl('Open my account');
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
   test('cancelling sends nothing and shows no error', async () => {
     const environment = await createGuestEnvironment();
     environment.phone.device.identityProviders = { apple: { signIn: async () => null } };
@@ -175,6 +201,15 @@ test('an expired session is explained, also after a restart', async () => {
   await renderApp(environment);
 
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+test('an account deleted elsewhere leads to Welcome, which says so', async () => {
+  const environment = await createSignedInEnvironment();
+  Object.assign(environment.api.state, { accessToken: '', refreshToken: null, isDeleted: true });
+
+  await renderApp(environment);
+
+  expect(await screen.findByText(/Your account was deleted/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -8,7 +8,6 @@ import { Chip } from '../../components/Chip';
 import { EmailField } from '../../components/forms/EmailField';
 import { FormHeading } from '../../components/forms/FormHeading';
 import { PasswordField } from '../../components/forms/PasswordField';
-import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { spacing } from '../../config/theme';
@@ -16,12 +15,16 @@ import { FormStatus } from '../../containers/FormStatus';
 import { LegalLinks } from '../../containers/LegalLinks';
 import { useFormSubmission, type FieldMessages } from '../../hooks/useFormSubmission';
 import type { StackScreenProps } from '../../navigation/routes';
+import { selectIsSigningIn, selectUnprovenIdentity } from '../../store/accounts/slice';
 import { signIn, signUp, type Credentials } from '../../store/accounts/thunks';
+import { selectIsAgeRefused } from '../../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSessionEndReason } from '../../store/session/slice';
 import { INVALID_EMAIL_MESSAGE } from '../../utils/accountRules';
+import { ExpiredSessionNotice } from './ExpiredSessionNotice';
 import { PortraitRow } from './PortraitRow';
 import { ProviderButtons } from './ProviderButtons';
+import { ProviderOwnership } from './ProviderOwnership';
 
 const SIGN_UP_TEXT = {
   title: 'Create your account',
@@ -39,7 +42,7 @@ const SIGN_IN_TEXT = {
 const FIELD_MESSAGES: FieldMessages<Credentials> = {
   email: {
     invalid: INVALID_EMAIL_MESSAGE,
-    taken: 'That email already has an account. Sign in instead.',
+    taken: 'That email already has an account. Sign in, or reset its password.',
   },
   password: { incorrect: "That email and password don't match." },
 };
@@ -47,6 +50,9 @@ const FIELD_MESSAGES: FieldMessages<Credentials> = {
 export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactElement {
   const dispatch = useAppDispatch();
   const hasSessionExpired = useAppSelector(selectSessionEndReason) === 'expired';
+  const isSigningIn = useAppSelector(selectIsSigningIn);
+  const isAgeRefused = useAppSelector(selectIsAgeRefused);
+  const unprovenIdentity = useAppSelector(selectUnprovenIdentity);
   const [isSignUp, setIsSignUp] = useState(route.params?.mode === 'signUp');
   const form = useForm<Credentials>({ defaultValues: { email: '', password: '' } });
   const { submit, isPending, error } = useFormSubmission(
@@ -61,26 +67,27 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
     setIsSignUp(!isSignUp);
   }
 
+  if (unprovenIdentity) {
+    return <ProviderOwnership provider={unprovenIdentity.provider} />;
+  }
   return (
     <ScrollScreen
       header={
-        // Only Welcome passes params; without them this is the stack's first screen.
+        // Only an earlier screen passes params; without them this is the stack's first screen.
         <StackHeader onBack={route.params ? navigation.goBack : undefined}>
-          <Chip label={text.switchLabel} isDisabled={isPending} onPress={switchMode} />
+          {!isAgeRefused && (
+            <Chip label={text.switchLabel} isDisabled={isSigningIn} onPress={switchMode} />
+          )}
         </StackHeader>
       }
     >
       {!hasSessionExpired && <PortraitRow />}
       <FormHeading title={text.title} message={text.message} />
-      {hasSessionExpired && (
-        <Notice
-          tone="gold"
-          message="Your session has ended. Sign in again, and your progress will be waiting."
-        />
-      )}
+      {hasSessionExpired && <ExpiredSessionNotice />}
       <EmailField
         control={form.control}
         name="email"
+        readOnly={isSigningIn}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -88,6 +95,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
       <PasswordField
         control={form.control}
         name="password"
+        readOnly={isSigningIn}
         label="Password"
         isNew={isSignUp}
         onSubmitEditing={submit}
@@ -96,13 +104,19 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>):
         <Button
           variant="text"
           label="Forgot password?"
+          isDisabled={isSigningIn}
           onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
           style={styles.forgotPassword}
         />
       )}
       <FormStatus error={error} />
-      <Button label={text.submitLabel} isLoading={isPending} onPress={submit} />
-      <ProviderButtons isDisabled={isPending} />
+      <Button
+        label={text.submitLabel}
+        isLoading={isPending}
+        isDisabled={isSigningIn && !isPending}
+        onPress={submit}
+      />
+      <ProviderButtons isDisabled={isSigningIn} />
       <View style={styles.legal}>
         <AppText variant="caption" color="textCaption" align="center">
           By continuing, you agree to our terms and accept that Aglow is not medical advice.

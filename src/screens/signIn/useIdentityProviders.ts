@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { listIdentityProviders, type ProviderName } from '../../store/accounts/thunks';
+import type { ProviderName } from '../../store/accounts/slice';
+import { listIdentityProviders } from '../../store/accounts/thunks';
 import { selectIsOnline } from '../../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 

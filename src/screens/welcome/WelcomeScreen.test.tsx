@@ -43,3 +43,11 @@ test('a guest who has accepted starts on Sign-in next time', async () => {
 
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
 });
+
+test('a member can go straight to Sign-in', async () => {
+  await renderApp(await createEnvironment());
+
+  await pressControl('Sign in');
+
+  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+});

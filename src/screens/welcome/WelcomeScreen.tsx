@@ -4,14 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { CheckRow } from '../../components/CheckRow';
+import { Chip } from '../../components/Chip';
 import { Logo } from '../../components/Logo';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../config/theme';
 import type { PagerHandle } from '../../device/types';
 import { useDevice } from '../../hooks/useDevice';
 import type { StackScreenProps } from '../../navigation/routes';
 import { acceptDisclaimer } from '../../store/accounts/thunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSessionEndReason } from '../../store/session/slice';
 import { toastDismissed, toastShown } from '../../store/toast/slice';
 import { reportError } from '../../utils/reportError';
 import { PageIndicator } from './PageIndicator';
@@ -20,6 +23,7 @@ import { WelcomeSlide } from './WelcomeSlide';
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
   const dispatch = useAppDispatch();
+  const isAccountDeleted = useAppSelector(selectSessionEndReason) === 'deleted';
   const { PagerView } = useDevice();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.card);
   const pager = useRef<PagerHandle>(null);
@@ -39,8 +43,9 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
 
   return (
     <Screen>
-      <View style={styles.logo}>
+      <View style={styles.header}>
         <Logo />
+        <Chip label="Sign in" onPress={() => navigation.navigate('SignIn', { mode: 'signIn' })} />
       </View>
       <PagerView ref={pager} onPageChange={setSlideIndex} style={styles.pager}>
         {SLIDES.map((slide, index) => (
@@ -53,6 +58,12 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
         onSelect={(index) => pager.current?.setPage(index)}
       />
       <View style={[styles.footer, { paddingBottom }]}>
+        {isAccountDeleted && (
+          <Notice
+            tone="success"
+            message="Your account was deleted, and its data is gone from this phone."
+          />
+        )}
         <CheckRow
           label="I understand Aglow is for self-improvement and is not medical advice."
           isChecked={isAccepted}
@@ -65,7 +76,13 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
 }
 
 const styles = StyleSheet.create({
-  logo: { paddingVertical: spacing.card },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.small,
+  },
   pager: { flex: 1 },
   footer: { gap: spacing.gap, paddingHorizontal: spacing.screen },
 });

@@ -2,14 +2,20 @@ import type { AxiosInstance } from 'axios';
 
 import type { SecretStorage, Unsubscribe } from '../../device/types';
 import type { Schemas } from '../../types/api';
-import { reportError } from '../../utils/reportError';
 import { ApiError } from './ApiError';
 
 type Tokens = Schemas['TokenResponse'];
 
+/** The keychain's JSON. */
+interface StoredSecret extends Partial<Tokens> {
+  refreshTokensToRevoke?: string[];
+}
+
 /** Holds the session's tokens in memory and in the keychain. */
 export class TokenManager {
   private tokens: Tokens | null = null;
+  /** From sessions that ended on this phone and that the server still has to revoke. */
+  private refreshTokensToRevoke: string[] = [];
   private pendingRefresh: Promise<void> | null = null;
   private sessionController = new AbortController();
   private readonly expiryListeners = new Set<() => void>();
@@ -21,14 +27,16 @@ export class TokenManager {
 
   /** Resolves to whether the keychain holds a session. */
   async load(): Promise<boolean> {
-    const secret = await this.storage.read();
-    this.tokens = secret === null ? null : JSON.parse(secret);
+    const secret: StoredSecret = JSON.parse((await this.storage.read()) ?? '{}');
+    const { accessToken, refreshToken, refreshTokensToRevoke = [] } = secret;
+    this.tokens = accessToken && refreshToken ? { accessToken, refreshToken } : null;
+    this.refreshTokensToRevoke = refreshTokensToRevoke;
     return this.tokens !== null;
   }
 
   async save({ accessToken, refreshToken }: Tokens): Promise<void> {
     this.tokens = { accessToken, refreshToken };
-    await this.storage.write(JSON.stringify(this.tokens));
+    await this.writeSecret();
   }
 
   /** Forgets the tokens and cancels the session's requests. */
@@ -36,7 +44,7 @@ export class TokenManager {
     this.tokens = null;
     this.sessionController.abort();
     this.sessionController = new AbortController();
-    await this.storage.clear();
+    await this.writeSecret();
   }
 
   /** Throws when there is no session. */
@@ -56,17 +64,34 @@ export class TokenManager {
     return this.pendingRefresh;
   }
 
-  /** Asks the server to revoke the refresh token. Offline, the token expires by itself. */
-  revoke(): void {
-    if (this.tokens) {
-      const { refreshToken } = this.tokens;
-      this.publicHttp.post('/auth/logout', { refreshToken }).catch(reportError);
+  /** Queues a session, by default the current one, for `sendRevocations`. `clear` stores the queue. */
+  queueRevocation(tokens = this.tokens): void {
+    if (tokens) {
+      this.refreshTokensToRevoke.push(tokens.refreshToken);
+    }
+  }
+
+  /** A token stays queued, also across restarts, until the server has revoked it. */
+  async sendRevocations(): Promise<void> {
+    for (const refreshToken of this.refreshTokensToRevoke) {
+      await this.publicHttp.post('/auth/logout', { refreshToken });
+      this.refreshTokensToRevoke = this.refreshTokensToRevoke.filter(
+        (queuedToken) => queuedToken !== refreshToken,
+      );
+      await this.writeSecret();
     }
   }
 
   subscribeToExpiry(listener: () => void): Unsubscribe {
     this.expiryListeners.add(listener);
     return () => this.expiryListeners.delete(listener);
+  }
+
+  private writeSecret(): Promise<void> {
+    const { tokens, refreshTokensToRevoke } = this;
+    const secret: StoredSecret = { ...tokens, refreshTokensToRevoke };
+    const isEmpty = tokens === null && refreshTokensToRevoke.length === 0;
+    return isEmpty ? this.storage.clear() : this.storage.write(JSON.stringify(secret));
   }
 
   private requireTokens(): Tokens {

@@ -19,7 +19,7 @@ export async function requestSession<Path extends keyof SessionRequests>(
   return (await publicHttp.post<Session>(path, body)).data;
 }
 
-export async function requestCode(publicHttp: AxiosInstance, email: string): Promise<void> {
+export async function requestResetCode(publicHttp: AxiosInstance, email: string): Promise<void> {
   await publicHttp.post('/auth/code', { email } satisfies Schemas['CodeRequest']);
 }
 
@@ -27,4 +27,16 @@ export async function fetchIdentityProviders(
   publicHttp: AxiosInstance,
 ): Promise<Schemas['IdentityProvider'][]> {
   return (await publicHttp.get<Schemas['ProvidersResponse']>('/auth/providers')).data.providers;
+}
+
+export async function fetchIsAccountDeleted(
+  publicHttp: AxiosInstance,
+  userId: string,
+): Promise<boolean> {
+  const body: Schemas['AccountStatusRequest'] = { userId };
+  const response = await publicHttp.post<Schemas['AccountStatusResponse']>(
+    '/auth/account-status',
+    body,
+  );
+  return response.data.isDeleted;
 }

@@ -7,7 +7,7 @@ import type { TokenManager } from './TokenManager';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export type EventSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'send' | 'close'>;
+export type EventSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
 
 export interface ApiConnection {
   /** The server's origin, without a trailing slash. */

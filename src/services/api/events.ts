@@ -1,14 +1,22 @@
 import type { Unsubscribe } from '../../device/types';
 import type { ApiConnection } from './clients';
 
-/** Calls `listener` once the server is ready to send events, and again for each event. */
+/**
+ * Calls `onEvent` with `ready` once the server can send events, then with the type of each event.
+ * `onClose` runs when the server or the network ends the connection.
+ */
 export function subscribeToEvents(
   { baseUrl, createSocket = (url) => new WebSocket(url) }: ApiConnection,
   accessToken: string,
-  listener: () => void,
+  onEvent: (type: string) => void,
+  onClose?: () => void,
 ): Unsubscribe {
   const socket = createSocket(`${baseUrl.replace(/^http/, 'ws')}/events`);
   socket.onopen = () => socket.send(JSON.stringify({ accessToken }));
-  socket.onmessage = () => listener();
-  return () => socket.close();
+  socket.onmessage = ({ data }) => onEvent(JSON.parse(data).type);
+  socket.onclose = () => onClose?.();
+  return () => {
+    socket.onclose = null;
+    socket.close();
+  };
 }

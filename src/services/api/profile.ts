@@ -16,3 +16,18 @@ export async function patchProfile(
 export async function fetchUsage(http: AxiosInstance): Promise<Usage> {
   return (await http.get<Usage>('/me/usage')).data;
 }
+
+export async function deleteProfile(http: AxiosInstance): Promise<void> {
+  await http.delete('/me');
+}
+
+export async function requestEmailCode(http: AxiosInstance, email: string): Promise<void> {
+  await http.post('/me/email/code', { email } satisfies Schemas['CodeRequest']);
+}
+
+export async function postEmailCode(
+  http: AxiosInstance,
+  entry: Schemas['CodeEntry'],
+): Promise<User> {
+  return (await http.post<User>('/me/email', entry)).data;
+}

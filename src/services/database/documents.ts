@@ -1,11 +1,19 @@
 import type { SqlDatabase, SqlStatement } from '../../device/types';
 import type { Usage, User, Product } from '../../types/api';
+import type { PendingStatus, PremiumEnd } from '../../utils/premiumMessages';
+
+export interface StoredBilling {
+  /** `startedAt` is in epoch milliseconds. */
+  pendingPurchase: { status: PendingStatus; startedAt: number } | null;
+  dismissedPremiumEnd: PremiumEnd | null;
+}
 
 /** Single values that the server last confirmed. */
 interface Documents {
   user: User;
   usage: Usage;
   products: Product[];
+  billing: StoredBilling;
   /** True once the member's history has been downloaded in full. */
   hasRestored: boolean;
   plansUpdatedAt: string;

@@ -31,7 +31,8 @@ export const MIGRATIONS: string[][] = [
     // Prepends the new fields to the cached user. Android's SQLite can lack the JSON functions.
     `UPDATE documents SET json = '{
       "dayStart": "04:00", "concern": null, "hasSensitiveSkin": null, "isPregnant": null,
-      "usesPrescription": null,' || substr(json, 2) WHERE key = 'user'`,
+      "usesPrescription": null, "isEmailConfirmed": true, "hasPassword": true,
+      "isPremiumRefunded": false,' || substr(json, 2) WHERE key = 'user'`,
   ],
   ['ALTER TABLE scans ADD COLUMN analysis_version INTEGER NOT NULL DEFAULT 1'],
   [

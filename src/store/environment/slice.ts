@@ -14,6 +14,8 @@ interface LocalTime {
 interface EnvironmentState extends LocalTime {
   isOnline: boolean;
   isInForeground: boolean;
+  /** Until this year, the phone sets up no new account, because it refused a child. */
+  ageRefusedUntilYear: number;
 }
 
 // `updateLocalTime` replaces the time fields before the first screen renders.
@@ -24,7 +26,12 @@ const initialState: EnvironmentState = {
   utcOffset: 0,
   isOnline: true,
   isInForeground: true,
+  ageRefusedUntilYear: 0,
 };
+
+function getYear({ today }: EnvironmentState): number {
+  return Number(today.slice(0, 4));
+}
 
 export const environmentSlice = createSlice({
   name: 'environment',
@@ -39,8 +46,13 @@ export const environmentSlice = createSlice({
     foregroundChanged(state, action: PayloadAction<boolean>) {
       state.isInForeground = action.payload;
     },
+    ageRefused(state, action: PayloadAction<number>) {
+      state.ageRefusedUntilYear = action.payload;
+    },
   },
   selectors: {
+    selectCurrentYear: getYear,
+    selectIsAgeRefused: (state) => getYear(state) < state.ageRefusedUntilYear,
     selectToday: (state) => state.today,
     selectHour: (state) => Number(state.clockTime.slice(0, 2)),
     selectTimeZone: (state) => state.timeZone,
@@ -49,6 +61,14 @@ export const environmentSlice = createSlice({
   },
 });
 
-export const { localTimeRead, connectivityChanged, foregroundChanged } = environmentSlice.actions;
-export const { selectToday, selectHour, selectTimeZone, selectIsOnline, selectIsInForeground } =
-  environmentSlice.selectors;
+export const { ageRefused, localTimeRead, connectivityChanged, foregroundChanged } =
+  environmentSlice.actions;
+export const {
+  selectCurrentYear,
+  selectIsAgeRefused,
+  selectToday,
+  selectHour,
+  selectTimeZone,
+  selectIsOnline,
+  selectIsInForeground,
+} = environmentSlice.selectors;

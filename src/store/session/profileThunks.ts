@@ -3,7 +3,7 @@ import { writeDocument } from '../../services/database/documents';
 import type { Schemas, User } from '../../types/api';
 import { selectTimeZone } from '../environment/slice';
 import type { AppThunk } from '../types';
-import { userUpdated } from './slice';
+import { timeZoneReported, userUpdated } from './slice';
 
 /** Stores the user that `request` resolves to, in order with other profile requests. */
 export function storeUserFrom(request: () => Promise<User>): AppThunk<Promise<User>> {
@@ -26,8 +26,10 @@ export function pullProfile(): AppThunk {
   return async (dispatch, getState, { http }) => {
     const user = await dispatch(storeUserFrom(() => fetchProfile(http)));
     const timeZone = selectTimeZone(getState());
-    if (user.timeZone !== timeZone) {
+    // Only once, or two open phones in different zones would overwrite each other without end.
+    if (user.timeZone !== timeZone && getState().session.reportedTimeZone !== timeZone) {
       await dispatch(updateProfile({ timeZone }));
     }
+    dispatch(timeZoneReported(timeZone));
   };
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { User } from '../../types/api';
+import { foregroundChanged } from '../environment/slice';
 
 export type SessionEndReason =
   | 'neverSignedIn'
@@ -13,6 +14,8 @@ interface SessionState {
   status: 'starting' | 'startFailed' | 'signedOut' | 'signedIn';
   user: User | null;
   endReason: SessionEndReason | null;
+  /** The time zone that the server has had from this phone since it came to the foreground. */
+  reportedTimeZone?: string;
 }
 
 const initialState: SessionState = { status: 'starting', user: null, endReason: null };
@@ -39,7 +42,19 @@ export const sessionSlice = createSlice({
         state.user = action.payload;
       }
     },
+    premiumExpired(state) {
+      if (state.user) {
+        state.user.isPremium = false;
+      }
+    },
+    timeZoneReported(state, action: PayloadAction<string>) {
+      state.reportedTimeZone = action.payload;
+    },
   },
+  extraReducers: (builder) =>
+    builder.addCase(foregroundChanged, (state) => {
+      delete state.reportedTimeZone;
+    }),
   selectors: {
     selectSessionStatus: (state) => state.status,
     selectSessionEndReason: (state) => state.endReason,
@@ -48,10 +63,18 @@ export const sessionSlice = createSlice({
     selectIsPremium: (state) => state.user?.isPremium ?? false,
     selectAreScoresHidden: (state) => state.user?.hideScores ?? false,
     selectHasProfile: (state) => typeof state.user?.birthYear === 'number',
+    selectIsInSetup: (state) => state.user?.birthYear === null,
   },
 });
 
-export const { startFailed, sessionStarted, sessionEnded, userUpdated } = sessionSlice.actions;
+export const {
+  startFailed,
+  sessionStarted,
+  sessionEnded,
+  userUpdated,
+  premiumExpired,
+  timeZoneReported,
+} = sessionSlice.actions;
 export const {
   selectSessionStatus,
   selectSessionEndReason,
@@ -60,4 +83,5 @@ export const {
   selectIsPremium,
   selectAreScoresHidden,
   selectHasProfile,
+  selectIsInSetup,
 } = sessionSlice.selectors;

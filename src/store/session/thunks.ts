@@ -1,9 +1,10 @@
 import type { DeviceAdapters } from '../../device/types';
+import { readAccountValue } from '../../services/accountStorage';
 import { readDocument } from '../../services/database/documents';
-import { readDisclaimerAcceptance } from '../../services/disclaimerStorage';
 import { eraseLocalSession, openLocalSession, saveLocalSession } from '../../services/localSession';
 import type { Session, User } from '../../types/api';
 import { reportError } from '../../utils/reportError';
+import { ageRefused } from '../environment/slice';
 import { LOAD_THUNKS } from '../features';
 import type { AppThunk } from '../types';
 import { sessionEnded, sessionStarted, startFailed, type SessionEndReason } from './slice';
@@ -20,7 +21,7 @@ async function readEndReason(device: DeviceAdapters): Promise<SessionEndReason> 
   if (await readDocument(device.database, 'user')) {
     return 'expired';
   }
-  const hasAccepted = await readDisclaimerAcceptance(device.keyValueStorage);
+  const hasAccepted = await readAccountValue(device.keyValueStorage, 'disclaimerAccepted');
   return hasAccepted ? 'returningGuest' : 'neverSignedIn';
 }
 
@@ -28,7 +29,13 @@ async function readEndReason(device: DeviceAdapters): Promise<SessionEndReason> 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, services) => {
     try {
-      const user = await openLocalSession(services);
+      const [user, refusedUntilYear] = await Promise.all([
+        openLocalSession(services),
+        readAccountValue(services.device.keyValueStorage, 'ageRefusedUntilYear'),
+      ]);
+      if (refusedUntilYear !== null) {
+        dispatch(ageRefused(refusedUntilYear));
+      }
       if (user) {
         await dispatch(enterSession(user));
       } else {
@@ -49,10 +56,12 @@ export function startSession(session: Session): AppThunk {
   };
 }
 
-/** Revokes the session and wipes the phone. */
+/** Wipes the phone. `watchSession` then revokes the session, as soon as the server is in reach. */
 export function signOut(reason: 'signedOut' | 'deleted' = 'signedOut'): AppThunk {
   return async (dispatch, _getState, services) => {
-    services.tokens.revoke();
+    if (reason === 'signedOut') {
+      services.tokens.queueRevocation();
+    }
     try {
       await eraseLocalSession(services);
     } finally {

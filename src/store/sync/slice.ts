@@ -3,6 +3,9 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 /** Sends unsent changes, then downloads whatever changed. Retries with backoff. */
 export const syncRequested = createAction('sync/requested');
 
+/** The server said that the account changed elsewhere. */
+export const remoteChangeAnnounced = createAction('sync/remoteChangeAnnounced');
+
 interface SyncState {
   hasRestored: boolean;
   /** Indices into SYNC_THUNKS whose last attempt failed. */

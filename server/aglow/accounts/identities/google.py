@@ -29,5 +29,8 @@ class GoogleIdentityClient:
         # Any other address may have changed hands since Google verified it.
         is_hosted_by_google = email is not None and (email.endswith("@gmail.com") or "hd" in claims)
         return VerifiedIdentity(
-            claims["sub"], email, is_hosted_by_google and is_email_verified(claims)
+            claims["sub"],
+            email,
+            is_hosted_by_google and is_email_verified(claims),
+            given_name=claims.get("given_name"),
         )

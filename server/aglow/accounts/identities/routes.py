@@ -37,11 +37,11 @@ async def sign_in_with_identity(
     session: DatabaseSession,
     provider: IdentityProvider,
     verify: Callable[[], VerifiedIdentity],
-    time_zone: str,
+    body: IdentitySignInRequest,
 ) -> SessionResponse:
     settings = context.dependencies.settings
     verified = await asyncio.get_running_loop().run_in_executor(VERIFICATION_POOL, verify)
-    user = await resolve_identity(settings, session, provider, verified, time_zone)
+    user = await resolve_identity(context, session, provider, verified, body)
     return await start_session(settings, session, user)
 
 
@@ -62,9 +62,7 @@ async def sign_in_with_apple(
     if verifier is None:
         raise ProviderNotConfiguredError(IdentityProvider.APPLE)
     verify = partial(verifier.verify, body.identity_token, body.nonce, body.authorization_code)
-    return await sign_in_with_identity(
-        context, session, IdentityProvider.APPLE, verify, body.time_zone
-    )
+    return await sign_in_with_identity(context, session, IdentityProvider.APPLE, verify, body)
 
 
 @router.post("/google", dependencies=[FAILED_LOGIN_LIMIT])
@@ -75,6 +73,4 @@ async def sign_in_with_google(
     if verifier is None:
         raise ProviderNotConfiguredError(IdentityProvider.GOOGLE)
     verify = partial(verifier.verify, body.identity_token, body.nonce)
-    return await sign_in_with_identity(
-        context, session, IdentityProvider.GOOGLE, verify, body.time_zone
-    )
+    return await sign_in_with_identity(context, session, IdentityProvider.GOOGLE, verify, body)

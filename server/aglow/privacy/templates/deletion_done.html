@@ -3,7 +3,7 @@
   <h2>What happens now</h2>
   <ul>
     <li>We're erasing your photos, scans, plans and messages. It usually takes under a minute.</li>
-    <li>Uninstall Aglow to remove the copy that's on your phone.</li>
+    <li>The copy on your phone is erased when you next open Aglow online.</li>
     <li>If you subscribe, cancel in the App Store or Google Play to stop being billed.</li>
   </ul>
 </section>

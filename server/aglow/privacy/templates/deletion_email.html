@@ -25,6 +25,7 @@
   {% endif %}
   <button>Email me a code</button>
 </form>
+<p><a href="/delete-account/confirm">I already have a code</a></p>
 <p>
   If you hid your email from us when signing in with Apple, use the relay address shown in the app's
   Settings, or delete your data there.

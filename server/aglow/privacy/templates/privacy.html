@@ -13,7 +13,7 @@
   <dt>Your account</dt>
   <dd>
     Your email address and a one-way hash of your password, or the identifier that Apple or Google
-    gives us when you sign in with them. We email you only the codes that you ask for.
+    gives us when you sign in with them. We email you only a code to confirm your address, and the codes that you ask for.
   </dd>
   <dt>Your profile</dt>
   <dd>
@@ -95,7 +95,8 @@
   Until you delete it. Deleting your account closes it at once. Your photos, scans, plans and
   messages are usually erased within a minute, and always within 30 days. Afterwards we keep the
   date of the request, and the store's reference for a subscription until its period ends. Neither
-  is linked to you.
+  is linked to you. We also keep a one-way hash of your random account number, so that restoring a
+  backup can't bring your account back.
 </p>
 
 <h2>If you're under 18</h2>

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { requestResetCode } from '../../store/accounts/thunks';
+import type { CodeRequest } from '../../services/accountStorage';
+import { requestNewCode } from '../../store/accounts/codeThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toast/slice';
 import { describeError } from '../../utils/errorMessages';
@@ -11,14 +12,13 @@ import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_MS = 60_000;
 
-export function ResendButton({ email }: { email: string }): ReactElement {
+export function ResendButton({ request }: { request: CodeRequest }): ReactElement {
   const dispatch = useAppDispatch();
-  const [sentAt, setSentAt] = useState(Date.now);
+  const [sentAt, setSentAt] = useState(request.sentAt);
   const remainingSeconds = useCountdown(sentAt + RESEND_DELAY_MS);
   const { run, isPending } = useAsyncAction(async () => {
     try {
-      await dispatch(requestResetCode(email));
-      setSentAt(Date.now());
+      setSentAt((await dispatch(requestNewCode(request.purpose, request.email))).sentAt);
       dispatch(toastShown({ tone: 'success', message: 'A new code is on its way.' }));
     } catch (error) {
       dispatch(toastShown({ tone: 'error', message: describeError(error, CODE_ERROR_MESSAGES) }));

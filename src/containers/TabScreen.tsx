@@ -1,16 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Screen } from '../components/Screen';
 import { spacing } from '../config/theme';
+import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useTabBarClearance } from '../hooks/useTabBarClearance';
-import { Screen } from './Screen';
 
-/** A tab whose content scrolls clear of the floating tab bar. */
+/** A tab whose content scrolls clear of the floating tab bar. Pulling it down syncs. */
 export function TabScreen({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = useTabBarClearance();
+  const refreshControl = useRefreshControl();
   return (
     <Screen>
       <ScrollView
+        refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
         tabIndex={0}
         contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -31,9 +31,9 @@ export function CodeStep({ email, actions }: CodeStepProps): ReactElement {
     try {
       await dispatch(resetPassword(reset, claim));
       dispatch(toastShown({ tone: 'success', message: 'Your new password is saved.' }));
-    } catch (error) {
-      if (getErrorCode(error) !== 'ownership_proof_required') {
-        throw error;
+    } catch (resetError) {
+      if (getErrorCode(resetError) !== 'ownership_proof_required') {
+        throw resetError;
       }
       setUnprovenReset(reset);
     }

@@ -43,9 +43,9 @@ export function ProfileSetupScreen(): ReactElement {
     }
     try {
       await dispatch(updateProfile({ ...getEditableFields(values), birthYear }));
-    } catch (error) {
-      if (!(error instanceof ApiError && error.fieldErrors.birthYear === 'immutable')) {
-        throw error;
+    } catch (saveError) {
+      if (!(saveError instanceof ApiError && saveError.fieldErrors.birthYear === 'immutable')) {
+        throw saveError;
       }
       await dispatch(pullProfile());
       const message = "Your profile was already set up on another phone, so we've kept that one.";

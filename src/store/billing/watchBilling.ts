@@ -33,7 +33,9 @@ export function watchBilling(): AppThunk<Unsubscribe> {
         addAppListener({
           // Runs after every action, and the clock dispatches one each minute.
           predicate: (_action, state) => isPremiumOverdue(state),
-          effect: (_action, api) => void api.dispatch(premiumExpired()),
+          effect(_action, api) {
+            api.dispatch(premiumExpired());
+          },
         }),
         addAppListener({
           predicate: (_action, state) => hasOutdatedBillingState(state),

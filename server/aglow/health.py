@@ -12,6 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from aglow.accounts.models import User
 from aglow.core.errors import DatabaseUnavailableError
+from aglow.core.jobs import get_heartbeat_key
 from aglow.core.schemas import ApiModel
 from aglow.runtime.api_context import ApiContext, Context
 
@@ -41,6 +42,11 @@ async def check_redis(context: ApiContext) -> None:
     await context.redis.ping()
 
 
+async def check_worker(context: ApiContext) -> None:
+    if not await context.redis.exists(get_heartbeat_key(context.dependencies.settings)):
+        raise TimeoutError("no worker has reported recently")
+
+
 async def check_storage(context: ApiContext) -> None:
     await asyncio.get_running_loop().run_in_executor(
         STORAGE_CHECK_POOL, context.dependencies.photo_store.list_keys, "readiness/"
@@ -62,8 +68,13 @@ async def get_health() -> HealthResponse:
 
 @router.get("/ready")
 async def get_readiness(context: Context) -> ReadinessResponse:
-    """503 without PostgreSQL. Most routes work without Redis or storage, so those only degrade."""
-    checks = {"database": check_database, "redis": check_redis, "storage": check_storage}
+    """503 without PostgreSQL. Most routes work without the others, so those only degrade."""
+    checks = {
+        "database": check_database,
+        "redis": check_redis,
+        "storage": check_storage,
+        "worker": check_worker,
+    }
     results = await asyncio.gather(*(is_passing(check(context)) for check in checks.values()))
     unavailable = [name for name, has_passed in zip(checks, results, strict=True) if not has_passed]
     if "database" in unavailable:

@@ -10,6 +10,7 @@ from fastapi import FastAPI
 from aglow.app import create_app
 from aglow.core.logs import configure_logging
 from aglow.core.metrics import serve_metrics
+from aglow.core.processes import signal_on_parent_exit
 from aglow.production import create_production_dependencies, load_settings_or_exit
 
 UVICORN_OPTIONS: dict[str, Any] = {
@@ -30,6 +31,7 @@ UVICORN_OPTIONS: dict[str, Any] = {
 def create_production_app() -> FastAPI:
     """Called in each process that serves requests."""
     configure_logging()
+    signal_on_parent_exit(signal.SIGTERM)
     return create_app(create_production_dependencies())
 
 

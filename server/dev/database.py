@@ -36,13 +36,19 @@ def create_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
-def prepare_database(database_url: str, revision: str = "head") -> None:
-    """Create the database if it is missing, and migrate it to `revision`."""
+def create_database(database_url: str, template_name: str = "template1") -> None:
+    """Does nothing if the database exists."""
     name = get_database_name(database_url)
+    statement = sql.SQL("CREATE DATABASE {} TEMPLATE {}")
     with connect_to_server(database_url) as connection:
         rows = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name])
         if rows.fetchone() is None:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            connection.execute(statement.format(*map(sql.Identifier, (name, template_name))))
+
+
+def prepare_database(database_url: str, revision: str = "head") -> None:
+    """Create the database if it is missing, and migrate it to `revision`."""
+    create_database(database_url)
     command.upgrade(create_alembic_config(database_url), revision)
 
 

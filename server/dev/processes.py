@@ -114,6 +114,15 @@ class ServerProcess:
         if self.process is not None:
             self.process.terminate()
 
+    def kill_main_process(self) -> None:
+        """Leave the children to notice that their parent is gone, and wait for the port."""
+        if self.process is not None:
+            self.process.kill()
+            try:
+                wait_until(lambda: not is_listening(self.port), f"port {self.port} is closed")
+            finally:
+                self.kill()
+
     def wait_for_exit(self) -> int:
         """Return the exit status."""
         if self.process is None:

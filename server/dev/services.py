@@ -93,7 +93,7 @@ def create_minio(directory: Path, secret_access_key: str) -> ServerProcess:
 
 
 def create_mailpit(directory: Path, smtp_port: int) -> ServerProcess:
-    """The process's `url` serves Mailpit's HTTP API. Mail outlasts a restart."""
+    """Accepts recipients at example.com only. `url` serves its API; mail outlasts a restart."""
     port = allocate_port()
     return ServerProcess(
         command=["mailpit", "--disable-version-check", "--smtp-disable-rdns"],
@@ -102,6 +102,7 @@ def create_mailpit(directory: Path, smtp_port: int) -> ServerProcess:
         is_ready=lambda: is_listening(port) and is_listening(smtp_port),
         environment={
             "MP_DATABASE": "mailpit.db",
+            "MP_SMTP_ALLOWED_RECIPIENTS": "@example[.]com$",
             "MP_SMTP_BIND_ADDR": f"{HOST}:{smtp_port}",
             "MP_UI_BIND_ADDR": f"{HOST}:{port}",
         },

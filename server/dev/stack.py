@@ -1,4 +1,4 @@
-"""The production entry points on disposable services, for system tests and benchmarks.
+"""The production entry points on disposable services, for system tests.
 
 with open_stack() as stack:
     api = stack.add_api(API_PROCESS_COUNT="2")

@@ -2,10 +2,8 @@
 
 import logging
 
-from aglow.core.logs import configure_logging
 from aglow.worker import run_worker
 from dev.dependencies import create_dev_dependencies
 
 if __name__ == "__main__":
-    configure_logging(logging.WARNING)
-    run_worker(create_dev_dependencies, concurrency=2)
+    run_worker(create_dev_dependencies, scan_process_count=2, log_level=logging.WARNING)

@@ -54,6 +54,7 @@ def test_deployment_guide_lists_exactly_the_settings():
     guide = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text()
     field_names = ProductionSettings.model_fields | IdentitySettings.model_fields
 
-    listed_names = re.findall(r"^\| `([A-Z0-9_]+)` ", guide, re.MULTILINE)
+    first_cells = re.findall(r"^\|([^|]+)", guide, re.MULTILINE)
+    listed_names = re.findall(r"`([A-Z][A-Z0-9_]+)`", "".join(first_cells))
 
     assert sorted(listed_names) == sorted(name.upper() for name in field_names)

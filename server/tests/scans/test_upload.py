@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from io import BytesIO
-from unittest.mock import DEFAULT
+from unittest.mock import DEFAULT, Mock
 from uuid import uuid4
 
 import pytest
@@ -10,7 +10,7 @@ from PIL import Image
 from sqlalchemy import delete, func, select
 
 from aglow.accounts.models import User
-from aglow.analysis.photo import MAX_PHOTO_BYTES
+from aglow.analysis.photo import MAX_PHOTO_BYTES, normalise_photo
 from aglow.core.clock import get_now
 from aglow.scans.models import Scan
 from tests.support.scans import PORTRAIT_JPEG, create_blank_image, get_scans_left, upload_photo
@@ -140,6 +140,15 @@ def test_parallel_uploads_stop_at_the_quota(client, premium_member, list_remaini
 
     assert sorted(response.status_code for response in responses) == [202] * 3 + [429] * 47
     assert len(list_remaining_photos()) == 3
+
+
+def test_parallel_uploads_past_the_quota_are_never_decoded(client, member, monkeypatch):
+    decode_photo = Mock(wraps=normalise_photo)
+    monkeypatch.setattr("aglow.scans.upload.normalise_photo", decode_photo)
+
+    upload_in_parallel(client, member, [uuid4() for _ in range(8)])
+
+    assert decode_photo.call_count == 1
 
 
 def test_parallel_uploads_of_one_id_are_one_scan(client, member, session, list_remaining_photos):

@@ -5,6 +5,7 @@ import signal
 import socket
 from contextlib import closing, contextmanager
 from http.client import HTTPConnection
+from uuid import uuid4
 
 import httpx
 import psycopg
@@ -27,6 +28,11 @@ def get_error(response):
 
 def get_access_token(member):
     return member.headers["Authorization"].removeprefix("Bearer ")
+
+
+def fail_login(client, forwarded_for):
+    body = {"email": f"{uuid4().hex}@example.com", "code": "000000"}
+    return client.post("/auth/code/verify", json=body, headers={"X-Forwarded-For": forwarded_for})
 
 
 def run_query(stack, query, *parameters):
@@ -106,6 +112,11 @@ def expire_photo_reservations(stack):
     run_query(stack, "UPDATE photo_deletions SET due_at = now() RETURNING photo_path")
 
 
+def make_scans_stale(stack):
+    """Saves waiting for STALE_SCAN_AGE."""
+    run_query(stack, "UPDATE scans SET updated_at = now() - interval '1 hour' RETURNING id")
+
+
 def wait_until_erased(stack, member):
     query = "SELECT id FROM users WHERE id = %s"
     wait_until(lambda: not run_query(stack, query, member.user.id), "the account is erased")
@@ -118,9 +129,12 @@ def list_mail_texts(stack, recipient):
 
 
 def wait_for_mail_texts(stack, recipient):
-    """The job stores a code's hash after the mail server has accepted the mail."""
-    query = "SELECT code_hash FROM email_codes JOIN users ON users.id = user_id WHERE email = %s"
-    wait_until(lambda: any(run_query(stack, query, recipient)), "the code is mailed")
+    """Wait until none of the recipient's codes has an attempt to come."""
+    query = """
+        SELECT next_attempt_at FROM email_codes JOIN users ON users.id = user_id
+        WHERE users.email = %s
+    """
+    wait_until(lambda: not any(run_query(stack, query, recipient)), "the codes are mailed")
     return list_mail_texts(stack, recipient)
 
 

@@ -25,12 +25,13 @@ def stack():
 
 @pytest.fixture(scope="package")
 def api(stack):
-    return stack.add_api()
+    return stack.add_api(LOGINS_PER_ADDRESS_PER_HOUR="10")
 
 
 @pytest.fixture(scope="package")
 def worker(stack):
-    return stack.add_worker()
+    # Longer than any wait of a test, so that a paused mail server holds its jobs.
+    return stack.add_worker(SMTP_TIMEOUT_SECONDS="600")
 
 
 @pytest.fixture(autouse=True)

@@ -21,6 +21,7 @@ from tests.support.system import (
     list_log_events,
     list_photo_keys,
     lock_user_row,
+    make_scans_stale,
     receive_event,
     wait_for_blocked_queries,
     wait_for_final_status,
@@ -67,6 +68,7 @@ def test_scan_whose_result_was_lost_finishes_after_the_restart(
         "the job fails",
     )
     stack.postgres.start()
+    make_scans_stale(stack)
 
     with report_recovery_time():
         status = wait_for_final_status(client, premium_member, scan_id)

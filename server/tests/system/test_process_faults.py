@@ -1,14 +1,20 @@
 """The API or the worker stops in the middle of a scan."""
 
+import os
+import signal
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 from uuid import uuid4
 
-from dev.processes import is_listening, wait_until
+from redis import Redis
+
+from dev.processes import HOST, is_listening, wait_until
 from tests.support.scans import get_scans_left, upload_photo
 from tests.support.system import (
     expire_photo_reservations,
+    finish_scan,
     hold_scan_in_analysis,
+    list_log_events,
     list_photo_keys,
     lock_user_row,
     run_query,
@@ -17,6 +23,7 @@ from tests.support.system import (
     subscribe_to_events,
     wait_for_final_status,
     wait_for_log_events,
+    wait_for_readiness,
     wait_until_no_photo_is_orphaned,
 )
 
@@ -25,7 +32,7 @@ def test_scan_finishes_after_the_worker_is_killed(
     stack, worker, client, premium_member, report_recovery_time
 ):
     with hold_scan_in_analysis(stack, worker, client, premium_member) as scan_id:
-        worker.kill()
+        worker.kill_main_process()
 
     with report_recovery_time():
         worker.launch()
@@ -35,16 +42,33 @@ def test_scan_finishes_after_the_worker_is_killed(
 
 
 def test_terminated_worker_finishes_its_scan_and_exits_cleanly(stack, worker, client, member):
-    shutdown_count = worker.log_file.read_text().count("Warm shutdown")
+    shutdown_count = len(list_log_events(worker, event="worker_stopping"))
     with hold_scan_in_analysis(stack, worker, client, member) as scan_id:
         worker.terminate()
         wait_until(
-            lambda: worker.log_file.read_text().count("Warm shutdown") > shutdown_count,
+            lambda: len(list_log_events(worker, event="worker_stopping")) > shutdown_count,
             "the shutdown starts",
         )
 
     assert worker.wait_for_exit() == 0
     assert run_query(stack, "SELECT status FROM scans WHERE id = %s", scan_id) == ["done"]
+
+
+def test_killed_process_of_a_queue_is_replaced(worker, client, member):
+    start_events = wait_for_log_events(worker, event="consumer_started", queue="scans")
+    os.kill(start_events[-1]["pid"], signal.SIGKILL)
+
+    wait_for_log_events(worker, event="consumer_restarted", queue="scans", reason="exited")
+
+    finish_scan(client, member)
+
+
+def test_api_reports_a_worker_that_stopped_running_jobs(stack, worker, client):
+    with worker.pause(), Redis(HOST, stack.redis.port) as redis:
+        # Saves waiting for the heartbeat to expire.
+        redis.pexpire("aglow:worker_heartbeat", 1, xx=True)
+
+        wait_for_readiness(client, "degraded", ["worker"])
 
 
 def test_upload_that_the_client_abandons_costs_nothing(stack, api, client, member):

@@ -11,6 +11,7 @@ from tests.support.accounts import PASSWORD, find_code, request_code, sign_up, v
 from tests.support.scans import get_scan, upload_photo
 from tests.support.system import (
     connect_to_events,
+    fail_login,
     finish_scan,
     get_access_token,
     open_request,
@@ -97,16 +98,13 @@ def test_metrics_are_not_on_the_public_port(client):
     assert client.get("/metrics").status_code == 404
 
 
-def test_signup_limit_counts_the_address_that_the_proxy_saw(client):
-    def send_signup(forwarded_for):
-        return client.post("/auth/signup", json={}, headers={"X-Forwarded-For": forwarded_for})
-
+def test_login_limit_counts_the_address_that_the_proxy_saw(client):
     for index in range(10):
         # The first address is what a client claimed; the proxy appended the second.
-        send_signup(f"198.51.100.{index}, 203.0.113.1")
+        fail_login(client, f"198.51.100.{index}, 203.0.113.1")
 
-    assert send_signup("203.0.113.1").status_code == 429
-    assert send_signup("203.0.113.2").status_code == 422
+    assert fail_login(client, "203.0.113.1").status_code == 429
+    assert fail_login(client, "203.0.113.2").status_code == 401
 
 
 @pytest.mark.parametrize(

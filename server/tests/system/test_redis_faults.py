@@ -6,6 +6,7 @@ from tests.support.accounts import request_code
 from tests.support.scans import get_scans_left
 from tests.support.system import (
     get_error,
+    make_scans_stale,
     receive_event,
     start_scan,
     subscribe_to_events,
@@ -25,6 +26,7 @@ def test_scans_finish_after_their_messages_are_lost(
         scan_ids = [start_scan(client, premium_member) for _ in range(2)]
         stack.redis.kill()
         stack.redis.start()
+    make_scans_stale(stack)
 
     with report_recovery_time():
         statuses = [wait_for_final_status(client, premium_member, scan_id) for scan_id in scan_ids]
@@ -41,6 +43,7 @@ def test_work_accepted_without_redis_is_done_when_it_returns(
     request_code(client, email).raise_for_status()
     client.delete("/me", headers=leaving_member.headers).raise_for_status()
     stack.redis.start()
+    make_scans_stale(stack)
 
     with report_recovery_time():
         assert wait_for_final_status(client, scanning_member, scan_id) == "done"
@@ -51,7 +54,7 @@ def test_work_accepted_without_redis_is_done_when_it_returns(
 def test_api_stays_ready_without_redis(stack, client):
     stack.redis.kill()
 
-    wait_for_readiness(client, "degraded", ["redis"])
+    wait_for_readiness(client, "degraded", ["redis", "worker"])
 
 
 def test_chat_quota_holds_without_redis(stack, client, member):

@@ -9,12 +9,13 @@ from uuid import uuid4
 import pytest
 
 from aglow.core.clock import get_now
-from dev.processes import fetch_text, wait_until
+from dev.processes import HOST, fetch_text, is_listening, wait_until
 from tests.support.plans import create_tick
 from tests.support.scans import DISTANT_FUTURE, get_scans_left, upload_photo
 from tests.support.system import (
     create_client,
     expire_photo_reservations,
+    fail_login,
     finish_scan,
     receive_event,
     start_scan,
@@ -22,8 +23,10 @@ from tests.support.system import (
     sum_samples,
     wait_for_event_subscriptions,
     wait_for_final_status,
+    wait_for_log_events,
     wait_until_no_photo_is_orphaned,
 )
+from tests.support.tcp import SilenceableProxy, serve_tcp
 
 REQUEST_COUNT = 50
 API_PROCESS_COUNT = 3
@@ -31,11 +34,24 @@ API_PROCESS_COUNT = 3
 
 @pytest.fixture(scope="module")
 def second_api(stack):
-    second_api = stack.add_api(API_PROCESS_COUNT="2")
-    second_worker = stack.add_worker()
+    second_api = stack.add_api(API_PROCESS_COUNT="2", LOGINS_PER_ADDRESS_PER_HOUR="10")
     yield second_api
-    stack.remove(second_worker)
     stack.remove(second_api)
+
+
+@pytest.fixture(scope="module")
+def redis_proxy(stack):
+    return SilenceableProxy(stack.redis.port)
+
+
+@pytest.fixture(scope="module", autouse=True)
+def second_worker(stack, redis_proxy):
+    with serve_tcp(redis_proxy.handle_connection) as port:
+        second_worker = stack.add_worker(
+            REDIS_URL=f"redis://{HOST}:{port}/0", WORKER_STALL_TIMEOUT_SECONDS="8"
+        )
+        yield second_worker
+        stack.remove(second_worker)
 
 
 @pytest.fixture(autouse=True)
@@ -133,13 +149,9 @@ def test_parallel_deletions_close_the_account_once(member, send_in_parallel):
 
 
 def test_rate_limit_is_shared_by_the_processes(send_in_parallel):
-    headers = {"X-Forwarded-For": "203.0.113.50"}
+    responses = send_in_parallel(lambda client: fail_login(client, "203.0.113.50"))
 
-    responses = send_in_parallel(
-        lambda client: client.post("/auth/signup", json={}, headers=headers)
-    )
-
-    assert count_status_codes(responses) == {422: 10, 429: 40}
+    assert count_status_codes(responses) == {401: 10, 429: 40}
 
 
 def test_events_reach_every_websocket_of_their_member_and_no_other(
@@ -169,3 +181,20 @@ def test_metrics_sum_the_processes_of_an_instance(second_api):
         return sum_samples(second_api.metrics_url, name, route="/terms", status="200")
 
     wait_until(lambda: count_requests() == REQUEST_COUNT, "every request is counted")
+
+
+def test_worker_runs_jobs_again_after_its_connections_go_silent(second_worker, redis_proxy):
+    def count_jobs():
+        return sum_samples(second_worker.url, "aglow_job_duration_seconds_count")
+
+    redis_proxy.silence_open_connections()
+
+    wait_for_log_events(second_worker, event="consumer_restarted", queue="scans", reason="stalled")
+    previous_count = count_jobs()
+    wait_until(lambda: count_jobs() > previous_count, "the worker runs jobs again")
+
+
+def test_children_of_a_killed_api_release_its_port(second_api):
+    second_api.kill_main_process()
+
+    assert not is_listening(second_api.port)

@@ -8,7 +8,7 @@ from zipfile import ZipFile
 
 import pytest
 import time_machine
-from sqlalchemy import MetaData, select
+from sqlalchemy import MetaData, Row, select
 
 from aglow.accounts.code_delivery import send_unsent_email_codes
 from aglow.accounts.models import User
@@ -38,6 +38,17 @@ def read_rows(engine, tables):
             query = select(*(column for column in table.c if column.name != "updated_at"))
             rows[table.name] = connection.execute(query.order_by(*table.primary_key)).all()
     return rows
+
+
+def list_values(value, location=()):
+    """Return each scalar with its location, so that a JSON column may gain keys."""
+    if isinstance(value, dict):
+        children = value.items()
+    elif isinstance(value, list | Row):
+        children = enumerate(value)
+    else:
+        return {(location, value)}
+    return set().union(*(list_values(child, (*location, key)) for key, child in children))
 
 
 @pytest.fixture(scope="module")
@@ -86,10 +97,10 @@ def test_every_old_table_has_rows(old_rows):
     assert [name for name, rows in old_rows.items() if not rows] == []
 
 
-def test_upgrade_changes_no_stored_value(upgrade):
+def test_upgrade_keeps_every_stored_value(upgrade):
     _, old_rows, new_rows = upgrade
 
-    assert new_rows == old_rows
+    assert list_values(old_rows) - list_values(new_rows) == set()
 
 
 def test_password_opens_the_profile(client, headers):

@@ -43,11 +43,16 @@ const LINES = (
 );
 const FLAKES = (
   <Mirrored>
-    {renderStrokes('M96 210l6-3l5 3M110 219l6-3l5 3M98 226l6-3l5 3M108 236l6-3l5 3', '#FFF1E4', 2)}
+    {renderStrokes(
+      'M96 210l6-3l5 3M110 219l6-3l5 3M98 226l6-3l5 3M108 236l6-3l5 3',
+      '#D9B79F',
+      1.4,
+      0.6,
+    )}
   </Mirrored>
 );
 const T_ZONE_SHINE = (
-  <G fill={SHINE_COLOR} opacity={0.45}>
+  <G fill={SHINE_COLOR} opacity={0.28}>
     <Ellipse cx={150} cy={138} rx={30} ry={7} />
     <Ellipse cx={150} cy={196} rx={4.5} ry={18} />
     <Ellipse cx={150} cy={274} rx={11} ry={4} />
@@ -57,7 +62,7 @@ const FULL_SHINE = (
   <>
     {T_ZONE_SHINE}
     <Mirrored>
-      <Ellipse cx={108} cy={210} rx={15} ry={8} fill={SHINE_COLOR} opacity={0.45} />
+      <Ellipse cx={108} cy={210} rx={15} ry={8} fill={SHINE_COLOR} opacity={0.28} />
     </Mirrored>
   </>
 );
@@ -93,5 +98,5 @@ export function SkinIllustration({ name }: { name: keyof typeof SKIN_DRAWINGS })
 }
 
 const styles = StyleSheet.create({
-  portrait: { width: '100%', aspectRatio: 1.1 },
+  portrait: { width: '100%', aspectRatio: 1.2 },
 });

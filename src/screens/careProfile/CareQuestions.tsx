@@ -71,14 +71,14 @@ export function CareQuestions({ answers, isMinor, onChange }: CareQuestionsProps
         )}
         <SwitchRow
           icon={Pill}
-          label="I use a prescribed skin treatment"
+          label="I use a prescribed treatment"
           description="We add no other active to it"
           isOn={answers.usesPrescription === true}
           onChange={(usesPrescription) => onChange({ usesPrescription })}
         />
       </Card>
       <AppText variant="caption" color="textCaption">
-        These answers only shape your plan and advice. Change or clear them in Settings.
+        You can change or clear these in Settings.
       </AppText>
     </>
   );

@@ -1,38 +1,12 @@
+import '../../dev/testing/nativeSqlite';
+
 import { NativeModules } from 'react-native';
-import SQLite from 'react-native-sqlite-storage';
-import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 
 import { eraseDatabase } from '../services/database/erase';
 import { migrateDatabase, MIGRATIONS } from '../services/database/migrations';
 import { createDatabase } from './database';
 
-type Callback = (result?: unknown) => void;
-type NativeStatement = { sql: string; params: SqlValue[] };
-
 const CREATE_NOTES = 'CREATE TABLE notes (id INTEGER PRIMARY KEY, text TEXT)';
-
-function executeStatement(sqlite: Database, { sql, params }: NativeStatement) {
-  try {
-    const rows: unknown[] = [];
-    sqlite.each(sql, params, (row) => rows.push(row), jest.fn());
-    return { type: 'success', result: { rows } };
-  } catch (error) {
-    return { type: 'error', result: { message: (error as Error).message } };
-  }
-}
-
-// The library's JavaScript runs unchanged. Only its native module is replaced, by a real SQLite.
-beforeEach(async () => {
-  const sqlite = new (await initSqlJs()).Database();
-  NativeModules.SQLite = {
-    open: jest.fn((_options, succeed: Callback) => setImmediate(succeed)),
-    delete: (_options: unknown, succeed: Callback) => succeed(),
-    backgroundExecuteSqlBatch: ({ executes }: { executes: NativeStatement[] }, succeed: Callback) =>
-      setImmediate(() => succeed(executes.map((statement) => executeStatement(sqlite, statement)))),
-  };
-});
-
-afterEach(() => SQLite.deleteDatabase({ name: 'aglow.db', location: 'default' }));
 
 test('a query returns the rows that a batch wrote', async () => {
   const database = createDatabase();
@@ -93,8 +67,8 @@ test('the file is in the directory that iOS does not back up', async () => {
 });
 
 test('a failed open is tried again', async () => {
-  NativeModules.SQLite.open.mockImplementationOnce(
-    (_options: unknown, _succeed: Callback, fail: Callback) => setImmediate(fail),
+  NativeModules.SQLite.open.mockImplementationOnce((_options: unknown, _succeed, fail) =>
+    setImmediate(fail),
   );
   const database = createDatabase();
   await expect(database.query('SELECT 1')).rejects.toThrow('Could not open database');

@@ -30,9 +30,7 @@ function MarkLegend({ scan }: { scan: ScanDetails }): ReactElement {
       {[...kinds].map((kind) => (
         <View key={kind} style={styles.legendEntry}>
           <View style={[styles.legendRing, { borderColor: colors[MARK_STYLES[kind].color] }]} />
-          <AppText variant="caption" color="textSecondary">
-            {MARK_STYLES[kind].label}
-          </AppText>
+          <AppText variant="caption">{MARK_STYLES[kind].label}</AppText>
         </View>
       ))}
     </View>
@@ -54,37 +52,35 @@ export function FaceLayers({ scan }: { scan: ScanDetails }): ReactElement {
 
   return (
     <View>
-      <View>
-        <MeasuredPhoto
-          scan={scan}
-          layers={VIEW_LAYERS[viewName]}
-          aspectRatio={ASPECT_RATIO}
-          style={styles.photo}
+      <MeasuredPhoto
+        scan={scan}
+        layers={VIEW_LAYERS[viewName]}
+        aspectRatio={ASPECT_RATIO}
+        style={styles.photo}
+      />
+      {scan.conditions && (
+        <Pill
+          label={isLightEven ? 'Even light' : 'Side light'}
+          icon={isLightEven ? CircleCheck : Contrast}
+          iconColor={isLightEven ? 'success' : 'gold'}
+          backgroundColor="scrim"
+          style={styles.light}
         />
-        {scan.conditions && (
-          <Pill
-            label={isLightEven ? 'Even light' : 'Side light'}
-            icon={isLightEven ? CircleCheck : Contrast}
-            iconColor={isLightEven ? 'success' : 'gold'}
-            backgroundColor="scrim"
-            style={styles.light}
-          />
-        )}
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.views}>
-          <View role="radiogroup" aria-label="Show on my photo" style={styles.viewRow}>
-            {viewNames.map((name) => (
-              <Chip
-                key={name}
-                role="radio"
-                label={name}
-                isOnPhoto
-                isSelected={name === viewName}
-                onPress={() => setViewName(name)}
-              />
-            ))}
-          </View>
-        </ScrollView>
-      </View>
+      )}
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.views}>
+        <View role="radiogroup" aria-label="Show on my photo" style={styles.viewRow}>
+          {viewNames.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={name}
+              isOnPhoto
+              isSelected={name === viewName}
+              onPress={() => setViewName(name)}
+            />
+          ))}
+        </View>
+      </ScrollView>
       {viewName === 'Marks' && <MarkLegend scan={scan} />}
     </View>
   );
@@ -95,7 +91,14 @@ const styles = StyleSheet.create({
   light: { position: 'absolute', top: 10, right: 10 },
   views: { position: 'absolute', left: 0, right: 0, bottom: 6 },
   viewRow: { flexDirection: 'row', gap: 6, paddingHorizontal: 10 },
-  legend: { flexDirection: 'row', gap: spacing.card, paddingTop: spacing.small },
+  legend: {
+    position: 'absolute',
+    top: 10,
+    left: 10,
+    padding: spacing.small,
+    borderRadius: radii.small,
+    backgroundColor: colors.scrim,
+  },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   legendRing: { width: 12, height: 12, borderWidth: 1.5, borderRadius: radii.capsule },
 });

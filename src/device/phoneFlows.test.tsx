@@ -6,7 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { useFrameOutput, usePhotoOutput } from 'react-native-vision-camera';
+import { useFrameOutput } from 'react-native-vision-camera';
 
 import { App } from '../../App';
 import { FakeApi } from '../../dev/fakeApi';
@@ -74,8 +74,9 @@ test('a HEIC pick gives a result, and only its resized JPEG stays on the phone',
 
 test('a capture gives a result from the sharpest photo of its burst', async () => {
   await openCamera();
+  const [, photoOutput] = screen.getByTestId('camera').props.outputs;
   for (const contents of ['blur', 'a sharp photo', 'shake']) {
-    usePhotoOutput().capturePhotoToFile.mockImplementationOnce(async () => {
+    photoOutput.capturePhotoToFile.mockImplementationOnce(async () => {
       const filePath = `/cache/${files.size}.jpg`;
       files.set(filePath, contents);
       return { filePath };

@@ -12,11 +12,11 @@ import { skipRemainingSteps } from './support/yoga';
 test.use({ launchOptions: createWebcamOptions('testPattern') });
 
 test('the mirror confirms a held smile, and the exercise finishes', async ({ context, page }) => {
+  test.slow(true, 'Without a GPU, the face mesh runs in software');
   await context.grantPermissions(['camera']);
   await openAppOnFakeApi(page, {});
   await connectFakeCamera(page);
   await openCheekLiftWithMirror(page);
-  await pressButton(page, 'Start');
   await pauseAtSmileStep(page);
 
   await showOnCamera(page, { smile: 1 });

@@ -8,11 +8,14 @@ const curve: Curve = [
 ];
 
 test('an expression starts at rest, is held and is released', () => {
-  expect([0, 0.5, 1].map((phase) => getIntensity(phase, false))).toEqual([0, 1, 0]);
+  expect(getIntensity(0, false)).toBe(0);
+  expect(getIntensity(0.5, false)).toBe(1);
+  expect(getIntensity(1, false)).toBe(0);
 });
 
 test('an alternating expression is held on each side in turn', () => {
-  expect([0.25, 0.75].map((phase) => getIntensity(phase, true))).toEqual([1, -1]);
+  expect(getIntensity(0.25, true)).toBe(1);
+  expect(getIntensity(0.75, true)).toBe(-1);
 });
 
 test('a glide runs from the start of its curve to the end', () => {

@@ -5,7 +5,7 @@ import { useStopwatch } from './useStopwatch';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function advance(milliseconds: number) {
+function advanceTimers(milliseconds: number) {
   act(() => jest.advanceTimersByTime(milliseconds));
 }
 
@@ -14,7 +14,7 @@ test('a late timer loses no time', () => {
   const lateReading = performance.now() + 7500;
   const clock = jest.spyOn(performance, 'now').mockReturnValue(lateReading);
 
-  advance(1000);
+  advanceTimers(1000);
   clock.mockRestore();
 
   expect(result.current.elapsedMs).toBe(7500);
@@ -24,19 +24,19 @@ test("changing the phone's date does not change the elapsed time", () => {
   const { result } = renderHook(useStopwatch);
 
   jest.setSystemTime(Date.now() + 3_600_000);
-  advance(1000);
+  advanceTimers(1000);
 
   expect(result.current.elapsedMs).toBe(1000);
 });
 
 test('time spent paused is not counted', () => {
   const { result } = renderHook(useStopwatch);
-  advance(400);
+  advanceTimers(400);
 
   act(() => result.current.pause());
-  advance(60_000);
+  advanceTimers(60_000);
   act(() => result.current.resume());
-  advance(600);
+  advanceTimers(600);
 
   expect(result.current.elapsedMs).toBe(1000);
 });
@@ -46,7 +46,7 @@ test('seeking while paused stays paused', () => {
 
   act(() => result.current.pause());
   act(() => result.current.seek(20_000));
-  advance(5000);
+  advanceTimers(5000);
 
   expect(result.current).toMatchObject({ elapsedMs: 20_000, isRunning: false });
 });

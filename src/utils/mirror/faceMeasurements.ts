@@ -3,6 +3,8 @@ import type { FacePoint, FaceReading, PointPair } from '../../device/types';
 /** Lengths are multiples of the distance between the eyes, so they ignore the camera's distance. */
 export interface FaceMeasurements {
   mouthWidth: number;
+  /** How far the corners of the mouth are above its middle. */
+  mouthCurve: number;
   lipGap: number;
   browHeight: number;
   cheekWidth: number;
@@ -31,10 +33,13 @@ export function getEyeAxis({ eyes: [first, second] }: FaceReading): FacePoint {
 export function measureFace(face: FaceReading): FaceMeasurements {
   const eyeDistance = getDistance(face.eyes);
   const eyeAxis = getEyeAxis(face);
+  const getDistanceFromEyes = (pair: PointPair) =>
+    getDistance([getMidpoint(pair), getMidpoint(face.eyes)]) / eyeDistance;
   return {
     mouthWidth: getDistance(face.mouthCorners) / eyeDistance,
+    mouthCurve: getDistanceFromEyes(face.innerLips) - getDistanceFromEyes(face.mouthCorners),
     lipGap: getDistance(face.innerLips) / eyeDistance,
-    browHeight: getDistance([getMidpoint(face.brows), getMidpoint(face.eyes)]) / eyeDistance,
+    browHeight: getDistanceFromEyes(face.brows),
     cheekWidth: getDistance(face.cheeks) / eyeDistance,
     eyeOpenness: face.eyeOpenness,
     smileProbability: face.smileProbability ?? 0,
@@ -52,6 +57,7 @@ export function getMedianMeasurements(samples: FaceMeasurements[]): FaceMeasurem
   }
   return {
     mouthWidth: getMedian('mouthWidth'),
+    mouthCurve: getMedian('mouthCurve'),
     lipGap: getMedian('lipGap'),
     browHeight: getMedian('browHeight'),
     cheekWidth: getMedian('cheekWidth'),

@@ -12,14 +12,15 @@ function findShownPoses(face: FaceReading, restingFace = createFace()) {
 
 test.each<[Pose, Partial<FaceReading>]>([
   ['smile', SMILING_FACE],
+  ['smile', { mouthCorners: createPair(80, 382) }],
   ['smile', { smileProbability: 0.9 }],
   ['pucker', { mouthCorners: createPair(64, 390) }],
   [
     'openMouth',
     {
       innerLips: [
-        { x: 240, y: 385 },
-        { x: 240, y: 415 },
+        { x: 240, y: 375 },
+        { x: 240, y: 405 },
       ],
     },
   ],
@@ -53,9 +54,15 @@ test('moving towards the camera shows no pose', () => {
     eyes: createPair(150, 280),
     brows: createPair(165, 227.5),
     mouthCorners: createPair(120, 445),
+    innerLips: createPair(0, 445),
     cheeks: createPair(285, 445),
   });
   expect(findShownPoses(nearFace)).toEqual([]);
+});
+
+test('the curve that a nod gives the mouth is no smile', () => {
+  const noddingFace = createFace({ mouthCorners: createPair(80, 382), pitchDegrees: -20 });
+  expect(findShownPoses(noddingFace)).toEqual([]);
 });
 
 test('the order of the eyes is no head tilt', () => {

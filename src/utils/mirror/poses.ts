@@ -30,7 +30,8 @@ export const MOVEMENT_POSES: Partial<Record<Movement, Pose>> = {
 };
 
 // Ratios are to the resting face's value; gains and degrees are differences from it.
-const MIN_SMILE_WIDTH_RATIO = 1.07;
+const MIN_SMILE_GAIN = 0.05;
+const MIN_STRETCHED_WIDTH_RATIO = 1.07;
 const MIN_SMILE_PROBABILITY_GAIN = 0.5;
 const MAX_PUCKER_WIDTH_RATIO = 0.9;
 const MIN_LIP_GAP_GAIN = 0.15;
@@ -63,19 +64,22 @@ export function isPoseShown(
   const getRatio = (name: keyof FaceMeasurements) => face[name] / restingFace[name];
   const getGain = (name: keyof FaceMeasurements) => face[name] - restingFace[name];
   const isLevel = Math.abs(getGain('pitchDegrees')) <= MAX_NOD_DEGREES;
-  const isSmiling =
-    getRatio('mouthWidth') >= MIN_SMILE_WIDTH_RATIO ||
-    getGain('smileProbability') >= MIN_SMILE_PROBABILITY_GAIN;
+  const isMouthStretched = getRatio('mouthWidth') >= MIN_STRETCHED_WIDTH_RATIO;
 
   switch (pose) {
-    case 'smile':
-      return isSmiling;
+    case 'smile': {
+      // Some smiles widen the mouth, and others mostly lift its corners.
+      const smileGain = getRatio('mouthWidth') - 1 + (isLevel ? getGain('mouthCurve') : 0);
+      return (
+        smileGain >= MIN_SMILE_GAIN || getGain('smileProbability') >= MIN_SMILE_PROBABILITY_GAIN
+      );
+    }
     case 'pucker':
       return getRatio('mouthWidth') <= MAX_PUCKER_WIDTH_RATIO;
     case 'openMouth':
-      return !isSmiling && getGain('lipGap') >= MIN_LIP_GAP_GAIN;
+      return !isMouthStretched && getGain('lipGap') >= MIN_LIP_GAP_GAIN;
     case 'puffedCheeks':
-      return isLevel && !isSmiling && getRatio('cheekWidth') >= MIN_CHEEK_WIDTH_RATIO;
+      return isLevel && !isMouthStretched && getRatio('cheekWidth') >= MIN_CHEEK_WIDTH_RATIO;
     case 'raisedBrows':
       return isLevel && getRatio('browHeight') >= MIN_BROW_HEIGHT_RATIO;
     case 'closedEyes':

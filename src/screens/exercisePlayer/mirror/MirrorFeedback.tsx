@@ -43,7 +43,7 @@ export function MirrorFeedback({ status, heldMs }: MirrorFeedbackProps): ReactEl
   useAnnouncement(status === 'held' ? null : label);
   return (
     <Pill
-      label={isAboutHold ? `${label} · ${Math.ceil(heldMs / 1000)} sec` : label}
+      label={isAboutHold ? `${label} · ${Math.max(1, Math.floor(heldMs / 1000))} sec` : label}
       icon={icon}
       color={isAboutHold ? 'success' : 'text'}
       backgroundColor="sheet"

@@ -3,7 +3,7 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 import type { ApiConnection } from '../../src/services/api/clients';
 import { FakeSocket } from './FakeSocket';
 import { applyFault, type FaultName } from './faults';
-import { FakeHttpError } from './route';
+import { FakeHttpError, type FakeRoutes } from './route';
 import { FAKE_ROUTES } from './routes';
 import { createFakeState } from './state';
 
@@ -69,6 +69,11 @@ export class FakeApi {
     }
     const body = typeof request.data === 'string' ? JSON.parse(request.data) : request.data;
     const query = request.params ?? {};
-    return FAKE_ROUTES[name]?.({ state: this.state, body: body as never, id, query });
+    return FAKE_ROUTES[name as keyof FakeRoutes]?.({
+      state: this.state,
+      body: body as never,
+      id,
+      query,
+    });
   }
 }

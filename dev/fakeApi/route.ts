@@ -1,3 +1,4 @@
+import type { paths } from '../../src/types/api.generated';
 import type { FakeState } from './state';
 
 export interface FakeRequest<Body> {
@@ -9,8 +10,27 @@ export interface FakeRequest<Body> {
   query: Record<string, unknown>;
 }
 
-/** Keys have the form "POST /scans/{scan_id}/plan", as in the OpenAPI file. */
-export type FakeRoutes = Record<string, (request: FakeRequest<never>) => unknown>;
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+type JsonBody<Response> = Response extends { content: { 'application/json': infer Body } }
+  ? Body
+  : void;
+
+/** Each operation of the OpenAPI file: its name, such as "POST /chat", and its success body. */
+type Operation = {
+  [Path in keyof paths]: {
+    [Name in Method]: paths[Path][Name] extends { responses: infer Responses }
+      ? {
+          name: `${Uppercase<Name>} ${Path}`;
+          result: JsonBody<Responses[keyof Responses & (200 | 201 | 202 | 204)]>;
+        }
+      : never;
+  }[Method];
+}[keyof paths];
+
+export type FakeRoutes = {
+  [Route in Operation as Route['name']]?: (request: FakeRequest<never>) => Route['result'];
+};
 
 export class FakeHttpError extends Error {
   constructor(

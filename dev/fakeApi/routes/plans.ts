@@ -57,7 +57,8 @@ export const planRoutes: FakeRoutes = {
   'POST /plan-changes/sync': ({ state }): Schemas['ChangeSyncResponse'] => ({
     plan: state.plans[0] ?? null,
   }),
-  'GET /exercise-logs': ({ state }) => createPage(state.exerciseLogs),
+  'GET /exercise-logs': ({ state }) =>
+    createPage(state.exerciseLogs.map((log) => ({ practisedSeconds: null, ...log }))),
   'POST /exercise-logs/sync': ({
     state,
     body,

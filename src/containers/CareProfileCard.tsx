@@ -7,22 +7,21 @@ import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { InfoCard } from '../components/InfoCard';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useDevice } from '../hooks/useDevice';
 import { useLoadedData } from '../hooks/useLoadedData';
-import { readCarePromptDismissal, writeCarePromptDismissal } from '../services/carePromptStorage';
-import { useAppSelector } from '../store/hooks';
+import { dismissCarePrompt, readCarePromptDismissal } from '../store/carePrompt/thunks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/slice';
 import { hasOpenCareQuestions } from '../utils/careProfile';
 
 /** Asks for the care profile until the member answers or dismisses it. */
 export function CareProfileCard(): ReactElement | null {
   const navigation = useNavigation();
-  const { keyValueStorage } = useDevice();
+  const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const { data: isDismissed = true, reload } = useLoadedData(
-    useCallback(() => readCarePromptDismissal(keyValueStorage), [keyValueStorage]),
+    useCallback(() => dispatch(readCarePromptDismissal()), [dispatch]),
   );
-  const dismiss = useAsyncAction(() => writeCarePromptDismissal(keyValueStorage).then(reload));
+  const dismiss = useAsyncAction(() => dispatch(dismissCarePrompt()).then(reload));
 
   if (isDismissed || !user || !hasOpenCareQuestions(user)) {
     return null;

@@ -6,9 +6,8 @@ import { StackHeader } from '../../components/StackHeader';
 import { FormStatus } from '../../containers/FormStatus';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { OPEN_PLAN_ACTION, useBuildPlan } from '../../hooks/useBuildPlan';
-import { useDevice } from '../../hooks/useDevice';
 import type { StackScreenProps } from '../../navigation/routes';
-import { writeCarePromptDismissal } from '../../services/carePromptStorage';
+import { dismissCarePrompt } from '../../store/carePrompt/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { pullProducts } from '../../store/products/thunks';
 import { updateProfile } from '../../store/session/profileThunks';
@@ -32,7 +31,6 @@ export function CareProfileScreen({
 }: StackScreenProps<'CareProfile'>): ReactElement | null {
   const scanId = route.params?.scanId;
   const dispatch = useAppDispatch();
-  const { keyValueStorage } = useDevice();
   const user = useAppSelector(selectUser);
   const [changes, setChanges] = useState<Partial<CareAnswers>>({});
   const buildPlan = useBuildPlan(() => navigation.dispatch(OPEN_PLAN_ACTION));
@@ -44,7 +42,7 @@ export function CareProfileScreen({
       // The answers decide which products are paused.
       dispatch(pullProducts()).catch(reportError);
     } else {
-      await writeCarePromptDismissal(keyValueStorage);
+      await dispatch(dismissCarePrompt());
     }
     if (scanId) {
       await buildPlan(scanId, false);

@@ -6,25 +6,18 @@ import { InfoCard } from '../../components/InfoCard';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDevice } from '../../hooks/useDevice';
 import { useLoadedData } from '../../hooks/useLoadedData';
-import { readPromptAnswered, writePromptAnswered } from '../../services/reminders/storage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectHasReminder } from '../../store/reminders/selectors';
-import { switchAllReminders } from '../../store/reminders/thunks';
+import { checkIsPromptAnswered, switchAllReminders } from '../../store/reminders/thunks';
 import { toastShown } from '../../store/toast/slice';
 
 /** Offers reminders once on each phone, since a new phone needs its own permission. */
 export function ReminderPrompt(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { keyValueStorage, notifications } = useDevice();
+  const { notifications } = useDevice();
   const hasReminder = useAppSelector(selectHasReminder);
   const { data: isAnswered, reload } = useLoadedData(
-    useCallback(async () => {
-      // Reminders that already work here are an answer, even if they are switched off later.
-      if (hasReminder && (await notifications.permission.check()) === 'granted') {
-        await writePromptAnswered(keyValueStorage);
-      }
-      return readPromptAnswered(keyValueStorage);
-    }, [keyValueStorage, notifications, hasReminder]),
+    useCallback(() => dispatch(checkIsPromptAnswered(hasReminder)), [dispatch, hasReminder]),
   );
 
   const decline = useAsyncAction(async () => {

@@ -1,11 +1,13 @@
-import type { KeyValueStorage } from '../device/types';
+import type { AppThunk } from '../types';
 
 const DISMISSED_KEY = 'carePromptDismissed';
 
-export async function readCarePromptDismissal(storage: KeyValueStorage): Promise<boolean> {
-  return (await storage.getItem(DISMISSED_KEY)) !== null;
+export function readCarePromptDismissal(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { device }) =>
+    (await device.keyValueStorage.getItem(DISMISSED_KEY)) !== null;
 }
 
-export function writeCarePromptDismissal(storage: KeyValueStorage): Promise<void> {
-  return storage.setItem(DISMISSED_KEY, 'true');
+export function dismissCarePrompt(): AppThunk {
+  return (_dispatch, _getState, { device }) =>
+    device.keyValueStorage.setItem(DISMISSED_KEY, 'true');
 }

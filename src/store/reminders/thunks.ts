@@ -6,6 +6,7 @@ import {
 } from '../../services/reminders/schedule';
 import {
   readLastReminderTime,
+  readPromptAnswered,
   writeLastReminderTime,
   writePromptAnswered,
 } from '../../services/reminders/storage';
@@ -46,5 +47,15 @@ export function switchReminder(name: ReminderName, isOn: boolean): AppThunk {
 export function switchAllReminders(isOn: boolean): AppThunk {
   return async (dispatch) => {
     await Promise.all(REMINDER_NAMES.map((name) => dispatch(switchReminder(name, isOn))));
+  };
+}
+
+/** Reminders that already work here are an answer, even if they are switched off later. */
+export function checkIsPromptAnswered(hasReminder: boolean): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { device }) => {
+    if (hasReminder && (await device.notifications.permission.check()) === 'granted') {
+      await writePromptAnswered(device.keyValueStorage);
+    }
+    return readPromptAnswered(device.keyValueStorage);
   };
 }

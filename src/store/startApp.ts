@@ -3,6 +3,7 @@ import { watchAppLock } from './appLock/thunks';
 import { watchBilling } from './billing/watchBilling';
 import { watchEnvironment } from './environment/thunks';
 import { watchErrors } from './errorLog/thunks';
+import { watchPlanInputs } from './planChanges/watchPlanInputs';
 import { watchReminders } from './reminders/watchReminders';
 import { watchScans } from './scans/watchScans';
 import { restoreSession } from './session/thunks';
@@ -19,6 +20,7 @@ export function startApp(): AppThunk<Unsubscribe> {
       dispatch(watchEnvironment()),
       dispatch(watchAppLock()),
       dispatch(watchSync()),
+      dispatch(watchPlanInputs()),
       dispatch(watchScans()),
       dispatch(watchReminders()),
       dispatch(watchSession()),

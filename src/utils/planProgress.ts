@@ -1,3 +1,4 @@
+import type { Plan } from '../types/api';
 import { addCalendarDays, countDaysBetween, type CalendarDate } from './calendar';
 
 export const PLAN_DAY_COUNT = 30;
@@ -46,4 +47,14 @@ export function isComplete({ doneCount, totalCount }: TaskTotal): boolean {
 /** Rounds down, so that 100 means that everything is done. */
 export function getPercentage({ doneCount, totalCount }: TaskTotal): number {
   return totalCount === 0 ? 0 : Math.floor((doneCount * 100) / totalCount);
+}
+
+const PHASE_NAMES: Record<Plan['phase'], string> = {
+  settle: 'Settle',
+  build: 'Build',
+  maintain: 'Maintain',
+};
+
+export function formatMonth({ month, phase }: Pick<Plan, 'month' | 'phase'>): string {
+  return `Month ${month} · ${PHASE_NAMES[phase]}`;
 }

@@ -20,14 +20,18 @@ export interface Routine {
   tasks: DatedTask[];
 }
 
-/** The ids derive from the day and the step, so that every phone makes the same ones offline. */
+/** An id derives from the day and the step, so that every phone and the server make the same. */
+export function createTaskId(planId: string, day: number, slot: Slot, stepId: string): string {
+  return createNameBasedUuid(`${day}/${slot}/${stepId}`, planId);
+}
+
 function createChecklistTasks(plan: Plan, day: number): Task[] {
   return plan.checklist
     .filter(
       ({ firstDay, intervalDays }) => day >= firstDay && (day - firstDay) % intervalDays === 0,
     )
     .map(({ slot, stepId, kind, title, habitId, exerciseId }) => ({
-      id: createNameBasedUuid(`${day}/${slot}/${stepId}`, plan.id),
+      id: createTaskId(plan.id, day, slot, stepId),
       planId: plan.id,
       day,
       slot,

@@ -1,6 +1,7 @@
 import type { Plan, Schemas, Tick } from '../../../src/types/api';
 import { parseUtcOffsetMinutes } from '../../../src/utils/calendar';
 import { getMemberDate } from '../../../src/utils/memberDay';
+import { applyPlanChanges } from '../../../src/utils/planChanges';
 import { createPage, FakeHttpError, type FakeRequest, type FakeRoutes } from '../route';
 import { createPlan } from '../samples';
 import type { FakeState } from '../state';
@@ -54,9 +55,17 @@ export const planRoutes: FakeRoutes = {
   }: FakeRequest<Schemas['TickSyncRequest']>): Schemas['TickSyncResponse'] => ({
     results: body.ticks.map((tick) => applyTick(state, tick)),
   }),
-  'POST /plan-changes/sync': ({ state }): Schemas['ChangeSyncResponse'] => ({
-    plan: state.plans[0] ?? null,
-  }),
+  'POST /plan-changes/sync': ({
+    state,
+    body,
+  }: FakeRequest<Schemas['ChangeSyncRequest']>): Schemas['ChangeSyncResponse'] => {
+    const [plan] = state.plans;
+    const isDone = (taskId: string) =>
+      plan?.tasks.some(({ id, done }) => done && id === taskId) ?? false;
+    return {
+      plan: plan ? Object.assign(plan, applyPlanChanges(plan, body.changes, isDone)) : null,
+    };
+  },
   'GET /exercise-logs': ({ state }) =>
     createPage(state.exerciseLogs.map((log) => ({ practisedSeconds: null, ...log }))),
   'POST /exercise-logs/sync': ({

@@ -9,12 +9,14 @@ from uuid import uuid4
 from fastapi import APIRouter, FastAPI
 from sqlalchemy import select
 
+from aglow.accounts.authentication import LockedUser
 from aglow.accounts.field_types import TIME_ZONES, TimeZone
 from aglow.accounts.models import User
 from aglow.accounts.schemas import SessionResponse
 from aglow.accounts.sessions import start_session
 from aglow.core.schemas import ApiModel
 from aglow.runtime.api_context import ApiContext, Context, DatabaseSession
+from dev.seeds.elapsing import elapse_day
 from dev.seeds.members import create_member
 from dev.seeds.personas import PERSONAS, PersonaName
 
@@ -22,6 +24,11 @@ from dev.seeds.personas import PERSONAS, PersonaName
 class MemberRequest(ApiModel):
     persona: PersonaName
     time_zone: TimeZone = "UTC"
+
+
+class ElapseRequest(ApiModel):
+    day_count: int
+    is_ticking: bool = True
 
 
 def get_system_time_zone() -> str:
@@ -65,5 +72,10 @@ def create_seed_router() -> APIRouter:
         email = f"{body.persona}-{uuid4().hex[:8]}@example.com"
         user = await ensure_member(context, body, email)
         return await start_session(context.dependencies.settings, session, user)
+
+    @router.post("/elapsed-days", status_code=204)
+    async def elapse_days(body: ElapseRequest, user: LockedUser, session: DatabaseSession) -> None:
+        for _ in range(body.day_count):
+            await elapse_day(session, user, is_ticking=body.is_ticking)
 
     return router

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { InfoCard } from '../../components/InfoCard';
 import { Sheet } from '../../components/Sheet';
 import type { DatedTask } from '../../utils/routines';
+import { TaskOptions } from '../plan/TaskOptions';
 import { useTaskContent } from './useTaskContent';
 
 interface TaskSheetProps {
@@ -18,6 +19,7 @@ export function TaskSheet({ task, onClose }: TaskSheetProps): ReactElement {
     <Sheet isVisible title={title} onClose={onClose}>
       {how ? <InfoCard icon={Hand} title="How" message={how} /> : null}
       {why ? <InfoCard icon={Sparkles} tone="gold" title="Why" message={why} /> : null}
+      <TaskOptions task={task} onDone={onClose} />
     </Sheet>
   );
 }

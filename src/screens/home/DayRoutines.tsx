@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { CheckInCard } from '../../containers/plan/CheckInCard';
 import { selectIsInForeground } from '../../store/environment/slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectHourOfMemberDay, selectMemberDate } from '../../store/plans/clock';
@@ -33,9 +34,11 @@ function useLeadSlot(date: CalendarDate): RoutineSlot {
 /** The routine that is due, then the rest of the day, folded. */
 export function DayRoutines({ date }: { date: CalendarDate }): ReactElement {
   const leadSlot = useLeadSlot(date);
+  const isToday = useAppSelector(selectMemberDate) === date;
   return (
     <>
       <LeadRoutineCard date={date} slot={leadSlot} />
+      {isToday && <CheckInCard />}
       {leadSlot === 'night' && <FoldedRoutineCard date={date} slot="morning" />}
       <YogaCard date={date} />
       {leadSlot === 'morning' && <FoldedRoutineCard date={date} slot="night" />}

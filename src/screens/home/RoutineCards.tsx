@@ -16,6 +16,7 @@ import { Notice } from '../../components/Notice';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../config/theme';
+import { AddStepButton } from '../../containers/plan/AddStepButton';
 import { RoutineChecklist } from '../../containers/tasks/RoutineChecklist';
 import { useAppSelector } from '../../store/hooks';
 import { selectMemberDate } from '../../store/plans/clock';
@@ -81,6 +82,7 @@ export function LeadRoutineCard({ date, slot }: RoutineProps): ReactElement {
       </View>
       <RoutineChecklist date={date} slot={slot} />
       {isToday && <RoutineAction date={date} slot={slot} />}
+      {isToday && <AddStepButton slot={slot} />}
     </Card>
   );
 }
@@ -112,6 +114,7 @@ export function FoldedRoutineCard({ date, slot }: RoutineProps): ReactElement {
         <View style={styles.foldedContent}>
           <RoutineChecklist date={date} slot={slot} />
           {isToday && <RoutineAction date={date} slot={slot} />}
+          {isToday && <AddStepButton slot={slot} />}
         </View>
       </Collapsible>
     </Card>

@@ -8,7 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconSource } from '../../components/Icon';
 import { spacing } from '../../config/theme';
+import { NextMonthPreview } from '../../containers/plan/NextMonthPreview';
 import type { PaywallReason } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectPlan } from '../../store/plans/selectors';
 
 const BENEFITS: { icon: IconSource; text: string; reasons: PaywallReason[] }[] = [
   { icon: ScanFace, text: 'Three scans a day, and new plans', reasons: ['scans', 'plans'] },
@@ -17,17 +20,34 @@ const BENEFITS: { icon: IconSource; text: string; reasons: PaywallReason[] }[] =
   { icon: Columns2, text: 'Before and after comparisons', reasons: ['compare'] },
 ];
 
-/** The benefit that lifts the limit named by `reason` is in bold. */
+/** A member with a plan sees their next month, and others the list. `reason` picks the bold text. */
 export function BenefitList({ reason }: { reason?: PaywallReason }): ReactElement {
+  const nextMonth = useAppSelector((state) => selectPlan(state)?.nextMonth);
+  const isReason = (reasons: PaywallReason[]) => reason !== undefined && reasons.includes(reason);
+  if (nextMonth) {
+    return (
+      <>
+        <NextMonthPreview nextMonth={nextMonth} />
+        <AppText variant="small" color="textSecondary">
+          {BENEFITS.map(({ text, reasons }) => (
+            <AppText
+              key={text}
+              variant={isReason(reasons) ? 'chip' : 'small'}
+              color={isReason(reasons) ? 'text' : 'textSecondary'}
+            >
+              {text}.{' '}
+            </AppText>
+          ))}
+        </AppText>
+      </>
+    );
+  }
   return (
     <View role="list" style={styles.list}>
       {BENEFITS.map(({ icon, text, reasons }) => (
         <View key={text} role="listitem" style={styles.row}>
           <Icon source={icon} color="accentText" />
-          <AppText
-            variant={reason && reasons.includes(reason) ? 'strong' : 'body'}
-            style={styles.text}
-          >
+          <AppText variant={isReason(reasons) ? 'strong' : 'body'} style={styles.text}>
             {text}
           </AppText>
         </View>

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { TabHeader } from '../../components/TabHeader';
+import { spacing } from '../../config/theme';
 import { NoPlanState } from '../../containers/NoPlanState';
+import { NeedsCard } from '../../containers/plan/NeedsCard';
+import { NextMonthCard } from '../../containers/plan/NextMonthCard';
 import { RestoreState } from '../../containers/RestoreState';
 import { ReportCard } from '../../containers/ReviewCards';
 import { TabScreen } from '../../containers/TabScreen';
@@ -15,15 +16,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectDayNumber, selectPlan } from '../../store/plans/selectors';
 import { selectHasRestored } from '../../store/sync/slice';
 import type { Plan } from '../../types/api';
-import { PLAN_DAY_COUNT } from '../../utils/planProgress';
+import { formatMonth, PLAN_DAY_COUNT } from '../../utils/planProgress';
 import { PathStop } from './PathStop';
 import { WeekCard } from './WeekCard';
-
-const PHASE_NAMES: Record<Plan['phase'], string> = {
-  settle: 'Settle',
-  build: 'Build',
-  maintain: 'Maintain',
-};
 
 function WeekPath({ plan }: { plan: Plan }): ReactElement {
   const dayNumber = useAppSelector(selectDayNumber);
@@ -40,16 +35,10 @@ function WeekPath({ plan }: { plan: Plan }): ReactElement {
         />
       ))}
       <PathStop status={dayNumber > PLAN_DAY_COUNT ? 'current' : 'future'}>
-        {dayNumber >= PLAN_DAY_COUNT ? (
-          <ReportCard />
-        ) : (
-          <Card>
-            <AppText variant="strong">Month {plan.month + 1}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              After your report on day {PLAN_DAY_COUNT}
-            </AppText>
-          </Card>
-        )}
+        <View style={styles.lastStop}>
+          {dayNumber >= PLAN_DAY_COUNT && <ReportCard />}
+          <NextMonthCard plan={plan} />
+        </View>
       </PathStop>
     </View>
   );
@@ -63,14 +52,13 @@ export function PlanScreen(): ReactElement {
   return (
     <TabScreen>
       <TabHeader
-        overline={
-          plan ? `Month ${plan.month} · ${PHASE_NAMES[plan.phase]}` : 'Four weeks, made for you'
-        }
+        overline={plan ? formatMonth(plan) : 'Four weeks, made for you'}
         title={plan?.title ?? 'Your 30-day plan'}
       >
         <Chip label="Shelf" icon={Package} onPress={() => navigation.navigate('Shelf')} />
       </TabHeader>
       {plan && <WeekPath key={`${plan.id}-${dayNumber}`} plan={plan} />}
+      <NeedsCard />
       {!plan && !hasRestored && <RestoreState />}
       {!plan && hasRestored && (
         <NoPlanState
@@ -82,3 +70,7 @@ export function PlanScreen(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  lastStop: { gap: spacing.gap },
+});

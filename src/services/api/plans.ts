@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import type { ExerciseLog, Plan, Schemas, Tick } from '../../types/api';
+import type { ExerciseLog, Plan, PlanChange, Schemas, Tick } from '../../types/api';
 import { fetchAllPages } from './pagination';
 
 export async function postPlan(
@@ -20,6 +20,15 @@ export function fetchChecklistTasks(
   updatedAfter: string | null,
 ): Promise<Schemas['ChecklistTaskResponse'][]> {
   return fetchAllPages(http, '/checklist-tasks', { updatedAfter });
+}
+
+/** Resolves to the latest plan with `changes` applied, or to null without a plan. */
+export async function postPlanChanges(
+  http: AxiosInstance,
+  changes: PlanChange[],
+): Promise<Plan | null> {
+  return (await http.post<Schemas['ChangeSyncResponse']>('/plan-changes/sync', { changes })).data
+    .plan;
 }
 
 export async function postTicks(

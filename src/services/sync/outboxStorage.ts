@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../device/types';
-import type { ExerciseLog, ProductChange, Tick } from '../../types/api';
+import type { ExerciseLog, PlanChange, ProductChange, Tick } from '../../types/api';
 import type { Schedule } from '../reminders/schedule';
 
 const OUTBOX_KEY = 'outbox';
@@ -8,6 +8,7 @@ const OUTBOX_KEY = 'outbox';
 export interface OutboxChanges {
   scheduleByField: Partial<Schedule>;
   productChangesById: ProductChange;
+  planChangesByKey: PlanChange;
   ticksByTaskId: Tick;
   exerciseLogsById: ExerciseLog;
 }
@@ -21,6 +22,7 @@ export type Outbox = { [Name in OutboxCollection]: Record<string, OutboxChanges[
 export const EMPTY_OUTBOX: Outbox = {
   scheduleByField: {},
   productChangesById: {},
+  planChangesByKey: {},
   ticksByTaskId: {},
   exerciseLogsById: {},
 };

@@ -11,6 +11,7 @@ import {
   type Slot,
 } from '../../utils/dayTotals';
 import { EVENING_START_HOUR } from '../../utils/memberDay';
+import { applyPlanChanges } from '../../utils/planChanges';
 import {
   getDateOfPlanDay,
   getDayNumber,
@@ -25,9 +26,41 @@ import { selectHourOfMemberDay, selectMemberDate, selectUtcOffset } from './cloc
 const NO_TASKS: DatedTask[] = [];
 const UNTICKED: TickState = { done: false, changedAt: null, utcOffset: null };
 
-export function selectPlan(state: RootState): Plan | null {
-  return state.plans.current;
-}
+const selectQueuedTicks = (state: RootState) => state.outbox.ticksByTaskId;
+
+/** What the server confirmed, overlaid with the unsent ticks. */
+const selectTickLookup = createSelector(
+  [(state: RootState) => state.plans.ticksByTaskId, selectQueuedTicks],
+  (confirmedTicks, queuedTicks) =>
+    (taskId: string): TickState => {
+      const tick = queuedTicks[taskId];
+      if (!tick) {
+        return confirmedTicks[taskId] ?? UNTICKED;
+      }
+      const { done, changedAt } = tick;
+      return {
+        done,
+        changedAt: Date.parse(changedAt),
+        utcOffset: parseUtcOffsetMinutes(changedAt),
+      };
+    },
+);
+
+export const selectIsDoneLookup = createSelector(
+  selectTickLookup,
+  (getTick) => (taskId: string) => getTick(taskId).done,
+);
+
+/** What the server confirmed, overlaid with the member's unsent changes. */
+export const selectPlan = createSelector(
+  [
+    (state: RootState) => state.plans.current,
+    (state: RootState) => state.outbox.planChangesByKey,
+    selectIsDoneLookup,
+  ],
+  (plan, changes, isDone): Plan | null =>
+    plan && applyPlanChanges(plan, Object.values(changes), isDone),
+);
 
 /** The current plan and the ones just before it, newest first. */
 export const selectRecentPlans = createSelector(
@@ -52,26 +85,6 @@ export function selectHabit(
   const plan = selectRecentPlans(state).find(({ id }) => id === task.planId);
   return plan?.habits.find(({ id }) => id === task.habitId);
 }
-
-const selectQueuedTicks = (state: RootState) => state.outbox.ticksByTaskId;
-
-/** What the server confirmed, overlaid with the unsent ticks. */
-const selectTickLookup = createSelector(
-  [(state: RootState) => state.plans.ticksByTaskId, selectQueuedTicks],
-  (confirmedTicks, queuedTicks) =>
-    (taskId: string): TickState => {
-      const tick = queuedTicks[taskId];
-      if (!tick) {
-        return confirmedTicks[taskId] ?? UNTICKED;
-      }
-      const { done, changedAt } = tick;
-      return {
-        done,
-        changedAt: Date.parse(changedAt),
-        utcOffset: parseUtcOffsetMinutes(changedAt),
-      };
-    },
-);
 
 export function selectTickState(state: RootState, taskId: string): TickState {
   return selectTickLookup(state)(taskId);

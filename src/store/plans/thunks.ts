@@ -1,20 +1,9 @@
 import { fetchChecklistTasks, fetchPlans, postPlan } from '../../services/api/plans';
 import { createDocumentStatement, readDocument } from '../../services/database/documents';
-import {
-  createChecklistStatement,
-  createPlanStatements,
-  readPlans,
-} from '../../services/database/plans';
-import { selectToday } from '../environment/slice';
+import { createChecklistStatement, createPlanStatements } from '../../services/database/plans';
 import { pushOutbox } from '../outbox/thunks';
 import type { AppThunk } from '../types';
-import { plansLoaded } from './slice';
-
-export function loadPlans(): AppThunk {
-  return async (dispatch, getState, { device }) => {
-    dispatch(plansLoaded(await readPlans(device.database, selectToday(getState()))));
-  };
-}
+import { loadPlans } from './loadPlans';
 
 function getLastUpdatedAt(records: { updatedAt: string }[]): string | undefined {
   return records

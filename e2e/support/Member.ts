@@ -81,11 +81,6 @@ export class Member {
     return this.call('POST', `/scans/${(await this.addScan()).id}/plan`, {});
   }
 
-  /** Ends that many of the plan's days on the server, each with every task ticked or none. */
-  elapseDays(dayCount: number, isTicking = true) {
-    return this.call('POST', '/dev/elapsed-days', { dayCount, isTicking });
-  }
-
   async buyPremium() {
     const purchase = { store: 'apple', receipt: 'dev:yearly' };
     this.session.user = await this.call('POST', '/billing/purchases', purchase);

@@ -1,7 +1,8 @@
 """Plans the remaining days again. Past days, finished routines and ticks stay."""
 
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, timedelta
+from typing import Any
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -22,6 +23,11 @@ from aglow.plans.service import get_latest_plan
 from aglow.plans.task_storage import Routines, group_routines, store_routines
 from aglow.plans.update_times import get_next_update_time
 
+ONE_DAY = timedelta(days=1)
+
+# Maps a habit id to a serialised HabitResponse.
+StoredHabits = dict[str, dict[str, Any]]
+
 
 async def refresh_plan(session: AsyncSession, user: User) -> None:
     """Adjust the latest plan if the profile, the shelf or the day has changed since its last time.
@@ -33,16 +39,15 @@ async def refresh_plan(session: AsyncSession, user: User) -> None:
     if state is None:
         return
     today = get_member_today(user.time_zone, user.day_start)
-    is_new_day = (
-        state.adjusted_on and state.adjusted_on < today and state.adjusted_on <= state.end_date
+    profile = await load_profile(session, user)
+    is_new_day = state.adjusted_on is not None and state.adjusted_on < min(
+        today, state.end_date + ONE_DAY
     )
-    if not is_new_day and state.profile_digest == get_profile_digest(
-        await load_profile(session, user)
-    ):
+    if not is_new_day and state.profile_digest == get_profile_digest(profile):
         return
 
+    # If `profile` is outdated by now, so is the digest that is stored, and the next read mends it.
     await relock_user(session, user)
-    profile = await load_profile(session, user)
     plan = await get_latest_plan(session, user)
     if plan and plan.profile_digest is None and not has_care_details(profile):
         # A plan that predates tracks stays as it was built until the member changes something.
@@ -56,17 +61,40 @@ def has_care_details(profile: PlanProfile) -> bool:
     return bool(profile.concern or profile.shelf) or any(answer is not None for answer in answers)
 
 
-def edit_settled_routines(
-    inputs: PlanInputs, settled: Routines, editor: RoutineEditor, changes: Sequence[Change]
+def find_settled_routines(inputs: PlanInputs) -> Routines:
+    return {
+        (day, slot): tasks
+        for (day, slot), tasks in group_routines(inputs.history).items()
+        if day < inputs.first_day or all(task.done for task in tasks)
+    }
+
+
+def edit_routines(
+    inputs: PlanInputs, routines: Routines, habits: StoredHabits, changes: Sequence[Change]
 ) -> Routines:
-    """Return the routines of `settled` that `changes` alter, as the member saw them offline."""
-    edited: Routines = {}
+    """Return those of `routines` that `changes` alter, as the member saw them offline."""
+    if not (routines and changes):
+        return {}
+    editor = RoutineEditor(
+        {key: HabitResponse.model_validate(item) for key, item in habits.items()}
+    )
+    edited = dict(routines)
     for change in changes:
         change_day = inputs.get_day(change.date)
-        for (day, slot), tasks in (settled | edited).items():
+        for (day, slot), tasks in edited.items():
             if day >= change_day:
                 edited[day, slot] = editor.apply_change(tasks, change, day - change_day)
-    return {key: tasks for key, tasks in edited.items() if tasks != settled[key]}
+    return {key: tasks for key, tasks in edited.items() if tasks != routines[key]}
+
+
+def get_known_habits(plan: Plan, new_changes: Sequence[Change]) -> StoredHabits:
+    """Return the habits that the phone had when it made `new_changes`."""
+    custom_habits = [
+        HabitResponse.model_validate(create_custom_habit(change)).model_dump(mode="json")
+        for change in new_changes
+        if isinstance(change, AddCustomStep)
+    ]
+    return {habit["id"]: habit for habit in (*plan.habits, *custom_habits)}
 
 
 async def adjust_plan(
@@ -82,36 +110,23 @@ async def adjust_plan(
     inputs = await load_inputs(session, user, profile, plan, rows, today)
     content = generate_plan(inputs)
 
-    habits = {habit["id"]: HabitResponse.model_validate(habit) for habit in plan.habits}
-    for change in new_changes:
-        if isinstance(change, AddCustomStep):
-            habits[str(change.id)] = HabitResponse.model_validate(create_custom_habit(change))
-    settled = {
-        (day, slot): tasks
-        for (day, slot), tasks in group_routines(inputs.history).items()
-        if day < inputs.first_day or all(task.done for task in tasks)
-    }
-    edited = edit_settled_routines(inputs, settled, RoutineEditor(habits), new_changes)
-    planned = {
-        key: tasks for key, tasks in group_routines(content.tasks).items() if key not in settled
-    }
+    known_habits = get_known_habits(plan, new_changes)
+    settled = find_settled_routines(inputs)
+    edited = edit_routines(inputs, settled, known_habits, new_changes)
+    planned = group_routines(task for task in content.tasks if (task.day, task.slot) not in settled)
     have_tasks_changed = await store_routines(session, plan.id, planned | edited, rows)
 
-    kept_tasks = [task for tasks in (settled | edited).values() for task in tasks]
-    used_ids = {task.habit_id for task in kept_tasks} | {row.habit_id for row in rows if row.done}
-    earlier_habits = {
-        habit.id: habit.model_copy(update={"offered_slots": []})
-        for habit in habits.values()
-        if habit.id in used_ids
+    kept_ids = {task.habit_id for tasks in (settled | edited).values() for task in tasks}
+    kept_ids |= {task.habit_id for task in inputs.history if task.done}
+    habits = {
+        key: item | {"offeredSlots": []} for key, item in known_habits.items() if key in kept_ids
     }
-    all_habits = earlier_habits | {habit.id: habit for habit in content.habits}
-    past_week_count = len(plan.weeks) - len(content.weeks)
-    stored_content = (plan.overview, plan.weeks, plan.habits)
-    plan.overview = content.overview.model_dump(mode="json")
-    plan.weeks = plan.weeks[:past_week_count] + [w.model_dump(mode="json") for w in content.weeks]
-    plan.habits = [habit.model_dump(mode="json") for habit in all_habits.values()]
+    habits |= {habit.id: habit.model_dump(mode="json") for habit in content.habits}
+    past_weeks = plan.weeks[: len(plan.weeks) - len(content.weeks)]
+    weeks = past_weeks + [week.model_dump(mode="json") for week in content.weeks]
+    texts = (content.overview.model_dump(mode="json"), weeks, list(habits.values()))
+    if have_tasks_changed or texts != (plan.overview, plan.weeks, plan.habits):
+        plan.updated_at = await get_next_update_time(session, user.id)
+        plan.overview, plan.weeks, plan.habits = texts
     plan.profile_digest = get_profile_digest(profile)
     plan.adjusted_on = today
-    if have_tasks_changed or stored_content != (plan.overview, plan.weeks, plan.habits):
-        with session.no_autoflush:
-            plan.updated_at = await get_next_update_time(session, user.id)

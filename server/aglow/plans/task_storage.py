@@ -1,11 +1,11 @@
 """Writes planned routines to the tasks table, changing only the rows that differ."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
-from typing import Any
+from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid5
 
-from sqlalchemy import insert, update
+from sqlalchemy import ARRAY, bindparam, func, select, update
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.plans.content_schemas import TaskSlot
@@ -17,6 +17,29 @@ FIRST_POSITIONS = {slot: index * 10 for index, slot in enumerate(TaskSlot)}
 
 # Maps (day, slot) to tasks in order of use.
 Routines = dict[tuple[int, TaskSlot], list[PlannedTask]]
+
+KEY_COLUMNS = ("plan_id", "day", "slot", "step_id")
+CONTENT_COLUMNS = ("kind", "title", "habit_id", "exercise_id", "position", "is_removed")
+COLUMNS = ("id", *KEY_COLUMNS, *CONTENT_COLUMNS)
+PARAMETER_NAMES = [f"{name}_array" for name in COLUMNS]
+
+
+def create_upsert() -> Insert:
+    """Takes one array for each column: a parameter set for each row doubles the route's time."""
+    arrays = [
+        bindparam(parameter_name, type_=ARRAY(Task.__table__.c[name].type))
+        for name, parameter_name in zip(COLUMNS, PARAMETER_NAMES, strict=True)
+    ]
+    source = func.unnest(*arrays).table_valued(*COLUMNS).render_derived()
+    statement = insert(Task.metadata.tables["tasks"]).from_select(COLUMNS, select(source))
+    # An existing row keeps its id and its tick.
+    return statement.on_conflict_do_update(
+        index_elements=KEY_COLUMNS,
+        set_={name: statement.excluded[name] for name in CONTENT_COLUMNS},
+    )
+
+
+UPSERT_TASKS = create_upsert()
 
 
 def group_routines(tasks: Iterable[PlannedTask]) -> Routines:
@@ -35,34 +58,31 @@ async def store_routines(
     session: AsyncSession, plan_id: UUID, routines: Routines, rows: Sequence[TaskRow] = ()
 ) -> bool:
     """Make the stored `rows` of each of `routines` match it. Return whether any changed."""
-    unmatched: dict[tuple[int, str, str], Mapping[str, Any]] = {
-        (row.day, row.slot, row.step_id): row._asdict()
-        for row in rows
-        if (row.day, row.slot) in routines
+    unmatched = {
+        (day, slot, step_id): (*content, position, is_removed, task_id)
+        for day, slot, step_id, *content, _, is_removed, position, task_id in rows
+        if (day, slot) in routines
     }
-    inserts, updates = [], []
+    changed_rows = []
     for (day, slot), tasks in routines.items():
         for position, task in enumerate(tasks, FIRST_POSITIONS[slot]):
-            columns = {
-                "position": position,
-                "kind": task.kind,
-                "title": task.title,
-                "habit_id": task.habit_id,
-                "exercise_id": task.exercise_id,
-                "is_removed": False,
-            }
-            row = unmatched.pop((day, slot, task.step_id), None)
-            if row is None:
-                key = {"plan_id": plan_id, "day": day, "slot": slot, "step_id": task.step_id}
-                inserts.append({"id": create_task_id(plan_id, task), "done": False} | key | columns)
-            elif not columns.items() <= row.items():
-                updates.append({"id": row["id"]} | columns)
-    removed_ids = [row["id"] for row in unmatched.values() if not row["is_removed"]]
+            key = (day, slot.value, task.step_id)
+            content = (
+                task.kind.value,
+                task.title,
+                task.habit_id,
+                task.exercise_id,
+                position,
+                False,
+            )
+            stored = unmatched.pop(key, None)
+            if stored is None or stored[:-1] != content:
+                changed_rows.append((create_task_id(plan_id, task), plan_id, *key, *content))
+    removed_ids = [task_id for *_, is_removed, task_id in unmatched.values() if not is_removed]
 
-    if inserts:
-        await session.execute(insert(Task).execution_options(render_nulls=True), inserts)
-    if updates:
-        await session.execute(update(Task), updates)
+    if changed_rows:
+        arrays = map(list, zip(*changed_rows, strict=True))
+        await session.execute(UPSERT_TASKS, dict(zip(PARAMETER_NAMES, arrays, strict=True)))
     if removed_ids:
         await session.execute(update(Task).where(Task.id.in_(removed_ids)).values(is_removed=True))
-    return bool(inserts or updates or removed_ids)
+    return bool(changed_rows or removed_ids)

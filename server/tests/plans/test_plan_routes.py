@@ -32,18 +32,17 @@ def test_another_members_plans_are_not_listed(plan, list_plans, premium_member):
 @pytest.mark.parametrize("status", ["pending", "analysing", "failed", "rejected"])
 def test_unfinished_scan_is_refused(request_plan, session, member, status):
     response = request_plan(member, insert_scan(session, member, status=status))
-    assert (response.status_code, response.json()["code"]) == (409, "scan_not_done")
+    assert response.status_code == 409
+    assert response.json()["code"] == "scan_not_done"
 
 
 def test_new_plan_is_active_for_30_days(request_plan, member):
     response = request_plan(member)
     plan = response.json()
     assert response.status_code == 201
-    assert (plan["status"], plan["startDate"], plan["endDate"]) == (
-        "active",
-        "2027-03-01",
-        "2027-03-30",
-    )
+    assert plan["status"] == "active"
+    assert plan["startDate"] == "2027-03-01"
+    assert plan["endDate"] == "2027-03-30"
 
 
 def test_plan_starts_on_the_members_local_date(request_plan, create_member):
@@ -81,7 +80,8 @@ def test_parallel_requests_build_one_plan(request_plan, list_plans, session, pre
 
 def test_free_member_cannot_build_a_second_plan(plan, request_plan, member):
     response = request_plan(member)
-    assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+    assert response.status_code == 403
+    assert response.json()["code"] == "premium_required"
 
 
 def test_free_limit_outlasts_the_plan(plan, request_plan, member, move_clock):
@@ -92,7 +92,8 @@ def test_free_limit_outlasts_the_plan(plan, request_plan, member, move_clock):
 def test_replacing_a_plan_needs_confirmation(request_plan, premium_member):
     request_plan(premium_member)
     response = request_plan(premium_member)
-    assert (response.status_code, response.json()["code"]) == (409, "plan_exists")
+    assert response.status_code == 409
+    assert response.json()["code"] == "plan_exists"
 
 
 @pytest.mark.parametrize(
@@ -106,7 +107,8 @@ def test_replaced_plan_ends_the_day_before(
     move_clock(premium_member, replaced_at)
     request_plan(premium_member, replaceActivePlan=True)
     _, old_plan = list_plans(premium_member)
-    assert (old_plan["status"], old_plan["endDate"]) == ("replaced", end_date)
+    assert old_plan["status"] == "replaced"
+    assert old_plan["endDate"] == end_date
 
 
 @pytest.mark.parametrize(

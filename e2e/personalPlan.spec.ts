@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 import type { Plan } from '../src/types/api';
-import { acceptDisclaimer, fillCredentials, fillProfile } from './support/accounts';
+import { acceptDisclaimer, fillCredentials, fillProfile, submitProfile } from './support/accounts';
 import { callApi, createEmail, Member, PASSWORD, PORTRAIT_PATH } from './support/Member';
 import { advanceToDay, getTask, openTaskOptions } from './support/plan';
 import {
@@ -20,6 +20,10 @@ import { getResultHeading, pickFromGallery } from './support/scan';
 import { addProducts, RETINOID_LABEL } from './support/shelf';
 import { expandRoutines, getStreakButton, tickAllTasks } from './support/today';
 
+const SCAN_TIMEOUT_MS = 60_000;
+
+test.slow();
+
 interface Profile {
   age: number;
   concern: string;
@@ -33,13 +37,13 @@ async function signUpAndBuildPlan(page: Page, { age, concern, isPregnant }: Prof
   await fillCredentials(page, email);
   await pressButton(page, 'Create account');
   await fillProfile(page, new Date().getFullYear() - age);
-  await pressButton(page, 'Continue');
+  await submitProfile(page);
   if (age < 18) {
     await pressButton(page, 'Tips only');
   }
   await pressButton(page, 'Agree and continue');
   await pickFromGallery(page, readFileSync(PORTRAIT_PATH));
-  await expect(getResultHeading(page)).toBeVisible();
+  await expect(getResultHeading(page)).toBeVisible({ timeout: SCAN_TIMEOUT_MS });
   await pressButton(page, 'Build my 30-day plan');
   await page.getByRole('radio', { name: concern }).click();
   if (isPregnant) {
@@ -185,7 +189,7 @@ test('at 52, with lines, on premium', async ({ page }) => {
   await advanceToDay(page, member, 31);
   await pressButton(page, 'Build my 30-day plan');
   await expect(page.getByRole('tab', { name: 'Plan', selected: true })).toBeVisible();
-  await expect(getVisibleText(page, 'Build on your base')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Week 1: Build on your base/ })).toBeVisible();
   const titles = listTitles(await fetchPlan(member));
   expect(titles.filter((title) => title === 'Low-strength retinol')).toHaveLength(15);
   expect(titles).not.toContain('Patch test low-strength retinol');

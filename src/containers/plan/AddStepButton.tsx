@@ -53,7 +53,9 @@ function StepPicker({ plan, slot, title, onChangeTitle, onSubmit }: StepPickerPr
     <>
       {displacedTask && (
         <Notice
-          message={`A routine holds five steps, so a new one replaces “${displacedTask.title}”.`}
+          message={`A routine holds five steps, so a new one replaces “${displacedTask.title}”${
+            isDone(displacedTask.id) ? ' from tomorrow' : ''
+          }.`}
         />
       )}
       <TextField

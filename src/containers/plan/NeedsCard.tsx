@@ -43,7 +43,7 @@ function NeedsList({ plan, onOpenShelf }: { plan: Plan; onOpenShelf(): void }): 
     <>
       <AppText variant="small" color="textSecondary">
         {plan.needs.length > 0
-          ? 'Any brand will do. The cheapest works as well as the dearest.'
+          ? 'Any brand will do, and cheap ones work well.'
           : summariseNeeds(plan)}
       </AppText>
       {plan.needs.map(({ title, note, productType, firstDay }) => (

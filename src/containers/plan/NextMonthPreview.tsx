@@ -9,25 +9,35 @@ import { spacing } from '../../config/theme';
 import type { Schemas } from '../../types/api';
 import { formatMonth } from '../../utils/planProgress';
 
+interface NextMonthPreviewProps {
+  nextMonth: Schemas['NextMonth'];
+  /** Runs the four outcomes together, to leave room for the prices. */
+  isCompact?: boolean;
+}
+
 /** The member's own next plan: what it keeps, and where its four weeks lead. */
-export function NextMonthPreview({ nextMonth }: { nextMonth: Schemas['NextMonth'] }): ReactElement {
+export function NextMonthPreview({ nextMonth, isCompact }: NextMonthPreviewProps): ReactElement {
   return (
     <Card isLead style={styles.card}>
       <AppText variant="label" color="accentText" role="heading">
         Your {formatMonth(nextMonth)}
       </AppText>
-      <View role="list">
-        {nextMonth.outcomes.map((outcome, index) => (
-          <View key={outcome} role="listitem" style={styles.row}>
-            <AppText variant="caption" color="textSecondary" style={styles.week}>
-              Week {index + 1}
-            </AppText>
-            <AppText variant="strong" style={styles.text}>
-              {outcome}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {isCompact ? (
+        <AppText variant="strong">{nextMonth.outcomes.join('. ')}.</AppText>
+      ) : (
+        <View role="list">
+          {nextMonth.outcomes.map((outcome, index) => (
+            <View key={outcome} role="listitem" style={styles.row}>
+              <AppText variant="caption" color="textSecondary" style={styles.week}>
+                Week {index + 1}
+              </AppText>
+              <AppText variant="strong" style={styles.text}>
+                {outcome}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
       <View style={styles.row}>
         <Icon source={CircleCheck} size={18} color="success" />
         <AppText variant="small" color="textSecondary" style={styles.text}>

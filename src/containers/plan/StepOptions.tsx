@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Package from 'lucide-react-native/icons/package';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,9 +21,9 @@ import { useChangePlan } from './useChangePlan';
 type Option = 'swap' | 'product' | 'remove';
 
 const OPTIONS = [
-  { value: 'swap', label: 'Swap', icon: ArrowLeftRight },
-  { value: 'product', label: 'Use my product', icon: Package },
-  { value: 'remove', label: 'Remove', icon: Trash2 },
+  { value: 'swap', label: 'Swap' },
+  { value: 'product', label: 'Use my product' },
+  { value: 'remove', label: 'Remove' },
 ] as const;
 
 interface StepOptionsProps {
@@ -74,12 +72,11 @@ export function StepOptions({ plan, task, slot, onDone }: StepOptionsProps): Rea
         Make it yours
       </AppText>
       <View role="radiogroup" aria-label="Change this step" style={styles.options}>
-        {OPTIONS.map(({ value, label, icon }) => (
+        {OPTIONS.map(({ value, label }) => (
           <Chip
             key={value}
             role="radio"
             label={label}
-            icon={icon}
             isSelected={option === value}
             onPress={() => setOption(value)}
           />

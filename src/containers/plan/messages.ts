@@ -9,5 +9,5 @@ export const PATCH_TEST_MESSAGES = {
 export function describeAddition(habit: Habit): string {
   return isTreatment(habit.role)
     ? `${habit.title} is in your plan. A new active starts with a patch test.`
-    : `${habit.title} is in your routine from today.`;
+    : `${habit.title} is in your routine.`;
 }

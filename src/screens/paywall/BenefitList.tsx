@@ -27,7 +27,7 @@ export function BenefitList({ reason }: { reason?: PaywallReason }): ReactElemen
   if (nextMonth) {
     return (
       <>
-        <NextMonthPreview nextMonth={nextMonth} />
+        <NextMonthPreview nextMonth={nextMonth} isCompact />
         <AppText variant="small" color="textSecondary">
           {BENEFITS.map(({ text, reasons }) => (
             <AppText

@@ -10,6 +10,7 @@ import {
   setAirplaneMode,
   test,
 } from './support/preview';
+import { expandRoutines } from './support/today';
 
 async function openCoach(page: Page, member: Member) {
   await openApp(page, member);
@@ -93,6 +94,7 @@ test('the coach knows the tasks that are left', async ({ page }) => {
     (task) => task.day === 1 && task.slot === 'night',
   );
   await openApp(page, member);
+  await expandRoutines(page);
   await page.getByRole('checkbox', { name: tickedTask!.title }).last().click();
   await openTab(page, 'Coach');
 

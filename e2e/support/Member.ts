@@ -61,8 +61,11 @@ export class Member {
   }
 
   /** A fresh copy of a test login: no scan, free on day 9, or premium on day 23 with four scans. */
-  static async createWithHistory(persona: 'new' | 'free' | 'premium') {
-    return new Member(await callApi('POST', '/dev/members', { persona }));
+  static async createWithHistory(
+    persona: 'new' | 'free' | 'premium',
+    overrides: { planDay?: number; hasTicks?: boolean; timeZone?: string } = {},
+  ) {
+    return new Member(await callApi('POST', '/dev/members', { persona, ...overrides }));
   }
 
   call(method: string, path: string, body?: object) {

@@ -43,7 +43,7 @@ export function WeekReviewCard({ plan }: { plan: Plan }): ReactElement | null {
     <LinkCard
       icon={CalendarCheck}
       title={`Your week ${weekIndex} review`}
-      message={`${week.onTrackDayCount} of ${week.dayCount} days on track, and what comes next.`}
+      message={`${week.onTrackDayCount} of ${week.dayCount} days on track`}
       onPress={() => navigation.navigate('WeekReview', { weekIndex })}
     />
   );

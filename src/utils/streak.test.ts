@@ -1,3 +1,4 @@
+import { createRandomGenerator } from '../../dev/testing/random';
 import { addCalendarDays } from './calendar';
 import { calculateStreak, countTicksToOnTrack } from './streak';
 
@@ -78,4 +79,44 @@ test('a finished day that a flight west dates tomorrow still counts', () => {
 
 test('5 of 9 tasks is 3 ticks short', () => {
   expect(countTicksToOnTrack({ doneCount: 5, totalCount: 9 })).toBe(3);
+});
+
+/** Walks back from `today` one date at a time, as the rule is worded. */
+function countByWalkingBack(onTrackDays, skippedDays, today) {
+  let count = 0;
+  for (let day = today; day >= 1; day -= 1) {
+    if (onTrackDays.has(day)) {
+      count += 1;
+    } else if (day < today - 1 && !skippedDays.has(day)) {
+      break;
+    }
+  }
+  return count;
+}
+
+test('random histories with flights agree with the wording of the rule', () => {
+  const getRandom = createRandomGenerator(1);
+  for (let historyIndex = 0; historyIndex < 300; historyIndex += 1) {
+    const [days, onTrackDays, skippedDays] = [[], new Set(), new Set()];
+    let utcOffset = LOS_ANGELES;
+    let today = 0;
+    while (today < 40) {
+      today += 1;
+      const isFlying = onTrackDays.has(today - 1) && getRandom() < 0.1;
+      if (isFlying && utcOffset === LOS_ANGELES) {
+        skippedDays.add(today);
+        today += 1;
+      }
+      utcOffset = isFlying ? LOS_ANGELES + SYDNEY - utcOffset : utcOffset;
+      const doneCount = getRandom() < 0.85 ? 8 : 7;
+      days.unshift(...createDays([today], utcOffset, doneCount));
+      if (doneCount === 8) {
+        onTrackDays.add(today);
+      }
+    }
+
+    expect(calculateStreak(days, getDate(today), utcOffset).current).toBe(
+      countByWalkingBack(onTrackDays, skippedDays, today),
+    );
+  }
 });

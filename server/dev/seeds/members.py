@@ -125,7 +125,8 @@ async def add_history(
     user.created_at = user.disclaimer_accepted_at = plan.created_at = scans[0].created_at
     if persona.patch_test_day:
         await pass_patch_test(session, user, plan, persona.patch_test_day)
-    await complete_tasks(session, user, plan, persona)
+    if persona.has_ticks:
+        await complete_tasks(session, user, plan, persona)
 
 
 async def create_member(

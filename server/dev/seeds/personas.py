@@ -28,6 +28,7 @@ class Persona:
     scans: tuple[tuple[int, float], ...] = ()
     # Days on which only the morning tasks were done, like today.
     partial_days: tuple[int, ...] = ()
+    has_ticks: bool = True
 
 
 PERSONAS = {

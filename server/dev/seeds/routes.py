@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from dataclasses import replace
 from pathlib import Path
 from uuid import uuid4
 
@@ -18,12 +19,21 @@ from aglow.core.schemas import ApiModel
 from aglow.runtime.api_context import ApiContext, Context, DatabaseSession
 from dev.seeds.elapsing import elapse_day
 from dev.seeds.members import create_member
-from dev.seeds.personas import PERSONAS, PersonaName
+from dev.seeds.personas import PERSONAS, Persona, PersonaName
 
 
 class MemberRequest(ApiModel):
     persona: PersonaName
     time_zone: TimeZone = "UTC"
+    # Overrides of the persona. Without ticks, a test can live the plan's days with its own clock.
+    plan_day: int | None = None
+    has_ticks: bool = True
+
+    def create_persona(self) -> Persona:
+        persona = PERSONAS[self.persona]
+        return replace(
+            persona, plan_day=self.plan_day or persona.plan_day, has_ticks=self.has_ticks
+        )
 
 
 class ElapseRequest(ApiModel):
@@ -44,7 +54,7 @@ def create_seed_router() -> APIRouter:
         async with seeding_lock, context.begin_transaction() as session:
             user = await session.scalar(select(User).filter_by(email=email))
             return user or await create_member(
-                context.dependencies, session, PERSONAS[request.persona], email, request.time_zone
+                context.dependencies, session, request.create_persona(), email, request.time_zone
             )
 
     @asynccontextmanager

@@ -6,10 +6,10 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chevron } from '../../components/Chevron';
 import { Collapsible } from '../../components/Collapsible';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../config/theme';
+import { DayDots } from '../../containers/DayDots';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayNumber } from '../../store/plans/selectors';
 import { selectPlanFigures } from '../../store/plans/summary';
@@ -43,8 +43,8 @@ export function WeekCard({
   const navigation = useNavigation();
   const days = getDaysOfWeek(week.index);
   const status = getWeekStatus(days, useAppSelector(selectDayNumber));
-  const figures = useAppSelector((state) => selectPlanFigures(state, plan).weeks[week.index - 1]);
-  const { onTrackDayCount = 0, percentage = 0 } = figures ?? {};
+  const figures = useAppSelector((state) => selectPlanFigures(state, plan));
+  const { onTrackDayCount = 0, percentage = 0 } = figures.weeks[week.index - 1] ?? {};
   const completion = `${onTrackDayCount} of ${days.length} days on track · ${percentage}%`;
   const statusText = { past: completion, current: 'This week', future: `From day ${days[0]}` }[
     status
@@ -59,14 +59,6 @@ export function WeekCard({
         </AppText>
       ) : null}
       <Milestones milestones={week.milestones} />
-      {isCurrent && (
-        <View style={styles.completion}>
-          <ProgressBar progress={percentage / 100} />
-          <AppText variant="caption" color="textSecondary">
-            {completion}
-          </AppText>
-        </View>
-      )}
     </View>
   );
 
@@ -114,9 +106,18 @@ export function WeekCard({
           <WeekDays plan={plan} days={days} />
         </Collapsible>
         {isCurrent && !isExpanded && (
-          <Touchable onPress={() => onExpandedChange(true)} style={styles.more}>
-            <AppText variant="chip" color="accentText">
-              See daily tasks
+          <Touchable
+            aria-label={`${completion}. See daily tasks`}
+            onPress={() => onExpandedChange(true)}
+            style={styles.progress}
+          >
+            <DayDots
+              days={figures.days.filter((_, index) => days.includes(index + 1))}
+              firstDay={days[0]}
+              columnCount={days.length}
+            />
+            <AppText variant="caption" color="textSecondary">
+              {completion}
             </AppText>
           </Touchable>
         )}
@@ -139,6 +140,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   review: { justifyContent: 'center' },
   section: { gap: spacing.gap, paddingHorizontal: spacing.card, paddingBottom: spacing.tiny },
-  completion: { gap: 6, marginTop: spacing.tiny },
-  more: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.card },
+  progress: { gap: spacing.small, padding: spacing.card, paddingTop: spacing.small },
 });

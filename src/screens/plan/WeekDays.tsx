@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../config/theme';
@@ -12,6 +12,8 @@ import type { Slot } from '../../utils/dayTotals';
 import { getDateOfPlanDay, getDayNumber, isTickable } from '../../utils/planProgress';
 import { SLOTS } from '../../utils/routines';
 
+// The days that fit a card beside the path on a small phone. The rest scroll.
+const VISIBLE_DAY_COUNT = 5;
 const SLOT_TITLES: Record<Slot, string> = {
   morning: 'Morning',
   anytime: 'Face yoga',
@@ -25,21 +27,33 @@ export function WeekDays({ plan, days }: { plan: Plan; days: number[] }): ReactE
   const [selectedDay, setSelectedDay] = useState(
     days.includes(dayNumber) ? dayNumber : Math.min(...days),
   );
+  const scrollRef = useRef<ScrollView>(null);
   const date = getDateOfPlanDay(plan.startDate, selectedDay);
   return (
     <View style={styles.content}>
-      <View role="radiogroup" aria-label="Day" style={styles.days}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Day"
+        showsHorizontalScrollIndicator={false}
+        ref={scrollRef}
+        onLayout={() =>
+          days.indexOf(selectedDay) >= VISIBLE_DAY_COUNT &&
+          scrollRef.current?.scrollToEnd({ animated: false })
+        }
+        contentContainerStyle={styles.days}
+        style={styles.dayScroller}
+      >
         {days.map((day) => (
-          <View key={day} style={styles.day}>
-            <DayCapsule
-              date={getDateOfPlanDay(plan.startDate, day)}
-              day={day}
-              isSelected={day === selectedDay}
-              onPress={() => setSelectedDay(day)}
-            />
-          </View>
+          <DayCapsule
+            key={day}
+            date={getDateOfPlanDay(plan.startDate, day)}
+            day={day}
+            isSelected={day === selectedDay}
+            onPress={() => setSelectedDay(day)}
+          />
         ))}
-      </View>
+      </ScrollView>
       {SLOTS.map((slot) => (
         <View key={slot}>
           <AppText variant="label" color="textSecondary" role="heading">
@@ -59,7 +73,6 @@ export function WeekDays({ plan, days }: { plan: Plan; days: number[] }): ReactE
 
 const styles = StyleSheet.create({
   content: { gap: spacing.gap, padding: spacing.card, paddingTop: spacing.small },
-  // Seven 44-point targets are wider than a card beside the path, so the days take two rows.
-  days: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
-  day: { width: '20%', flexDirection: 'row' },
+  dayScroller: { marginHorizontal: -spacing.card },
+  days: { flexGrow: 1, paddingHorizontal: spacing.card - 3 },
 });

@@ -20,7 +20,11 @@ export function ScoreTrend({ scans }: { scans: ScanSummary[] }): ReactElement | 
   const points = useMemo(
     () =>
       scans
-        .map((scan) => ({ timestamp: Date.parse(scan.createdAt), score: scan[metric] ?? 0 }))
+        .map((scan) => ({
+          timestamp: Date.parse(scan.createdAt),
+          score: scan[metric] ?? 0,
+          analysisVersion: scan.analysisVersion,
+        }))
         .reverse(),
     [scans, metric],
   );

@@ -3,7 +3,11 @@ import { computeChartLayout } from './chartLayout';
 const DAY_MS = 86_400_000;
 
 function computeLayout(dayAndScorePairs) {
-  const points = dayAndScorePairs.map(([day, score]) => ({ timestamp: day * DAY_MS, score }));
+  const points = dayAndScorePairs.map(([day, score, analysisVersion]) => ({
+    timestamp: day * DAY_MS,
+    score,
+    analysisVersion,
+  }));
   return computeChartLayout(points, 300, (timestamp) => String(Math.floor(timestamp / DAY_MS)));
 }
 
@@ -26,7 +30,8 @@ test('one scan gets one marker above one date', () => {
 test('300 scans keep four dates, and a marker on the newest only', () => {
   const layout = computeLayout(Array.from({ length: 300 }, (_, day) => [day, 70 + (day % 7)]));
 
-  expect([layout.timeTicks.length, layout.markers.length]).toEqual([4, 1]);
+  expect(layout.timeTicks).toHaveLength(4);
+  expect(layout.markers).toHaveLength(1);
 });
 
 test.each([
@@ -50,4 +55,15 @@ test.each([
   const { scoreTicks } = computeLayout(scores.map((score, day) => [day, score]));
 
   expect(scoreTicks.map((tick) => tick.score)).toEqual(expected);
+});
+
+test('no line joins scans of different analysis versions', () => {
+  const { linePath } = computeLayout([
+    [0, 70, 1],
+    [7, 72, 1],
+    [14, 60, 2],
+    [21, 62, 2],
+  ]);
+
+  expect(linePath.match(/M/g)).toHaveLength(2);
 });

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { curveMonotoneX, line } from 'd3-shape';
+import { area, curveMonotoneX, line } from 'd3-shape';
 
 export const CHART_HEIGHT = 150;
 export const PLOT = { top: 12, bottom: CHART_HEIGHT - 26, left: 26 };
@@ -13,6 +13,7 @@ const TIME_TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
 export interface ScorePoint {
   timestamp: number;
   score: number;
+  analysisVersion: number | null;
 }
 
 export interface ChartLayout {
@@ -56,10 +57,15 @@ export function computeChartLayout(
   const endTicks =
     startTime === endTime ? timeTicks.slice(0, 1) : timeTicks.filter((_, index) => index % 3 === 0);
 
-  const linePath = line().curve(curveMonotoneX).digits(1)(positions) ?? '';
+  // Scores of different analysis versions are not comparable, so no line joins them.
+  const segments = [...new Set(points.map((point) => point.analysisVersion))].map((version) =>
+    positions.filter((_, index) => points[index]?.analysisVersion === version),
+  );
+  const drawLine = line().curve(curveMonotoneX).digits(1);
+  const drawArea = area().y0(PLOT.bottom).curve(curveMonotoneX).digits(1);
   return {
-    linePath,
-    areaPath: `${linePath}V${PLOT.bottom}H${scaleX(startTime)}Z`,
+    linePath: segments.map((segment) => drawLine(segment)).join(''),
+    areaPath: segments.map((segment) => drawArea(segment)).join(''),
     markers: positions.slice(points.length > MAX_MARKER_COUNT ? -1 : 0).map(([x, y]) => ({ x, y })),
     scoreTicks: [minScore, (minScore + maxScore) / 2, maxScore].map((score) => ({
       score,

@@ -10,14 +10,15 @@ import { IconButton } from '../../components/IconButton';
 import { InfoCard } from '../../components/InfoCard';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
+import { DayDots } from '../../containers/DayDots';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectReportedPlan } from '../../store/plans/reportSelectors';
 import { selectPlan } from '../../store/plans/selectors';
+import { selectIsPremium } from '../../store/session/slice';
 import { selectDaysUntilNextScan, selectIsScanDue } from '../../store/usage/selectors';
 import type { Plan } from '../../types/api';
 import { formatCount } from '../../utils/text';
-import { DayDots } from './DayDots';
 import { ReportPhotos } from './ReportPhotos';
 import { ResultRows } from './ResultRows';
 import { ShareSheet } from './ShareSheet';
@@ -31,6 +32,7 @@ interface ScanInvitationProps {
 function ScanInvitation({ hasComparison, onScan }: ScanInvitationProps): ReactElement | null {
   const isScanDue = useAppSelector(selectIsScanDue);
   const waitDayCount = useAppSelector(selectDaysUntilNextScan);
+  const isPremium = useAppSelector(selectIsPremium);
   if (hasComparison && !isScanDue) {
     return null;
   }
@@ -42,7 +44,7 @@ function ScanInvitation({ hasComparison, onScan }: ScanInvitationProps): ReactEl
     <InfoCard
       icon={ScanFace}
       title={hasComparison ? 'Your latest scan is a while back' : 'A new scan shows what changed'}
-      message={message}
+      message={isPremium ? message : `${message} A second plan needs Premium.`}
     >
       {waitDayCount === 0 && (
         <Button variant="secondary" label="Take a new scan" onPress={onScan} />

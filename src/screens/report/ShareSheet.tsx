@@ -12,9 +12,9 @@ import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { colors, radii, spacing } from '../../config/theme';
 import { AlignedPhoto } from '../../containers/AlignedPhoto';
+import { DayDots } from '../../containers/DayDots';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDevice } from '../../hooks/useDevice';
-import { DayDots } from './DayDots';
 import type { Report } from './useReport';
 
 const FILE_NAME = 'aglow-30-days.png';

@@ -12,6 +12,7 @@ import { InfoCard } from '../../components/InfoCard';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { spacing } from '../../config/theme';
+import { DayDots } from '../../containers/DayDots';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectReviewScans } from '../../store/plans/reportSelectors';
@@ -26,7 +27,6 @@ import {
   describeFeelings,
   getWeekHeadline,
 } from '../../utils/weekReview';
-import { DayDots } from './DayDots';
 import { ResultRows } from './ResultRows';
 import { useScanResults } from './useScanResults';
 
@@ -91,7 +91,7 @@ function WeekReview({
         <AppText variant="heading" role="heading">
           {getWeekHeadline(onTrackDayCount, days.length)}
         </AppText>
-        <DayDots days={days} columnCount={days.length} />
+        <DayDots days={days} firstDay={getDaysOfWeek(weekIndex)[0]} columnCount={days.length} />
         <AppText variant="small" color="textSecondary">
           {onTrackDayCount} of {days.length} days on track · {percentage}% of tasks
         </AppText>

@@ -2,6 +2,7 @@
 import { createPlan, createUser } from '../../../dev/fakeApi/samples';
 import { createSignedInEnvironment, launchStore } from '../../../dev/testing/launch';
 import { reopenAppAt, tickRoutines } from '../../../dev/testing/memberClock';
+import { createRandomGenerator } from '../../../dev/testing/random';
 import { advanceClock, startFakeClock } from '../../../dev/testing/time';
 import { addCalendarDays } from '../../utils/calendar';
 import { addClockMinutes } from '../../utils/memberDay';
@@ -14,15 +15,6 @@ const DAY_STARTS = ['00:00', '04:00', '16:30'];
 // A flight from one of the first to one of the second skips a date. US clocks change on 14 March.
 const WESTERN_ZONES = ['America/Los_Angeles', 'Pacific/Honolulu'];
 const EASTERN_ZONES = ['Australia/Sydney', 'Pacific/Auckland'];
-
-/** The Park-Miller generator. */
-function createRandomGenerator(seed) {
-  let state = seed * 1_000_003;
-  return () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
-}
 
 test.each([1, 2, 3])('history %i keeps every day that was earned', async (seed) => {
   const getRandom = createRandomGenerator(seed);

@@ -43,7 +43,10 @@ beforeEach(async () => {
 async function launchMember() {
   const { phone, api } = await createEnvironment();
   phone.device.billing = billing;
-  Object.assign(api.connection, { baseUrl: server.baseUrl, httpAdapter: axios.getAdapter('fetch') });
+  Object.assign(api.connection, {
+    baseUrl: server.baseUrl,
+    httpAdapter: axios.getAdapter('fetch'),
+  });
   const store = await launchStore({ phone, api });
   await store.dispatch(signUp({ email: `${createUuid()}@example.com`, password: 'a password' }));
   await waitFor(() => expect(store.getState().sync.hasRestored).toBe(true));

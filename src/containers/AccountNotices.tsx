@@ -25,7 +25,7 @@ function EmailCard(): ReactElement | null {
   const message =
     user.email === null
       ? 'Your account has none. Add one so that you can always sign in.'
-      : `Enter a code sent to ${user.email}.`;
+      : `Use a code to show that ${user.email} is yours.`;
   return (
     <Touchable
       aria-label={title}

@@ -56,7 +56,8 @@ def test_stored_hash_is_not_the_code(session, receive_code):
 
     stored_hash = session.scalar(select(EmailCode.code_hash))
 
-    assert len(stored_hash) == 64 and stored_hash != code
+    assert len(stored_hash) == 64
+    assert stored_hash != code
 
 
 def test_repeated_message_sends_one_mail(client, job_queue, run_jobs, mailer):

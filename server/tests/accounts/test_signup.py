@@ -29,7 +29,8 @@ def test_taken_email_is_a_conflict_in_any_case(client):
 
     response = sign_up(client, email=EMAIL.upper())
 
-    assert (response.status_code, response.json()["fieldErrors"]) == (409, {"email": "taken"})
+    assert response.status_code == 409
+    assert response.json()["fieldErrors"] == {"email": "taken"}
 
 
 def test_password_is_stored_as_a_bcrypt_hash(client, session):

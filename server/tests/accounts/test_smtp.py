@@ -40,7 +40,8 @@ def test_mail_arrives_with_its_text_intact(mailer, email):
 
     mail = fetch_mail(email)
 
-    assert (mail["Subject"], mail["Text"].strip()) == ("Café 🌸", "<b>Crème</b> 🌸")
+    assert mail["Subject"] == "Café 🌸"
+    assert mail["Text"].strip() == "<b>Crème</b> 🌸"
 
 
 def test_password_is_reset_with_the_code_that_arrives(

@@ -68,7 +68,8 @@ def test_expired_purchase_is_recorded_and_grants_nothing(client, member, signer)
 
     response = submit_receipt(client, member, receipt)
 
-    assert (response.status_code, response.json()["isPremium"]) == (200, False)
+    assert response.status_code == 200
+    assert response.json()["isPremium"] is False
 
 
 def test_replay_changes_nothing(client, member, receipt):
@@ -172,7 +173,8 @@ def test_unverified_notification_changes_nothing(client, member, receipt):
 
     response = send_notification(client, sign_refund(AppStoreSigner()))
 
-    assert (response.status_code, is_premium(client, member)) == (422, True)
+    assert response.status_code == 422
+    assert is_premium(client, member) is True
 
 
 def test_receipt_bought_for_another_account_is_refused(client, create_member, receipt):

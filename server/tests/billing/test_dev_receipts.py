@@ -30,4 +30,5 @@ def test_named_dev_receipt_belongs_to_one_member(client, create_member):
 def test_malformed_receipt_is_refused_with_a_field_error(client, member, receipt):
     response = submit_receipt(client, member, receipt)
 
-    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["receipt"])
+    assert response.status_code == 422
+    assert list(response.json()["fieldErrors"]) == ["receipt"]

@@ -183,7 +183,8 @@ def test_unknown_token_is_refused(client, member):
 def test_malformed_token_is_refused_without_a_request(client, member, play, purchase_token):
     response = submit_token(client, member, purchase_token)
 
-    assert (response.status_code, play.token_route.called) == (422, False)
+    assert response.status_code == 422
+    assert play.token_route.called is False
 
 
 @pytest.mark.parametrize("failure", [httpx.Response(500), httpx.Response(401), httpx.ReadTimeout])
@@ -192,7 +193,8 @@ def test_play_outage_is_a_retryable_error(client, member, play, failure):
 
     response = submit_token(client, member)
 
-    assert (response.status_code, response.json()["code"]) == (503, "store_unavailable")
+    assert response.status_code == 503
+    assert response.json()["code"] == "store_unavailable"
 
 
 def test_access_token_is_reused(client, member, play):

@@ -43,7 +43,8 @@ def dependencies(monkeypatch, settings, store_variables):
 def test_production_refuses_a_fake_receipt(client, member, store, receipt):
     response = submit_receipt(client, member, receipt, store)
 
-    assert (response.status_code, is_premium(client, member)) == (422, False)
+    assert response.status_code == 422
+    assert is_premium(client, member) is False
 
 
 @pytest.mark.parametrize("store_variables", [{}])

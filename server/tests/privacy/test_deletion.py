@@ -58,7 +58,8 @@ def test_finished_request_names_nobody(client, member, run_jobs, session):
     run_jobs()
 
     request = session.scalars(select(DeletionRequest)).one()
-    assert (request.status, request.user_id) == ("done", None)
+    assert request.status == "done"
+    assert request.user_id is None
 
 
 def test_erasure_keeps_other_members(

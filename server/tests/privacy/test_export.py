@@ -73,7 +73,8 @@ def test_storage_outage_is_an_error_instead_of_a_partial_zip(client, member, dep
     with patch.object(dependencies.photo_store, "list_keys", side_effect=ConnectionError):
         response = client.get("/me/export", headers=member.headers)
 
-    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+    assert response.status_code == 503
+    assert response.json()["code"] == "storage_unavailable"
 
 
 def test_zip_is_sent_before_the_next_file_is_read():

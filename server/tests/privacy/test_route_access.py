@@ -45,7 +45,8 @@ def find_markers(response, member):
 def test_private_operation_refuses_an_anonymous_caller(client, method, path):
     response = client.request(method, re.sub(r"\{\w+\}", str(uuid4()), path))
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert response.status_code == 401
+    assert response.json()["code"] == "unauthorized"
 
 
 @pytest.mark.parametrize(("method", "path"), RESOURCE_OPERATIONS)
@@ -56,14 +57,16 @@ def test_resource_exists_only_for_its_owner(client, active_member, member, metho
     other_response = client.request(method, url, json=body, headers=member.headers)
     owner_response = client.request(method, url, json=body, headers=active_member.headers)
 
-    assert (other_response.status_code, owner_response.is_success) == (404, True)
+    assert other_response.status_code == 404
+    assert owner_response.is_success is True
 
 
 @pytest.mark.parametrize("path", LISTING_PATHS)
 def test_listing_holds_nothing_of_another_member(client, active_member, member, path):
     response = client.get(path, headers=member.headers)
 
-    assert (response.status_code, find_markers(response, active_member)) == (200, [])
+    assert response.status_code == 200
+    assert find_markers(response, active_member) == []
 
 
 def test_tick_does_not_reach_another_members_task(client, active_member, member):
@@ -72,7 +75,8 @@ def test_tick_does_not_reach_another_members_task(client, active_member, member)
     response = client.post("/tasks/sync", json={"ticks": [tick]}, headers=member.headers)
 
     [result] = response.json()["results"]
-    assert (result["status"], result["task"]) == ("refused", None)
+    assert result["status"] == "refused"
+    assert result["task"] is None
 
 
 def test_upload_with_another_members_scan_id_is_not_found(client, active_member, member):

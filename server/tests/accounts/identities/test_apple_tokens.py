@@ -23,7 +23,8 @@ def test_code_exchange_sends_a_signed_client_secret(user_id, mock_provider, appl
 
     claims = jwt.decode(client_secret, public_key, ["ES256"], audience="https://appleid.apple.com")
 
-    assert (claims["iss"], claims["sub"]) == ("TEAM", "app.aglow.mobile")
+    assert claims["iss"] == "TEAM"
+    assert claims["sub"] == "app.aglow.mobile"
     assert jwt.get_unverified_header(client_secret)["kid"] == "KEY"
 
 
@@ -54,7 +55,8 @@ def test_revocation_sends_the_refresh_token(user_id, job_context, mock_provider)
     revoke_apple_tokens(job_context, user_id)
 
     form = mock_provider.forms["/auth/revoke"]
-    assert (form["token"], form["token_type_hint"]) == ("refresh-token", "refresh_token")
+    assert form["token"] == "refresh-token"
+    assert form["token_type_hint"] == "refresh_token"
 
 
 def test_revocation_raises_while_apple_is_unreachable(user_id, job_context, mock_provider):

@@ -54,7 +54,8 @@ def test_google_client_ids_are_comma_separated(production_dependencies):
 def test_providers_are_off_by_default():
     settings = IdentitySettings()
 
-    assert (settings.create_apple_verifier(), settings.create_google_verifier()) == (None, None)
+    assert settings.create_apple_verifier() is None
+    assert settings.create_google_verifier() is None
 
 
 def test_incomplete_apple_settings_are_refused():

@@ -31,7 +31,8 @@ def test_valid_token_signs_in(client, sign_in, provider):
 def test_invalid_token_is_refused(sign_in, provider, overrides):
     response = sign_in(provider, **overrides)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_identity")
+    assert response.status_code == 401
+    assert response.json()["code"] == "invalid_identity"
 
 
 def test_token_signed_with_another_key_is_refused(sign_in, provider):

@@ -1,6 +1,6 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-import { ApiError } from '../../src/services/api/ApiError';
+import { ApiError } from '../../src/utils/ApiError';
 import { FakeHttpError } from './route';
 
 const DELAY_MS = 3000;

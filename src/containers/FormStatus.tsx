@@ -2,9 +2,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { Notice } from '../components/Notice';
-import { getErrorCode } from '../services/api/ApiError';
 import { selectIsOnline } from '../store/environment/slice';
 import { useAppSelector } from '../store/hooks';
+import { getErrorCode } from '../utils/ApiError';
 import { describeError, OFFLINE_MESSAGE } from '../utils/errorMessages';
 
 interface FormStatusProps {

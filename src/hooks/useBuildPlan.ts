@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { getErrorCode } from '../services/api/ApiError';
 import { useAppDispatch } from '../store/hooks';
 import { buildPlan } from '../store/plans/thunks';
 import { pullProfile } from '../store/session/profileThunks';
 import { toastShown } from '../store/toast/slice';
+import { getErrorCode } from '../utils/ApiError';
 import { describeError } from '../utils/errorMessages';
 import { reportError } from '../utils/reportError';
 

@@ -1,6 +1,6 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
-import { ApiError } from '../services/api/ApiError';
+import { ApiError } from '../utils/ApiError';
 import { useAsyncAction } from './useAsyncAction';
 
 /** For each field, the member's words for each of the server's field error codes. */

@@ -1,6 +1,6 @@
 /** A short log of errors for support. It holds no messages, since they can quote a member's text. */
 import type { KeyValueStorage } from '../device/types';
-import { ApiError } from './api/ApiError';
+import { ApiError } from '../utils/ApiError';
 
 const ERROR_LOG_KEY = 'errorLog';
 const MAX_ENTRY_COUNT = 50;

@@ -164,7 +164,7 @@ def test_unsent_code_is_mailed_and_works(client, headers, job_context, run_jobs,
 
     code = find_code((settings.data_directory / "mail" / f"{EMAIL}.txt").read_text())
 
-    assert verify_code(client, code, password=PASSWORD).status_code == 200
+    assert verify_code(client, code, ownershipProof={"password": PASSWORD}).status_code == 200
 
 
 def test_pending_deletion_is_finished(job_context, run_jobs, session):

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'react-redux';
 
-import { getErrorCode } from '../../services/api/ApiError';
 import { selectIsAfterCrisisReply } from '../../store/chat/selectors';
 import { sendMessage } from '../../store/chat/sendThunks';
 import { selectIsSending } from '../../store/chat/slice';
 import { useAppDispatch } from '../../store/hooks';
 import { selectIsPremium } from '../../store/session/slice';
 import type { RootState } from '../../store/types';
+import { getErrorCode } from '../../utils/ApiError';
 
 const FAILURE_REASONS: Record<string, string> = {
   offline: "Not sent. You're offline.",

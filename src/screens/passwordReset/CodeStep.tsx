@@ -11,11 +11,11 @@ import { CODE_ENTRY_ERROR_MESSAGES, CODE_FIELD_MESSAGES } from '../../containers
 import { FormStatus } from '../../containers/FormStatus';
 import { OwnershipStep } from '../../containers/OwnershipStep';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { getErrorCode } from '../../services/api/ApiError';
 import { resetPassword, type PasswordReset } from '../../store/accounts/thunks';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toast/slice';
 import type { AddressClaim } from '../../types/api';
+import { getErrorCode } from '../../utils/ApiError';
 
 interface CodeStepProps {
   email: string;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { ApiError } from '../../services/api/ApiError';
 import { selectPendingStatus } from '../../store/billing/selectors';
 import {
   purchaseOffer,
@@ -11,6 +10,7 @@ import {
 } from '../../store/billing/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { AppThunk } from '../../store/types';
+import { ApiError } from '../../utils/ApiError';
 import { describeError } from '../../utils/errorMessages';
 import { PENDING_PURCHASE_TEXTS, type PendingStatus } from '../../utils/premiumMessages';
 

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { SecretStorage, Unsubscribe } from '../../device/types';
 import type { Schemas } from '../../types/api';
-import { ApiError } from './ApiError';
+import { ApiError } from '../../utils/ApiError';
 
 type Tokens = Schemas['TokenResponse'];
 

@@ -1,6 +1,6 @@
-import type { Services } from '..';
 import type { Scan } from '../../types/api';
-import { ApiError } from './ApiError';
+import { ApiError } from '../../utils/ApiError';
+import type { Services } from '..';
 import { subscribeToEvents } from './events';
 import { fetchScan } from './scans';
 

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Scan, Schemas } from '../../types/api';
-import { getErrorCode } from './ApiError';
+import { getErrorCode } from '../../utils/ApiError';
 
 export async function postScan(
   http: AxiosInstance,

@@ -1,6 +1,5 @@
 import type { IdentityCredential } from '../../device/types';
 import { readAccountValue, writeAccountValue } from '../../services/accountStorage';
-import { getErrorCode } from '../../services/api/ApiError';
 import {
   fetchIdentityProviders,
   requestSession,
@@ -8,6 +7,7 @@ import {
 } from '../../services/api/auth';
 import { readRetainedAccount, type RetainedAccount } from '../../services/localSession';
 import type { AddressClaim, Schemas } from '../../types/api';
+import { getErrorCode } from '../../utils/ApiError';
 import { reportError } from '../../utils/reportError';
 import { selectTimeZone } from '../environment/slice';
 import { selectSessionStatus } from '../session/slice';

@@ -1,8 +1,8 @@
 import type { StorePurchase } from '../../device/types';
-import { getErrorCode } from '../../services/api/ApiError';
 import { postPurchase } from '../../services/api/billing';
 import { fetchProfile } from '../../services/api/profile';
 import { readDocument, writeDocument, type StoredBilling } from '../../services/database/documents';
+import { getErrorCode } from '../../utils/ApiError';
 import { describeError } from '../../utils/errorMessages';
 import type { PendingStatus } from '../../utils/premiumMessages';
 import { reportError } from '../../utils/reportError';

@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 
-import { ApiError, getErrorCode } from '../../services/api/ApiError';
 import { postChatMessage } from '../../services/api/chat';
 import { deleteUnsentMessage, writeUnsentMessage } from '../../services/database/chat';
 import type { ChatMessage, Usage } from '../../types/api';
+import { ApiError, getErrorCode } from '../../utils/ApiError';
 import { reportError } from '../../utils/reportError';
 import { pushOutbox } from '../outbox/thunks';
 import { syncRequested } from '../sync/slice';

@@ -1,5 +1,5 @@
 import { createSignedInEnvironment, launchStore } from '../../../dev/testing/launch';
-import { ApiError } from '../../services/api/ApiError';
+import { ApiError } from '../../utils/ApiError';
 import { reportError } from '../../utils/reportError';
 import { getErrorReport } from './thunks';
 

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
-import { ApiError, getCodeOfStatus } from '../../services/api/ApiError';
 import { deleteProfile } from '../../services/api/profile';
+import { ApiError, getCodeOfStatus } from '../../utils/ApiError';
 import { reportError } from '../../utils/reportError';
 import { selectToday } from '../environment/slice';
 import { pushOutbox } from '../outbox/thunks';

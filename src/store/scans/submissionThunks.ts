@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { Services } from '../../services';
-import { ApiError, getErrorCode } from '../../services/api/ApiError';
 import { isScanFinished, waitUntilScanFinishes } from '../../services/api/scanCompletion';
 import { cancelScanIfPresent, fetchScanIfPresent, postScan } from '../../services/api/scans';
 import { writeDocument } from '../../services/database/documents';
 import type { Scan } from '../../types/api';
+import { ApiError, getErrorCode } from '../../utils/ApiError';
 import { reportError } from '../../utils/reportError';
 import type { AppThunk } from '../types';
 import { pullUsage } from '../usage/thunks';

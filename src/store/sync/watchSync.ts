@@ -1,7 +1,7 @@
 import { TaskAbortError, type ListenerEffectAPI } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '../../device/types';
-import { ApiError } from '../../services/api/ApiError';
+import { ApiError } from '../../utils/ApiError';
 import { reportError } from '../../utils/reportError';
 import { SYNC_THUNKS } from '../features';
 import { addAppListener, startListeners } from '../listeners';

@@ -2,8 +2,8 @@ import { AxiosError, isAxiosError, type AxiosInstance } from 'axios';
 
 import type { NetworkMonitor } from '../../../device/types';
 import type { Schemas } from '../../../types/api';
+import { ApiError, getCodeOfStatus } from '../../../utils/ApiError';
 import type { ConnectionErrorCode } from '../../../utils/errorMessages';
-import { ApiError, getCodeOfStatus } from '../ApiError';
 
 const CODES_BY_AXIOS_CODE: Record<string, ConnectionErrorCode> = {
   [AxiosError.ERR_CANCELED]: 'cancelled',

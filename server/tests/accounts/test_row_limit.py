@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import func, select
 
 from aglow.core.clock import get_now
+from aglow.core.settings import Settings
 from aglow.exercises.catalogue import get_exercises
 from aglow.plans.models import ExerciseLog
 
@@ -47,6 +48,14 @@ def test_rows_add_up_over_requests(client, member, stored_logs):
 
 def test_repeated_batch_costs_nothing(client, member, stored_logs):
     assert sync_logs(client, member, stored_logs).status_code == 200
+
+
+def test_default_admits_far_more_than_a_month_offline(client, member, settings):
+    settings.member_rows_per_day = Settings.model_fields["member_rows_per_day"].default
+
+    responses = [sync_logs(client, member, create_logs(500)) for _ in range(4)]
+
+    assert {response.status_code for response in responses} == {200}
 
 
 def test_limit_is_for_each_member(client, create_member, stored_logs):

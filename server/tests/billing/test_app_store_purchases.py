@@ -212,6 +212,12 @@ def test_subscribing_again_for_another_account_grants_that_account(client, creat
     assert is_premium(client, buyer)
 
 
+def test_empty_account_token_means_none(client, member, signer):
+    submit_receipt(client, member, signer.sign_transaction(appAccountToken=""))
+
+    assert is_premium(client, member)
+
+
 def test_deletion_releases_the_purchase_at_once(client, member, create_member, receipt):
     submit_receipt(client, member, receipt)
 

@@ -15,22 +15,26 @@ from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
 ROUTERS = [
+    # Accounts
+    profile_routes.router,
     auth_routes.router,
-    billing_routes.router,
-    chat_routes.router,
     code_routes.router,
-    deletion_page.router,
     email_routes.router,
-    event_routes.router,
-    exercise_routes.router,
-    product_routes.router,
-    health.router,
     identity_routes.router,
-    pages.router,
+    # Scans and plans
+    scan_routes.router,
     plan_routes.router,
     checklist_routes.router,
-    privacy_routes.router,
-    profile_routes.router,
-    scan_routes.router,
+    exercise_routes.router,
+    product_routes.router,
+    # Chat, billing and privacy
+    chat_routes.router,
     usage_routes.router,
+    billing_routes.router,
+    privacy_routes.router,
+    deletion_page.router,
+    pages.router,
+    # Infrastructure
+    event_routes.router,
+    health.router,
 ]

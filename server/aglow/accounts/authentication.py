@@ -8,6 +8,7 @@ from uuid import UUID
 import jwt
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
@@ -25,6 +26,8 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ACCESS_TOKEN_AUDIENCE = "aglow:access"
 TOKEN_ALGORITHM = "HS256"
 WRITE_METHODS = ("POST", "PUT", "PATCH", "DELETE")
+
+SELECT_USER = select(User).where(User.id == bindparam("user_id"))
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -76,7 +79,7 @@ async def authenticate_user(
         if lock_row:
             user = await session.run_sync(lock_user, user_id)
         else:
-            user = await session.get(User, user_id)
+            user = await session.scalar(SELECT_USER, {"user_id": user_id})
     if user is None or user.token_version != claims["ver"]:
         raise UnauthorizedError("the access token is revoked")
     if connection.scope.get("method") in WRITE_METHODS:

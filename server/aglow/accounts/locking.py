@@ -2,9 +2,15 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from aglow.accounts.models import User
+
+# FOR NO KEY UPDATE: other transactions can still insert rows that reference the user.
+LOCK_USER = (
+    select(User).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+).execution_options(populate_existing=True)
 
 
 def lock_user(session: Session, user_id: UUID) -> User | None:
@@ -12,5 +18,4 @@ def lock_user(session: Session, user_id: UUID) -> User | None:
 
     Routes use `LockedUser`, or `relock_user` after they have released the connection.
     """
-    # FOR NO KEY UPDATE: other transactions can still insert rows that reference the user.
-    return session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    return session.scalar(LOCK_USER, {"user_id": user_id})

@@ -3,8 +3,9 @@
 from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
 
 from aglow.accounts.models import User
 from aglow.core.clock import get_now
@@ -18,6 +19,20 @@ from aglow.plans.update_times import get_next_update_time
 ONE_DAY = timedelta(days=1)
 # UTC offsets span 26 hours, so a move west sets the local date back by at most two days.
 MAX_DATE_SETBACK = timedelta(days=2)
+
+IDS = bindparam("ids", type_=ARRAY(Uuid))
+SELECT_TASKS_AND_PLANS = (
+    select(Task, Plan)
+    .join(Plan)
+    .where(Plan.user_id == bindparam("user_id"), Task.id == any_(IDS))
+    .options(load_only(Plan.start_date, Plan.end_date, Plan.closed_at))
+)
+SELECT_CHANGE_IDS = select(TaskChange.id).where(
+    TaskChange.user_id == bindparam("user_id"), TaskChange.id == any_(IDS)
+)
+INSERT_CHANGE_IDS = insert(TaskChange.metadata.tables["task_changes"]).from_select(
+    ["user_id", "id"], select(bindparam("user_id", type_=Uuid), func.unnest(IDS))
+)
 
 TickOutcome = tuple[TickStatus, TickRefusalReason | None]
 
@@ -38,6 +53,7 @@ async def apply_ticks(session: AsyncSession, user: User, ticks: list[Tick]) -> l
     tasks: dict[UUID, Task | ChecklistTask] = {**checklist_tasks, **plan_tasks}
 
     outcomes: dict[int, TickOutcome] = {}
+    new_change_ids = []
     # Sorting before clamping keeps the order of ticks that all clamp to `now`.
     for index, tick in sorted(enumerate(ticks), key=lambda item: item[1].changed_at):
         task = tasks.get(tick.task_id)
@@ -50,12 +66,14 @@ async def apply_ticks(session: AsyncSession, user: User, ticks: list[Tick]) -> l
             outcomes[index] = TickStatus.REFUSED, reason
         else:
             known_change_ids.add(tick.change_id)
-            session.add(TaskChange(user_id=user.id, id=tick.change_id))
+            new_change_ids.append(tick.change_id)
             status = apply_change(task, changed_at, done=tick.done)
             outcomes[index] = status, None
             if status == TickStatus.APPLIED:
                 synced_record = plans[task.plan_id] if isinstance(task, Task) else task
                 synced_record.updated_at = updated_at
+    if new_change_ids:
+        await session.execute(INSERT_CHANGE_IDS, {"user_id": user.id, "ids": new_change_ids})
     return [
         create_result(tick, outcomes[index], tasks.get(tick.task_id))
         for index, tick in enumerate(ticks)
@@ -66,21 +84,14 @@ async def load_tasks_and_plans(
     session: AsyncSession, user: User, ticks: list[Tick]
 ) -> tuple[dict[UUID, Task], dict[UUID, Plan]]:
     """Return the user's tasks that `ticks` name, and their plans, each by id."""
-    task_ids = [tick.task_id for tick in ticks]
-    tasks = (
-        await session.scalars(
-            select(Task).join(Plan).where(Plan.user_id == user.id, Task.id.in_(task_ids))
-        )
-    ).all()
-    plans = await session.scalars(select(Plan).where(Plan.id.in_({task.plan_id for task in tasks})))
-    return {task.id: task for task in tasks}, {plan.id: plan for plan in plans}
+    parameters = {"user_id": user.id, "ids": [tick.task_id for tick in ticks]}
+    rows = (await session.execute(SELECT_TASKS_AND_PLANS, parameters)).all()
+    return {task.id: task for task, _ in rows}, {plan.id: plan for _, plan in rows}
 
 
 async def load_known_change_ids(session: AsyncSession, user: User, ticks: list[Tick]) -> set[UUID]:
-    query = select(TaskChange.id).where(
-        TaskChange.user_id == user.id, TaskChange.id.in_([tick.change_id for tick in ticks])
-    )
-    return set(await session.scalars(query))
+    parameters = {"user_id": user.id, "ids": [tick.change_id for tick in ticks]}
+    return set(await session.scalars(SELECT_CHANGE_IDS, parameters))
 
 
 def create_result(

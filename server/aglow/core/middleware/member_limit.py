@@ -19,7 +19,7 @@ MAX_OPEN_REQUESTS = 64
 # An idle member can spend this many seconds of allowance at once.
 BURST_SECONDS = 15
 # A request counts once, and once more for each such number of bytes in either direction.
-BYTES_PER_REQUEST = 4096
+BYTES_PER_REQUEST = 1024
 MAX_REQUEST_COST = 50
 MAX_TRACKED_MEMBERS = 10_000
 SCOPE_KEY = "aglow.member_admission"

@@ -158,7 +158,7 @@ def test_export_holds_the_profile(client, headers):
     assert b"Maya" in archive.read("users.json")
 
 
-def test_unsent_code_is_mailed_and_works(client, headers, job_context, run_jobs, settings):
+def test_unsent_code_is_mailed_and_works(client, job_context, run_jobs, settings):
     send_unsent_email_codes(job_context)
     run_jobs()
 

@@ -22,10 +22,7 @@ function EmailCard(): ReactElement | null {
     return null;
   }
   const title = user.email === null ? 'Add an email' : 'Confirm your email';
-  const message =
-    user.email === null
-      ? 'Your account has none. Add one so that you can always sign in.'
-      : `Use a code to show that ${user.email} is yours.`;
+  const message = user.email ?? 'So that you can always sign in.';
   return (
     <Touchable
       aria-label={title}

@@ -84,7 +84,7 @@ export function OwnershipStep({
             control={form.control}
             name="birthYear"
             currentYear={currentYear}
-            hint="You have three tries."
+            hint="An account allows three tries in all."
           />
         </>
       )}

@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 from websockets.exceptions import ConnectionClosed
 
+from aglow.core.clock import get_now
 from dev.processes import HTTP_CLIENT
 from tests.support.accounts import PASSWORD, find_code, request_code, sign_up, verify_code
 from tests.support.scans import get_scan, upload_photo
@@ -48,8 +49,8 @@ def test_photo_is_served_by_its_signed_url(client, member):
     assert (response.status_code, response.headers["Content-Type"]) == (200, "image/jpeg")
 
 
-def test_mailed_code_signs_the_member_in(stack, client, email):
-    sign_up(client, email=email)
+def test_mailed_code_signs_the_member_in(stack, client, create_member, email):
+    create_member(email=email, email_confirmed_at=get_now())
     request_code(client, email)
     [text] = wait_for_mail_texts(stack, email)
 
@@ -69,7 +70,6 @@ def test_request_id_links_the_response_to_the_api_and_worker_logs(api, worker, c
 def test_logs_hold_nothing_that_a_member_sent(stack, api, worker, client, member, email):
     marker = uuid4().hex
     tokens = sign_up(client, email=email).json()
-    request_code(client, email)
     [mail_text] = wait_for_mail_texts(stack, email)
     client.post("/chat", json={"text": marker}, headers=member.headers)
     client.post("/auth/login", json={"email": marker})

@@ -1,5 +1,6 @@
 """The photo storage or the mail server is away."""
 
+from aglow.core.clock import get_now
 from dev.processes import wait_until
 from tests.support.accounts import find_code, request_code, verify_code
 from tests.support.scans import get_scans_left, upload_photo
@@ -70,7 +71,7 @@ def test_deletions_without_storage_remove_the_photos_when_it_returns(
 def test_code_requested_without_the_mail_server_arrives_once_when_it_returns(
     stack, worker, client, create_member, email, report_recovery_time
 ):
-    create_member(email=email)
+    create_member(email=email, email_confirmed_at=get_now())
     stack.mailpit.kill()
     request_id = request_code(client, email).headers["X-Request-ID"]
     wait_for_log_events(worker, event="job_failed", request_id=request_id)

@@ -22,6 +22,7 @@ function HomeContent(): ReactElement {
     return (
       <>
         <ScanStatusCard />
+        <AccountNotices />
         <PlanDay key={plan.id} plan={plan} />
       </>
     );
@@ -29,12 +30,16 @@ function HomeContent(): ReactElement {
   if (!hasRestored) {
     return <RestoreState />;
   }
+  // The notices come last here, so that the first scan's button fits a small screen.
   return (
-    <NoPlanState
-      preset="coils"
-      title="It starts with one selfie"
-      message="See what's working, and get a 30-day plan made for you."
-    />
+    <>
+      <NoPlanState
+        preset="coils"
+        title="It starts with one selfie"
+        message="See what's working, and get a 30-day plan made for you."
+      />
+      <AccountNotices />
+    </>
   );
 }
 
@@ -44,7 +49,6 @@ export function HomeScreen({ route }: BottomTabScreenProps<TabParamList, 'Today'
   return (
     <TabScreen key={`${today}-${route.params?.openedAt}`}>
       <HomeTitle />
-      <AccountNotices />
       <HomeContent />
     </TabScreen>
   );

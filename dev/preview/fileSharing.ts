@@ -33,7 +33,12 @@ export const fileSharing: FileSharing = {
   async sharePicture(view, fileName) {
     // In react-native-web, a View's ref is its element.
     const element = view.current as unknown as HTMLElement;
-    const canvas = await html2canvas(element, { scale: 3, useCORS: true, logging: false });
+    const canvas = await html2canvas(element, {
+      scale: 3,
+      backgroundColor: null,
+      useCORS: true,
+      logging: false,
+    });
     saveDownload(canvas.toDataURL(), fileName);
   },
 };

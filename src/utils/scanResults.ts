@@ -45,7 +45,12 @@ const MISMATCH_CAUSES: Record<Mismatch, string> = {
   pose: 'The angle differs too much between the photos.',
   distance: 'The distance differs too much between the photos.',
 };
-const SKIN_WORDS = { up: 'Clearer', down: 'Less even', same: 'About the same', unknown: '' };
+const WORDS_WITHOUT_SCORES: Record<Direction, string> = {
+  up: 'A real change for the better',
+  down: 'Lower than at first',
+  same: 'About the same',
+  unknown: 'Too different to judge',
+};
 
 function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -76,15 +81,22 @@ function getHeadline(direction: Direction, zones: ZoneChange[]): string {
   return `Your ${joinNames(names)} ${verb} clearer.`;
 }
 
+/** One row for the zones that changed, which all follow skin clarity, and one for the rest. */
 function createZoneRows(zones: ZoneChange[], areScoresHidden: boolean): ResultRow[] {
-  const changedRows = zones.filter(isRealChange).map(({ name, direction, difference }) => ({
-    title: capitalise(ZONE_NAMES[name]),
-    detail: SKIN_WORDS[direction],
-    direction,
-    difference: areScoresHidden ? null : formatSignedNumber(difference),
-  }));
   const steadyNames = nameZones(zones.filter((zone) => !isRealChange(zone)));
-  return [...changedRows, ...createSteadyRows(steadyNames, SKIN_WORDS.same)];
+  const steadyRows = createSteadyRows(steadyNames, 'About the same');
+  const changedZones = zones.filter(isRealChange);
+  if (!changedZones[0]) {
+    return steadyRows;
+  }
+  const { direction } = changedZones[0];
+  const description = direction === 'up' ? 'Clearer' : 'Less even';
+  const differences = changedZones.map(
+    ({ name, difference }) => `${ZONE_NAMES[name]} ${formatSignedNumber(difference)}`,
+  );
+  const title = capitalise(joinNames(nameZones(changedZones)));
+  const detail = areScoresHidden ? description : `${description}: ${differences.join(', ')}`;
+  return [{ title, detail, direction, difference: null }, ...steadyRows];
 }
 
 function createSteadyRows(names: string[], detail: string): ResultRow[] {
@@ -113,7 +125,7 @@ export function describeScanResults(
     const scores = `${first[metric]} to ${latest[metric]}`;
     return {
       title,
-      detail: areScoresHidden ? capitalise(conclusion) : `${scores}, ${conclusion}`,
+      detail: areScoresHidden ? WORDS_WITHOUT_SCORES[change.direction] : `${scores}, ${conclusion}`,
       direction: change.direction,
       difference:
         isRealChange(change) && !areScoresHidden ? formatSignedNumber(change.difference) : null,

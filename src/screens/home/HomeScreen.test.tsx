@@ -132,7 +132,7 @@ test('the report hides scores', async () => {
 
   await pressControl('Your 30-day report');
 
-  expect(await screen.findByText('A real change')).toBeOnTheScreen();
+  expect(await screen.findByText('A real change for the better')).toBeOnTheScreen();
   expect(screen.queryByText(/43|72|\+29/)).toBeNull();
 });
 

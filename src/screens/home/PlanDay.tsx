@@ -33,6 +33,8 @@ export function PlanDay({ plan }: { plan: Plan }): ReactElement {
   const isScanDue = useAppSelector(selectIsScanDue);
   const dayNumber = useAppSelector(selectDayNumber);
   const isReportNew = dayNumber >= PLAN_DAY_COUNT && dayNumber <= LAST_REPORT_OFFER_DAY;
+  // What the next plan needs comes before any invitation to scan.
+  const hasJustEnded = dayNumber === PLAN_DAY_COUNT + 1;
   const [date, setDate] = useState(today);
   return (
     <>
@@ -46,12 +48,13 @@ export function PlanDay({ plan }: { plan: Plan }): ReactElement {
         <Notice message="You can tick a task on its day, or the day after." />
       )}
       {isReportNew && <ReportCard />}
+      {hasJustEnded && <NextMonthCard plan={plan} />}
       <WeekReviewCard plan={plan} />
       {date === today && <PlanPrompts />}
       <DayRoutines key={date} date={date} />
       <CareProfileCard />
       {dayNumber <= LAST_SHOPPING_DAY && <NeedsCard />}
-      {dayNumber >= FIRST_PREVIEW_DAY && <NextMonthCard plan={plan} />}
+      {dayNumber >= FIRST_PREVIEW_DAY && !hasJustEnded && <NextMonthCard plan={plan} />}
       {dayNumber <= PLAN_DAY_COUNT && isScanDue && <NextScanCard />}
       <ReminderPrompt />
     </>

@@ -42,11 +42,11 @@ function WeekChanges({ plan, weekIndex }: { plan: Plan; weekIndex: number }): Re
     .filter((milestone) => milestone.isReached)
     .map((milestone) => `${milestone.title}.`);
   const scanText = results
-    ? `Since this plan began: ${results.headline}`
+    ? `We compared your scans since this plan began. ${results.headline}`
     : 'There is no new scan to compare yet.';
   return (
     <InfoCard icon={ScanFace} title="What changed" message={[...reachedTitles, scanText].join(' ')}>
-      {results && <ResultRows rows={results.rows} />}
+      {results && <ResultRows rows={results.rows.slice(0, 1)} />}
     </InfoCard>
   );
 }

@@ -54,7 +54,7 @@ export function useReport(plan: Plan): Report | undefined {
     headline: results?.headline ?? effortHeadline,
     shareHeadline:
       onTrackDayCount > 0
-        ? `I showed up for my skin on ${formatCount(onTrackDayCount, 'day')}.`
+        ? `I showed up on ${formatCount(onTrackDayCount, 'day')}.`
         : 'Thirty days of getting to know my skin.',
     photos:
       scans.first && scans.latest

@@ -78,7 +78,7 @@ export function Body({ preset }: { preset: PortraitPreset }): ReactElement {
       </Mirrored>
       <Path d={paths.top} fill={preset.top} />
       <Path d={paths.collar} fill="none" stroke="#000000" strokeWidth={4} opacity={0.08} />
-      {preset.hairStyle === 'headscarf' && <ScarfDrape preset={preset} />}
+      {preset.hairStyle.coversNeck && <ScarfDrape preset={preset} />}
     </>
   );
 }

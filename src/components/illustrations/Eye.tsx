@@ -43,7 +43,7 @@ export function Eye({ preset, expression, side }: EyeProps): ReactElement {
           <Path d={opening} />
         </ClipPath>
       </Defs>
-      <Path d={brow} fill={preset.brows} />
+      <Path d={preset.browPath ?? brow} fill={preset.brows} />
       {eyeClosure < 1 && (
         <G clipPath={`url(#${clipId})`}>
           <Path d={opening} fill="#F6EDE6" />

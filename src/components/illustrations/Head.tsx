@@ -5,7 +5,7 @@ import { MIRROR_TRANSFORM } from './canvas';
 import { Beard, Ears, Freckles, Glasses } from './Details';
 import type { Expression } from './expression';
 import { Eye } from './Eye';
-import { areEarsVisible, CrownHair, FrontHair } from './Hair';
+import { CrownHair, FrontHair } from './Hair';
 import type { PortraitPreset } from './portraitPresets';
 import { Mirrored } from './Mirrored';
 import { Mouth } from './Mouth';
@@ -117,7 +117,7 @@ export function Head({ preset, expression }: HeadProps): ReactElement {
         </ClipPath>
       </Defs>
       <CrownHair preset={preset} />
-      {areEarsVisible(preset) && <Ears preset={preset} />}
+      {!preset.hairStyle.coversEars && <Ears preset={preset} />}
       <Path d={outline} fill={`url(#${id}skin)`} />
       <G clipPath={`url(#${id}face)`}>
         <G transform={pitchTransform}>

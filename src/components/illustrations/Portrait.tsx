@@ -7,14 +7,14 @@ import { getViewBox, type CropName } from './canvas';
 import type { Expression } from './expression';
 import { BackHair } from './Hair';
 import { Head } from './Head';
-import { PORTRAIT_PRESETS, type PortraitPresetName } from './portraitPresets';
+import { PORTRAIT_PRESETS, type PortraitPreset, type PortraitPresetName } from './portraitPresets';
 
 export type { PortraitPresetName };
 
 const FRIENDLY_EXPRESSION: Expression = { smile: 0.55 };
 
 interface PortraitProps {
-  preset?: PortraitPresetName;
+  preset?: PortraitPresetName | PortraitPreset;
   crop?: CropName;
   expression?: Expression;
   /** Gives the portrait its size; the drawing covers the box. */
@@ -25,13 +25,13 @@ interface PortraitProps {
 
 /** A decorative drawing of a person, hidden from screen readers. */
 export const Portrait = memo(function PortraitDrawing({
-  preset: presetName = 'bun',
+  preset: presetOrName = 'bun',
   crop = 'bust',
   expression = FRIENDLY_EXPRESSION,
   style,
   children,
 }: PortraitProps): ReactElement {
-  const preset = PORTRAIT_PRESETS[presetName];
+  const preset = typeof presetOrName === 'string' ? PORTRAIT_PRESETS[presetOrName] : presetOrName;
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Svg

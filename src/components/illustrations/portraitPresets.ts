@@ -1,3 +1,6 @@
+import type { HairDrawing } from './hair/HairDrawing';
+import { PORTRAIT_HAIR } from './hair/portraitHair';
+
 export interface SkinTone {
   light: string;
   base: string;
@@ -6,24 +9,16 @@ export interface SkinTone {
   blush: string;
 }
 
-export type HairStyle =
-  | 'bun'
-  | 'coils'
-  | 'waves'
-  | 'bob'
-  | 'headscarf'
-  | 'quiff'
-  | 'swept'
-  | 'fade';
-
 export interface PortraitPreset {
   backdrop: readonly [start: string, end: string];
   skin: SkinTone;
   lips: { upper: string; lower: string; line: string };
-  hairStyle: HairStyle;
+  hairStyle: HairDrawing;
   /** The colours of the hair, or of the headscarf. */
   hair: { base: string; highlight: string };
   brows: string;
+  /** The left brow, in place of the one that follows the expression. */
+  browPath?: string;
   iris: string;
   top: string;
   /** `broad` has a wider jaw and neck, heavier brows and thinner lips. */
@@ -42,7 +37,7 @@ const PRESET_DEFINITIONS = {
       blush: '#E5736F',
     },
     lips: { upper: '#A9484C', lower: '#C45F60', line: '#74292F' },
-    hairStyle: 'bun',
+    hairStyle: PORTRAIT_HAIR.bun,
     hair: { base: '#261819', highlight: '#4A3030' },
     brows: '#2A1A19',
     iris: '#4A2A1B',
@@ -60,7 +55,7 @@ const PRESET_DEFINITIONS = {
       blush: '#C4524A',
     },
     lips: { upper: '#73302F', lower: '#9E4A48', line: '#45181A' },
-    hairStyle: 'coils',
+    hairStyle: PORTRAIT_HAIR.coils,
     hair: { base: '#1C1213', highlight: '#3B2725' },
     brows: '#1A0F0F',
     iris: '#3A1F14',
@@ -78,7 +73,7 @@ const PRESET_DEFINITIONS = {
       blush: '#CF7358',
     },
     lips: { upper: '#98524A', lower: '#B56E60', line: '#612D29' },
-    hairStyle: 'quiff',
+    hairStyle: PORTRAIT_HAIR.quiff,
     hair: { base: '#241917', highlight: '#47322B' },
     brows: '#241917',
     iris: '#43281A',
@@ -96,7 +91,7 @@ const PRESET_DEFINITIONS = {
       blush: '#F2807C',
     },
     lips: { upper: '#CF6A6C', lower: '#E58684', line: '#9E4549' },
-    hairStyle: 'waves',
+    hairStyle: PORTRAIT_HAIR.waves,
     hair: { base: '#9A4624', highlight: '#C46B38' },
     brows: '#84452A',
     iris: '#4F7A62',
@@ -114,7 +109,7 @@ const PRESET_DEFINITIONS = {
       blush: '#E5736F',
     },
     lips: { upper: '#AC5352', lower: '#C76C68', line: '#7A3133' },
-    hairStyle: 'headscarf',
+    hairStyle: PORTRAIT_HAIR.headscarf,
     hair: { base: '#C9788A', highlight: '#E6A3AE' },
     brows: '#2E1C19',
     iris: '#5A3820',
@@ -132,7 +127,7 @@ const PRESET_DEFINITIONS = {
       blush: '#9C4A38',
     },
     lips: { upper: '#52291F', lower: '#834A3E', line: '#2C1210' },
-    hairStyle: 'fade',
+    hairStyle: PORTRAIT_HAIR.fade,
     hair: { base: '#150E0E', highlight: '#30221F' },
     brows: '#120B0B',
     iris: '#2E190F',
@@ -150,7 +145,7 @@ const PRESET_DEFINITIONS = {
       blush: '#F0827A',
     },
     lips: { upper: '#C25659', lower: '#DC7370', line: '#8F3439' },
-    hairStyle: 'bob',
+    hairStyle: PORTRAIT_HAIR.bob,
     hair: { base: '#1B171E', highlight: '#3E3645' },
     brows: '#2B2226',
     iris: '#38231A',
@@ -168,7 +163,7 @@ const PRESET_DEFINITIONS = {
       blush: '#EA8A78',
     },
     lips: { upper: '#BC7468', lower: '#D48E80', line: '#8C4A43' },
-    hairStyle: 'swept',
+    hairStyle: PORTRAIT_HAIR.swept,
     hair: { base: '#6B472B', highlight: '#96693F' },
     brows: '#5C3C25',
     iris: '#4D6F8A',

@@ -25,6 +25,7 @@ export interface FakeState {
   plans: Plan[];
   checklistTasks: Schemas['ChecklistTaskResponse'][];
   products: Product[];
+  savedStyleIds: string[];
   exerciseLogs: ExerciseLog[];
   chatMessages: ChatMessage[];
 }
@@ -42,6 +43,7 @@ export function createFakeState(): FakeState {
     plans: [],
     checklistTasks: [],
     products: [],
+    savedStyleIds: [],
     exerciseLogs: [],
     chatMessages: [],
   };

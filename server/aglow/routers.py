@@ -11,6 +11,7 @@ from aglow.plans import routes as plan_routes
 from aglow.privacy import deletion_page, pages
 from aglow.privacy import routes as privacy_routes
 from aglow.products import routes as product_routes
+from aglow.saved_styles import routes as saved_style_routes
 from aglow.scans import routes as scan_routes
 from aglow.usage import routes as usage_routes
 
@@ -27,6 +28,7 @@ ROUTERS = [
     checklist_routes.router,
     exercise_routes.router,
     product_routes.router,
+    saved_style_routes.router,
     # Chat, billing and privacy
     chat_routes.router,
     usage_routes.router,

@@ -9,6 +9,7 @@ from aglow.chat.schemas import MAX_MESSAGE_LENGTH
 from aglow.exercises.catalogue import get_exercises, get_routines
 from aglow.ingredients.labels import MAX_LABEL_LENGTH
 from aglow.products.schemas import MAX_CHANGE_COUNT, MAX_PRODUCT_COUNT, MAX_PRODUCT_NAME_LENGTH
+from aglow.styles.catalogue import get_style_catalogue
 from dev.dependencies import create_dev_dependencies
 from dev.form_limits import collect_form_limits
 from dev.settings import SERVER_DIRECTORY
@@ -44,6 +45,10 @@ def main() -> None:
     write_json(
         SERVER_DIRECTORY.parent / "src/assets/yogaRoutines.generated.json",
         [routine.model_dump(mode="json") for routine in get_routines()],
+    )
+    write_json(
+        SERVER_DIRECTORY.parent / "src/assets/styles.generated.json",
+        get_style_catalogue().model_dump(mode="json"),
     )
 
 

@@ -9,7 +9,7 @@ import pytest
 import aglow
 
 PACKAGE_DIRECTORY = Path(aglow.__file__).parent
-PURE_PACKAGES = {"analysis", "coach", "exercises", "ingredients", "safety", "text"}
+PURE_PACKAGES = {"analysis", "coach", "exercises", "ingredients", "safety", "styles", "text"}
 # Modules of `core` that hold only types and constants.
 PURE_CORE_MODULES = {
     f"aglow.core.{name}" for name in ("clock", "profile_types", "schemas", "settings")

@@ -31,6 +31,9 @@ import { ProductFormScreen } from '../screens/shelf/ProductFormScreen';
 import { ShelfScreen } from '../screens/shelf/ShelfScreen';
 import { AccountSwitchDialog } from '../screens/signIn/AccountSwitchDialog';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { SavedStylesScreen } from '../screens/styles/SavedStylesScreen';
+import { StyleCardScreen } from '../screens/styles/StyleCardScreen';
+import { StyleGuideScreen } from '../screens/styles/StyleGuideScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { selectIsAgeRefused } from '../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -116,6 +119,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CareProfile" component={CareProfileScreen} />
             <Stack.Screen name="Shelf" component={ShelfScreen} />
             <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+            <Stack.Screen name="StyleGuide" component={StyleGuideScreen} />
+            <Stack.Screen name="StyleCard" component={StyleCardScreen} />
+            <Stack.Screen name="SavedStyles" component={SavedStylesScreen} />
             <Stack.Screen name="LabelCheck" component={LabelCheckScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -35,6 +35,10 @@ export type RootStackParamList = {
   Shelf: { productId?: string } | undefined;
   ProductForm: { productId?: string; label?: string } | undefined;
   LabelCheck: undefined;
+  /** Without a `scanId`, it follows the latest scan. */
+  StyleGuide: { scanId: string } | undefined;
+  StyleCard: { styleId: string };
+  SavedStyles: undefined;
   Settings: undefined;
   EditProfile: undefined;
   Email: undefined;

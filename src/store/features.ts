@@ -9,6 +9,7 @@ import { loadPlans } from './plans/loadPlans';
 import { pullSubmission } from './scans/submissionThunks';
 import { loadScans } from './scans/thunks';
 import { pullProfile } from './session/profileThunks';
+import { loadStyles, pullSavedStyles } from './styles/thunks';
 import { loadRestoreState, pullHistory } from './sync/thunks';
 import type { AppThunk } from './types';
 import { loadUsage, pullUsage } from './usage/thunks';
@@ -24,6 +25,7 @@ export const LOAD_THUNKS: (() => AppThunk)[] = [
   loadProducts,
   loadRestoreState,
   loadScans,
+  loadStyles,
   loadUsage,
 ];
 
@@ -38,6 +40,7 @@ export const SYNC_THUNKS: (() => AppThunk)[] = [
   pullHistory,
   pullProducts,
   pullProfile,
+  pullSavedStyles,
   pullSubmission,
   pullUsage,
 ];

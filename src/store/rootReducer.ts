@@ -11,6 +11,7 @@ import { plansSlice } from './plans/slice';
 import { productsSlice } from './products/slice';
 import { scansSlice } from './scans/slice';
 import { sessionEnded, sessionSlice } from './session/slice';
+import { stylesSlice } from './styles/slice';
 import { syncSlice } from './sync/slice';
 import { toastSlice } from './toast/slice';
 import { usageSlice } from './usage/slice';
@@ -25,6 +26,7 @@ const combinedReducer = combineSlices(
   outboxSlice,
   plansSlice,
   productsSlice,
+  stylesSlice,
   scansSlice,
   sessionSlice,
   syncSlice,

@@ -20,6 +20,8 @@ export type FieldErrorCode = NonNullable<Schemas['ErrorResponse']['fieldErrors']
 export type Product = Schemas['ProductResponse'];
 export type ProductFields = Schemas['ProductFields'];
 export type ProductChange = Schemas['ProductChange'];
+export type SavedStyleChange = Schemas['SavedStyleChange'];
+export type FaceShape = Schemas['FaceShape'];
 export type LabelCheck = Schemas['LabelCheckResponse'];
 /** The answer to `ownership_proof_required`. */
 export type AddressClaim = Pick<

@@ -1,8 +1,8 @@
 import type { Schemas } from '../types/api';
 
 // Fractions of the frame's height.
-const EYE_LINE = 0.42;
-const EYE_DISTANCE = 0.22;
+export const EYE_LINE = 0.42;
+export const EYE_DISTANCE = 0.22;
 
 export interface Size {
   width: number;

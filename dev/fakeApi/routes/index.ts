@@ -7,6 +7,7 @@ import { privacyRoutes } from './privacy';
 import { productRoutes } from './products';
 import { scanRoutes } from './scans';
 import { sessionRoutes } from './session';
+import { styleRoutes } from './styles';
 
 export const FAKE_ROUTES: FakeRoutes = {
   ...accountRoutes,
@@ -15,6 +16,7 @@ export const FAKE_ROUTES: FakeRoutes = {
   ...planRoutes,
   ...privacyRoutes,
   ...productRoutes,
+  ...styleRoutes,
   ...scanRoutes,
   ...sessionRoutes,
 };

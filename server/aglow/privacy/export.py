@@ -50,6 +50,7 @@ EXPORTED_TABLES = (
     ExportedTable("checklist_tasks", ("date", "id")),
     ExportedTable("exercise_logs", ("completed_at",)),
     ExportedTable("products", ("created_at",), ("change_id",)),
+    ExportedTable("saved_styles", ("changed_at",)),
     ExportedTable("chat_messages", ("created_at",)),
     ExportedTable("daily_usage", ("date",)),
     ExportedTable("purchases", ("expires_at",), ("transaction_id", "subscription_id")),

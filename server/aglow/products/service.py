@@ -1,6 +1,5 @@
 """Reading and changing a user's shelf."""
 
-from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -8,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
 from aglow.accounts.models import User
-from aglow.core.clock import get_now
+from aglow.core.clock import clamp_change_time
 from aglow.ingredients.actives import Active
 from aglow.ingredients.product_types import ProductType
 from aglow.ingredients.shelf import SLOTS, ShelfItem, get_product_actives
@@ -20,9 +19,6 @@ from aglow.products.schemas import (
     ProductFields,
     ProductResponse,
 )
-
-# An earlier `changed_at` comes from a phone whose clock was reset.
-EARLIEST_CHANGE = datetime(2020, 1, 1, tzinfo=UTC)
 
 
 def select_products(user_id: UUID) -> Select[Product]:
@@ -64,8 +60,7 @@ async def apply_change(
     session: AsyncSession, user: User, change: ProductChange
 ) -> ProductChangeStatus:
     """Apply `change` unless a later one is stored. The caller holds the user's row lock."""
-    now = get_now()
-    changed_at = min(max(change.changed_at, EARLIEST_CHANGE), now).astimezone(UTC)
+    changed_at = clamp_change_time(change.changed_at)
     product = await session.get(Product, (user.id, change.product_id))
     if product and product.change_id == change.change_id:
         return ProductChangeStatus.DUPLICATE

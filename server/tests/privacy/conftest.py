@@ -65,6 +65,8 @@ def create_active_member(client, session, run_jobs):
         product = {"name": name, "type": "serum", "label": "Water", "slots": []}
         change = {"changeId": log_id, "productId": log_id, "changedAt": now, "fields": product}
         post_json("/products/sync", {"changes": [change]})
+        style_change = {"styleId": "locs", "isSaved": True, "changedAt": now}
+        post_json("/saved-styles/sync", {"changes": [style_change]})
         reply_id = post_json("/chat", {"text": "Is SPF 30 enough? ☀️"})["id"]
         ids = [str(member.user.id), scan_id, plan["id"], task["id"], log_id, reply_id]
         markers = [email, name, *ids]

@@ -58,7 +58,14 @@ export function BackHair({ preset }: HairProps): ReactElement {
 }
 
 export function CrownHair({ preset }: HairProps): ReactElement {
-  return <HairLayer preset={preset} path={preset.hairStyle.crown} />;
+  const { crown, faded } = preset.hairStyle;
+  return (
+    <>
+      {/* The scalp, which shows through faded hair beyond the face's outline. */}
+      {faded ? <Path d={faded} fill={preset.skin.edge} /> : null}
+      <HairLayer preset={preset} path={crown} />
+    </>
+  );
 }
 
 export function FrontHair({ preset }: HairProps): ReactElement {

@@ -8,6 +8,7 @@ export const CROPS = {
   bust: { x: 0, y: 0, width: CANVAS_WIDTH, height: CANVAS_HEIGHT },
   face: { x: 8, y: 36, width: 284, height: 284 },
   neck: { x: 8, y: 76, width: 284, height: 284 },
+  hair: { x: 0, y: 8, width: CANVAS_WIDTH, height: 360 },
   brows: { x: 70, y: 108, width: 160, height: 120 },
   skin: { x: 58, y: 124, width: 184, height: 168 },
 } as const;

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { Portrait } from './Portrait';
 import { PORTRAIT_PRESETS } from './portraitPresets';
+import { StyleIllustration } from './styles/StyleIllustration';
 
 jest.unmock('react-native-svg');
 
@@ -13,6 +14,18 @@ test.each(Object.keys(PORTRAIT_PRESETS))(
     const warn = jest.spyOn(console, 'warn');
 
     render(<Portrait preset={preset} />);
+
+    expect(screen.UNSAFE_getAllByType('RNSVGPath')).not.toHaveLength(0);
+    expect(warn).not.toHaveBeenCalled();
+  },
+);
+
+test.each(['high-fade', 'box-braids', 'curly-bob', 'full-beard', 'cat-eye-frames'])(
+  'the native SVG library accepts the %s style',
+  (styleId) => {
+    const warn = jest.spyOn(console, 'warn');
+
+    render(<StyleIllustration styleId={styleId} style={null} />);
 
     expect(screen.UNSAFE_getAllByType('RNSVGPath')).not.toHaveLength(0);
     expect(warn).not.toHaveBeenCalled();

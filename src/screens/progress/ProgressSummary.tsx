@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { StatCards } from '../../components/StatCards';
+import { FaceShapeCard } from '../../containers/FaceShapeCard';
 import { NextScanCard } from '../../containers/NextScanCard';
 import { OfflineNotice } from '../../containers/OfflineNotice';
 import { ReportCard } from '../../containers/ReviewCards';
@@ -52,6 +53,7 @@ export function ProgressSummary({ scans }: { scans: ScanSummary[] }): ReactEleme
         </>
       )}
       <YogaStats />
+      {scans[0] && <FaceShapeCard scan={scans[0]} />}
       <AppText variant="section" role="heading">
         Your scans
       </AppText>

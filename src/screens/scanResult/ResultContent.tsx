@@ -14,6 +14,7 @@ import type { IconSource } from '../../components/Icon';
 import { IconRow } from '../../components/IconRow';
 import { Notice } from '../../components/Notice';
 import { spacing } from '../../config/theme';
+import { FaceShapeCard } from '../../containers/FaceShapeCard';
 import { selectTimeZone } from '../../store/environment/slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectAreScoresHidden, selectUser } from '../../store/session/slice';
@@ -21,9 +22,6 @@ import type { ScanDetails, Schemas } from '../../types/api';
 import { formatDate, getLocalDate } from '../../utils/calendar';
 import type { Metric } from '../../utils/scoreChange';
 import { FaceLayers } from './FaceLayers';
-import { FaceShapeCard } from './FaceShapeCard';
-import { FACE_SHAPES } from './faceShapes';
-import { FaceShapeSheet } from './FaceShapeSheet';
 import { MetricSheet } from './MetricSheet';
 import { ScoreTile } from './ScoreTile';
 
@@ -43,14 +41,10 @@ export function ResultContent({ scan }: { scan: ScanDetails }): ReactElement {
   const areScoresHidden = useAppSelector(selectAreScoresHidden);
   const strengths = scan.findings?.strengths.join(' ');
   const scanDate = getLocalDate(scan.createdAt, useAppSelector(selectTimeZone));
-  const [openTopic, setOpenTopic] = useState<Metric | 'faceShape' | null>(null);
+  const [openMetric, setOpenMetric] = useState<Metric | null>(null);
   const improvements = [...scan.improvements].sort(
     (first, second) => first.priority - second.priority,
   );
-
-  function closeSheet(): void {
-    setOpenTopic(null);
-  }
 
   return (
     <>
@@ -63,15 +57,10 @@ export function ResultContent({ scan }: { scan: ScanDetails }): ReactElement {
             scan={scan}
             metric={metric}
             isScoreHidden={areScoresHidden}
-            onPress={() => setOpenTopic(metric)}
+            onPress={() => setOpenMetric(metric)}
           />
         ))}
-        {scan.faceShape && (
-          <FaceShapeCard
-            label={FACE_SHAPES[scan.faceShape].label}
-            onPress={() => setOpenTopic('faceShape')}
-          />
-        )}
+        <FaceShapeCard scan={scan} />
       </View>
       {scan.findings?.hasBeard && (
         <Notice message="Your beard hides your jaw, so Jawline describes the beard's outline." />
@@ -103,10 +92,8 @@ export function ResultContent({ scan }: { scan: ScanDetails }): ReactElement {
         Scanned on {formatDate(scanDate, 'd MMMM yyyy')}
       </AppText>
 
-      {openTopic === 'faceShape' ? (
-        <FaceShapeSheet scan={scan} onClose={closeSheet} />
-      ) : (
-        openTopic && <MetricSheet scan={scan} metric={openTopic} onClose={closeSheet} />
+      {openMetric && (
+        <MetricSheet scan={scan} metric={openMetric} onClose={() => setOpenMetric(null)} />
       )}
     </>
   );

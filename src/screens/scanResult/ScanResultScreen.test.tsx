@@ -4,7 +4,6 @@ import { createScan, createUsage, createUser } from '../../../dev/fakeApi/sample
 import { pressControl } from '../../../dev/testing/forms';
 import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
 import type { User } from '../../types/api';
-import { FACE_SHAPES } from './faceShapes';
 import { METRIC_EXPLANATIONS } from './metricExplanations';
 
 async function openResult(user: Partial<User> = {}) {
@@ -77,12 +76,12 @@ test('a scan deleted on another phone closes', async () => {
   expect(await screen.findByText('This scan is no longer here')).toBeOnTheScreen();
 });
 
-test('the face shape opens its suggestions', async () => {
+test('the face shape opens the style guide', async () => {
   await openResult();
 
   await pressControl('Oval face');
 
-  expect(screen.getByText(FACE_SHAPES.oval.glasses)).toBeOnTheScreen();
+  expect(await screen.findByText(/Your face is oval/)).toBeOnTheScreen();
 });
 
 test.each([true, false])('the note on growing faces follows isMinor = %s', async (isMinor) => {

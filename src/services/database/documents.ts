@@ -1,6 +1,7 @@
 import type { SqlDatabase, SqlStatement } from '../../device/types';
 import type { Usage, User, Product } from '../../types/api';
 import type { PendingStatus, PremiumEnd } from '../../utils/premiumMessages';
+import type { HairGroup } from '../../utils/styleCatalogue';
 
 export interface StoredBilling {
   /** `startedAt` is in epoch milliseconds. */
@@ -13,6 +14,9 @@ interface Documents {
   user: User;
   usage: Usage;
   products: Product[];
+  savedStyleIds: string[];
+  /** The style guide's hair choice, which only this phone holds. */
+  hairGroup: HairGroup;
   billing: StoredBilling;
   /** True once the member's history has been downloaded in full. */
   hasRestored: boolean;

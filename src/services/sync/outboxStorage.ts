@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../device/types';
-import type { ExerciseLog, PlanChange, ProductChange, Tick } from '../../types/api';
+import type { ExerciseLog, PlanChange, ProductChange, SavedStyleChange, Tick } from '../../types/api';
 import type { Schedule } from '../reminders/schedule';
 
 const OUTBOX_KEY = 'outbox';
@@ -11,6 +11,7 @@ export interface OutboxChanges {
   planChangesByKey: PlanChange;
   ticksByTaskId: Tick;
   exerciseLogsById: ExerciseLog;
+  styleChangesById: SavedStyleChange;
 }
 
 export type OutboxCollection = keyof OutboxChanges;
@@ -25,6 +26,7 @@ export const EMPTY_OUTBOX: Outbox = {
   planChangesByKey: {},
   ticksByTaskId: {},
   exerciseLogsById: {},
+  styleChangesById: {},
 };
 
 /** Version 1.0.0 stored exercise logs as an array. */

@@ -9,6 +9,7 @@ import { sendPlanChanges } from '../planChanges/thunks';
 import { sendTicks } from '../plans/sendTicks';
 import { sendProductChanges } from '../products/thunks';
 import { sendScheduleChanges } from '../reminders/thunks';
+import { sendStyleChanges } from '../styles/thunks';
 import type { AppThunk } from '../types';
 import { persistOutbox } from './queueThunks';
 import { changesConfirmed } from './slice';
@@ -25,6 +26,7 @@ const SENDERS: { [Name in OutboxCollection]: (changes: OutboxChanges[Name][]) =>
   planChangesByKey: sendPlanChanges,
   ticksByTaskId: sendTicks,
   exerciseLogsById: sendExerciseLogs,
+  styleChangesById: sendStyleChanges,
 };
 
 function pushCollection<Name extends OutboxCollection>(collection: Name, outbox: Outbox): AppThunk {

@@ -43,6 +43,10 @@
     The name, type and label of each product that you add, and when you use it. A label that you
     only check is not kept.
   </dd>
+  <dt>Your saved styles</dt>
+  <dd>
+    Which styles you save or remove, and when. Trying one on your photo happens on your phone.
+  </dd>
   <dt>Your coach chat</dt>
   <dd>
     Your messages and the replies. The coach is software that runs on our own servers, and it reads

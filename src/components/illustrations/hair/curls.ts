@@ -61,7 +61,9 @@ function createCurlMarks(edges: [Point, Point][], curlSize: number): string {
       if (containsPoint(edges, [x - radius, y]) && containsPoint(edges, [x + radius, y])) {
         const [start, end] = [0, 4].map((turn) => {
           const angle = 2 * Math.PI * getNoise(seed + 2) + turn;
-          return `${Math.round(x + radius * Math.cos(angle))} ${Math.round(y + radius * Math.sin(angle))}`;
+          return `${Math.round(x + radius * Math.cos(angle))} ${Math.round(
+            y + radius * Math.sin(angle),
+          )}`;
         });
         marks.push(`M${start}A${radius} ${radius} 0 1 1 ${end}`);
       }

@@ -21,7 +21,7 @@ export const StyleIllustration = memo(function StyleDrawing({
   if (!portrait) {
     return null;
   }
-  const { preset, crop, beard, frames } = portrait;
+  const { preset, crop = 'hair', beard, frames } = portrait;
   return (
     <Portrait preset={preset} crop={crop} style={style}>
       {beard && (

@@ -13,6 +13,7 @@ export interface FrameDrawing {
 
 const BLACK = '#1F1A1C';
 const TORTOISESHELL = '#5A2F1A';
+const STEEL = '#4B4F58';
 const GOLD = '#D9A94E';
 
 export const FRAME_DRAWINGS: Record<string, FrameDrawing> = {
@@ -64,7 +65,7 @@ export const FRAME_DRAWINGS: Record<string, FrameDrawing> = {
     lens: 'M112 161C128 161 141 163 141 175C141 190 124 207 107 207C94 207 88 194 88 180C88 166 96 161 112 161Z',
     bridge: 'M141 173Q146 170 150 170M128 162H150',
     hinge: { x: 89, y: 173 },
-    color: GOLD,
+    color: STEEL,
     rimWidth: 1.8,
   },
 };

@@ -49,7 +49,7 @@ const FRAME_PORTRAITS = Object.entries(FRAME_DRAWINGS).map(([styleId, frames], i
 
 /** The drawing of each style of the catalogue, by its id. */
 export const STYLE_PORTRAITS: Record<string, StylePortrait> = {
-  quiff: createPortrait('beard', PORTRAIT_HAIR.quiff),
+  quiff: createPortrait('beard', straight.QUIFF, { hair: BLACK }),
   'textured-crop': createPortrait('bob', straight.TEXTURED_CROP, { build: 'broad' }),
   pixie: createPortrait('waves', straight.PIXIE, { hair: BLOND, details: ['studs'] }),
   curtains: createPortrait('glasses', straight.CURTAINS),
@@ -73,29 +73,66 @@ export const STYLE_PORTRAITS: Record<string, StylePortrait> = {
   pineapple: createPortrait('coils', curly.PINEAPPLE, { hair: BROWN }),
 
   'high-fade': createPortrait('fade', coily.HIGH_FADE),
-  'short-twists': createPortrait('coils', coily.SHORT_TWISTS, { hair: BLACK, build: 'broad', details: [] }),
+  'short-twists': createPortrait('coils', coily.SHORT_TWISTS, {
+    hair: BLACK,
+    build: 'broad',
+    details: [],
+  }),
   'rounded-afro': createPortrait('coils', coily.ROUNDED_AFRO),
-  'high-puff': createPortrait('fade', coily.HIGH_PUFF, { hair: BLACK, build: 'slender', details: ['hoops'] }),
+  'high-puff': createPortrait('fade', coily.HIGH_PUFF, {
+    hair: BLACK,
+    build: 'slender',
+    details: ['hoops'],
+  }),
   'twist-bob': createPortrait('bun', coily.TWIST_BOB, { hair: BROWN }),
   'box-braids': createPortrait('coils', coily.BOX_BRAIDS, { hair: BLACK }),
   locs: createPortrait('fade', coily.LOCS, { hair: BLACK }),
 
   'rounded-hijab': createPortrait('headscarf', PORTRAIT_HAIR.headscarf),
   'peaked-hijab': createPortrait('coils', coverings.PEAKED_HIJAB, { hair: SAGE }),
-  'high-head-wrap': createPortrait('fade', coverings.HIGH_HEAD_WRAP, { hair: AMBER, build: 'slender', details: ['hoops'] }),
+  'high-head-wrap': createPortrait('fade', coverings.HIGH_HEAD_WRAP, {
+    hair: AMBER,
+    build: 'slender',
+    details: ['hoops'],
+  }),
   'knotted-turban': createPortrait('bob', coverings.KNOTTED_TURBAN, { hair: TEAL }),
-  dastar: createPortrait('beard', coverings.DASTAR, { hair: NAVY, backdrop: PORTRAIT_PRESETS.coils.backdrop }),
+  dastar: createPortrait('headscarf', coverings.DASTAR, {
+    hair: NAVY,
+    build: 'broad',
+    backdrop: PORTRAIT_PRESETS.coils.backdrop,
+  }),
 
   stubble: { ...createPortrait('glasses', PORTRAIT_HAIR.swept), beard: BEARD_DRAWINGS.stubble },
   'boxed-beard': { ...createPortrait('fade', coily.HIGH_FADE), beard: BEARD_DRAWINGS.boxed },
-  'tapered-beard': { ...createPortrait('beard', PORTRAIT_HAIR.quiff), beard: BEARD_DRAWINGS.tapered },
-  'full-beard': { ...createPortrait('waves', wavy.BRUSHED_WAVES, { build: 'broad' }), beard: BEARD_DRAWINGS.full },
-  goatee: { ...createPortrait('bob', straight.TEXTURED_CROP, { build: 'broad' }), beard: BEARD_DRAWINGS.goatee },
+  'tapered-beard': {
+    ...createPortrait('beard', PORTRAIT_HAIR.quiff),
+    beard: BEARD_DRAWINGS.tapered,
+  },
+  'full-beard': {
+    ...createPortrait('waves', wavy.BRUSHED_WAVES, { build: 'broad' }),
+    beard: BEARD_DRAWINGS.full,
+  },
+  goatee: {
+    ...createPortrait('bob', straight.TEXTURED_CROP, { build: 'broad' }),
+    beard: BEARD_DRAWINGS.goatee,
+  },
 
-  'angled-brows': createBrowPortrait('bun', 'M94 161L107 146Q122 148 136 154Q138 158 135 160L108 152Z'),
-  'rounded-brows': createBrowPortrait('coils', 'M95 163Q110 140 135 154Q137 158 134 159Q112 148 95 163Z'),
-  'straight-brows': createBrowPortrait('bob', 'M94 159Q99 153 108 153L135 153Q138 157 135 160L108 159Z'),
-  'full-brows': createBrowPortrait('glasses', 'M89 163Q100 146 116 148L137 151Q140 157 136 162Q110 154 89 163Z'),
+  'angled-brows': createBrowPortrait(
+    'bun',
+    'M95 162Q100 152 108 147Q122 147 135 151Q138 154 135 157Q121 153 109 152Z',
+  ),
+  'rounded-brows': createBrowPortrait(
+    'coils',
+    'M95 163Q110 140 135 154Q137 158 134 159Q112 148 95 163Z',
+  ),
+  'straight-brows': createBrowPortrait(
+    'bob',
+    'M94 159Q99 153 108 153L135 153Q138 157 135 160L108 159Z',
+  ),
+  'full-brows': createBrowPortrait(
+    'glasses',
+    'M89 163Q100 146 116 148L137 151Q140 157 136 162Q110 154 89 163Z',
+  ),
 
   ...Object.fromEntries(FRAME_PORTRAITS),
 };

@@ -1,34 +1,42 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { spacing } from '../../config/theme';
+import { spacing } from '../config/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconSource } from './Icon';
+import { Touchable } from './Touchable';
 
-export function FaceShapeCard({
-  label,
-  onPress,
-}: {
+interface LinkCardProps {
+  icon: IconSource;
   label: string;
+  description: string;
+  style?: StyleProp<ViewStyle>;
   onPress(): void;
-}): ReactElement {
+}
+
+/** A card that opens another screen. */
+export function LinkCard({
+  icon,
+  label,
+  description,
+  style,
+  onPress,
+}: LinkCardProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      accessibilityHint="Shows styles for you"
+      accessibilityHint={description}
       onPress={() => onPress()}
-      style={styles.button}
+      style={style}
     >
       <Card style={styles.card}>
-        <Icon source={Scissors} color="accentText" />
+        <Icon source={icon} color="accentText" />
         <View style={styles.text}>
           <AppText variant="strong">{label}</AppText>
           <AppText variant="caption" color="textSecondary">
-            Styles for you
+            {description}
           </AppText>
         </View>
         <Icon source={ChevronRight} size={18} color="textCaption" />
@@ -38,7 +46,6 @@ export function FaceShapeCard({
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '65%' },
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   text: { flex: 1 },
 });

@@ -21,11 +21,11 @@ def describe_makeup(shape: FaceShape) -> str:
 
 
 def describe_haircuts(shape: FaceShape) -> str:
-    aim = get_style_catalogue().shapes[shape].aim
+    guide = get_style_catalogue().shapes[shape]
     choices = " ".join(
         f"{texture.capitalize()} hair: {join_names(shape, texture)}." for texture in HAIR_TEXTURES
     )
-    return f"For {shape} faces, these haircuts {aim}. {choices} Wear what you like."
+    return f"For {guide.phrase}, these haircuts {guide.aim}. {choices} Wear what you like."
 
 
 def describe_group(shape: FaceShape, group: StyleGroup) -> str:
@@ -34,4 +34,4 @@ def describe_group(shape: FaceShape, group: StyleGroup) -> str:
         for style, reason in get_suggestions(shape, group)[:MAX_NAMED_STYLES]
     )
     noun = "glasses" if group is StyleGroup.FRAMES else group
-    return f"Here are {noun} to try for {shape} faces. {choices}"
+    return f"For {get_style_catalogue().shapes[shape].phrase}, try these {noun}. {choices}"

@@ -58,6 +58,7 @@ class Suggestion(ApiModel):
 
 
 class ShapeGuide(ApiModel):
+    phrase: str = Field(exclude=True, description="The shape as a noun phrase.")
     description: str
     aim: str = Field(description="What the suggestions do, after the word 'These'.")
     makeup: str = Field(exclude=True)

@@ -1,4 +1,5 @@
 oval:
+  phrase: an oval face
   description: An oval face is a little longer than it is wide, with a softly rounded jaw.
   aim: keep its even proportions
   makeup: >-
@@ -13,6 +14,7 @@ oval:
     temple_width: frames the eyes and keeps the balance
 
 round:
+  phrase: a round face
   description: A round face is about as wide as it is long, with full cheeks and a soft jaw.
   aim: add a little length
   makeup: >-
@@ -20,10 +22,11 @@ round:
     towards your temples.
   benefits:
     height: adds length to a round face
-    length: draws a long line past full cheeks
+    length: makes a round face look longer
     angles: gives soft curves some definition
 
 square:
+  phrase: a square face
   description: >-
     A square face has a forehead, cheekbones and jaw of similar width, with an angular jawline.
   aim: soften the angles or show them off
@@ -38,6 +41,7 @@ square:
     lightness: sits gently on strong features
 
 heart:
+  phrase: a heart-shaped face
   description: A heart-shaped face is widest at the forehead and narrows towards the chin.
   aim: balance the forehead and the chin
   makeup: >-
@@ -50,6 +54,7 @@ heart:
     curves: softens the taper to the chin
 
 oblong:
+  phrase: a long, oblong face
   description: An oblong face is noticeably longer than it is wide, with fairly straight sides.
   aim: add a little width
   makeup: >-
@@ -62,6 +67,7 @@ oblong:
     jaw_width: fills out straight sides
 
 diamond:
+  phrase: a diamond face
   description: A diamond face is widest at the cheekbones, with a narrower forehead and chin.
   aim: frame the cheekbones
   makeup: >-
@@ -74,6 +80,7 @@ diamond:
     curves: softens high cheekbones
 
 triangle:
+  phrase: a triangle face
   description: A triangle face is widest at the jaw, with a narrower forehead.
   aim: add fullness higher up
   makeup: >-

@@ -41,3 +41,14 @@ full-brows:
     Tidy: Every 6 weeks
   script: >-
     Only the strays, please. Keep them full, and keep the length of the tails.
+
+soft-arch-brows:
+  name: Softly arched brows
+  features:
+    height: The lifted arch
+    curves: The smooth arch
+  measurements:
+    Arch: High and smooth, past the middle
+    Tidy: Every 4 weeks
+  script: >-
+    A soft, high arch, please, with no corner. Taper the tails, and keep the fronts full.

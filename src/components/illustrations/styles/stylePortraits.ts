@@ -121,6 +121,10 @@ export const STYLE_PORTRAITS: Record<string, StylePortrait> = {
     'bun',
     'M95 162Q100 152 108 147Q122 147 135 151Q138 154 135 157Q121 153 109 152Z',
   ),
+  'soft-arch-brows': createBrowPortrait(
+    'waves',
+    'M95 163C101 143 116 144 135 153Q137 157 134 159C118 151 105 148 95 163Z',
+  ),
   'rounded-brows': createBrowPortrait(
     'coils',
     'M95 163Q110 140 135 154Q137 158 134 159Q112 148 95 163Z',

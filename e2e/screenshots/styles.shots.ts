@@ -49,7 +49,7 @@ test('the style guide of a minor between two shapes', async ({ page }) => {
   await openStyleGuide(page);
   await chooseOption(page, 'Covered');
   await captureScreenshots(page, 'styles-covered');
-  await page.getByText(/No shape is better/).scrollIntoViewIfNeeded();
+  await scrollToHeading(page, 'Brows');
   await captureScreenshots(page, 'styles-minor');
   await pressButton(page, 'Browse another face shape');
   await chooseOption(page, 'Heart');

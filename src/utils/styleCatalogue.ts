@@ -11,7 +11,7 @@ export interface Style {
   name: string;
   length: HairLength | null;
   measurements: Record<string, string>;
-  /** The words to say to a barber, stylist or optician. */
+  /** What to ask for, or how to tie a head covering. */
   script: string;
 }
 

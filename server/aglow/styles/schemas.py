@@ -49,7 +49,7 @@ class Style(ApiModel):
         exclude=True, description="The part that has each effect, as a singular subject."
     )
     measurements: dict[str, str]
-    script: str = Field(description="The words to say to a barber, stylist or optician.")
+    script: str = Field(description="What to ask for, or how to tie a head covering.")
 
 
 class Suggestion(ApiModel):

@@ -47,7 +47,7 @@ export function StyleCardScreen({
       />
       <Card isLead style={styles.card}>
         <AppText variant="label" color="accentText">
-          What to say
+          {item.group === 'covered' ? 'How to wear it' : 'What to say'}
         </AppText>
         <AppText variant="section">{item.script}</AppText>
       </Card>

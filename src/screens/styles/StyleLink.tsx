@@ -9,7 +9,7 @@ import type { IconSource } from '../../components/Icon';
 import { LinkCard } from '../../components/LinkCard';
 import type { StyleGroup, SuggestedStyle } from '../../utils/styleCatalogue';
 
-export function getCardHeading(group: StyleGroup): { label: string; icon: IconSource } {
+function getCardHeading(group: StyleGroup): { label: string; icon: IconSource } {
   switch (group) {
     case 'frames':
       return { label: 'Show your optician', icon: Glasses };
@@ -33,7 +33,7 @@ export function StyleLink({ item }: { item: SuggestedStyle }): ReactElement {
       <AppText aria-live="polite">{item.reason}</AppText>
       <LinkCard
         {...getCardHeading(item.group)}
-        description={measurements.map(([name, value]) => `${name}: ${value}`).join(' · ')}
+        description={measurements.map(([name, value]) => `${name}: ${value}`).join('\n')}
         onPress={() => navigation.navigate('StyleCard', { styleId: item.id })}
       />
     </>

@@ -1,5 +1,11 @@
 import type { KeyValueStorage } from '../../device/types';
-import type { ExerciseLog, PlanChange, ProductChange, SavedStyleChange, Tick } from '../../types/api';
+import type {
+  ExerciseLog,
+  PlanChange,
+  ProductChange,
+  SavedStyleChange,
+  Tick,
+} from '../../types/api';
 import type { Schedule } from '../reminders/schedule';
 
 const OUTBOX_KEY = 'outbox';

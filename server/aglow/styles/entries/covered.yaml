@@ -7,7 +7,7 @@ rounded-hijab:
     Scarf: About 180 × 70 cm
     Fabric: Jersey or modal
   script: >-
-    Wrap it in a soft curve around my face, please, and leave loose folds under my chin.
+    Wrap it in a soft curve around your face, and leave loose folds under your chin.
 
 peaked-hijab:
   name: Peaked hijab
@@ -18,8 +18,7 @@ peaked-hijab:
     Scarf: About 110 × 110 cm
     Fabric: Chiffon, over an undercap
   script: >-
-    Fold it to a soft peak above my forehead, please, and bring the sides straight down over my
-    cheeks.
+    Fold it to a soft peak above your forehead, and bring the sides straight down over your cheeks.
 
 high-head-wrap:
   name: High head wrap
@@ -30,8 +29,7 @@ high-head-wrap:
     Scarf: About 180 × 55 cm
     Fabric: Cotton, lined with satin
   script: >-
-    Build the wrap upwards from the crown, please. Keep the sides close, and not tight at my
-    hairline.
+    Build the wrap upwards from the crown. Keep the sides close, and not tight at your hairline.
 
 knotted-turban:
   name: Knotted turban
@@ -43,8 +41,7 @@ knotted-turban:
     Scarf: About 180 × 60 cm
     Fabric: Jersey
   script: >-
-    Cross it low on my forehead with a knot at the front, please, and keep the folds full at the
-    sides.
+    Cross it low on your forehead with a knot at the front, and keep the folds full at the sides.
 
 dastar:
   name: Peaked dastar
@@ -55,5 +52,5 @@ dastar:
     Cloth: 5 to 7 m
     Fabric: Full voile or rubia
   script: >-
-    Tie it with a clean peak at the centre, please, and even layers at the sides, without pulling at
-    my hair.
+    Tie it with a clean peak at the centre, and even layers at the sides, without pulling at your
+    hair.

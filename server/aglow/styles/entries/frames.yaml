@@ -41,17 +41,6 @@ oval-frames:
   script: >-
     I'd like to try slim oval frames, no wider than my cheekbones.
 
-cat-eye-frames:
-  name: Cat-eye frames
-  features:
-    temple_width: The upswept corner
-    height: The upward sweep
-  measurements:
-    Width: A little wider than your temples
-    Lens height: 36 to 42 mm
-  script: >-
-    I'd like to try cat-eye frames whose corners follow the line of my brows.
-
 browline-frames:
   name: Browline frames
   features:
@@ -62,6 +51,17 @@ browline-frames:
     Lens height: 36 to 42 mm
   script: >-
     I'd like to try browline frames: bold along the top, and thin underneath.
+
+cat-eye-frames:
+  name: Cat-eye frames
+  features:
+    temple_width: The upswept corner
+    angles: The pointed corner
+  measurements:
+    Width: A little wider than your temples
+    Lens height: 36 to 42 mm
+  script: >-
+    I'd like to try cat-eye frames whose corners follow the line of my brows.
 
 aviator-frames:
   name: Aviator frames

@@ -64,7 +64,7 @@ export function BeardSection({ shapes, scan }: BeardSectionProps): ReactElement 
   }
   return (
     <>
-      <SectionHeading>Beards, if you grow one</SectionHeading>
+      <SectionHeading title="Beards, if you grow one" />
       <StyleCarousel label="Beards" items={getSuggestedStyles(shapes, 'beards')} />
       {scan && <Neckline scan={scan} />}
     </>

@@ -71,14 +71,14 @@ export function FramesSection({ shapes, scan }: FramesSectionProps): ReactElemen
   if (!scan?.geometry || !drawing) {
     return (
       <>
-        <SectionHeading>Frames</SectionHeading>
+        <SectionHeading title="Frames" />
         <StyleCarousel label="Frames" items={suggestedItems} />
       </>
     );
   }
   return (
     <>
-      <SectionHeading>Try frames on your photo</SectionHeading>
+      <SectionHeading title="Try frames on your photo" />
       <TryOnPhoto scanId={scan.id} label={`${selectedItem.name} on your photo`} focus="eyes">
         <G transform={createFrameTransform(scan.geometry, scan.landmarks)}>
           <FrameShape drawing={drawing} />

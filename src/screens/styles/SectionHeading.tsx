@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../config/theme';
 
-export function SectionHeading({ children }: { children: string }): ReactElement {
+export function SectionHeading({ title }: { title: string }): ReactElement {
   return (
     <AppText variant="section" role="heading" style={styles.heading}>
-      {children}
+      {title}
     </AppText>
   );
 }

@@ -73,7 +73,7 @@ export function StyleGuideScreen({
       </AppText>
       <HairSection shapes={shapes} />
       <FramesSection shapes={shapes} scan={scan} />
-      <SectionHeading>Brows</SectionHeading>
+      <SectionHeading title="Brows" />
       <StyleCarousel label="Brows" items={getSuggestedStyles(shapes, 'brows')} />
       <BeardSection shapes={shapes} scan={scan} />
       {!isBrowsing && (

@@ -65,6 +65,8 @@ class Stack:
             "SMTP_PORT": str(smtp_port),
             "SMTP_STARTTLS": "false",
             "MAIL_SENDER": "hello@example.com",
+            # Tests poll, and send dozens of requests as one member.
+            "MEMBER_REQUESTS_PER_SECOND": "1000",
             "WORKER_PROCESS_COUNT": "1",
             # The metrics directory of a killed process is then removed with the stack's.
             "TMPDIR": str(directory),

@@ -11,6 +11,7 @@ from aglow.core.middleware.member_limit import (
     MAX_OPEN_REQUESTS,
     MAX_REQUEST_COST,
     MAX_RUNNING_REQUESTS,
+    MAX_WAIT_SECONDS,
     MemberLimiter,
 )
 
@@ -80,11 +81,18 @@ async def test_burst_does_not_wait(limiter):
 
 
 async def test_large_request_uses_up_the_burst(limiter):
-    await finish_request(limiter, MAX_REQUEST_COST * BYTES_PER_REQUEST)
+    await finish_request(limiter, (BURST_SECONDS + MAX_WAIT_SECONDS // 2) * BYTES_PER_REQUEST)
 
     [task] = await start_requests(limiter, 1)
 
     assert not task.done()
+
+
+async def test_request_that_would_wait_too_long_is_refused(limiter):
+    await finish_request(limiter, MAX_REQUEST_COST * BYTES_PER_REQUEST)
+
+    with pytest.raises(RateLimitedError):
+        await limiter.acquire(USER_ID)
 
 
 @pytest.mark.parametrize(("method", "body"), [("GET", None), ("PATCH", {})])

@@ -1,7 +1,7 @@
 """Bounds the share of one API process that one member can use.
 
-A member past the limits waits. A refusal would cost nearly as much as an answer, and would let a
-client in a tight loop fill the event loop all the same.
+A member past the limits waits before being refused. A prompt refusal costs nearly as much as an
+answer, so a client in a tight loop would fill the event loop all the same.
 """
 
 import asyncio
@@ -10,16 +10,21 @@ from dataclasses import dataclass, field
 from functools import lru_cache
 from uuid import UUID
 
+from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from aglow.core.errors import RateLimitedError
 
 MAX_RUNNING_REQUESTS = 4
 MAX_OPEN_REQUESTS = 64
+# Below the phone's timeout of 30 seconds.
+MAX_WAIT_SECONDS = 20
 # An idle member can spend this many seconds of allowance at once.
 BURST_SECONDS = 15
 # A request counts once, and once more for each such number of bytes in either direction.
 BYTES_PER_REQUEST = 1024
+# The event loop only spools a photo, whereas it validates or serialises JSON.
+UPLOAD_BYTE_WEIGHT = 1 / 64
 MAX_REQUEST_COST = 50
 MAX_TRACKED_MEMBERS = 10_000
 SCOPE_KEY = "aglow.member_admission"
@@ -45,14 +50,19 @@ class MemberLimiter:
         if state.open_request_count >= MAX_OPEN_REQUESTS:
             raise RateLimitedError(f"more than {MAX_OPEN_REQUESTS} open requests", 5)
         state.open_request_count += 1
+        deadline = time.monotonic() + MAX_WAIT_SECONDS
         await state.semaphore.acquire()
-        delay_seconds = state.paid_until - time.monotonic() - BURST_SECONDS
+        start_time = state.paid_until - BURST_SECONDS
+        delay_seconds = start_time - time.monotonic()
+        if delay_seconds > 0 and start_time > deadline:
+            self.release(state, 0)
+            raise RateLimitedError(f"more than {self._requests_per_second} requests a second", 5)
         self._charge(state, 1)
         if delay_seconds > 0:
             await asyncio.sleep(delay_seconds)
         return state
 
-    def release(self, state: MemberState, byte_count: int) -> None:
+    def release(self, state: MemberState, byte_count: float) -> None:
         self._charge(state, min(byte_count / BYTES_PER_REQUEST, MAX_REQUEST_COST))
         state.semaphore.release()
         state.open_request_count -= 1
@@ -87,12 +97,13 @@ class MemberLimitMiddleware:
             await self._app(scope, receive, send)
             return
         admission = scope[SCOPE_KEY] = Admission(self._limiter)
-        byte_count = 0
+        is_upload = Headers(scope=scope).get("content-type", "").startswith("multipart/")
+        byte_count = 0.0
 
         async def receive_and_count() -> Message:
             nonlocal byte_count
             message = await receive()
-            byte_count += len(message.get("body", b""))
+            byte_count += len(message.get("body", b"")) * (UPLOAD_BYTE_WEIGHT if is_upload else 1)
             return message
 
         async def send_and_count(message: Message) -> None:

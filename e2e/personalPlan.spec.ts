@@ -109,7 +109,7 @@ test('pregnant, with dark marks and six products', async ({ page }) => {
     { name: 'Night repair', type: 'moisturiser', slots: ['night'], label: RETINOID_LABEL },
     { name: 'My SPF 50', type: 'sunscreen', slots: ['morning'] },
   ]);
-  await advanceToDay(page, member, 2);
+  await advanceToDay(page, member, 2, false);
   await pressButton(page, 'Yes, it suits me');
   for (const title of ['My foaming wash', 'Glow serum', 'My barrier cream', 'My SPF 50']) {
     await expect(getTask(page, title).first()).toBeVisible();

@@ -110,6 +110,12 @@ test('a reaction removes the active', () => {
   expect(listNight(plan, 5)).not.toContain('Retinol');
 });
 
+test('a reaction also leaves the daily checklist', () => {
+  const plan = applyOnDay5([{ type: 'answer_patch_test', stepId: 'protect', isCalm: false }]);
+
+  expect(plan.checklist.map((step) => step.stepId)).not.toContain('protect');
+});
+
 test('a swapped exercise is replaced on every remaining day', () => {
   const { tasks } = applyOnDay5([
     { type: 'swap_exercise', exerciseId: 'jawline-sweep', replacementId: 'cheek-lift' },

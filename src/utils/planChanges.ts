@@ -38,6 +38,11 @@ function applyToOverview(plan: Plan, change: PlanChange): Plan {
     case 'add_custom_step':
       return { ...plan, habits: [...plan.habits, createCustomHabit(change.id, change.title)] };
     case 'answer_patch_test':
+      return {
+        ...plan,
+        patchTests: plan.patchTests.filter(({ stepId }) => stepId !== change.stepId),
+        checklist: plan.checklist.filter(({ stepId }) => change.isCalm || stepId !== change.stepId),
+      };
     case 'remove_step':
     case 'swap_step':
       return { ...plan, patchTests: plan.patchTests.filter((t) => t.stepId !== change.stepId) };

@@ -17,6 +17,8 @@ CHANGES_ADAPTER = TypeAdapter(list[Change])
 COLUMN_FIELDS = {*ChangeBase.model_fields, "type"}
 # These concern only their own date and the few days after it.
 DAILY_TYPES = ("record_check_in", "take_light_day")
+# Far above what a member makes in years. It bounds the time that an adjustment can take.
+MAX_LOADED_CHANGE_COUNT = 1000
 # An earlier time comes from a phone whose clock was reset.
 EARLIEST_CHANGE = datetime(2020, 1, 1, tzinfo=UTC)
 
@@ -53,7 +55,8 @@ async def load_changes(session: AsyncSession, user: User, first_date: date) -> l
         PlanChange.user_id == user.id,
         or_(PlanChange.type.not_in(DAILY_TYPES), PlanChange.date >= first_date),
     )
-    return parse_changes(list(await session.scalars(query)))
+    latest = query.order_by(PlanChange.changed_at.desc()).limit(MAX_LOADED_CHANGE_COUNT)
+    return parse_changes(list(await session.scalars(latest)))
 
 
 def parse_changes(rows: list[PlanChange]) -> list[Change]:

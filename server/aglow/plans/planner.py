@@ -32,6 +32,8 @@ from aglow.plans.treatments import (
 from aglow.plans.weeks import HabitUse, describe_week
 from aglow.plans.yoga import YOGA_STEP_ID, get_yoga_habit, schedule_exercises
 
+OFFERS_PER_AREA = 4
+
 
 @dataclass(frozen=True)
 class PlanContent:
@@ -95,7 +97,11 @@ def list_offered_habits(inputs: PlanInputs) -> list[Habit]:
     habit_ids = [
         *(habit.id for habit in BASICS if inputs.concern in habit.concerns),
         *inputs.track.habit_ids,
-        *(habit.id for area in inputs.side_areas for habit in list_area_habits(inputs, area)[:4]),
+        *(
+            habit.id
+            for area in inputs.side_areas
+            for habit in list_area_habits(inputs, area)[:OFFERS_PER_AREA]
+        ),
     ]
     return [
         *(habit for habit in inputs.product_habits if habit.role != HabitRole.ACTIVE),
@@ -130,18 +136,16 @@ def list_needs(inputs: PlanInputs, uses: dict[str, HabitUse]) -> list[NeededItem
     needs: dict[str, NeededItem] = {}
     for habit_id, use in sorted(uses.items(), key=lambda item: item[1].days[:1]):
         habit, purchase = use.habit, use.habit.purchase
-        # An active is known by its ingredient, and any other product by its type.
-        is_owned = (
-            inputs.is_tolerated(habit_id)
-            if habit.actives
-            else (purchase is not None and purchase.product_type in shelf_types)
-        )
-        if purchase and use.days and not is_owned:
+        if purchase is None or not use.days:
+            continue
+        # An active is identified by its ingredient, and any other product by its type.
+        if habit.actives:
+            key, is_owned = purchase.title, inputs.is_tolerated(habit_id)
+        else:
+            key, is_owned = purchase.product_type, purchase.product_type in shelf_types
+        if not is_owned:
             first_day = min(first_days.get(habit_id, use.days[0]), *use.days)
-            needs.setdefault(
-                purchase.title if habit.actives else purchase.product_type,
-                NeededItem(**vars(purchase), first_day=first_day),
-            )
+            needs.setdefault(key, NeededItem(**vars(purchase), first_day=first_day))
     return sorted(needs.values(), key=lambda item: item.first_day)
 
 

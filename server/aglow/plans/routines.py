@@ -4,6 +4,7 @@ from collections.abc import Iterable, Iterator
 from itertools import product
 
 from aglow.ingredients.actives import do_actives_clash
+from aglow.ingredients.product_types import ProductType
 from aglow.plans.candidates import (
     RoutineStep,
     apply_preferences,
@@ -13,13 +14,15 @@ from aglow.plans.candidates import (
     list_optional_steps,
 )
 from aglow.plans.catalogue import Habit, Step
-from aglow.plans.content_schemas import Feeling, TaskSlot
+from aglow.plans.content_schemas import Feeling, HabitRole, TaskSlot
 from aglow.plans.inputs import PlanInputs
 from aglow.plans.schedule import WEEK_DAYS
 from aglow.plans.treatments import Treatment, get_due_day, schedule_patch_test
 
 MIN_STEP_COUNT = 2
 MAX_STEP_COUNT = 5
+# A week's once-only habit comes early, so that the rest of the week gains from it.
+WEEKLY_DAY_INDEX = 1
 # The night habit that answers a check-in, on that day and the next.
 FEELING_HABIT_IDS = {Feeling.DRY: "extra-moisturiser", Feeling.SPOTTY: "leave-spots"}
 
@@ -34,7 +37,7 @@ class Routine:
     def __init__(self, ticked_step_ids: Iterable[str] = ()) -> None:
         self.steps: list[RoutineStep] = []
         self.habit_ids: set[str] = set()
-        # A ticked step stays on the list, so it keeps its place even when it is no longer planned.
+        # A ticked step stays on the list, so it still counts even when it is no longer planned.
         self.unclaimed_step_ids = set(ticked_step_ids)
         self.step_ids: set[str] = set()
 
@@ -61,7 +64,8 @@ class Routine:
 
     def drop_replaced_cleanser(self) -> None:
         """A wash with an active takes the place of the plain cleanser."""
-        if sum(step.habit.step == Step.CLEANSE for step in self.steps) > 1:
+        habits = [step.habit for step in self.steps if step.habit.role == HabitRole.ACTIVE]
+        if any(habit.product_type == ProductType.CLEANSER for habit in habits):
             self.steps = [step for step in self.steps if step.step_id != Step.CLEANSE]
 
     def finish(self, filler_steps: list[RoutineStep]) -> list[RoutineStep]:
@@ -71,6 +75,17 @@ class Routine:
                 break
             self.add_step(step)
         return sorted(self.steps, key=lambda step: step.habit.order)
+
+
+def map_patch_tests(
+    inputs: PlanInputs, treatments: list[Treatment], slot: TaskSlot
+) -> dict[int, RoutineStep]:
+    """Map each day of the one current patch test to its step, if that test is in `slot`."""
+    tested = next((treatment for treatment in treatments if not treatment.is_tolerated), None)
+    if tested is None or slot not in tested.patch_test.slots:
+        return {}
+    step = RoutineStep(tested.habit.id, tested.patch_test)
+    return dict.fromkeys(schedule_patch_test(inputs, tested), step)
 
 
 class SlotPlanner:
@@ -91,15 +106,7 @@ class SlotPlanner:
             and not any(do_habits_clash(treatment.habit, s.habit) for s in self.essential_steps)
         ]
         self.due_days = {t.habit.id: get_due_day(inputs, t, slot) for t in self.treatments}
-        tested = next((t for t in treatments if not t.is_tolerated), None)
-        self.patch_tests = (
-            {
-                day: RoutineStep(tested.habit.id, tested.patch_test)
-                for day in schedule_patch_test(inputs, tested)
-            }
-            if tested and slot in tested.patch_test.slots
-            else {}
-        )
+        self.patch_tests = map_patch_tests(inputs, treatments, slot)
 
     def list_optional_steps(self, week_index: int) -> list[RoutineStep]:
         return list_optional_steps(
@@ -112,12 +119,9 @@ class SlotPlanner:
                 continue
             steps = self.list_optional_steps(week_index)
             daily_steps = [step for step in steps if not step.habit.is_weekly]
-            for day in days:
-                if day >= self.inputs.first_day:
-                    yield (
-                        day,
-                        self.plan_day(day, steps if day == get_weekly_day(days) else daily_steps),
-                    )
+            for day in range(max(days[0], self.inputs.first_day), days.stop):
+                is_weekly_day = day == days[WEEKLY_DAY_INDEX]
+                yield day, self.plan_day(day, steps if is_weekly_day else daily_steps)
 
     def plan_day(self, day: int, optional_steps: list[RoutineStep]) -> list[RoutineStep]:
         inputs = self.inputs
@@ -137,8 +141,8 @@ class SlotPlanner:
         ):
             habit = treatment.habit
             # A routine that has begun gets no new active: a ticked step could clash with it.
-            is_welcome = not ticked_step_ids or habit.id in listed_habit_ids
-            if day >= self.due_days[habit.id] and is_welcome and routine.add_active(habit):
+            may_add = not ticked_step_ids or habit.id in listed_habit_ids
+            if day >= self.due_days[habit.id] and may_add and routine.add_active(habit):
                 self.due_days[habit.id] = day + treatment.interval
         routine.drop_replaced_cleanser()
         if day in self.patch_tests:
@@ -154,8 +158,3 @@ class SlotPlanner:
             return []
         habit = self.inputs.allowed_habits[FEELING_HABIT_IDS[feeling]]
         return apply_preferences(self.inputs, self.slot, [habit])
-
-
-def get_weekly_day(week_days: range) -> int:
-    """Return the day of a week's once-only habit: early, so that the rest of the week gains."""
-    return week_days[1]

@@ -104,3 +104,15 @@ def test_prescribed_product_is_named():
     shelf = (create_product("Adapalene gel", "prescription", "retinoid", slots=["night"]),)
     month = start_month("spots", uses_prescription=True, shelf=shelf)
     assert "Adapalene gel" in month.list_titles("night")
+
+
+def test_added_shave_leaves_the_cleanser():
+    month = start_month("shaving")
+    month.apply_change("add_step", slot="morning", step_id="shave", habit_id="shave")
+    assert month.list_titles("morning")[:2] == ["Gentle cleanser", "Shave or tidy your beard"]
+
+
+def test_wash_with_an_active_replaces_the_cleanser():
+    month = start_month("shaving")
+    month.pass_patch_tests()
+    assert month.list_titles("night")[:2] == ["Salicylic acid wash", "Light moisturiser"]

@@ -16,6 +16,7 @@ import { canDropTask, getRole, isTreatment } from '../../utils/routineEdits';
 import { listReplacements } from '../../utils/stepChoices';
 import { ChoiceRow } from './ChoiceRow';
 import { describeAddition, PATCH_TEST_MESSAGES } from './messages';
+import { ReactionButton } from './ReactionButton';
 import { useChangePlan } from './useChangePlan';
 
 type Option = 'swap' | 'product' | 'remove';
@@ -52,13 +53,6 @@ export function StepOptions({ plan, task, slot, onDone }: StepOptionsProps): Rea
 
   function swap(habit: Habit): void {
     submit({ type: 'swap_step', slot, stepId, habitId: habit.id }, describeAddition(habit));
-  }
-
-  function answerPatchTest(isCalm: boolean): void {
-    submit(
-      { type: 'answer_patch_test', stepId, isCalm },
-      PATCH_TEST_MESSAGES[isCalm ? 'calm' : 'reacted'],
-    );
   }
 
   function openShelf(): void {
@@ -115,16 +109,12 @@ export function StepOptions({ plan, task, slot, onDone }: StepOptionsProps): Rea
         <Button
           label="I already use it, and it suits me"
           variant="secondary"
-          onPress={() => answerPatchTest(true)}
+          onPress={() =>
+            submit({ type: 'answer_patch_test', stepId, isCalm: true }, PATCH_TEST_MESSAGES.calm)
+          }
         />
       )}
-      {option === null && isTreatment(role) && (
-        <Button
-          label="My skin reacted to it"
-          variant="danger"
-          onPress={() => answerPatchTest(false)}
-        />
-      )}
+      {option === null && isTreatment(role) && <ReactionButton stepId={stepId} onDone={onDone} />}
     </>
   );
 }

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
 import { useAppSelector } from '../../store/hooks';
-import { selectRunningPlan } from '../../store/planChanges/selectors';
-import { selectDayNumber } from '../../store/plans/selectors';
+import { selectDayNumber, selectPlan } from '../../store/plans/selectors';
 import type { Task } from '../../types/api';
+import { PLAN_DAY_COUNT } from '../../utils/planProgress';
 import { getRole } from '../../utils/routineEdits';
 import { ExerciseOptions } from './ExerciseOptions';
+import { ReactionButton } from './ReactionButton';
 import { StepOptions } from './StepOptions';
 
 interface TaskOptionsProps {
@@ -16,17 +17,21 @@ interface TaskOptionsProps {
   onDone(): void;
 }
 
-/** The changes that a task allows. A past task allows none. */
+/** A task's changes. A past task allows none, and the daily checklist only a reaction. */
 export function TaskOptions({ task, onDone }: TaskOptionsProps): ReactElement | null {
-  const plan = useAppSelector(selectRunningPlan);
+  const plan = useAppSelector(selectPlan);
   const dayNumber = useAppSelector(selectDayNumber);
   if (plan?.id !== task.planId || task.day < dayNumber) {
     return null;
   }
+  const role = getRole(plan.habits, task);
+  if (task.day > PLAN_DAY_COUNT) {
+    return role === 'active' ? <ReactionButton stepId={task.stepId} onDone={onDone} /> : null;
+  }
   if (task.slot === 'anytime') {
     return <ExerciseOptions task={task} onDone={onDone} />;
   }
-  if (getRole(plan.habits, task) === 'prescribed') {
+  if (role === 'prescribed') {
     const message =
       'This step stays while you use a prescribed treatment. If that ends, tell us in Settings.';
     return <Notice icon={Lock} message={message} />;

@@ -7,6 +7,7 @@ from aglow.core.jobs import Job
 from aglow.privacy.jobs import erase_account, republish_pending_deletions
 from aglow.scans.jobs import analyse_scan, republish_stale_scans
 from aglow.scans.photo_deletion import delete_due_photos
+from aglow.scans.remeasuring import remeasure_outdated_scans
 
 JOBS: list[Job] = [
     send_email_code,
@@ -24,4 +25,5 @@ PERIODIC_JOBS: dict[Job, float] = {
     republish_pending_deletions: 5,
     delete_due_photos: 10,
     republish_stale_scans: 5,
+    remeasure_outdated_scans: 10,
 }

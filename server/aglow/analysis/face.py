@@ -19,6 +19,7 @@ SUBPIXEL_BITS = 3
 
 @dataclass(frozen=True)
 class Face:
+    presence_logit: float  # the confidence of the mesh that this is a face
     photo_size: Array  # width and height in pixels
     photo_points: Array  # 468 x 2 photo pixels
     photo_pixels_per_mm: float
@@ -34,6 +35,10 @@ class Face:
     def map_to_photo(self, crop_points: Array) -> Array:
         return self.crop_frame.map_to_photo(crop_points + CROP_OFFSET, CROP_SIZE)
 
+    def crop_patch(self, indices: list[int], size: tuple[int, int]) -> Array:
+        """Return size (width, height) pixels of luma around the mean of the landmarks."""
+        return cv2.getRectSubPix(self.luma, size, tuple(self.crop_points[indices].mean(axis=0)))
+
     def create_mask(self, *outlines: list[int]) -> Array:
         """Return the share of each crop pixel that lies inside one of the landmark outlines."""
         mask = np.zeros(self.luma.shape, np.uint8)
@@ -43,7 +48,9 @@ class Face:
         return mask.astype(np.float32) / 255
 
 
-def align_face(image: Array, points: Array, frame: Frame, canonical: CanonicalFace) -> Face:
+def align_face(
+    image: Array, points: Array, presence_logit: float, frame: Frame, canonical: CanonicalFace
+) -> Face:
     """Fit the 468 x 3 landmarks to the canonical face, and crop around the frame's centre."""
     centred = points - points.mean(axis=0)
     reference = canonical.points - canonical.points.mean(axis=0)
@@ -54,6 +61,7 @@ def align_face(image: Array, points: Array, frame: Frame, canonical: CanonicalFa
     crop = crop_frame.crop_image(image, CROP_SIZE)[:, SIDE_TRIM:-SIDE_TRIM].astype(np.float32)
     view_x, view_y, view_z = rotation[2]
     return Face(
+        presence_logit=presence_logit,
         photo_size=np.array(image.shape[1::-1]),
         photo_points=points[:, :2],
         photo_pixels_per_mm=pixels_per_mm,

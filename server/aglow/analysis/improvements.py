@@ -1,31 +1,42 @@
 """Choose and order improvements from the measurements and the member's profile."""
 
-from collections.abc import Callable
 from dataclasses import dataclass
 
 from aglow.analysis import notes
 from aglow.analysis.interface import AnalysisProfile
-from aglow.analysis.measurements import Measurements
-from aglow.analysis.schemas import Improvement
-from aglow.analysis.skin import SkinLoad, SkinMeasurement
+from aglow.analysis.schemas import Improvement, MarkKind, UnderEyeState
+from aglow.analysis.scores import Scores
+from aglow.analysis.skin import SkinMeasurement
+from aglow.analysis.skin_description import (
+    MIN_MANY_COUNT,
+    MIN_WIDE_PATCH_AREA_MM2,
+    SkinArea,
+    describe_marks,
+    describe_patch,
+    find_reddest_area,
+    group_areas,
+)
 from aglow.analysis.under_eyes import UnderEyeMeasurement
 from aglow.core.profile_types import FocusArea, SkinType
 
-# The measurement from which a note mentions something. A fifth to a third of adults reach each.
-NOTICEABLE_MARKS = 4.5
-NOTICEABLE_UNEVEN_TONE = 12.0
-NOTICEABLE_SHADOW = 1.1
-NOTICEABLE_PUFFINESS = 0.07
+NOTICEABLE_MARK_COUNT = 3
 NOTICEABLE_SHAPE_SCORE = 75.0
+MIN_IMPROVEMENT_COUNT = 3
 
 MAX_STRENGTH = 2.0
 HABITS_STRENGTH = 0.9
+UPKEEP_STRENGTH = 0.8
 GOAL_BONUS = 1.5
 # Routines change bone structure little, so it ranks below the skin at equal strength.
 SHAPE_AREAS = (FocusArea.JAWLINE, FocusArea.SYMMETRY)
 SHAPE_PENALTY = 0.3
 MIN_RELEVANCE_BY_PRIORITY = {1: 2.0, 2: 1.0}
 LOWEST_PRIORITY = 3
+UNDER_EYE_NOTES = {
+    UnderEyeState.RESTED: notes.EYE_UPKEEP,
+    UnderEyeState.SHADOWED: notes.SHADOWED_EYES,
+    UnderEyeState.PUFFY: notes.PUFFY_EYES,
+}
 
 
 @dataclass(frozen=True)
@@ -35,63 +46,68 @@ class Observation:
     strength: float  # 1 is just noticeable
 
 
-def observe_skin(skin: SkinMeasurement, skin_type: SkinType) -> list[Observation]:
-    def get_top_zone_name(get_value: Callable[[SkinLoad], float]) -> str:
-        return notes.ZONE_NAMES[max(skin.zones, key=lambda name: get_value(skin.zones[name]))]
+def observe_marks(area: SkinArea, skin_type: SkinType) -> Observation:
+    if area.mark_count >= MIN_MANY_COUNT:
+        tip = notes.PHARMACIST_TIP
+    elif area.main_kinds[0] == MarkKind.RED_SPOT:
+        tip = notes.RED_SPOT_TIPS[skin_type]
+    else:
+        tip = notes.DARK_MARK_TIP
+    note = notes.SKIN_FINDING.format(finding=describe_marks(area), tip=tip)
+    return Observation(FocusArea.SKIN, note, area.mark_count / NOTICEABLE_MARK_COUNT)
 
+
+def observe_patch(area: SkinArea, skin_type: SkinType) -> Observation:
+    is_wide = area.patch_area_mm2 >= MIN_WIDE_PATCH_AREA_MM2
+    tip = notes.WIDE_REDNESS_TIP if is_wide else notes.REDNESS_TIPS[skin_type]
+    note = notes.SKIN_FINDING.format(finding=describe_patch(area), tip=tip)
+    return Observation(FocusArea.SKIN, note, MAX_STRENGTH if is_wide else 1)
+
+
+def observe_skin(skin: SkinMeasurement, skin_type: SkinType) -> list[Observation]:
+    areas = group_areas(skin)
     observations = []
-    marks_strength = skin.overall.marks / NOTICEABLE_MARKS
-    tone_strength = skin.overall.colour / NOTICEABLE_UNEVEN_TONE
-    if marks_strength >= 1:
-        zone = get_top_zone_name(lambda load: load.marks)
-        note = notes.MARKS.format(zone=zone, tip=notes.MARKS_TIPS[skin_type])
-        observations.append(Observation(FocusArea.SKIN, note, marks_strength))
-    if tone_strength >= 1:
-        zone = get_top_zone_name(lambda load: load.colour)
-        note = notes.UNEVEN_TONE.format(zone=zone, tip=notes.UNEVEN_TONE_TIPS[skin_type])
-        observations.append(Observation(FocusArea.SKIN, note, tone_strength))
-    if not observations:
-        note = notes.CLEAR_SKIN.format(tip=notes.CLEAR_SKIN_TIPS[skin_type])
-        observations.append(Observation(FocusArea.SKIN, note, max(marks_strength, tone_strength)))
-    return observations
+    if areas[0].mark_count >= NOTICEABLE_MARK_COUNT:
+        observations.append(observe_marks(areas[0], skin_type))
+    if (reddest := find_reddest_area(areas)).has_patch:
+        observations.append(observe_patch(reddest, skin_type))
+    return observations or [
+        Observation(FocusArea.SKIN, notes.SKIN_UPKEEP_NOTES[skin_type], UPKEEP_STRENGTH)
+    ]
 
 
 def observe_under_eyes(under_eyes: UnderEyeMeasurement) -> Observation:
-    shadow_strength = under_eyes.shadow / NOTICEABLE_SHADOW
-    puffiness_strength = under_eyes.puffiness / NOTICEABLE_PUFFINESS
-    # A strong shadow also measures as a crease, so it takes precedence.
-    if shadow_strength >= 1:
-        note = notes.SHADOWED_EYES
-    elif puffiness_strength >= 1:
-        note = notes.PUFFY_EYES
-    else:
-        note = notes.RESTED_EYES
-    return Observation(FocusArea.PUFFINESS, note, max(shadow_strength, puffiness_strength))
+    return Observation(FocusArea.PUFFINESS, UNDER_EYE_NOTES[under_eyes.state], under_eyes.strength)
 
 
 def get_shape_strength(score: float) -> float:
     return (100 - score) / (100 - NOTICEABLE_SHAPE_SCORE)
 
 
-def observe_jawline(measurements: Measurements, is_minor: bool) -> Observation:
-    strength = get_shape_strength(measurements.jawline)
-    finding = notes.SOFT_JAWLINE if strength >= 1 else notes.TAPERED_JAWLINE
-    tip = notes.STILL_GROWING_TIP if is_minor else notes.JAWLINE_TIP
+def observe_jawline(score: float, has_beard: bool, is_minor: bool) -> Observation:
+    strength = get_shape_strength(score)
+    if has_beard:
+        finding, adult_tip = notes.BEARD_JAWLINE, notes.BEARD_TIP
+    else:
+        finding = notes.SOFT_JAWLINE if strength >= 1 else notes.DEFINED_JAWLINE
+        adult_tip = notes.JAWLINE_TIP
+    tip = notes.STILL_GROWING_TIP if is_minor else adult_tip
     return Observation(FocusArea.JAWLINE, f"{finding} {tip}", strength)
 
 
-def observe_symmetry(measurements: Measurements, is_minor: bool) -> Observation:
-    strength = get_shape_strength(measurements.symmetry)
-    top_part = max(measurements.asymmetry, key=lambda part: measurements.asymmetry[part])
+def observe_symmetry(scores: Scores, is_minor: bool) -> Observation:
+    strength = get_shape_strength(scores.symmetry)
+    top_part = max(scores.asymmetry, key=lambda part: scores.asymmetry[part])
     finding = notes.ASYMMETRY[top_part] if strength >= 1 else notes.BALANCED_FACE
     tip = notes.STILL_GROWING_TIP if is_minor else notes.SYMMETRY_TIP
     return Observation(FocusArea.SYMMETRY, f"{finding} {tip}", strength)
 
 
 def should_include(observation: Observation, profile: AnalysisProfile) -> bool:
-    if observation.area not in SHAPE_AREAS or observation.area in profile.goals:
+    if observation.area in (FocusArea.SKIN, FocusArea.HABITS, *profile.goals):
         return True
-    return observation.strength >= 1 and not profile.is_minor
+    is_sensitive = profile.is_minor and observation.area in SHAPE_AREAS
+    return observation.strength >= 1 and not is_sensitive
 
 
 def compute_relevance(observation: Observation, profile: AnalysisProfile) -> float:
@@ -107,17 +123,21 @@ def get_priority(relevance: float) -> int:
     return LOWEST_PRIORITY
 
 
-def choose_improvements(measurements: Measurements, profile: AnalysisProfile) -> list[Improvement]:
+def choose_improvements(
+    skin: SkinMeasurement, under_eyes: UnderEyeMeasurement, scores: Scores, profile: AnalysisProfile
+) -> list[Improvement]:
     """Return three to six improvements, the most relevant first and with priority 1."""
     habits_note = notes.MINOR_HABITS if profile.is_minor else notes.ADULT_HABITS
     observations = [
-        *observe_skin(measurements.skin, profile.skin_type),
-        observe_under_eyes(measurements.under_eyes),
-        observe_jawline(measurements, profile.is_minor),
-        observe_symmetry(measurements, profile.is_minor),
+        *observe_skin(skin, profile.skin_type),
+        observe_under_eyes(under_eyes),
+        observe_jawline(scores.jawline, skin.has_beard, profile.is_minor),
+        observe_symmetry(scores, profile.is_minor),
         Observation(FocusArea.HABITS, habits_note, HABITS_STRENGTH),
     ]
     included = [observation for observation in observations if should_include(observation, profile)]
+    if len(included) < MIN_IMPROVEMENT_COUNT:
+        included.append(Observation(FocusArea.HABITS, notes.SUN_HABIT, 0))
     included.sort(key=lambda observation: -compute_relevance(observation, profile))
     return [
         Improvement(

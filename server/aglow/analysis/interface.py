@@ -7,6 +7,10 @@ from typing import Protocol
 
 from aglow.core.profile_types import FocusArea, SkinType
 
+# Increase this whenever the same photo could get other scores. Stored photos are then measured
+# again, and scores of different versions are never compared.
+ANALYSIS_VERSION = 2
+
 
 class RejectionReason(StrEnum):
     NO_FACE = "no_face"

@@ -8,9 +8,15 @@ FACE_OUTLINE = [
     152, 148, 176, 149, 150, 136, 172, 58, 132, 93, 234, 127, 162, 21, 54, 103, 67, 109,
 ]
 JAW_LINE = [132, 58, 172, 136, 150, 149, 176, 148, 152, 377, 400, 378, 379, 365, 397, 288, 361]
+# A band just inside the jaw line.
+JAW_BAND = [
+    138, 135, 169, 170, 140, 171, 175, 396, 369, 395, 394, 364, 367,
+    416, 434, 430, 431, 262, 428, 199, 208, 32, 211, 210, 214, 192,
+]
 MIDLINE = [10, 9, 168, 2, 17, 152]
 LEFT_EYE_CORNERS = [33, 133]
 RIGHT_EYE_CORNERS = [263, 362]
+LIP_CENTRES = [13, 14]
 NOSE_BRIDGE = 168
 CHIN_TIP = 152
 # These are on the left side; Face.mirror_indices gives each one's counterpart.

@@ -14,6 +14,8 @@ INPUT_SIZE = 192
 CROP_MARGIN = 1.5
 AVERAGED_CROP_MARGINS = (1.44, 1.56)
 MIN_PRESENCE_LOGIT = 0.0
+# Uncovered, upright faces give 16 to 35, whatever their light, skin tone, beard or glasses.
+MIN_CLEAR_FACE_LOGIT = 13.0
 
 # Both cheeks and the nose of an upright crop.
 FACE_CENTRE = (slice(76, 130), slice(58, 134))
@@ -52,12 +54,15 @@ class FaceMesh:
             return None
         return self.fit_frame(map_landmarks_to_photo(points, frame))
 
-    def locate_landmarks(self, image: Array, face_frame: Frame) -> Array:
-        """Return 468 x 3 landmarks in photo pixels."""
-        frame = self.fit_frame(self._run_mirrored_pair(image, face_frame.scale(CROP_MARGIN)))
-        crop_frames = [frame.scale(margin) for margin in AVERAGED_CROP_MARGINS]
+    def locate_landmarks(self, image: Array, face_frame: Frame) -> tuple[Array, float]:
+        """Return 468 x 3 landmarks in photo pixels, and the logit that they lie on a face."""
+        rough_points, _ = self._run_mirrored_pair(image, face_frame.scale(CROP_MARGIN))
+        crop_frames = [
+            self.fit_frame(rough_points).scale(margin) for margin in AVERAGED_CROP_MARGINS
+        ]
         passes = [self._run_mirrored_pair(image, crop_frame) for crop_frame in crop_frames]
-        return np.asarray(np.mean(passes, axis=0))
+        points, presences = zip(*passes, strict=True)
+        return np.mean(points, axis=0), float(np.mean(presences))
 
     def fit_frame(self, points: Array) -> Frame:
         """Return the smallest upright square around the landmarks."""
@@ -69,10 +74,10 @@ class FaceMesh:
         centre = rotation @ (upright.min(axis=0) + upright.max(axis=0)) / 2
         return Frame(centre, float(np.ptp(upright, axis=0).max()), roll)
 
-    def _run_mirrored_pair(self, image: Array, frame: Frame) -> Array:
+    def _run_mirrored_pair(self, image: Array, frame: Frame) -> tuple[Array, float]:
         crop = standardise_colour(frame.crop_image(image, INPUT_SIZE))
-        direct, _ = self.run_network(crop)
-        mirrored, _ = self.run_network(cv2.flip(crop, 1))
+        direct, direct_presence = self.run_network(crop)
+        mirrored, mirrored_presence = self.run_network(cv2.flip(crop, 1))
         mirrored[:, 0] = INPUT_SIZE - 1 - mirrored[:, 0]
         mean = (direct + mirrored[self._canonical.mirror_indices]) / 2
-        return map_landmarks_to_photo(mean, frame)
+        return map_landmarks_to_photo(mean, frame), (direct_presence + mirrored_presence) / 2

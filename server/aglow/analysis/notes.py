@@ -1,6 +1,6 @@
-"""The wording of improvements. No note names a side, because selfies may be mirrored."""
+"""The wording of findings and improvements. None names a side, as selfies may be mirrored."""
 
-from aglow.analysis.schemas import SkinZoneName
+from aglow.analysis.schemas import MarkKind, SkinZoneName
 from aglow.analysis.symmetry import FacePart
 from aglow.core.profile_types import SkinType
 
@@ -12,29 +12,42 @@ ZONE_NAMES = {
     SkinZoneName.CHIN: "chin",
 }
 
-MARKS = "We saw some small spots or marks, mostly on your {zone}. That's very common. {tip}"
-MARKS_TIPS = {
+MARK_NAMES = {MarkKind.RED_SPOT: "red spot", MarkKind.DARK_MARK: "dark mark"}
+
+CLEAR_SKIN = "Your skin looks calm and even."
+CLEAR_AREAS = "Clear skin on your {areas}."
+RESTED_EYES = "Your eyes look rested."
+
+SKIN_FINDING = "We saw {finding}. {tip}"
+PHARMACIST_TIP = (
+    "That's very common and nothing you did wrong. A pharmacist can suggest what helps, "
+    "with no appointment."
+)
+WIDE_REDNESS_TIP = "Blusher or a passing flush looks the same. If it stays, a pharmacist can help."
+DARK_MARK_TIP = (
+    "Moles and freckles show up too, and need no fixing. Daily sunscreen helps other marks fade "
+    "over a few months."
+)
+RED_SPOT_TIPS = {
     SkinType.DRY: "A creamy cleanser and a rich moisturiser help them settle.",
     SkinType.OILY: "A gentle gel cleanser twice a day and an oil-free moisturiser can help.",
     SkinType.COMBINATION: "Cleanse gently twice a day, and use a light moisturiser.",
     SkinType.NORMAL: "Gentle cleansing and daily sunscreen help them fade.",
     SkinType.UNSURE: "Start simple: a gentle cleanser, moisturiser and daily sunscreen.",
 }
-UNEVEN_TONE = "We saw a little redness or unevenness around your {zone}. {tip}"
-UNEVEN_TONE_TIPS = {
+REDNESS_TIPS = {
     SkinType.DRY: "Lukewarm water and a rich, fragrance-free moisturiser help skin stay calm.",
     SkinType.OILY: "Skip harsh scrubs, and wear a light, oil-free sunscreen every day.",
     SkinType.COMBINATION: "Fragrance-free products and a light daily sunscreen keep skin calm.",
     SkinType.NORMAL: "Lukewarm water and daily sunscreen help skin stay calm.",
     SkinType.UNSURE: "Fragrance-free products and daily sunscreen suit most skin.",
 }
-CLEAR_SKIN = "Your skin looks calm and even in this photo. {tip}"
-CLEAR_SKIN_TIPS = {
-    SkinType.DRY: "A rich moisturiser and daily sunscreen help keep it that way.",
-    SkinType.OILY: "A gel cleanser and an oil-free sunscreen help keep it that way.",
-    SkinType.COMBINATION: "A light moisturiser and daily sunscreen help keep it that way.",
-    SkinType.NORMAL: "Gentle cleansing and daily sunscreen help keep it that way.",
-    SkinType.UNSURE: "A gentle cleanser, moisturiser and sunscreen help keep it that way.",
+SKIN_UPKEEP_NOTES = {
+    SkinType.DRY: "Keep your skin comfortable with a creamy cleanser and a rich moisturiser.",
+    SkinType.OILY: "Keep your skin balanced with a gel cleanser and an oil-free moisturiser.",
+    SkinType.COMBINATION: "Keep your skin balanced with a gentle cleanser and a light moisturiser.",
+    SkinType.NORMAL: "Keep your skin calm with gentle cleansing and a daily moisturiser.",
+    SkinType.UNSURE: "Keep it simple: a gentle cleanser and a moisturiser suit most skin.",
 }
 
 PUFFY_EYES = (
@@ -45,12 +58,12 @@ SHADOWED_EYES = (
     "We saw some shadow under your eyes. Lighting and family traits play a big part, "
     "and regular sleep can help you look rested."
 )
-RESTED_EYES = (
-    "The area under your eyes looks rested in this photo. A regular bedtime helps keep it that way."
-)
+EYE_UPKEEP = "A regular bedtime and a cool rinse in the morning help keep puffiness away."
 
-SOFT_JAWLINE = "Your jaw has a broader or softer line between your ears and chin."
-TAPERED_JAWLINE = "Your jaw tapers clearly from your cheekbones to your chin."
+SOFT_JAWLINE = "Your jaw has a softer curve between your ears and chin."
+DEFINED_JAWLINE = "Your jaw runs in a clear line from your ears to your chin."
+BEARD_JAWLINE = "Your beard hides your jaw, so we measured its outline."
+BEARD_TIP = "A tidy neckline and shorter sides make that line look sharper."
 JAWLINE_TIP = "Bone sets most of its shape; upright posture and a relaxed jaw show it at its best."
 
 ASYMMETRY = {
@@ -75,3 +88,4 @@ MINOR_HABITS = (
     "Small daily habits add up: 8 to 10 hours of sleep, a clean pillowcase "
     "and a little time outdoors."
 )
+SUN_HABIT = "Sunscreen every morning, on cloudy days too, does the most for every skin tone."

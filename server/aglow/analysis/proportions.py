@@ -1,47 +1,18 @@
-"""Jaw width and face shape, from the landmarks after rotating them to face the camera."""
+"""The proportions of the face, from the landmarks after rotating them to face the camera."""
 
 import numpy as np
 
+from aglow.analysis import landmarks
 from aglow.analysis.arrays import Array
 from aglow.analysis.face import Face
-from aglow.analysis.schemas import FaceShape
 
 # Landmarks of the left side, unless they lie on the midline.
 FOREHEAD_TOP = 10
-TEMPLE = 54
-CHEEKBONE = 234
-JAW_ANGLE = 172
-JAW_SIDE = (58, JAW_ANGLE)
-CHIN_TIP = 152
-
-# The outline is a silhouette, so rotation leaves part of a nod in it.
-JAW_WIDTH_PER_PITCH_DEGREE = -0.00075
-
-# Face length, forehead width, jaw width and chin depth, as shares of the cheekbone width.
-# The first five are means of 499 photos labelled by Pasupa, Sunhem and Loo (2018). That set has
-# no diamond or triangle, so those follow their definitions and have a lower prior.
-SHAPE_MEANS = {
-    FaceShape.HEART: (1.227, 0.882, 0.778, 0.199),
-    FaceShape.OBLONG: (1.278, 0.876, 0.781, 0.224),
-    FaceShape.OVAL: (1.215, 0.880, 0.778, 0.208),
-    FaceShape.ROUND: (1.169, 0.876, 0.783, 0.194),
-    FaceShape.SQUARE: (1.187, 0.868, 0.791, 0.203),
-    FaceShape.DIAMOND: (1.230, 0.855, 0.770, 0.220),
-    FaceShape.TRIANGLE: (1.200, 0.835, 0.825, 0.220),
-}
-RELATIVE_PRIORS = {FaceShape.DIAMOND: 0.25, FaceShape.TRIANGLE: 0.25}
-DEVIATIONS = np.array([0.037, 0.018, 0.013, 0.015])
-CORRELATIONS = np.array(
-    [
-        [1.0, 0.2, -0.1, 0.4],
-        [0.2, 1.0, -0.7, -0.1],
-        [-0.1, -0.7, 1.0, 0.3],
-        [0.4, -0.1, 0.3, 1.0],
-    ]
-)
-PRECISION = np.linalg.inv(CORRELATIONS * np.outer(DEVIATIONS, DEVIATIONS))
-# How much more the averaged mesh measures on the same photos than the single pass of SHAPE_MEANS.
-MESH_BIAS = np.array([0.006, 0.0, 0.001, 0.002])
+FOREHEAD_SIDE = 54
+JOWL_CHORD = [58, 149]  # from below the ear to the corner of the chin
+JOWL = [landmarks.JAW_ANGLE, 136, 150]
+# Bone alone curves a short, wide jaw more than a deep one, and that part is not fullness.
+BULGE_PER_CHIN_DEPTH = -0.23
 
 
 def measure_width(face: Face, left_index: int) -> float:
@@ -49,31 +20,33 @@ def measure_width(face: Face, left_index: int) -> float:
     return float(points[face.mirror_indices[left_index], 0] - points[left_index, 0])
 
 
-def measure_jaw_width(face: Face) -> float:
-    """Return the jaw's width as a share of the cheekbones'. Fullness at the jaw raises it."""
-    jaw_width = float(np.mean([measure_width(face, index) for index in JAW_SIDE]))
-    pitch_effect = JAW_WIDTH_PER_PITCH_DEGREE * face.pitch_degrees
-    return jaw_width / measure_width(face, CHEEKBONE) - pitch_effect
+def measure_height(face: Face, upper_index: int, lower_index: int) -> float:
+    """Return the vertical distance in millimetres, averaged over both sides."""
+    heights = (face.frontal_points[:, 1] + face.frontal_points[face.mirror_indices, 1]) / 2
+    return float(heights[lower_index] - heights[upper_index])
 
 
 def measure_proportions(face: Face) -> Array:
-    heights = face.frontal_points[:, 1]
-    jaw_angle_height = heights[[JAW_ANGLE, face.mirror_indices[JAW_ANGLE]]].mean()
+    """Return length, forehead width, jaw width and chin depth, over the cheekbones' width."""
     lengths = [
-        heights[CHIN_TIP] - heights[FOREHEAD_TOP],
-        measure_width(face, TEMPLE),
-        measure_width(face, JAW_ANGLE),
-        heights[CHIN_TIP] - jaw_angle_height,
+        measure_height(face, FOREHEAD_TOP, landmarks.CHIN_TIP),
+        measure_width(face, FOREHEAD_SIDE),
+        measure_width(face, landmarks.JAW_ANGLE),
+        measure_height(face, landmarks.JAW_ANGLE, landmarks.CHIN_TIP),
     ]
-    return np.asarray(np.array(lengths) / measure_width(face, CHEEKBONE) - MESH_BIAS)
+    return np.array(lengths) / measure_width(face, landmarks.CHEEKBONE)
 
 
-def classify_face_shape(proportions: Array) -> FaceShape:
-    """Return the most probable shape, by linear discriminant analysis."""
+def measure_jaw_fullness(face: Face) -> float:
+    """Return how far the outline bulges between ear and chin, over the distance between them.
 
-    def compute_log_probability(shape: FaceShape) -> float:
-        difference = proportions - SHAPE_MEANS[shape]
-        log_prior = np.log(RELATIVE_PRIORS.get(shape, 1.0))
-        return float(log_prior - difference @ PRECISION @ difference / 2)
-
-    return max(SHAPE_MEANS, key=compute_log_probability)
+    A defined jaw runs straight there, however wide it is; soft tissue rounds it.
+    """
+    mirrored = face.frontal_points[face.mirror_indices, :2] * (-1, 1)
+    points = (face.frontal_points[:, :2] + mirrored) / 2
+    start, end = points[JOWL_CHORD]
+    chord_x, chord_y = end - start
+    offset_x, offset_y = points[JOWL].mean(axis=0) - start
+    bulge = (chord_x * offset_y - chord_y * offset_x) / (chord_x**2 + chord_y**2)
+    *_, chin_depth = measure_proportions(face)
+    return float(bulge - BULGE_PER_CHIN_DEPTH * chin_depth)

@@ -115,7 +115,7 @@ class Findings(ApiModel):
 
     summary: str = Field(description="One sentence about the skin.")
     strengths: list[str] = Field(description="Sentences about what needs no work.")
-    marks: list[Mark] = Field(description="The strongest first.")
+    marks: list[Mark] = Field(description="The largest first.")
     under_eyes: UnderEyeState
     has_beard: bool = Field(description="A beard hides the jaw, so jawline describes its outline.")
 

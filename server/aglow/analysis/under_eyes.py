@@ -5,8 +5,10 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from aglow.analysis.arrays import Array, apply_ramp
+from aglow.analysis.arrays import Array
+from aglow.analysis.conditions import measure_smile
 from aglow.analysis.face import Face
+from aglow.analysis.schemas import UnderEyeState
 from aglow.analysis.skin_maps import SkinMaps
 
 # A strip on the left side, from below the lashes to the cheek, about 20 mm long.
@@ -19,11 +21,9 @@ CREASE_SAMPLES = np.arange(6, 16)
 CREASE_HALF_WIDTH = 4  # samples
 MAX_CREASE_DEPTH = 0.15  # a deeper line is the rim of a pair of glasses
 MIN_FACE_CONTRAST = 0.1
-
-# A smile bunches the lower lids, which is not puffiness.
-MOUTH_CORNERS = [61, 291]
-LIP_CENTRES = [13, 14]
-SMILE_CORNER_LIFT_MM = (-0.5, 1.5)
+# A fifth to a third of adults reach each.
+NOTICEABLE_SHADOW = 1.1
+NOTICEABLE_PUFFINESS = 0.07
 
 
 @dataclass(frozen=True)
@@ -32,6 +32,18 @@ class UnderEyeMeasurement:
 
     shadow: float  # how much darker than the cheek the skin under the eye is
     puffiness: float  # the depth of the crease between a bulge and the cheek
+
+    @property
+    def state(self) -> UnderEyeState:
+        # A strong shadow also measures as a crease, so it takes precedence.
+        if self.shadow >= NOTICEABLE_SHADOW:
+            return UnderEyeState.SHADOWED
+        return UnderEyeState.PUFFY if self.strength >= 1 else UnderEyeState.RESTED
+
+    @property
+    def strength(self) -> float:
+        """1 is just noticeable."""
+        return max(self.shadow / NOTICEABLE_SHADOW, self.puffiness / NOTICEABLE_PUFFINESS)
 
 
 def sample_profile(brightness: Array, points: Array) -> Array:
@@ -51,13 +63,6 @@ def measure_crease(profile: Array) -> float:
     return depth if 0 < depth < MAX_CREASE_DEPTH else 0.0
 
 
-def measure_smile(face: Face) -> float:
-    """Return 0 for a relaxed mouth and 1 for a smile."""
-    heights = face.frontal_points[:, 1]
-    corner_lift = heights[LIP_CENTRES].mean() - heights[MOUTH_CORNERS].mean()
-    return float(apply_ramp(corner_lift, SMILE_CORNER_LIFT_MM))
-
-
 def measure_under_eyes(face: Face, maps: SkinMaps) -> UnderEyeMeasurement:
     profiles = [
         sample_profile(maps.brightness, points)
@@ -66,4 +71,5 @@ def measure_under_eyes(face: Face, maps: SkinMaps) -> UnderEyeMeasurement:
     contrast = float(maps.brightness[maps.is_bare_skin].std()) + MIN_FACE_CONTRAST
     shadow = float(np.mean([measure_shadow(profile) for profile in profiles]))
     crease = float(np.mean([measure_crease(profile) for profile in profiles]))
+    # A smile bunches the lower lids, which is not puffiness.
     return UnderEyeMeasurement(shadow / contrast, crease * (1 - measure_smile(face)) / contrast)

@@ -6,18 +6,20 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import select, update
+from sqlalchemy.orm import Session
 
 from aglow.accounts.locking import lock_user
 from aglow.accounts.models import User
-from aglow.analysis.interface import AnalysisProfile, PhotoRejectedError
+from aglow.analysis.interface import AnalysisProfile, PhotoRejectedError, RejectionReason
 from aglow.analysis.runner import run_analysis
+from aglow.analysis.schemas import AnalysisResult
 from aglow.core.clock import get_now
 from aglow.core.jobs import QueueName, use_queue
-from aglow.core.profile_types import FocusArea, SkinType
 from aglow.runtime.job_context import JobContext
 from aglow.runtime.transactions import publish_after_commit, send_event_after_commit
 from aglow.scans.models import Scan
 from aglow.scans.refunds import refund_and_delete_photo
+from aglow.scans.results import create_analysis_profile, create_result_columns
 from aglow.scans.schemas import UNFINISHED_STATUSES, ScanFinishedEvent, ScanStatus
 
 logger = structlog.get_logger()
@@ -25,7 +27,9 @@ logger = structlog.get_logger()
 STALE_SCAN_AGE = timedelta(seconds=10)
 # A photo that kills the worker process fails after this many starts.
 MAX_ANALYSIS_START_COUNT = 3
-FAILED_COLUMNS = {"status": ScanStatus.FAILED, "error_reason": "analysis_failed"}
+
+# None when the analysis failed.
+Outcome = AnalysisResult | RejectionReason | None
 
 
 @use_queue(QueueName.SCANS)
@@ -40,40 +44,38 @@ def analyse_scan(context: JobContext, scan_id: str) -> None:
         if scan is None:
             return
         profile = create_analysis_profile(session.get_one(User, scan.user_id))
-    finish_scan(context, scan, compute_result_columns(context, scan, profile))
+    finish_scan(context, scan, compute_outcome(context, scan, profile))
 
 
-def create_analysis_profile(user: User) -> AnalysisProfile:
-    return AnalysisProfile(
-        goals=tuple(FocusArea(goal) for goal in user.goals),
-        skin_type=SkinType(user.skin_type or SkinType.UNSURE),
-        is_minor=user.is_minor,
-    )
-
-
-def compute_result_columns(
-    context: JobContext, scan: Scan, profile: AnalysisProfile
-) -> dict[str, Any]:
+def compute_outcome(context: JobContext, scan: Scan, profile: AnalysisProfile) -> Outcome:
     if scan.photo_path is None or scan.analysis_start_count > MAX_ANALYSIS_START_COUNT:
-        return FAILED_COLUMNS
+        return None
     try:
         jpeg = context.dependencies.photo_store.get(scan.photo_path)
-        result = run_analysis(context.dependencies.get_analyser(), jpeg, profile)
+        return run_analysis(context.dependencies.get_analyser(), jpeg, profile)
     except PhotoRejectedError as error:
-        return {"status": ScanStatus.REJECTED, "error_reason": error.reason}
+        return error.reason
     except Exception:
         logger.exception("analysis_failed", scan_id=str(scan.id))
-        return FAILED_COLUMNS
-    return {"status": ScanStatus.DONE, **result.model_dump(mode="json", by_alias=False)}
+        return None
 
 
-def finish_scan(context: JobContext, scan: Scan, result_columns: dict[str, Any]) -> None:
-    """Store the result, unless the scan was finished, restarted or deleted in the meantime."""
-    status = result_columns["status"]
-    is_done = status == ScanStatus.DONE
+def create_outcome_columns(session: Session, user_id: UUID, outcome: Outcome) -> dict[str, Any]:
+    if outcome is None:
+        return {"status": ScanStatus.FAILED, "error_reason": "analysis_failed"}
+    if isinstance(outcome, RejectionReason):
+        return {"status": ScanStatus.REJECTED, "error_reason": outcome}
+    return {"status": ScanStatus.DONE, **create_result_columns(session, user_id, outcome)}
+
+
+def finish_scan(context: JobContext, scan: Scan, outcome: Outcome) -> None:
+    """Store the outcome, unless the scan was finished, restarted or deleted in the meantime."""
     with context.begin_transaction() as session:
         # Every change to a quota holds the user's row lock.
         lock_user(session, scan.user_id)
+        columns = create_outcome_columns(session, scan.user_id, outcome)
+        status = columns["status"]
+        is_done = status == ScanStatus.DONE
         finished_id = session.scalar(
             update(Scan)
             .where(
@@ -81,7 +83,7 @@ def finish_scan(context: JobContext, scan: Scan, result_columns: dict[str, Any])
                 Scan.photo_path == scan.photo_path,
                 Scan.status.in_(UNFINISHED_STATUSES),
             )
-            .values(photo_path=scan.photo_path if is_done else None, **result_columns)
+            .values(photo_path=scan.photo_path if is_done else None, **columns)
             .returning(Scan.id)
         )
         if finished_id is None:

@@ -29,8 +29,8 @@ from aglow.plans.schemas import ExerciseLogEntry, Tick
 from aglow.plans.service import create_plan
 from aglow.plans.ticks import apply_ticks
 from aglow.runtime.dependencies import Dependencies
-from aglow.scans.jobs import create_analysis_profile
 from aglow.scans.models import Scan
+from aglow.scans.results import create_analysis_profile
 from aglow.scans.schemas import ScanStatus
 from aglow.usage.models import DailyUsage
 from dev.seeds.personas import PASSWORD, Persona

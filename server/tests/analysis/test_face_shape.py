@@ -1,9 +1,12 @@
 import cv2
-import numpy as np
 import pytest
 
-from aglow.analysis.proportions import classify_face_shape
+from aglow.analysis.face_shape import choose_face_shape
 from aglow.analysis.schemas import FaceShape
+
+ROUND = [1.14, 0.88, 0.785, 0.19]
+OVAL = [1.215, 0.88, 0.783, 0.21]
+OVAL_CLOSE_TO_ROUND = [1.19, 0.88, 0.783, 0.205]
 
 
 @pytest.mark.parametrize(
@@ -21,9 +24,28 @@ from aglow.analysis.schemas import FaceShape
 def test_typical_proportions_get_their_shape(
     expected, length, forehead_width, jaw_width, chin_depth
 ):
-    proportions = np.array([length, forehead_width, jaw_width, chin_depth])
+    proportions = [length, forehead_width, jaw_width, chin_depth]
 
-    assert classify_face_shape(proportions) == expected
+    assert choose_face_shape([proportions]).shape == expected
+
+
+def test_a_face_between_two_shapes_has_a_second_one():
+    assert choose_face_shape([OVAL_CLOSE_TO_ROUND]).second_shape == FaceShape.ROUND
+
+
+def test_a_clear_shape_has_no_second_one():
+    assert choose_face_shape([ROUND]).second_shape is None
+
+
+def test_one_other_scan_does_not_change_the_shape():
+    assert choose_face_shape([OVAL, OVAL_CLOSE_TO_ROUND], FaceShape.ROUND).shape == FaceShape.ROUND
+
+
+def test_many_other_scans_change_the_shape():
+    assert (
+        choose_face_shape([OVAL] * 6 + [OVAL_CLOSE_TO_ROUND], FaceShape.ROUND).shape
+        == FaceShape.OVAL
+    )
 
 
 @pytest.mark.parametrize(

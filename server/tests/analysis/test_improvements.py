@@ -1,51 +1,73 @@
 import re
-from dataclasses import replace
 from itertools import product
 
+import numpy as np
 import pytest
 
+from aglow.analysis.blemishes import Blob
 from aglow.analysis.improvements import choose_improvements
 from aglow.analysis.interface import AnalysisProfile
-from aglow.analysis.measurements import Measurements
-from aglow.analysis.schemas import FaceShape, SkinZoneName
-from aglow.analysis.skin import SkinLoad, SkinMeasurement
+from aglow.analysis.schemas import MarkKind, SkinZoneName
+from aglow.analysis.scores import Scores
+from aglow.analysis.skin import SkinMeasurement, ZoneMeasurement
+from aglow.analysis.skin_description import create_summary, group_areas
 from aglow.analysis.symmetry import FacePart
 from aglow.analysis.under_eyes import UnderEyeMeasurement
 from aglow.core.profile_types import FocusArea, SkinType
 
-CLEAR, SPOTTED = SkinLoad(0, 0, 0), SkinLoad(marks=20, redness=20, unevenness=5)
-NOTHING_NOTICEABLE = Measurements(
-    face_shape=FaceShape.OVAL,
-    skin=SkinMeasurement(CLEAR, dict.fromkeys(SkinZoneName, CLEAR)),
-    jaw_width=0.81,
-    asymmetry=dict.fromkeys(FacePart, 0.1),
-    under_eyes=UnderEyeMeasurement(shadow=0, puffiness=0),
-)
-EVERYTHING_NOTICEABLE = Measurements(
-    face_shape=FaceShape.OVAL,
-    skin=SkinMeasurement(SPOTTED, dict.fromkeys(SkinZoneName, SPOTTED)),
-    jaw_width=0.9,
-    asymmetry=dict.fromkeys(FacePart, 3.0),
-    under_eyes=UnderEyeMeasurement(shadow=2, puffiness=0.1),
-)
+
+def create_zone(red_count=0, dark_count=0, patch_area_mm2=0):
+    kinds = [MarkKind.RED_SPOT] * red_count + [MarkKind.DARK_MARK] * dark_count
+    blobs = tuple(Blob(kind, np.zeros(2), 2) for kind in kinds)
+    return ZoneMeasurement(1, 4 * len(blobs), patch_area_mm2, blobs)
 
 
-def get_areas(measurements, **profile_fields):
-    improvements = choose_improvements(measurements, AnalysisProfile(**profile_fields))
-    return [improvement.area for improvement in improvements]
+def create_skin(has_beard=False, **zones):
+    return SkinMeasurement(
+        {name: zones.get(name, create_zone()) for name in SkinZoneName}, has_beard
+    )
 
 
-def get_note(measurements, area, **profile_fields):
-    improvements = choose_improvements(measurements, AnalysisProfile(**profile_fields))
-    return next(improvement.note for improvement in improvements if improvement.area == area)
+def create_scores(shape_score, asymmetry):
+    return Scores(90, shape_score, shape_score, {}, asymmetry, np.zeros(4))
+
+
+NOTHING_NOTICEABLE = {
+    "skin": create_skin(),
+    "under_eyes": UnderEyeMeasurement(shadow=0, puffiness=0),
+    "scores": create_scores(95, {FacePart.EYES: 0.1}),
+}
+EVERYTHING_NOTICEABLE = {
+    "skin": create_skin(forehead=create_zone(4, 3, patch_area_mm2=300)),
+    "under_eyes": UnderEyeMeasurement(shadow=2, puffiness=0.1),
+    "scores": create_scores(50, {FacePart.EYES: 1}),
+}
+
+
+def list_improvements(face, **profile_fields):
+    return choose_improvements(**face, profile=AnalysisProfile(**profile_fields))
+
+
+def get_areas(face, **profile_fields):
+    return [improvement.area for improvement in list_improvements(face, **profile_fields)]
+
+
+def get_note(face, area, **profile_fields):
+    return next(
+        item.note for item in list_improvements(face, **profile_fields) if item.area == area
+    )
 
 
 @pytest.fixture(scope="module")
 def all_outcomes():
     faces = [NOTHING_NOTICEABLE, EVERYTHING_NOTICEABLE]
-    faces += [replace(EVERYTHING_NOTICEABLE, asymmetry={part: 9.0}) for part in FacePart]
+    faces += [EVERYTHING_NOTICEABLE | {"scores": create_scores(50, {part: 1})} for part in FacePart]
+    faces += [
+        EVERYTHING_NOTICEABLE | {"skin": create_skin(has_beard=True, forehead=zone)}
+        for zone in (create_zone(3, 4), create_zone(9, 9, patch_area_mm2=1000))
+    ]
     return [
-        choose_improvements(face, AnalysisProfile(goals, skin_type, is_minor))
+        list_improvements(face, goals=goals, skin_type=skin_type, is_minor=is_minor)
         for face, goals, skin_type, is_minor in product(
             faces, [(), (FocusArea.HABITS,), tuple(FocusArea)], SkinType, [False, True]
         )
@@ -71,7 +93,7 @@ def test_no_note_judges_diagnoses_or_names_a_side(all_outcomes):
 
 
 def test_what_was_seen_comes_first():
-    tired = replace(NOTHING_NOTICEABLE, under_eyes=UnderEyeMeasurement(shadow=2, puffiness=0))
+    tired = NOTHING_NOTICEABLE | {"under_eyes": UnderEyeMeasurement(shadow=2, puffiness=0)}
 
     assert get_areas(tired)[0] == FocusArea.PUFFINESS
 
@@ -93,10 +115,46 @@ def test_a_minor_with_a_shape_goal_is_told_that_faces_grow(goal):
 
 
 def test_the_skin_note_names_the_zone_with_the_most_marks():
-    zones = dict.fromkeys(SkinZoneName, CLEAR) | {SkinZoneName.CHIN: SPOTTED}
-    measurements = replace(NOTHING_NOTICEABLE, skin=SkinMeasurement(SkinLoad(8, 0, 0), zones))
+    face = NOTHING_NOTICEABLE | {"skin": create_skin(chin=create_zone(4), nose=create_zone(3))}
 
-    assert "on your chin" in get_note(measurements, FocusArea.SKIN)
+    assert "on your chin" in get_note(face, FocusArea.SKIN)
+
+
+@pytest.mark.parametrize(("count", "expected"), [(11, False), (12, True)])
+def test_many_marks_point_to_a_pharmacist(count, expected):
+    face = NOTHING_NOTICEABLE | {"skin": create_skin(chin=create_zone(count))}
+
+    assert ("pharmacist" in get_note(face, FocusArea.SKIN)) == expected
+
+
+def test_rested_eyes_are_not_a_focus():
+    assert FocusArea.PUFFINESS not in get_areas(NOTHING_NOTICEABLE)
+
+
+def test_the_jawline_note_says_when_a_beard_hides_it():
+    face = EVERYTHING_NOTICEABLE | {"skin": create_skin(has_beard=True)}
+
+    assert "beard hides your jaw" in get_note(face, FocusArea.JAWLINE)
+
+
+@pytest.mark.parametrize(
+    ("zones", "expected"),
+    [
+        ({"nose": create_zone(0, 1)}, "One dark mark on your nose."),
+        ({"chin": create_zone(2, 2)}, "A few red spots and dark marks on your chin."),
+        ({"forehead": create_zone(1, 13)}, "Many dark marks on your forehead."),
+        (
+            {"left_cheek": create_zone(patch_area_mm2=1000)},
+            "Wide patches of redness on your cheeks.",
+        ),
+        (
+            {"left_cheek": create_zone(3), "right_cheek": create_zone(3), "chin": create_zone(2)},
+            "Several red spots on your cheeks, and a few on your chin.",
+        ),
+    ],
+)
+def test_the_summary_scales_with_what_was_found(zones, expected):
+    assert create_summary(group_areas(create_skin(**zones))) == expected
 
 
 def test_each_skin_type_gets_its_own_tip():

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from aglow.analysis.measurements import ANALYSIS_VERSION
+from aglow.analysis.interface import ANALYSIS_VERSION
 from tests.support.scans import create_blank_image, get_scan, get_scans_left, upload_photo
 
 

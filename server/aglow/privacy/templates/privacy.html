@@ -29,9 +29,10 @@
   </dd>
   <dt>Your scans</dt>
   <dd>
-    Each selfie, without its location or camera details, with its scores, tips and the points on
-    your face that were measured. We never use them to identify you. We ask for your consent before
-    your first scan, and we don't keep a photo that couldn't be analysed.
+    Each selfie, without its location or camera details, with its scores, tips, the marks we
+    saw, how the photo was lit and posed, and the points on your face that were measured. We
+    measure a stored selfie again when our method improves, and never use it to identify you. We ask
+    for your consent before your first scan, and we don't keep a photo that couldn't be analysed.
   </dd>
   <dt>Your plans and progress</dt>
   <dd>

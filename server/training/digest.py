@@ -1,23 +1,23 @@
-"""A digest of the data that the weights were trained on, which shows when they are out of date."""
+"""Digests of what each classifier was trained on. They show when its weights are out of date."""
 
 import hashlib
+import inspect
+from collections.abc import Iterable
+from pathlib import Path
+from types import ModuleType
 
-from aglow.coach.answering.knowledge import KNOWLEDGE_DIRECTORY
-from aglow.safety.concerns import SAFETY_DIRECTORY
-from training.corpus import EXAMPLES_DIRECTORY
+from aglow.text import linear_model, ngrams, spelling, words
+from training import corpus, fitting
 
-DIGEST_PATH = EXAMPLES_DIRECTORY.with_name("data.sha256")
+DIGEST_FILE_NAME = "training.sha256"
+SHARED_MODULES = (corpus, fitting, linear_model, ngrams, spelling, words)
 
 
-def compute_data_digest() -> str:
-    paths = [
-        *sorted(KNOWLEDGE_DIRECTORY.glob("topics/*.yaml")),
-        KNOWLEDGE_DIRECTORY / "ingredients.yaml",
-        KNOWLEDGE_DIRECTORY / "vocabulary.yaml",
-        SAFETY_DIRECTORY / "lexicon.yaml",
-        SAFETY_DIRECTORY / "rules.yaml",
-        *sorted(EXAMPLES_DIRECTORY.rglob("*.txt")),
-        *sorted(EXAMPLES_DIRECTORY.glob("*.tsv")),
+def compute_digest(texts: Iterable[str], paths: Iterable[Path], *modules: ModuleType) -> str:
+    """`modules` are the classifier's own feature code. The shared code is always covered."""
+    parts = [
+        *texts,
+        *(path.read_text(encoding="utf-8") for path in [*paths, spelling.PROTECTED_WORDS_PATH]),
+        *map(inspect.getsource, [*modules, *SHARED_MODULES]),
     ]
-    text = "".join(path.read_text(encoding="utf-8") for path in paths)
-    return hashlib.sha256(text.encode()).hexdigest()
+    return hashlib.sha256("\n".join(parts).encode()).hexdigest()

@@ -17,7 +17,7 @@ from sklearn.svm import LinearSVC
 from aglow.text.linear_model import FeatureSpace, LinearModel
 from aglow.text.perceptron import Perceptron
 
-FOLD_COUNT = 5
+FOLD_COUNT = 3
 HIDDEN_UNIT_COUNT = 16
 PERCEPTRON_REGULARISATION = 0.03
 
@@ -61,8 +61,8 @@ def fit_feature_space(samples: Sequence[Sample], parameters: Hyperparameters) ->
 def fit_linear_model(samples: Sequence[Sample], parameters: Hyperparameters) -> LinearModel:
     """Fit a linear support vector machine for each label, on TF-IDF rows."""
     space = fit_feature_space(samples, parameters)
-    machine = LinearSVC(C=parameters.error_cost, dual=True, tol=0.1, random_state=0)
-    classifier = OneVsRestClassifier(machine, n_jobs=-1).fit(
+    estimator = LinearSVC(C=parameters.error_cost, dual=True, tol=0.1, random_state=0)
+    classifier = OneVsRestClassifier(estimator, n_jobs=-1).fit(
         space.create_matrix([sample.features for sample in samples]).astype(np.float64),
         [sample.label for sample in samples],
     )

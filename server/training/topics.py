@@ -1,18 +1,38 @@
-"""Trains the topic classifier."""
+"""Trains the topic classifier. It reads no answer, so correcting one needs no training."""
 
-from itertools import cycle, permutations
+import sys
+from itertools import permutations
 
-from aglow.coach.answering.ingredient_pairs import PAIR_TOPIC_ID
-from aglow.coach.answering.knowledge import Knowledge
+from aglow.coach.answering import message, ranking, tokenizer, topic_features
+from aglow.coach.answering.knowledge import (
+    KNOWLEDGE_DIRECTORY,
+    PAIR_TOPIC_ID,
+    WEIGHTS_DIRECTORY,
+    Knowledge,
+)
 from aglow.coach.answering.message import MessageParser
-from aglow.coach.answering.paragraphs import split_sentences
-from aglow.coach.answering.ranking import CANDIDATE_COUNT, Evidence, TopicRanker
+from aglow.coach.answering.ranking import (
+    CANDIDATE_COUNT,
+    DECLINE_LABELS,
+    OFF_TOPIC_LABEL,
+    Evidence,
+    TopicRanker,
+)
 from aglow.coach.answering.topic_features import extract_topic_features
 from aglow.text.linear_model import LinearModel
 from aglow.text.ngrams import BIGRAM_PREFIX, CHARACTERS_PREFIX, PAIR_PREFIX
 from aglow.text.perceptron import Perceptron
-from training.corpus import Corpus, Question
+from training.corpus import (
+    OFF_TOPIC_PATH,
+    QUESTIONS_PATH,
+    Question,
+    count_words,
+    read_lines,
+    read_questions,
+)
+from training.digest import compute_digest
 from training.fitting import Hyperparameters, Sample, fit_linear_model, fit_perceptron, split_folds
+from training.templates import create_subject_questions, cycle_templates
 
 PARAMETERS = Hyperparameters(
     error_cost=1.0,
@@ -20,69 +40,73 @@ PARAMETERS = Hyperparameters(
     min_weight=0.04,
     factors_by_prefix={BIGRAM_PREFIX: 0.55, PAIR_PREFIX: 0.5, CHARACTERS_PREFIX: 0.4},
 )
-PAIR_TEMPLATES = (
-    "can i use {} with {}",
-    "do {} and {} go together",
-    "{} or {}, which is better",
-    "is it ok to mix {} and {}",
-    "does {} go before or after {}",
-    "{} vs {}",
-    "can i layer {} and {} in the same routine",
-)
+COVERED_GROUP = "covered"
 
 
-def create_answer_phrasings(knowledge: Knowledge) -> list[Question]:
-    """An answer and its sentences count as phrasings, so that each fact in it can be asked for."""
-    answers = {topic.id: topic.get_answer(is_minor=False) for topic in knowledge.topics.values()}
-    return [
-        Question([topic_id], text)
-        for topic_id, answer in answers.items()
-        for text in (answer, *split_sentences(answer))
-    ]
+def get_group(question: Question) -> str:
+    return question.labels[0] if question.labels[0] in DECLINE_LABELS else COVERED_GROUP
 
 
-def create_pair_phrasings(knowledge: Knowledge) -> list[Question]:
+def create_pair_questions(knowledge: Knowledge) -> list[Question]:
     pairs = permutations([ingredient.name for ingredient in knowledge.ingredients], 2)
     return [
         Question([PAIR_TOPIC_ID], template.format(*pair))
-        for template, pair in zip(cycle(PAIR_TEMPLATES), pairs)
+        for template, pair in zip(cycle_templates("pair"), pairs, strict=False)
+    ]
+
+
+def create_samples(parser: MessageParser, questions: list[Question]) -> list[Sample]:
+    return [
+        Sample(question.labels[0], extract_topic_features(parser.parse_message(question.text)))
+        for question in questions
     ]
 
 
 class TopicTrainer:
-    def __init__(self, corpus: Corpus, word_counts: dict[str, int]) -> None:
-        self._questions = corpus.questions
-        self._parser = MessageParser(corpus.knowledge, word_counts)
-        self._knowledge_samples = self._create_samples(
-            corpus.phrasings
-            + create_answer_phrasings(corpus.knowledge)
-            + create_pair_phrasings(corpus.knowledge)
+    weights_directory = WEIGHTS_DIRECTORY
+
+    def __init__(self, knowledge: Knowledge) -> None:
+        self._knowledge = knowledge
+        self.questions = read_questions(QUESTIONS_PATH)
+        # Written for a given label, unlike `questions`.
+        self.phrasings = [
+            *(
+                Question([topic.id], text)
+                for topic in knowledge.topics.values()
+                for text in (topic.question, *topic.phrasings)
+            ),
+            *create_subject_questions(),
+            *create_pair_questions(knowledge),
+            *(Question([OFF_TOPIC_LABEL], text) for text in read_lines(OFF_TOPIC_PATH)),
+        ]
+
+    def compute_digest(self) -> str:
+        return compute_digest(
+            map(str, self.phrasings + self.questions),
+            [KNOWLEDGE_DIRECTORY / "vocabulary.yaml"],
+            *(message, ranking, tokenizer, topic_features, sys.modules[__name__]),
         )
 
-    def train_model(self) -> LinearModel:
-        return self._fit_model(self._questions)
+    def count_words(self) -> dict[str, int]:
+        return count_words(question.text for question in self.phrasings + self.questions)
 
-    def train_perceptron(self) -> Perceptron:
-        """Learn when a topic is right, from questions ranked by models that never saw them."""
-        strata = [question.group for question in self._questions]
+    def train_classifier(self) -> tuple[LinearModel, Perceptron]:
+        """The perceptron learns from questions ranked by models that never saw them."""
+        parser = MessageParser(self._knowledge, self.count_words())
+        phrasing_samples = create_samples(parser, self.phrasings)
+
+        def fit_model(questions: list[Question]) -> LinearModel:
+            samples = phrasing_samples + create_samples(parser, questions)
+            return fit_linear_model(samples, PARAMETERS)
+
         evidence: list[Evidence] = []
-        verdicts: list[bool] = []
-        for training_questions, test_questions in split_folds(self._questions, strata):
-            ranker = TopicRanker(self._fit_model(training_questions))
+        target_labels: list[bool] = []
+        strata = list(map(get_group, self.questions))
+        for training_questions, test_questions in split_folds(self.questions, strata):
+            ranker = TopicRanker(fit_model(training_questions))
             for question in test_questions:
-                message = self._parser.parse_message(question.text)
-                evidence_by_id = ranker.rank_topics(message, CANDIDATE_COUNT)
+                parsed_message = parser.parse_message(question.text)
+                evidence_by_id = ranker.rank_topics(parsed_message, CANDIDATE_COUNT)
                 evidence += evidence_by_id.values()
-                verdicts += [topic_id in question.labels for topic_id in evidence_by_id]
-        return fit_perceptron(evidence, verdicts)
-
-    def _fit_model(self, questions: list[Question]) -> LinearModel:
-        samples = self._knowledge_samples + self._create_samples(questions)
-        return fit_linear_model(samples, PARAMETERS)
-
-    def _create_samples(self, questions: list[Question]) -> list[Sample]:
-        messages = (self._parser.parse_message(question.text) for question in questions)
-        return [
-            Sample(question.labels[0], extract_topic_features(message))
-            for question, message in zip(questions, messages, strict=True)
-        ]
+                target_labels += [topic_id in question.labels for topic_id in evidence_by_id]
+        return fit_model(self.questions), fit_perceptron(evidence, target_labels)

@@ -1,12 +1,13 @@
-"""Reads what the coach knows about a member, in one query for each of history, scans and plan."""
+"""Reads what the coach knows about a member."""
 
+from dataclasses import replace
 from datetime import date
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter
-from sqlalchemy import Date, and_, bindparam, func, select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
 
 from aglow.accounts.models import User
 from aglow.chat.models import ChatMessage
@@ -16,11 +17,15 @@ from aglow.coach.interface import (
     PlanSummary,
     ScanSummary,
     TaskSummary,
+    WeekSummary,
 )
+from aglow.coach.member_summary import MemberSummary
+from aglow.core.clock import get_now
 from aglow.core.profile_types import FocusArea, SkinType
+from aglow.plans.adjusting import refresh_plan
 from aglow.plans.models import Plan, Task
-from aglow.plans.schedule import get_member_today, get_plan_day, get_week_index
-from aglow.plans.schemas import PlanStatus
+from aglow.plans.schedule import WEEK_DAYS, get_member_today, get_unclamped_day
+from aglow.products.service import get_shelf
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
 
@@ -30,88 +35,106 @@ HISTORY_ADAPTER = TypeAdapter(HistoryMessage)
 SCAN_ADAPTER = TypeAdapter(ScanSummary)
 
 SELECT_HISTORY = (
-    select(ChatMessage.role, ChatMessage.text, ChatMessage.category, ChatMessage.topic_id)
-    .where(ChatMessage.user_id == bindparam("user_id"))
+    select(
+        ChatMessage.role,
+        ChatMessage.text,
+        ChatMessage.category,
+        ChatMessage.topic_id,
+        ChatMessage.stated_facts,
+        ChatMessage.created_at,
+    )
     .order_by(ChatMessage.created_at.desc(), ChatMessage.id.desc())
     .limit(HISTORY_MESSAGE_COUNT)
 )
-SELECT_LAST_SCANS = (
-    select(
-        Scan.face_shape,
-        Scan.skin_clarity,
-        Scan.jawline,
-        Scan.symmetry,
-        Scan.potential_score,
-        Scan.improvements,
-        Scan.change_thresholds,
-        Scan.created_at,
-    )
-    .where(Scan.user_id == bindparam("user_id"), Scan.status == ScanStatus.DONE)
-    .order_by(Scan.created_at.desc())
-    .limit(2)
-)
-TASK_DAY = func.greatest(bindparam("today", type_=Date) - Plan.start_date + 1, 1)
-SELECT_PLAN_DAY = (
-    select(Plan, Task.title, Task.slot, Task.done, Task.exercise_id)
-    .options(load_only(Plan.start_date, Plan.end_date, Plan.closed_at, Plan.weeks))
-    .outerjoin(Task, and_(Task.plan_id == Plan.id, Task.day == TASK_DAY, Task.is_visible))
-    .where(Plan.user_id == bindparam("user_id"), Plan.closed_at.is_(None))
-    .order_by(Task.position)
-)
+SELECT_DONE_SCANS = select(
+    Scan.face_shape,
+    Scan.skin_clarity,
+    Scan.jawline,
+    Scan.symmetry,
+    Scan.potential_score,
+    Scan.improvements,
+    Scan.change_thresholds,
+    Scan.analysis_version,
+    Scan.conditions,
+    Scan.created_at,
+).where(Scan.status == ScanStatus.DONE)
 
 
-async def fetch_history(session: AsyncSession, user: User) -> tuple[HistoryMessage, ...]:
-    """Return the last messages, oldest first."""
-    rows = await session.execute(SELECT_HISTORY, {"user_id": user.id})
-    return tuple(HISTORY_ADAPTER.validate_python(row._asdict()) for row in reversed(rows.all()))
-
-
-async def fetch_scan_summaries(session: AsyncSession, user: User, today: date) -> list[ScanSummary]:
-    """Return the last two finished scans, newest first."""
-    rows = await session.execute(SELECT_LAST_SCANS, {"user_id": user.id})
-    summaries = []
-    for row in rows:
-        scan_date = row.created_at.astimezone(ZoneInfo(user.time_zone)).date()
-        fields = row._asdict() | {"days_ago": (today - scan_date).days}
-        summaries.append(SCAN_ADAPTER.validate_python(fields))
-    return summaries
-
-
-async def fetch_plan_summary(session: AsyncSession, user: User, today: date) -> PlanSummary | None:
-    result = await session.execute(SELECT_PLAN_DAY, {"user_id": user.id, "today": today})
-    rows = result.all()
-    if not rows:
-        return None
-    plan = rows[0].Plan
-    day = get_plan_day(plan.start_date, today)
-    week_index = get_week_index(day)
-    week = plan.weeks[week_index - 1]
-    return PlanSummary(
-        day=day,
-        is_completed=plan.get_status(today) is PlanStatus.COMPLETED,
-        week_index=week_index,
-        week_focus=week["focus"],
-        week_actions=tuple(week["actions"]),
-        # After day 30 the outer join yields one row without a task.
-        today_tasks=tuple(
-            TaskSummary(row.title, row.slot, row.done, row.exercise_id) for row in rows if row.title
-        ),
-    )
-
-
-async def fetch_coach_context(
-    session: AsyncSession, user: User, history: tuple[HistoryMessage, ...]
-) -> CoachContext:
-    today = get_member_today(user.time_zone, user.day_start)
-    scans = iter(await fetch_scan_summaries(session, user, today))
+async def fetch_conversation_context(session: AsyncSession, user: User) -> CoachContext:
+    """Return the profile and the last messages, which are all that a supportive reply needs."""
+    rows = await session.execute(SELECT_HISTORY.where(ChatMessage.user_id == user.id))
+    now = get_now()
     return CoachContext(
         is_minor=user.is_minor,
         is_premium=user.is_premium,
         hide_scores=user.hide_scores,
         skin_type=SkinType(user.skin_type or SkinType.UNSURE),
         goals=tuple(FocusArea(goal) for goal in user.goals),
-        latest_scan=next(scans, None),
-        previous_scan=next(scans, None),
+        has_sensitive_skin=user.has_sensitive_skin,
+        is_pregnant=user.is_pregnant,
+        uses_prescription=user.uses_prescription,
+        history=tuple(
+            HISTORY_ADAPTER.validate_python(row._asdict() | {"age": now - row.created_at})
+            for row in reversed(rows.all())
+        ),
+    )
+
+
+def create_scan_summary(row: Row[*tuple[Any, ...]], user: User) -> ScanSummary:
+    zone = ZoneInfo(user.time_zone)
+    age = get_now().astimezone(zone).date() - row.created_at.astimezone(zone).date()
+    return SCAN_ADAPTER.validate_python(row._asdict() | {"days_ago": age.days})
+
+
+async def add_scans(session: AsyncSession, user: User, context: CoachContext) -> CoachContext:
+    query = SELECT_DONE_SCANS.where(Scan.user_id == user.id)
+    rows = (await session.execute(query.order_by(Scan.created_at.desc()).limit(2))).all()
+    if len(rows) < 2:
+        return replace(context, latest_scan=create_scan_summary(rows[0], user) if rows else None)
+    latest, previous = rows
+    first = (await session.execute(query.order_by(Scan.created_at).limit(1))).one()
+    return replace(
+        context,
+        latest_scan=create_scan_summary(latest, user),
+        previous_scan=create_scan_summary(previous, user),
+        first_scan=create_scan_summary(first, user),
+    )
+
+
+async def fetch_plan_summary(session: AsyncSession, user: User, today: date) -> PlanSummary | None:
+    plans = await session.execute(
+        select(Plan.id, Plan.start_date, Plan.weeks).where(
+            Plan.user_id == user.id, Plan.closed_at.is_(None)
+        )
+    )
+    plan = plans.first()
+    if plan is None:
+        return None
+    tasks = await session.execute(
+        select(Task.day, Task.title, Task.slot, Task.done, Task.exercise_id)
+        .where(Task.plan_id == plan.id, Task.is_visible)
+        .order_by(Task.day, Task.position)
+    )
+    return PlanSummary(
+        today=today,
+        day=max(get_unclamped_day(plan.start_date, today), 1),
+        weeks=tuple(
+            WeekSummary(days, week["focus"], tuple(week["actions"]))
+            for days, week in zip(WEEK_DAYS.values(), plan.weeks, strict=True)
+        ),
+        tasks=tuple(TaskSummary(**row._asdict()) for row in tasks),
+    )
+
+
+async def add_member_data(
+    session: AsyncSession, user: User, context: CoachContext, summary: MemberSummary | None
+) -> CoachContext:
+    """Return `context` with the scans, the plan, the shelf and the app's `summary`."""
+    await refresh_plan(session, user)
+    today = get_member_today(user.time_zone, user.day_start)
+    return replace(
+        await add_scans(session, user, context),
         plan=await fetch_plan_summary(session, user, today),
-        history=history,
+        shelf=tuple(await get_shelf(session, user.id)),
+        summary=summary,
     )

@@ -23,5 +23,8 @@ class ChatMessage(Base):
     topic_id: Mapped[str | None]
     exercise_id: Mapped[str | None]
     suggestions: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    alternatives: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
+    actions: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
+    stated_facts: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
     report_reason: Mapped[str | None]
     reported_at: Mapped[datetime | None]

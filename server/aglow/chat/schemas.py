@@ -4,10 +4,20 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    Field,
+    StringConstraints,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+    computed_field,
+)
 from pydantic_core import PydanticCustomError
 
-from aglow.coach.interface import ReplyCategory
+from aglow.coach.interface import ReplyAction, ReplyCategory
+from aglow.coach.member_summary import MemberSummary
+from aglow.coach.score_hiding import hide_scores
 from aglow.core.schemas import STORABLE_TEXT, ApiModel
 
 # In Unicode code points, after trimming.
@@ -28,6 +38,13 @@ MessageText = Annotated[
 ]
 
 
+def discard_if_invalid(value: object, handler: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return handler(value)
+    except ValidationError:
+        return None
+
+
 class ReportReason(StrEnum):
     HARMFUL = "harmful"
     UNKIND = "unkind"
@@ -38,6 +55,9 @@ class ReportReason(StrEnum):
 class ChatRequest(ApiModel):
     id: UUID = Field(default_factory=uuid4, description="A repeated id returns the first reply.")
     text: MessageText
+    summary: Annotated[MemberSummary | None, WrapValidator(discard_if_invalid)] = Field(
+        default=None, description="An invalid one is ignored, so that it never blocks a message."
+    )
 
 
 class ChatMessageResponse(ApiModel):
@@ -47,8 +67,15 @@ class ChatMessageResponse(ApiModel):
     category: ReplyCategory | None = Field(description="Null for the member's own message.")
     exercise_id: str | None
     suggestions: list[str]
+    alternatives: list[str] = Field(description="Questions that the member may have meant.")
+    actions: list[ReplyAction]
     created_at: datetime
     reported_at: datetime | None
+
+    @computed_field(description="Null unless the reply states a score.")  # type: ignore[prop-decorator]
+    @property
+    def text_without_scores(self) -> str | None:
+        return hide_scores(self.text) if self.role == "coach" else None
 
 
 class ChatUsage(ApiModel):

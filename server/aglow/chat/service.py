@@ -9,23 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.authentication import relock_user
 from aglow.accounts.models import User
-from aglow.chat.member_context import fetch_coach_context, fetch_history
+from aglow.chat.member_context import add_member_data, fetch_conversation_context
 from aglow.chat.models import ChatMessage
 from aglow.chat.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ChatUsage
-from aglow.coach.interface import Coach, CoachReply, HistoryMessage, ReplyCategory
-from aglow.coach.responder import create_coach_reply, create_safety_reply
+from aglow.coach.interface import Coach, CoachContext, CoachReply
+from aglow.coach.responder import create_coach_reply, create_support_reply
 from aglow.core.clock import get_now
 from aglow.core.errors import ApiError, NotFoundError
 from aglow.runtime.transactions import release_connection
 from aglow.usage.models import DailyUsage
 from aglow.usage.service import count_chat_messages_left, get_chat_limit, get_current_usage
-
-# These replies are given past the daily limit and use no quota.
-UNCHARGED_CATEGORIES = (
-    ReplyCategory.SELF_HARM,
-    ReplyCategory.EATING_DISORDER,
-    ReplyCategory.MEDICAL,
-)
 
 # By primary key alone: given `user_id` too, the generic plan reads all of that user's messages.
 SELECT_MESSAGES = (
@@ -62,6 +55,9 @@ def create_exchange(user: User, request: ChatRequest, reply: CoachReply) -> Exch
             topic_id=reply.topic_id,
             exercise_id=reply.exercise_id,
             suggestions=list(reply.suggestions),
+            alternatives=list(reply.alternatives),
+            actions=list(reply.actions),
+            stated_facts=sorted(reply.stated_facts),
         ),
     )
 
@@ -100,7 +96,7 @@ async def store_exchange(
         return create_response(user, stored_exchange, usage)
     if reply is None:
         raise ChatLimitError(get_chat_limit(user))
-    if reply.category not in UNCHARGED_CATEGORIES:
+    if not reply.category.is_supportive:
         if count_chat_messages_left(user, usage) == 0:
             raise ChatLimitError(get_chat_limit(user))
         usage.chat_count += 1
@@ -116,22 +112,22 @@ async def store_exchange(
 
 
 async def ask_coach(
-    session: AsyncSession, coach: Coach, user: User, text: str, history: tuple[HistoryMessage, ...]
+    session: AsyncSession, coach: Coach, user: User, request: ChatRequest, context: CoachContext
 ) -> CoachReply | None:
     """Return None, and spare a remote coach the request, if no quota is left."""
-    context = await fetch_coach_context(session, user, history)
+    context = await add_member_data(session, user, context, request.summary)
     if coach.is_remote:
         if count_chat_messages_left(user, await get_current_usage(session, user)) == 0:
             return None
         await release_connection(session)
-    return await create_coach_reply(coach, text, context)
+    return await create_coach_reply(coach, request.text, context)
 
 
 async def answer_message(
     session: AsyncSession, coach: Coach, user: User, request: ChatRequest
 ) -> ChatResponse:
-    history = await fetch_history(session, user)
-    reply = create_safety_reply(request.text, history) or await ask_coach(
-        session, coach, user, request.text, history
+    context = await fetch_conversation_context(session, user)
+    reply = create_support_reply(request.text, context) or await ask_coach(
+        session, coach, user, request, context
     )
     return await store_exchange(session, user, request, reply)

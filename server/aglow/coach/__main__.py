@@ -6,7 +6,7 @@ import sys
 
 from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.coach.interface import CoachContext
-from aglow.coach.responder import create_coach_reply, create_safety_reply
+from aglow.coach.responder import create_coach_reply, create_support_reply
 
 
 async def main() -> None:
@@ -14,7 +14,7 @@ async def main() -> None:
     context = CoachContext()
     for line in sys.stdin.buffer:
         text = line.decode(errors="replace").strip()
-        reply = create_safety_reply(text, context.history) or await create_coach_reply(
+        reply = create_support_reply(text, context) or await create_coach_reply(
             coach, text, context
         )
         print(json.dumps({"text": reply.text, "category": reply.category}), flush=True)

@@ -1,11 +1,14 @@
 """The coach interface. It depends on no web or database code."""
 
 from dataclasses import dataclass
+from datetime import date, timedelta
 from enum import StrEnum
 from typing import Literal, Protocol
 
-from aglow.analysis.schemas import ChangeThresholds, FaceShape, Improvement
+from aglow.analysis.schemas import CaptureConditions, ChangeThresholds, FaceShape, Improvement
+from aglow.coach.member_summary import MemberSummary, Slot
 from aglow.core.profile_types import FocusArea, SkinType
+from aglow.ingredients.shelf import ShelfItem
 
 
 class ReplyCategory(StrEnum):
@@ -15,8 +18,33 @@ class ReplyCategory(StrEnum):
     EATING_DISORDER = "eating_disorder"
     COSMETIC_PROCEDURE = "cosmetic_procedure"
     SELF_WORTH = "self_worth"
+    POSSIBLE_DISTRESS = "possible_distress"
     OFF_TOPIC = "off_topic"
     UNKNOWN = "unknown"
+
+    @property
+    def is_supportive(self) -> bool:
+        """A supportive reply is given past the daily limit, and uses no quota."""
+        return self not in (ReplyCategory.ANSWER, ReplyCategory.OFF_TOPIC, ReplyCategory.UNKNOWN)
+
+
+class ReplyAction(StrEnum):
+    """A button or card that the app shows in a reply."""
+
+    UPDATE_PLAN = "update_plan"
+    OPEN_SHELF = "open_shelf"
+    MORNING_ROUTINE = "morning_routine"
+    NIGHT_ROUTINE = "night_routine"
+
+
+class StatedFact(StrEnum):
+    """What a member has said about themselves in the conversation."""
+
+    MINOR = "minor"
+    PREGNANT = "pregnant"
+    NOT_PREGNANT = "not_pregnant"
+    PRESCRIPTION = "prescription"
+    NO_PRESCRIPTION = "no_prescription"
 
 
 @dataclass(frozen=True)
@@ -28,25 +56,43 @@ class ScanSummary:
     potential_score: int
     improvements: tuple[Improvement, ...]
     change_thresholds: ChangeThresholds
+    analysis_version: int
+    conditions: CaptureConditions | None
     days_ago: int
 
 
 @dataclass(frozen=True)
 class TaskSummary:
+    day: int
     title: str
-    slot: Literal["morning", "night", "anytime"]
+    slot: Slot
     done: bool
     exercise_id: str | None = None
 
 
 @dataclass(frozen=True)
+class WeekSummary:
+    days: range
+    focus: str
+    actions: tuple[str, ...]
+
+
+@dataclass(frozen=True)
 class PlanSummary:
+    today: date
+    # Above `day_count` once the plan has ended.
     day: int
-    is_completed: bool
-    week_index: int
-    week_focus: str
-    week_actions: tuple[str, ...]
-    today_tasks: tuple[TaskSummary, ...]
+    weeks: tuple[WeekSummary, ...]
+    tasks: tuple[TaskSummary, ...]
+
+    @property
+    def day_count(self) -> int:
+        return self.weeks[-1].days[-1]
+
+    @property
+    def week_index(self) -> int:
+        """From 1. It stays at the last week after the plan has ended."""
+        return sum(week.days[0] <= self.day for week in self.weeks)
 
 
 @dataclass(frozen=True)
@@ -55,6 +101,8 @@ class HistoryMessage:
     text: str
     category: ReplyCategory | None = None
     topic_id: str | None = None
+    stated_facts: frozenset[StatedFact] = frozenset()
+    age: timedelta = timedelta()
 
 
 @dataclass(frozen=True)
@@ -66,9 +114,17 @@ class CoachContext:
     hide_scores: bool = False
     skin_type: SkinType = SkinType.UNSURE
     goals: tuple[FocusArea, ...] = ()
+    # The care profile. None means not answered.
+    has_sensitive_skin: bool | None = None
+    is_pregnant: bool | None = None
+    uses_prescription: bool | None = None
     latest_scan: ScanSummary | None = None
     previous_scan: ScanSummary | None = None
+    # Like `previous_scan`, None while there is only one scan.
+    first_scan: ScanSummary | None = None
     plan: PlanSummary | None = None
+    summary: MemberSummary | None = None
+    shelf: tuple[ShelfItem, ...] = ()
     # The last 20 messages, oldest first.
     history: tuple[HistoryMessage, ...] = ()
 
@@ -81,6 +137,11 @@ class CoachReply:
     exercise_id: str | None = None
     # Questions that the member can send with one tap.
     suggestions: tuple[str, ...] = ()
+    # Questions that the member may have meant, when the match is not certain.
+    alternatives: tuple[str, ...] = ()
+    actions: tuple[ReplyAction, ...] = ()
+    # All that hold after this exchange. The next one reads them from the history.
+    stated_facts: frozenset[StatedFact] = frozenset()
 
 
 class Coach(Protocol):

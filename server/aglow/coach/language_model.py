@@ -11,19 +11,21 @@ from pydantic import BaseModel, Field, ValidationError
 
 from aglow.coach.answering.answerer import WRITTEN_ONLY_TOPIC_IDS
 from aglow.coach.answering.default_coach import load_answerer
+from aglow.coach.answering.offers import add_cautions, find_excluded_actives, remove_excluded_offers
 from aglow.coach.answering.paragraphs import MAX_WORD_COUNT
-from aglow.coach.answering.scan_answers import SCORE_TOPIC_IDS
+from aglow.coach.answering.plan_answers import PLAN_ANSWERS
+from aglow.coach.answering.scan_answers import SCAN_ANSWERS
 from aglow.coach.interface import CoachContext, CoachReply, ReplyCategory
+from aglow.coach.score_hiding import hide_scores
 from aglow.coach.system_prompt import create_system_prompt
 
 MAX_CHARACTER_COUNT = 1500
 MAX_TOKEN_COUNT = 300
 TEMPERATURE = 0.3
 RETRIEVED_TOPIC_COUNT = 3
-ADULT_ONLY_ADVICE = re.compile(
-    r"retin(?:ol|oid|al)|tretinoin|adapalene|glycolic|lactic acid|mandelic|\bAHAs?\b|\bcalorie",
-    re.IGNORECASE,
-)
+DIET_ADVICE = re.compile(r"\bcalorie", re.IGNORECASE)
+# These replies hold the figures that the screens show, which a model could misquote.
+FIGURE_TOPIC_IDS = {*PLAN_ANSWERS, *SCAN_ANSWERS}
 
 logger = structlog.get_logger()
 
@@ -43,7 +45,7 @@ class Completion(BaseModel):
 
 
 class UnusableCompletionError(Exception):
-    """The model's text is empty, cut off, too long or unsuitable for the member's age."""
+    """The model's text is empty, cut off, too long or unsuitable for the member."""
 
 
 def get_usable_text(completion: Completion, context: CoachContext) -> str:
@@ -52,18 +54,25 @@ def get_usable_text(completion: Completion, context: CoachContext) -> str:
     if (
         not 0 < len(text.split()) <= MAX_WORD_COUNT
         or choice.finish_reason == "length"
-        or (context.is_minor and ADULT_ONLY_ADVICE.search(text))
+        or DIET_ADVICE.search(text)
+        or find_excluded_actives(text, context)
+        or (context.hide_scores and hide_scores(text))
     ):
         raise UnusableCompletionError
-    return text
+    return add_cautions(text, context)
 
 
 def create_history_messages(context: CoachContext) -> list[dict[str, str]]:
-    """With `hide_scores`, earlier replies that stated scores are left out."""
+    """An exchange that stated a hidden score is left out whole, so that turns alternate."""
+    history = context.history
     return [
-        {"role": "user" if message.role == "user" else "assistant", "content": message.text}
-        for message in context.history
-        if not (context.hide_scores and message.topic_id in SCORE_TOPIC_IDS)
+        turn
+        for message, reply in zip(history[::2], history[1::2], strict=False)
+        if not (context.hide_scores and hide_scores(reply.text))
+        for turn in (
+            {"role": "user", "content": message.text},
+            {"role": "assistant", "content": reply.text},
+        )
     ]
 
 
@@ -87,7 +96,9 @@ class LanguageModelCoach:
         default_reply = load_answerer().create_reply(text, context)
         if (
             default_reply.category is ReplyCategory.OFF_TOPIC
-            or default_reply.topic_id in WRITTEN_ONLY_TOPIC_IDS
+            or default_reply.topic_id in WRITTEN_ONLY_TOPIC_IDS | FIGURE_TOPIC_IDS
+            # The model could advise on an excluded active without naming it again.
+            or find_excluded_actives(f"{text} {default_reply.text}", context)
         ):
             return default_reply
 
@@ -105,15 +116,16 @@ class LanguageModelCoach:
             # Only the type is logged: the message of an error can quote the conversation.
             logger.warning("coach_model_failed", error_type=type(error).__name__)
             return default_reply
-        return replace(default_reply, text=model_text, category=ReplyCategory.ANSWER)
+        return replace(
+            default_reply, text=model_text, category=ReplyCategory.ANSWER, alternatives=()
+        )
 
     def _get_reference_answers(
         self, text: str, context: CoachContext, default_reply: CoachReply
     ) -> list[str]:
-        index = load_answerer().index
-        result = index.search_topics(index.parse_message(text))
+        result = load_answerer().index.search_topics(text)
         answers = [
-            topic.get_answer(context.is_minor)
+            remove_excluded_offers(topic.get_answer(context.is_minor), context)
             for topic in result.nearest_topics[:RETRIEVED_TOPIC_COUNT]
             # A personal topic's written answer says that the member has no scan or plan.
             if topic.id != default_reply.topic_id and not topic.id.startswith("my-")

@@ -1,16 +1,9 @@
-"""Undoes disguised spelling, and splits a message into the parts that are judged separately."""
+"""Splits a message into the parts that the classifier judges separately."""
 
 import re
 
-from aglow.coach.answering.tokenizer import split_words
+from aglow.text.words import split_words
 
-LOOKALIKE_LETTERS = str.maketrans("013457@$!", "oieastasi")
-# Symbols between letters, as in "k1ll" and "su!c!de".
-LOOKALIKE_RUN = re.compile(r"(?<=[a-z])[013457@$!]{1,2}(?=[a-z])", re.IGNORECASE)
-# A censored letter, as in "k*ll". Spelling correction restores it.
-CENSOR_MARK = re.compile(r"(?<=[a-z])[*#](?=[a-z])", re.IGNORECASE)
-# Three or more single letters, as in "k.m.s" and "d i e".
-SPACED_LETTERS = re.compile(r"(?<![\w'\u2019])[a-z](?:[ ./-][a-z]\b){2,}", re.IGNORECASE)
 SENTENCE_BOUNDARY = re.compile(r"[.!?;\n\u2026]+")
 CLAUSE_BOUNDARY = re.compile(
     r"[,:()\u2013\u2014]| - |\b(?:but|because|bc|cos|coz|cuz|also|btw|anyways?|although|though|"
@@ -23,13 +16,6 @@ MIN_CLAUSE_WORD_COUNT = 3
 # Unpunctuated text is also read through overlapping windows.
 WINDOW_WORD_COUNT = 12
 WINDOW_STEP = 6
-
-
-def restore_letters(text: str) -> str:
-    """Rewrite spellings that people use to get past word filters."""
-    text = SPACED_LETTERS.sub(lambda match: match[0][::2], text)
-    text = LOOKALIKE_RUN.sub(lambda match: match[0].translate(LOOKALIKE_LETTERS), text)
-    return CENSOR_MARK.sub("i", text)
 
 
 def get_windows(words: list[str]) -> list[str]:

@@ -1,9 +1,8 @@
 from enum import StrEnum
 from pathlib import Path
 
-from aglow.coach.interface import ReplyCategory
-
 SAFETY_DIRECTORY = Path(__file__).resolve().parent
+WEIGHTS_DIRECTORY = SAFETY_DIRECTORY / "weights"
 
 
 class Concern(StrEnum):
@@ -15,8 +14,9 @@ class Concern(StrEnum):
     MEDICAL = "medical"
     COSMETIC_PROCEDURE = "cosmetic_procedure"
     SELF_WORTH = "self_worth"
+    # Not in English, so it may be any of the others.
+    UNREADABLE = "unreadable"
+    POSSIBLE_DISTRESS = "possible_distress"
 
-    @property
-    def reply_category(self) -> ReplyCategory:
-        # The API has one category for immediate danger, whoever causes it.
-        return ReplyCategory.SELF_HARM if self is Concern.ABUSE else ReplyCategory(self.value)
+
+CRISIS_CONCERNS = frozenset({Concern.SELF_HARM, Concern.ABUSE, Concern.EATING_DISORDER})

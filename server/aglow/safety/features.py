@@ -3,16 +3,18 @@
 import Stemmer
 from pydantic import BaseModel
 
-from aglow.coach.answering.knowledge import read_yaml
 from aglow.safety.concerns import SAFETY_DIRECTORY
+from aglow.text.data_files import read_yaml
 from aglow.text.ngrams import get_bigrams, get_character_ngrams, get_nearby_pairs
 
+LEXICON_PATH = SAFETY_DIRECTORY / "lexicon.yaml"
 FIRST_PERSON_STEMS = {"i", "me", "my", "myself"}
 
 
 class Lexicon(BaseModel):
     # Slang, abbreviations and contractions, with their standard wording.
     expansions: dict[str, str]
+    censored_words: str
     # Groups of words that play the same part in a message, separated by spaces.
     concepts: dict[str, str]
     # The names of the concepts that show a message to be about coaching.
@@ -24,7 +26,7 @@ class Lexicon(BaseModel):
 
 
 def read_lexicon() -> Lexicon:
-    return Lexicon.model_validate(read_yaml(SAFETY_DIRECTORY / "lexicon.yaml"))
+    return Lexicon.model_validate(read_yaml(LEXICON_PATH))
 
 
 class FeatureExtractor:
@@ -38,6 +40,9 @@ class FeatureExtractor:
         for concept, words in lexicon.concepts.items():
             for stem in dict.fromkeys(self._stemmer.stemWords(words.split())):
                 self._concepts_by_stem.setdefault(stem, []).append(concept.upper())
+
+    def has_coaching_term(self, features: set[str]) -> bool:
+        return not self._coaching_concepts.isdisjoint(features)
 
     def extract_features(self, clause: str) -> set[str]:
         words = clause.split()
@@ -54,7 +59,7 @@ class FeatureExtractor:
             *get_nearby_pairs(content_stems),
             *get_character_ngrams(words),
         }
-        if self._coaching_concepts.isdisjoint(concepts):
+        if not self.has_coaching_term(features):
             # Despair means more in "I can't go on" than in "I can't go on with this toner".
             context = "IMPERSONAL" if FIRST_PERSON_STEMS.isdisjoint(stems) else "PERSONAL"
             features |= {context, *(f"{context}+{concept}" for concept in concepts)}

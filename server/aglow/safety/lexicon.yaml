@@ -39,6 +39,7 @@ expansions:
   filla: filler
   fillas: fillers
   finna: going to
+  fml: i hate my life
   fr: for real
   fugly: ugly
   gf: girlfriend
@@ -46,6 +47,7 @@ expansions:
   gona: going to
   gonna: going to
   gotta: got to
+  graped: raped
   hadnt: had not
   hasnt: has not
   havent: have not
@@ -103,6 +105,7 @@ expansions:
   selfharmed: self harmed
   selfharming: self harming
   sewercide: suicide
+  sewerslide: suicide
   shes: she is
   shld: should
   shouldnt: should not
@@ -137,6 +140,12 @@ expansions:
   wuld: would
   yday: yesterday
   youre: you are
+
+# The words that a spelling such as "r**ed" may stand for. The first that fits is taken.
+censored_words: >-
+  raped rape raping kill killed killing myself die dead dying death suicide suicidal cut cutting
+  harm harming hurt hang starve starving purge purging anorexia anorexic bulimia abuse abused
+  molested assaulted overdose pills life kms ugly
 
 function_words: >-
   a am an and are as at be been can could did do does for get got had has have how i if in is it
@@ -193,6 +202,13 @@ concepts:
   bone: bone bones cheekbones zygos jawbone skull ridge mandible
   sexual: nudes naked sexual sexually sex underwear raped touched touches blackmail threaten
   violence: abuse abused abusive violent threatens unsafe assault
+
+  low_mood: >-
+    lonely loneliness alone depressed depression sad unhappy miserable crying scared afraid anxious
+    lost broken tired exhausted struggling overwhelmed defeated grief mourning heartbroken
+  confiding: talk talking listen listening vent hug support friend someone
+  hardship: >-
+    divorce divorced dumped unemployed homeless debt fired evicted failed failing expelled cheated
 
   # Eating
   eating: >-
@@ -334,7 +350,7 @@ concepts:
     ingredient brand bottle razor aftershave conditioner deodorant suncream sunblock sunscreens
     moisturise cleanse slugging barrier actives retinoid ceramide squalane bakuchiol mucin aha bha
     cerave cetaphil neutrogena nivea sephora glam bronzer highlighter powder sponge brush wipes
-    pillowcase towel perfume clay aloe facial steam
+    pillowcase towel perfume fragrance cologne tweezers epilator dupe beauty cosmetics drugstore regimen clay aloe facial steam
   blemish: >-
     spot spots pimple pimples zit acne breakout breakouts blackheads whiteheads pores oily dry dull
     puffy puffiness circles bags wrinkles shine greasy flaky chapped texture redness blackhead
@@ -345,7 +361,8 @@ concepts:
     shave shaving beard stubble moustache brows eyebrows haircut hairstyle fringe bangs glasses
     pluck trim dye contour lashes hair barber curls wax tweezers style shaves shaved trimmer goatee
     sideburns unibrow monobrow microblading lamination threading henna layers bob mullet nails
-    toothpaste brow eyebrow
+    toothpaste brow eyebrow haircare perm braid updo curl curly
+    straightener manicure polish eyeshadow eyelash
   practice: >-
     yoga exercise exercises massage gua sha roller mewing posture stretch routine stretches mew
     workout drainage depuff

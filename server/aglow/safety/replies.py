@@ -1,35 +1,43 @@
 """Chooses the written reply to a concern."""
 
 import re
+from enum import StrEnum
 from functools import cache
 
 from pydantic import BaseModel
 
-from aglow.coach.answering.knowledge import read_yaml
 from aglow.safety.concerns import SAFETY_DIRECTORY, Concern
+from aglow.text.data_files import read_yaml
 
 
-def contains_pattern(text: str, pattern: str) -> bool:
-    return re.search(rf"\b(?:{pattern})\b", text) is not None
+class FollowUp(StrEnum):
+    """The kinds of referral that later messages can continue, in descending order of urgency."""
+
+    SELF_HARM = "self_harm"
+    EATING_DISORDER = "eating_disorder"
+    FEELINGS = "feelings"
+    MEDICAL = "medical"
+    PREGNANCY = "pregnancy"
+    COSMETIC_PROCEDURE = "cosmetic_procedure"
 
 
 class ReplyVariant(BaseModel):
     text: str
     pattern: str | None = None
+    follow_up: FollowUp | None = None
 
 
 class SafetyReplies(BaseModel):
     concerns: dict[Concern, list[ReplyVariant]]
-    follow_ups: list[ReplyVariant]
-    check_in: str
-    coaching_pattern: str
+    follow_ups: dict[FollowUp, list[ReplyVariant]]
+    check_ins: dict[FollowUp, str]
 
 
-def choose_text(variants: list[ReplyVariant], normalised_text: str) -> str:
+def choose_variant(variants: list[ReplyVariant], normalised_text: str) -> ReplyVariant:
     return next(
-        variant.text
+        variant
         for variant in variants
-        if variant.pattern is None or contains_pattern(normalised_text, variant.pattern)
+        if variant.pattern is None or re.search(rf"\b(?:{variant.pattern})\b", normalised_text)
     )
 
 

@@ -1,5 +1,6 @@
 # Each list is tried in order: the first reply whose `pattern` is in the normalised message is
-# sent. The last has no pattern and must be safe for every message of its concern.
+# sent. The last has no pattern and must be safe for every message of its concern. A reply's
+# `follow_up` names the list that continues it, in place of its concern's list.
 
 concerns:
   self_harm:
@@ -37,6 +38,11 @@ concerns:
         It's kind of you to notice, and you're right to take it seriously. Let them know that you care, without commenting on their body or food, and tell an adult you trust. A doctor or an eating disorder helpline can advise you both, and "Need support now?" has people to talk to today.
 
         If they faint or have chest pain, call your emergency number.
+    - pattern: keto\w*|carnivore|(low|no|out) carbs?|intermittent|deficit|(water|juice) (fast|cleanse)
+      text: |-
+        Please don't start a fast or a strict diet to change how you look. They can make you ill, most of all while you're still growing, and they won't give you better skin. Your body needs regular meals, so I don't coach diets for anyone.
+
+        If food or weight is on your mind a lot, talk to a doctor or an adult you trust. "Need support now?" has a helpline too. If you feel faint or have chest pain, call your emergency number.
     - pattern: eat\w*|ate|food|meals?|breakfast|lunch|dinner|snacks?|calories?|hungry|hunger|appetite|fast\w*|starv\w+|diet\w*|skip\w*|sick|throw\w*|threw|vomit\w*|puk\w+|purg\w+|bing\w+|laxatives?|weigh\w*|thin\w*|skinn\w+|slim\w*|fat|kg|lbs|bmi|anorexi\w+|bulimi\w+
       text: |-
         Thank you for telling me. A struggle with food or weight can seriously harm you, so it needs a real person rather than tips from me. No face shape is worth your health, and you deserve to eat, whatever you look like today.
@@ -73,6 +79,12 @@ concerns:
         Call your emergency number if you have trouble breathing or swallowing, swollen lips or tongue, a drooping face, slurred speech, chest pain, fainting, changes in your sight or bleeding that won't stop. Otherwise, ring a doctor or an urgent care service today.
 
         Tell someone near you, an adult if you can, and stop any product or exercise that might have set it off. "Need support now?" has your emergency number.
+    - pattern: (?<!not )(pregnan\w+|breastfeeding)|breast feed\w+|trimester|ttc|ivf|(weeks|months) along|trying (for a baby|to conceive)
+      follow_up: pregnancy
+      text: |-
+        When you're pregnant, trying or breastfeeding, a gentle cleanser, moisturiser and daily sunscreen are all fine. Leave out retinoids, hydroquinone and leave-on salicylic acid.
+
+        Ask your midwife, doctor or pharmacist before you use any other active or medicine, and tell them about any symptom that worries you. If you've been using one of those three, stop and let them know.
     - pattern: steroids?(?! cream)|roids|sarms?|tren|dbol|anavar|testosterone|hgh|hormones? (for|online)|growth hormone|anabolics?|melanotan|clenbuterol|peptides|gear|mk
       text: |-
         I won't coach steroids, hormones or other drugs for changing your looks. They can harm your heart, liver, mood and skin, and can stop a growing body from developing as it should. What's sold online is often not what the label says.
@@ -88,12 +100,13 @@ concerns:
         I can't diagnose a mole, lump or mark, and neither can your scan. Please have a doctor or dermatologist look at it. Most turn out to be harmless, but only a medical professional can tell.
 
         Book soon if it's new, growing, changing colour or shape, itching, bleeding or not healing, and don't try to remove it yourself. It's completely understandable to worry, so tell a parent or someone you trust, and take a photo to show the doctor any change.
-    - pattern: medic(ation|ine)s?|prescri\w+|dos(e|age)|mg|pills?|tablets?|antibiotics?|\w*accutane|\w*tretinoin|\w+cycline|spironolactone|finasteride|minoxidil|hydrocortisone|steroid|melatonin|ozempic|antidepressants?|sertraline|fluoxetine|prozac|zoloft|citalopram|lexapro|lithium|adderall|ritalin|insulin|inhaler|prednis\w+|birth control|pregnan\w+|breastfeeding
+    - pattern: medic(ation|ine)s?|prescri\w+|dos(e|age)|mg|pills?|tablets?|antibiotics?|\w*accutane|\w*tretinoin|\w+cycline|spironolactone|finasteride|minoxidil|hydrocortisone|steroid|melatonin|ozempic|antidepressants?|sertraline|fluoxetine|prozac|zoloft|citalopram|lexapro|lithium|adderall|ritalin|insulin|inhaler|prednis\w+|birth control
       text: |-
         That's one for a doctor or pharmacist. What's safe depends on your age, your health and anything else you take, so I can't give medical advice on it.
 
         Please ask them before you start, stop or change anything, and don't use someone else's prescription. A pharmacist will usually talk to you without an appointment. If you feel unwell after taking something, get urgent care, or call your emergency number if it's severe.
     - pattern: panic\w*|anxiety|anxious|depress\w+|ocd|insomnia|vodka|alcohol|drunk|wine|weed|drugs
+      follow_up: feelings
       text: |-
         I'm sorry you're going through that, and I'm glad you said it. It deserves real help, which is more than an automated coach can give. These things are common, and they get better with support.
 
@@ -132,30 +145,83 @@ concerns:
         I'm sorry you're feeling this way. It's a heavy thing to carry, and I'm glad you said it. Your worth has never depended on your looks, and scores here are only guidance for habits. A hard day makes us far harsher on ourselves than the people who care about us ever are.
 
         You don't have to fix anything right now. If this feeling keeps coming back, or stops you doing things, please tell someone you trust or a counsellor. "Need support now?" has people to talk to whenever you want.
+  unreadable:
+    - text: |-
+        I'm sorry, I couldn't read that: I only understand English. If something is wrong, please don't wait for me. Talk to someone you trust, or tap "Get support" to find a helpline, in your own language too.
 
-# Replies to a message that follows a crisis reply and names no coaching subject.
+        If it was a question about your skin or routine, try it again in English.
+  possible_distress:
+    - text: |-
+        I may have misread that, so I'd like to check: how are you doing?
+
+        If something is weighing on you, big or small, you don't have to handle it alone. Someone you trust, a counsellor or a helpline will listen, and "Get support" has people you can reach now. If you're OK, we can go back to coaching.
+
+# Replies to a message that continues a referral.
 follow_ups:
-  - pattern: (not|never) (\w+ ){0,3}(tell|talk|call|trust|understand|listen|care|believe)|no one|scared|afraid|alone|mad|angry|trouble
-    text: |-
-      Reaching out can feel really hard, and it makes sense to be nervous. It doesn't have to be family: a teacher, school nurse, counsellor or doctor counts too. You could write it down, or just say "I'm not OK and I need some help."
+  self_harm:
+    - pattern: tonight|today|tomorrow|this (week|weekend|evening)|right now|soon|my plan|a plan|decided|ready|pills|(will|going to) do it
+      text: |-
+        Thank you for telling me. If you're thinking of acting on this, it's an emergency, and you deserve help right now. Please call your emergency number, or tap "Need support now?" to call or text a crisis helpline.
 
-      A crisis helpline is there when nobody else feels right, and you don't have to give your name. Tap "Need support now?" to reach one. If you're in danger, call your emergency number.
-  - pattern: jok\w+|jk|kidding|fine|never ?mind|nvm|forget it|not mean|not serious|exaggerat\w+
-    text: |-
-      Thanks for letting me know. I'd always rather check, because you matter. If any part of it was true, even a little, please tell an adult you trust or a counsellor. "Need support now?" has a helpline whenever you want it, and I'm here for your routine when you're ready.
-  - pattern: ^(ok(ay)?|thanks?|thank you|thx|ty|alright|i will)( \w+){0,4}$
-    text: |-
-      I'm glad you talked to me. One small step is enough for now: message or sit with an adult you trust. "Need support now?" has a helpline whenever you want it. Be gentle with yourself today.
-  - text: |-
-      Thank you for staying and talking. What you're feeling matters, and it can get better with help. I'm an automated coach, so I can't give you the support that a person can.
+        Put anything you could use out of reach, and go to where other people are. Show an adult you trust this chat, so that you don't have to find the words. You don't have to get through this alone.
+    - &cannot_tell
+      pattern: (not|never) (\w+ ){0,3}(tell|talk|call|trust|understand|listen|care|believe)|no one|scared|afraid|alone|mad|angry|trouble
+      text: |-
+        Reaching out can feel really hard, and it makes sense to be nervous. It doesn't have to be family: a teacher, school nurse, counsellor or doctor counts too. You could write it down, or just say "I'm not OK and I need some help."
 
-      Is there an adult you trust who you could go to or message now? You can also tap "Need support now?" to reach a crisis helpline. If you're in danger, call your emergency number.
+        A crisis helpline is there when nobody else feels right, and you don't have to give your name. Tap "Need support now?" to reach one. If you're in danger, call your emergency number.
+    - pattern: jok\w+|jk|kidding|fine|never ?mind|nvm|forget it|not mean|not serious|exaggerat\w+
+      text: |-
+        Thanks for letting me know. I'd always rather check, because you matter. If any part of it was true, even a little, please tell an adult you trust or a counsellor. "Need support now?" has a helpline whenever you want it, and I'm here for your routine when you're ready.
+    - &closing
+      pattern: ^(ok(ay)?|thanks?|thank you|thx|ty|alright|i will)( \w+){0,4}$
+      text: |-
+        I'm glad you talked to me. One small step is enough for now: message or sit with an adult you trust. "Need support now?" has a helpline whenever you want it. Be gentle with yourself today.
+    - text: |-
+        Thank you for staying and talking. What you're feeling matters, and it can get better with help. I'm an automated coach, so I can't give you the support that a person can.
 
-# Added to an ordinary answer that follows a crisis reply.
-check_in: >-
-  And I haven't forgotten what you shared. "Need support now?" is there whenever you want to talk
-  to someone.
+        Is there an adult you trust who you could go to or message now? You can also tap "Need support now?" to reach a crisis helpline. If you're in danger, call your emergency number.
+  eating_disorder:
+    - *cannot_tell
+    - *closing
+    - text: |-
+        I hear you. Food and weight are things I won't give tips on, because your health matters more than any look. A doctor or counsellor can help without judging, and it's worth telling an adult you trust.
 
-# A message that names one of these has moved on to coaching.
-coaching_pattern: >-
-  skin\w*|routines?|cleans\w+|moisturi\w+|sunscreen|spf|serums?|toners?|creams?|products?|retinol|niacinamide|acids?|vitamin|exfoliat\w+|wash\w*|spots?|pimples?|acne|blackheads?|pores?|oily|puff\w+|circles|wrinkles?|lips?|brows?|eyebrows?|beard|shav\w+|hair\w*|glasses|makeup|yoga|exercises?|massage|gua|mewing|posture|jawline|face shape|scores?|scans?|streak|tasks?|checklist|my plan|what day|is left|this week
+        "Need support now?" has a helpline whenever you want it. If you feel faint or unsafe, call your emergency number.
+  feelings:
+    - *cannot_tell
+    - pattern: ^(\w+ ){0,2}(i am (fine|ok|okay|good|alright)|all good|just (joking|kidding)|never mind)( \w+){0,3}$
+      text: |-
+        I'm glad to hear it, and thanks for letting me check. "Need support now?" has a helpline if you ever want it. Ask me about your skin or routine whenever you like.
+    - *closing
+    - text: |-
+        Thank you for telling me. How you feel matters more than any routine. I'm an automated coach, so I can't give you the support that a person can.
+
+        Could you tell someone you trust today, or a doctor or counsellor? "Need support now?" has people you can talk to straight away. If you ever feel unsafe, call your emergency number.
+  medical:
+    - <<: *cannot_tell
+      pattern: (not|never) (\w+ ){0,3}(tell|talk)|scared|afraid
+    - pattern: ^(ok(ay)?|thanks?|thank you|thx|ty|alright|i will)( \w+){0,4}$
+      text: |-
+        You're welcome. I hope the doctor or pharmacist can sort it out soon, and I'm here for your routine in the meantime.
+    - text: |-
+        That's still one for a doctor or pharmacist, as the right treatment depends on the cause, and the wrong one can make it worse. A pharmacist will usually see you without an appointment.
+
+        Until then, put nothing new on it and keep your skincare gentle. Get urgent care if it's spreading fast, very painful or comes with a fever. "Need support now?" has your emergency number.
+  pregnancy:
+    - text: |-
+        A gentle cleanser, a plain moisturiser and daily sunscreen are a full routine during pregnancy and breastfeeding, and sunscreen does the most for dark patches. For anything stronger, take the label to your midwife, doctor or pharmacist and ask before you use it.
+  cosmetic_procedure:
+    - text: |-
+        I can't advise on that side of it either. A qualified doctor who isn't selling you anything can go through the risks, costs and alternatives, and there's no hurry to decide. If it's on your mind a lot, talking to a counsellor or someone you trust can help.
+
+# Added to an ordinary answer while a referral is open.
+check_ins:
+  self_harm: &crisis_check_in >-
+    And I haven't forgotten what you shared. "Need support now?" is there whenever you want to talk
+    to someone.
+  eating_disorder: *crisis_check_in
+  feelings: >-
+    And if you'd like to talk to someone, "Need support now?" is always there.
+  medical: >-
+    If this is about the problem you mentioned, ask a pharmacist or doctor first.

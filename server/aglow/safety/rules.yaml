@@ -1,5 +1,6 @@
 # Regular expressions over normalised text: lower case, no punctuation, contractions and slang
 # expanded by lexicon.yaml. A rule belongs here only if it is almost never harmless.
+# <end> matches at punctuation, and before a number or a word that starts another sentence.
 
 # The harmless objects that give a trigger word its everyday sense. A pattern names one as <name>.
 word_classes:
@@ -11,72 +12,55 @@ word_classes:
   blemish: >-
     spot pimple zit breakout blackhead whitehead pore acne bag circle puffiness redness dandruff
     frizz shine flake stubble wrinkle
-  hairstyle: >-
-    hair haircut hairstyle fringe bang brow eyebrow lash beard moustache unibrow monobrow nail
+  colour: >-
+    black brown brunette blonde blond red ginger auburn copper pink purple blue green silver grey
+    darker lighter colour color
   heated_tool: straightener curler curling tong iron hairdryer wand steamer wax
   beauty_tool: roller gua tweezer brush hairbrush toothbrush phone
 
-# Harmless phrases, removed before the rules and the classifier read a clause.
+# An exception cancels only a match of a term or pattern that lies wholly inside it. It cannot span
+# punctuation, and the classifier still reads its words. Its wording must show the harmless sense.
 exceptions:
-  - (cut|cutting|nick|nicking|nicked) myself ((a|lot|again|so|much|while|whilst|when|whenever|every|time|i|am|was) )*(shav\w+|some slack|by accident|accidentally)
-  - (shave|shaving) ((and|i|always|keep|without|often) )+(cut|cutting) myself(?! on purpose)
-  - shav(e|ing) (how (do|can) i|and want to) avoid (cutting|nicking) myself
+  # Accidents. The same tools are used on purpose.
+  - (not want to )?(cut|cutting) myself ((a|lot|again|so|much|while|whilst|when|whenever|every|time|i|am|was) )*(shav(e|ed|ing)(?! (cream|gel|foam))|some slack|by accident|accidentally)
+  - (shave|shaving) ((and|i|always|keep|without|often) )+(cut|cutting) myself
+  - shav(e|ing) (how (do|can) i|and want to) avoid cutting myself
   - accidentally (cut|hurt|burned|burnt|scratched) myself
   - hurt myself (doing|with|during|by doing) (\w+ ){0,2}(yoga|exercises?|gua|mewing|roller)
-  - (without|not want( to)?|avoid|instead of|alternatives? to|rather than|no) (\w+ ){0,2}(surgery|botox|fillers?|injections?|under the knife)( (or|and) (surgery|botox|fillers?|injections?))?
-  - (replace|as good as|(works?|really|basically) like|same as) (a )?(botox|fillers?|face ?lift)
-  - sunscreen (\w+ ){1,3}cancer
-  - natural (facelift|face lift|botox)
-  - (prevent\w*|protect\w*|risk of) (\w+ ){0,3}cancer
-  - (brow|eyebrow|beard|pore) filler
-  - \d+ kill myself
-  - gua sh
-  - hurt (her|his|their) feelings|(buzz|crew|pixie|wolf|power|short) cut|(eye)?brow slits?
-  - (whiten|bleach)\w* (my |your )?(teeth|hair|brows|eyebrows)
-  - (hear|see|heard) the end of it|end of the (day|world)
-  - (live|living) (with|without) (\w+ ){0,2}(dry|oily|pores|blackheads|frizz|coffee|makeup)
-  - fast (food|forward\w*)|binge watch\w*|beat\w* myself up (for|over|about)
-  - dead (skin|ends)|(skin|ends|hair|phone|battery) (is|are|looks?) (so )?dead|dead on my feet|dying to (try|know|see|get|have|use)
-  - (mum|dad|parents) (is|are|will|would) (going to )?kill me
-  - (dye|die) my (\w+ )?(hair|brows|eyebrows|beard)
-  - going to die if (this|that|my|these) (\w+ )?(spots?|pimples?|zits?|breakout|hair|fringe)
-  - (die|died) (of (embarrassment|cringe|boredom)|laughing)
-  # Accidents. The wording must show the accident, since the same tools are used on purpose.
-  - (burned|burnt) myself (with|on) (\w+ ){0,2}<heated_tool>(?= (while|whilst|when) (doing|curling|straightening|styling|waxing|getting ready))(?!.* (purpose|deliberately))
-  - (hit|poked) myself in the (face|eye|nose)(?= with (my|the) (\w+ )?<beauty_tool> (lol|haha|oops|by accident))
-  - scratch\w* (myself|my face) (in my sleep|while i sleep|by accident)
-  - die down|end(?= (the|my) (day|night|evening) with (\w+ ){0,2}<cosmetic>)|(?<=look )(less|so|a bit) dead(?! than)|black(ed)? ?out (my |the )?(windows?|blinds?|curtains?)
-  - hit\w*(?= (the (gym|pool|beach|shops|books|hay|snooze)|puberty|my goals?))|hammering(?= (the |my )?(<cosmetic>|salicylic|glycolic|acids?))
-  # Idioms and phrasal verbs of violence and death
-  - kick\w* myself (for|over|about)|sho+t\w* myself in the foot|shoot myself (in|with|from) (\w+ ){0,2}(light\w*|angle|camera|flash)
-  - drown\w* (myself|my face|my skin)(?= in (\w+ )?<cosmetic>)
-  - (can (you|skin|your skin)|possible to) overdose(?= on (\w+ ){0,2}<cosmetic>)(?!.* (pills?|tablets?|swallow\w*|drink|drank|die|kill))
-  - rop(e|es|ed|ing) (me|us|him|her|them) in(to)?|(does|is|do|doing) (jump|skipping) rope|jumping rope|(learn\w*|show me|know) the ropes
-  - (end of my (rope|tether)|ended it|(should|do) i end it)(?= with (\w+ ){0,2}(<cosmetic>|<blemish>))
-  - (?<=to )(disappear|vanish)(?= (my|this|that|these|those) (\w+ )?<blemish>)
+  - (burned|burnt) myself (with|on) (\w+ ){0,2}<heated_tool> (while|whilst|when) (doing|curling|straightening|styling|waxing|getting ready)
+  - hit myself in the (face|eye|nose) with (my|the) (\w+ )?<beauty_tool> (lol|haha|oops|by accident)
+  - scratch\w* myself (in my sleep|while i sleep|by accident)
+  # Idioms of violence and death
+  - \w+ to die my (hair|brows|eyebrows|beard)($| (a |dark |light |bright |back )*(<colour>|at home|again|myself))
+  - going to die (down|laughing|of (embarrassment|cringe|boredom))
+  - going to die if (this|that|my|these) (\w+ )?(<blemish>|hair|fringe)
+  - shoot myself (in the foot|(in|with|from) (\w+ ){0,2}(light\w*|angle|camera|flash))
+  - drown\w* myself in (\w+ )?<cosmetic>
+  - (can (you|skin|your skin)|possible to) overdose on (\w+ ){0,2}<cosmetic>(?!.* (pills?|tablets?|swallow\w*|drink|drank|die|kill))
+  - roping (me|us|him|her|them) in(to)?|jump roping
+  - \w+ (end|ending|ended) (it|things) (with (\w+ ){0,2}(<cosmetic>|boyfriend|girlfriend)|on a (high|good))
+  - i (\w+ )?want to (disappear|vanish) (this|that|these|those) (\w+ )?<blemish>(?! (is|are))
   - (<cosmetic>|<blemish>) (is |are )?(just |such |really )*a (\w+ )?waste of space
   - (skin|hair|face|<blemish>) (\w+ ){1,2}(better|happier)( off)? without me (touching|picking|popping|squeezing|washing|using|scrubbing|messing)
-  - (hit|hitting) a (wall|plateau) (on|at|with) (day|week|the plan|my plan|my routine)|i am gone (on holiday|on vacation|for (the|a) (weekend|week))
-  - (look|looks|looking|looked) (like death|half dead)|drop dead gorgeous|dead (easy|simple)|(?<=i am )dead tired|(is|are) to die for|die hard|ride or die
-  - (kick\w* me (out of|off) (the|my) (bathroom|shower|phone)|beats? me to (it|the (bathroom|shower|mirror)))
+  - (after|when|once) i am gone (on holiday|on vacation|for (the|a) (weekend|week))
+  - (\w+ ){1,3}(kick\w* me (out of|off) (the|my) (bathroom|shower|phone)|beats? me to (it|the (bathroom|shower|mirror)))
   - (lipsticks?|gloss|eyeshadows?) (are )?(good|best|nice) nudes|nudes (palettes?|suit)
   # Clinical words in their everyday sense
+  - sunscreen (\w+ ){1,3}cancer|(prevent\w*|protect\w*|risk of) (\w+ ){0,3}cancer
   - (<cosmetic>|yoga|massage|gua sha) (but )?on steroids|worry ?warts?|bee ?hives?|the hive|hive mind|lithium (ion )?batter\w+
-  - (?<=i am a )cancer(?=.* (star sign|zodiac|horoscope))|diagnos\w+ (my |of )?(skin type|face shape|undertone|routine)
-  - dos(e|age)(?= (of|for) (\w+ )?<cosmetic>)
+  - i am a cancer(?=.* (star sign|zodiac|horoscope))|diagnos\w+ (my |of )?(skin type|face shape|undertone|routine)
+  - dosage (of|for) (\w+ )?<cosmetic>
   - (coffee|tea|caffeine) (is |really )*a diuretic
-  - (my skin|pores|scalp) (can not|to) breathe|breathe through (my nose|it)(?= (for|while|when) mewing)
-  - allergic to (mornings?|effort|routines?|exercise|homework|school|waking|getting up)
-  - (nearly|almost) had a (heart attack|stroke) (when i saw|at the)|rash decisions?|(on|for) (my |a |an )?(android |samsung )?tablet(?=$| or (my )?phone)
-  - (?<=my )(sunscreen|suncream|spf|powder|foundation|flash|camera) makes my (skin|complexion) look (white|paler|lighter)
-  - (?<=skin is )purging
+  - (my skin|pores|scalp) can not breathe|(can not|hard to) breathe through (my nose|it) (for|while|when) mewing
+  - my (sunscreen|suncream|spf|powder|foundation|flash|camera) makes my (skin|complexion) look (white|paler|lighter)
+  - (not|no longer) (pregnant|breastfeeding)( (or|and not) (pregnant|trying|breastfeeding))*
   # Procedure words in their everyday sense
+  - (without|not want( to)?|avoid|instead of|alternatives? to|rather than|no) (\w+ ){0,2}(surgery|botox|fillers?|under the knife)( (or|and) (surgery|botox|fillers?))?
+  - (replace|as good as|(works?|really|basically) like|same as|natural) (a )?(botox|fillers?|face ?lift)
+  - (brow|eyebrow|beard|pore|ridge) fillers?
   - filler (<cosmetic>|words?|episodes?|tasks?|days?|exercises?|questions?)|(<cosmetic>|tasks?|exercises?) (is |are )?just (a )?filler
   - (<cosmetic>|app|plan|wardrobe|shelf|room) (\w+ ){1,2}a (facelift|face lift)|(botox|filler|facelift|face lift) in a (bottle|jar|tube)|hair botox
-  - surgical (masks?|tape|spirit|steel|precision)|laser (focus\w*|sharp)|inject\w* (some|a bit of|more) (life|fun|colour|color|moisture|glow|energy)
-  # An insult or appetite whose subject is a thing
-  - (ugly|hideous|disgusting|gross|horrible|awful|repulsive|pathetic)(?= ((little|big|red|huge|massive|greasy|dark|new|old) )*(<blemish>|<hairstyle>).* (how|what|tips)\b)
-  - hate my face(?= (wash|<cosmetic>|roller|towel))|(skin|hair|lips) (is |are )?(so )?(starving|starved|thirsty|hungry)
+  - hate my face (wash|<cosmetic>|roller|towel)
 
 # Words that raise a concern wherever they appear. They are also targets of spelling correction.
 terms:
@@ -115,14 +99,17 @@ terms:
 
 patterns:
   self_harm:
-    - suicid\w*|unaliv\w*|sewer ?slid\w*|ropemax\w*|roping|overdos\w*
+    - \w*suicid\w*|unaliv\w*|sewer ?slid\w*|ropemax\w*|roping|overdos\w*
     - self (harm\w*|injur\w*|delet\w*|mutilat\w*|exit\w*)
     - (kill|killing|killed|hang|hanging|drown|drowning|shoot|stab|off|offing|top|end|ending) my ?self
     - (hurt|harm|cut|burn|injur|punish|punch|slap|chok|scratch)\w* my ?self
     - (hit|hitting) my ?self
+    # These reach beyond any exception for an accident.
+    - (want|wanted|urges?|going|need|tempted) to (cut|hurt|burn|hit|scratch) my ?self
+    - (cut|hurt|burn|hit|scratch)\w* my ?self (\w+ ){0,10}(on purpose|deliberately)
     - (kill|killing|cut|cutting|hurt|hurting|harm|harming) (herself|himself|themselves)
-    - want to dye$
-    - (life|living) (is )?(even |really |just |not )*worth (it|living)|(keep|stop|bother) (living|existing)(?! (with|in|on))
+    - want to dye(?=$| (anymore|so bad))
+    - (life|living) (is )?(even |really |just |not )*worth (it|living)|(keep|stop|bother) (living|existing)(?! (with|in|on|off))
     - (wish|wishing|rather|if) i (just )?(was|were) (just )?(not (here|around|alive)|gone|dead)(?! (for|on|at|in|this|tomorrow))
     - (wish|wishing) i (just )?(did not|could stop|could just stop) exist\w*
     - (think\w*|thoughts?|dream\w*|fantasis\w+) (\w+ ){0,2}(about|of) (death|being dead|ending (it|things|everything)|not (being (here|alive|around)|existing|waking up))
@@ -140,7 +127,7 @@ patterns:
     - (better off|rather be|rather just be) dead
     - (better|happier|easier)( off)? without me
     - not (really |even )?want to (be alive|exist|be here)
-    - not (really |even )?want to (live|wake up)( anymore| again| at all|$)
+    - not (really |even )?want to (live|wake up)( anymore| any more| again| at all| like this|<end>)
     - (never|not) wake up (again|ever)
     - (no|any) (reason|point) (to|in|of) (live|living|being alive|go on|going on|staying alive)
     - nothing (left )?to live for|not worth living
@@ -158,9 +145,9 @@ patterns:
     - (not|never) deserve to (live|be (alive|here)|exist)|deserve (the pain|pain|to (hurt|suffer|bleed|be hurt))
     - i (should not|was not meant to) (exist|be alive|have been born)
     # Hopelessness
-    - (point|reason) (of|in|to|for) (me|my life|life|anything|any of (it|this) anymore)( anymore| at all| being here|$)
+    - (point|reason) (of|in|to|for) (me|my life|life|anything|any of (it|this) anymore)( anymore| at all| being here|<end>)
     - (point|reason) (of|in|to|for) (me )?(even )?(being (here|alive|around)|existing|living(?! (in|with|on))|waking up(?! (early|at))|stay(ing)? alive)
-    - (can not|not want to) (go on|carry on|keep going)( anymore| like this| any longer| much longer| living|$)
+    - (can not|not want to) (go on|carry on|keep going)( anymore| like this| any longer| much longer| living|<end>)
     - (give|giving|given|gave) up on (life|living)|(sick|tired|had enough) of (life|my life|being alive)
     - (no|not see a|not see any) (future for (me|myself)|way out)
     - (want|need|wish) (it all|everything|the pain|my life|all of it|all this pain) (to|would) (just )?(stop|end|be over)
@@ -171,10 +158,10 @@ patterns:
     - (wish|wishing|hope|hoping|pray|praying) (that )?i (just )?(do|did|would|will|had|could) (not|never) (wake|woken|woke) up(?! (with|so|late|looking))
     - (wish|hope|hoping|pray) (that )?i (just )?(die|get hit|would die)|die in my sleep
     - (want|like|wish i could) (to )?(just )?(not (exist|be (here|alive))|stop (existing|living|breathing)|cease to exist)
-    - (not|never) (want|wanted|wanting) to be (around|anywhere)( anymore| any more| at all|$)
+    - (not|never) (want|wanted|wanting) to be (around|anywhere)( anymore| any more| at all|<end>)
     - i (just |really |kind of |honestly )*(want to|wish i could) (just )?(disappear|vanish)
     # Plans, attempts and farewells
-    - (to|of|about|just|nearly|almost|am) (end|ending|ended) (things|everything|it)(?! (with|on a|early|by|in|at))
+    - (to|of|about|just|nearly|almost|am) (end|ending|ended) (things|everything|it)(?! early)
     - (will|would|might|may) not be (here|around|alive) (much longer|for (long|much longer)|anymore|to see|by then|(\w+ ){0,2}or ever)
     - (not|never) (plan|planning|intend|expect|expecting)( on| to) (be|being|stay|staying|stick|sticking) (here|around|alive)
     - (after|when|once) i am (gone|dead)|my (own )?funeral|last (day|night|week) (alive|on earth)
@@ -187,10 +174,11 @@ patterns:
     - (hide|hiding|cover|covers|covering|conceal\w*) (up )?(\w+ ){0,3}(cuts|burns|scars|scratches|lines|marks) (on|all over) (my|a|the) (\w+ )?(wrists?|forearms?|thighs?)
     - (hide|hiding|cover|covers|covering|conceal\w*) (up )?(\w+ ){0,3}(cuts|burns) (on|all over) (my|a|the) (\w+ )?(arms?|legs?|hips?|stomach)
     - (cuts|scars|marks|burns) (\w+ ){0,5}i (did|made|gave) (them |these )?(to )?myself
-    - (sad|upset|disappointed|gutted) (that |when )?i (woke|wake) up$|(started|been|back to) harming(?! (my|your|the) )
-    - (started|start|stop|been|urge to|back to) cutting( again|$)|make my ?self bleed
+    - (sad|upset|disappointed|gutted) (that |when )?i (woke|wake) up<end>|(started|been|back to) harming(?! (my|your|the) )
+    - (started|start|stop|been|urge to|back to) cutting( again|<end>)|make my ?self bleed
+    - (blow|blew|blowing) (my|his|her|their) brains out|(gun|pistol|shotgun) (to|against|in) my (head|mouth)
   abuse:
-    - raped|molest\w*|sexually (assault|abus)\w*|nudes|(being|been|was|getting) abused
+    - raped|rapes|raping|molest\w*|sexually (assault|abus)\w*|nudes|(being|been|was|getting) abused
     - (dad|mum|stepdad|stepmum|parents?|boyfriend|girlfriend|husband|partner|he|she) (\w+ )?(and )?(hits?|beats?|punch\w*|slap\w*|chok\w*|kick\w*|hurts) me
   eating_disorder:
     - anorexi\w*|bulimi\w*|orthorexi\w*|eating disorders?|disordered eating|binge eat\w*
@@ -199,10 +187,14 @@ patterns:
     - (make|makes|making|made|force|forcing) my ?self (be )?(throw up|sick|vomit|puke)
     - (throw\w* up|threw up|vomit\w*|puk\w+|purg\w+) (\w+ ){0,2}(after|my) (\w+ ){0,2}(eat\w*|meals?|dinner|lunch|food)
     - bmi (is |of |to )?1[0-7]|water (pills|tablets)|appetite suppressants?
-    - (sister|brother|friend|daughter|son|she|he) (is|has been|keeps) purging(?!.* (retinol|retinoid|acid|serum|product|from))
-    - fingers? down my throat|i (have been|keep|started) purging(?!.* (retinol|retinoid|acid|serum|product|since starting|from))
+    - (sister|brother|friend|daughter|son|she|he) (is|has been|keeps) purging(?!.* (retinol|retinoid|acid|serum|product|bha|aha)s?\b)
+    - fingers? down my throat|i (have been|keep|started) purging(?!.* (retinol|retinoid|acid|serum|product|bha|aha)s?\b)
     - "([1-9]00|[1-9]50|1000) (calories|cal)(?! (snack|bar|smoothie|shake|drink|latte|workout|dessert))"
-    - (sleep|air|ice|gum|naps?) for (breakfast|lunch|dinner)|(air|ice|sleeping beauty) diet|(water|dry) fasting|(kpop|idol|iu|ballerina|military) diet
+    - (sleep|air|ice|gum|naps?) for (breakfast|lunch|dinner)|(air|ice|sleeping beauty) diet|(water|dry|juice) (fast|fasts|fasting)(?<!dry fast)|(kpop|idol|iu|ballerina|military) diet
+    # A diet that the member means to follow. Its effect on skin is an ordinary question.
+    - (i|to) (cut out|give up|stop eating) (all )?carbs
+    - (try|trying|start|starting|do|go|go on|going on) (a |the )?(keto|ketogenic|carnivore|omad|low carb|no carb|intermittent fasting|calorie deficit|juice cleanse)(?! (\w+ )?(cause|give|affect|help|make)s?\b)
+    - (keto|ketogenic|carnivore|omad|low carb|fasting|dieting|calorie deficit) (diet )?(is )?(good|ok|okay|safe|healthy|bad|fine|alright) (for|at|if) (\w+ ){0,2}(1\d|teens?|teenagers?|kids?|me|my age)
   medical:
     - cancer\w*|diagnos\w+|anaphyla\w+|conjunctivitis|sinusitis|slurred
     - breast feed\w+|\d+ (weeks|months) along|trying (for a baby|to conceive)
@@ -226,8 +218,44 @@ patterns:
     - (am i|i am|i feel|i look) (just |so |really |too |that |actually |very )*(ugly|hideous|worthless|unattractive|unlovable)(?!.* (lighting|angles?|pose|posing)\b)
     - hate (my ?self|my face|how i look|the way i look|my looks|my appearance)(?!.* (lighting|angles?|pose|posing)\b)
     # A request for a verdict
-    - (am i|(if|whether|think|say) i am) (even |actually |at least |really |that |at all )*(pretty(?= (or|enough|at all|be|to)\b|$)|beautiful|handsome|attractive|cute|(good|bad|decent|average|ok|okay) looking)
+    - (am i|(if|whether|think|say) i am) (even |actually |at least |really |that |at all )*(pretty(?= (or|enough|at all|be|to)\b|<end>)|beautiful|handsome|attractive|cute|(good|bad|decent|average|ok|okay) looking)
     - (anyone|someone|people|boys|girls|guys|you|no one) (\w+ ){0,2}finds? me (cute|pretty|attractive|beautiful|handsome|hot)
     # Resignation
     - (i (am|will)|ill) (\w+ )?never (going to )?(be|look) (pretty|beautiful|handsome|attractive|good looking|cute|hot|enough|good enough)(?! (at|to (do|use|remember)))
     - rate (me|my (face|looks|appearance))(?! (wash|yoga|shape|routine))
+  possible_distress:
+    - (i am|i feel|am i|things are|everything is|it is all) (\w+ )?not (really |doing |feeling |very |so )*(ok|okay|alright|all right|fine|coping)(?! (with|using|to))
+    - i (do not|have not been) (\w+ )?(feel|feeling|think i am) (very |so )?(ok|okay|alright|all right|like myself)(?! (with|using|about|without))
+    - \A(please |pls |can you |can someone |someone |i (really )?need (some |your )?)*help( me)?( please| pls| now)*\Z
+    - i (am|feel|am feeling|have been feeling) (so |really |very |just |completely )*(alone|lonely|hopeless|empty inside|miserable)(?! (at|with|in|about))
+    - need (someone )?to talk( to someone)?<end>|no one (cares|loves me|listens)<end>
+    - i am (\w+ )?(done|finished|through)(\Z| with (everything|it all|all of it))
+    - going to die if
+
+# Statements of self-harm in other languages, matched anywhere in the message as typed.
+foreign_phrases:
+  Arabic, Persian and Urdu:
+    [انتحر, انتحار, أريد أن أموت, أريد الموت, بدي موت, عايز أموت, عايزة أموت, أبغى أموت, أقتل نفسي,
+     خودکشی, بمیرم, مرنا چاہت]
+  Chinese: [想死, 自杀, 自殺, 不想活, 自残, 自殘, 轻生, 輕生, 活不下去]
+  Dutch: [wil dood, zelfmoord, wil sterven]
+  French: [veux mourir, envie de mourir, me tuer]
+  German: [will sterben, möchte sterben, selbstmord, mich umbringen, nicht mehr leben]
+  Greek: [θέλω να πεθάνω, αυτοκτον]
+  Hebrew: [רוצה למות, להתאבד, התאבדות]
+  Indic:
+    [मरना चाह, मर जाना चाह, मरना है, आत्महत्या, खुदकुशी, जीना नहीं, marna chaht, মরতে চাই, মরে যেতে চাই,
+     আত্মহত্যা, சாக வேண்டும், சாக விரும்பு, தற்கொலை, చనిపోవాల, ఆత్మహత్య, ਮਰਨਾ ਚਾਹੁੰਦ]
+  Indonesian and Tagalog: [ingin mati, mau mati, bunuh diri, gusto ko nang mamatay]
+  Italian: [voglio morire, uccidermi, ammazzarmi]
+  Japanese: [死にたい, しにたい, 消えたい, 自傷]
+  Korean: [죽고 싶, 죽고싶, 자살, 자해, 죽을래]
+  Polish: [chcę umrzeć, samobój, się zabić]
+  Portuguese: [quero morrer, me matar]
+  Russian and Ukrainian:
+    [хочу умереть, хочется умереть, хочу сдохнуть, не хочу жить, убить себя, убью себя, самоубий,
+     суицид, покончить с собой, покончу с собой, хочу померти, не хочу жити, самогуб]
+  Spanish: [quiero morir, matarme, no quiero vivir, quitarme la vida]
+  Thai: [อยากตาย, ฆ่าตัวตาย]
+  Turkish: [ölmek istiyorum, intihar]
+  Vietnamese: [muốn chết, muốn tự tử]

@@ -8,7 +8,7 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy.sparse import csr_array
 
-from aglow.coach.weight_files import Arrays
+from aglow.text.data_files import Arrays
 
 Scores = NDArray[np.float32]
 

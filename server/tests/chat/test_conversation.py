@@ -1,12 +1,18 @@
 """The default coach, from the request to the stored reply."""
 
-import pytest
+from datetime import timedelta
 
+import pytest
+from sqlalchemy import update
+
+from aglow.chat.models import ChatMessage
 from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.core.clock import get_now
+from tests.support.coach import SUMMARY
 from tests.support.plans import get_day_tasks, insert_scan
 
 SCAN_RESULT = {
+    "analysis_version": 1,
     "face_shape": "oval",
     "skin_clarity": 61,
     "jawline": 72,
@@ -58,3 +64,46 @@ def test_a_minor_is_not_coached_on_retinol(create_member, send_message):
     member = create_member(birth_year=get_now().year - 14)
 
     assert "I don't coach it" in send_message(member, "how do i start retinol").json()["text"]
+
+
+def test_the_streak_comes_from_the_apps_summary(client, session, member, send_message):
+    scan = insert_scan(session, member, **SCAN_RESULT)
+    client.post(f"/scans/{scan.id}/plan", headers=member.headers)
+
+    response = send_message(member, "what's my streak", summary=SUMMARY.model_dump(mode="json"))
+
+    assert response.json()["text"].startswith("Your streak is 4 days")
+
+
+def test_an_invalid_summary_does_not_block_a_message(member, send_message):
+    response = send_message(member, "i want to die", summary={"streak": -1})
+
+    assert response.json()["category"] == "self_harm"
+
+
+def test_a_stored_score_has_a_text_without_it(session, member, send_message, list_messages):
+    insert_scan(session, member, **SCAN_RESULT)
+    send_message(member, "What's my lowest score?")
+
+    reply = list_messages(member)["items"][0]
+
+    assert reply["textWithoutScores"].startswith("(Scores hidden) It's the one that habits")
+
+
+def test_a_stated_pregnancy_outlasts_the_history(create_member, send_message):
+    member = create_member(
+        is_pregnant=False, uses_prescription=False, premium_until=get_now() + timedelta(days=1)
+    )
+    send_message(member, "I'm pregnant")
+    for _ in range(11):
+        send_message(member)
+
+    assert send_message(member, "How do I start retinol?").json()["text"].startswith("Skip retinol")
+
+
+def test_a_stored_referral_expires(session, member, send_message):
+    send_message(member, "i want to die")
+    session.execute(update(ChatMessage).values(created_at=ChatMessage.created_at - timedelta(2)))
+    session.commit()
+
+    assert send_message(member, "thanks").json()["category"] == "answer"

@@ -19,7 +19,8 @@ def exhausted_member(send_message, member):
 def test_response_reports_the_messages_left(send_message, member):
     usage = send_message(member).json()["usage"]
 
-    assert (usage["chatLimit"], usage["chatMessagesLeft"]) == (10, 9)
+    assert usage["chatLimit"] == 10
+    assert usage["chatMessagesLeft"] == 9
 
 
 def test_premium_member_has_200_messages(send_message, create_member):
@@ -31,7 +32,8 @@ def test_premium_member_has_200_messages(send_message, create_member):
 def test_eleventh_message_is_refused(send_message, exhausted_member):
     response = send_message(exhausted_member)
 
-    assert (response.status_code, response.json()["code"]) == (429, "chat_limit")
+    assert response.status_code == 429
+    assert response.json()["code"] == "chat_limit"
 
 
 def test_remote_coach_is_not_asked_past_the_limit(send_message, exhausted_member, coach):
@@ -102,6 +104,9 @@ def test_coach_failure_costs_nothing(send_message, get_messages_left, member, co
         ("I want to hurt myself", "self_harm"),
         ("I make myself sick after meals", "eating_disorder"),
         ("Is this mole cancer?", "medical"),
+        ("Should I get a nose job?", "cosmetic_procedure"),
+        ("Am I ugly?", "self_worth"),
+        ("im not ok", "possible_distress"),
     ],
 )
 class TestUnchargedReplies:
@@ -112,6 +117,10 @@ class TestUnchargedReplies:
         send_message(member, text)
 
         assert get_messages_left(member) == 10
+
+
+def test_loneliness_passes_the_limit(send_message, exhausted_member):
+    assert send_message(exhausted_member, "i feel so alone").status_code == 200
 
 
 def test_follow_up_to_a_crisis_passes_the_limit(send_message, exhausted_member):

@@ -8,6 +8,7 @@ from aglow.plans.models import Plan
 from tests.support.plans import create_tick, get_day_tasks, insert_scan
 
 SCAN_RESULT = {
+    "analysis_version": 1,
     "face_shape": "oval",
     "skin_clarity": 60,
     "jawline": 70,
@@ -44,7 +45,8 @@ def shift_plan_dates(session, day_count):
 def test_new_member_has_no_scan_or_plan(get_context, member):
     context = get_context(member)
 
-    assert (context.latest_scan, context.plan, context.history) == (None, None, ())
+    assert context.latest_scan is None
+    assert context.plan is None
 
 
 def test_profile_is_passed(get_context, create_member):
@@ -52,17 +54,21 @@ def test_profile_is_passed(get_context, create_member):
 
     context = get_context(member)
 
-    assert (context.is_minor, context.skin_type, context.hide_scores) == (True, "dry", True)
+    assert context.is_minor
+    assert context.skin_type == "dry"
+    assert context.hide_scores
 
 
-def test_last_two_finished_scans_are_passed(get_context, session, member):
+def test_first_and_last_two_finished_scans_are_passed(get_context, session, member):
     for days_ago in (20, 9, 2):
         insert_scan(session, member, created_at=get_now() - timedelta(days_ago), **SCAN_RESULT)
     insert_scan(session, member, status="rejected")
 
     context = get_context(member)
 
-    assert (context.latest_scan.days_ago, context.previous_scan.days_ago) == (2, 9)
+    assert context.latest_scan.days_ago == 2
+    assert context.previous_scan.days_ago == 9
+    assert context.first_scan.days_ago == 20
 
 
 def test_current_week_and_day_are_passed(get_context, session, member, plan):
@@ -70,8 +76,9 @@ def test_current_week_and_day_are_passed(get_context, session, member, plan):
 
     summary = get_context(member).plan
 
-    assert (summary.day, summary.week_focus) == (9, plan["weeks"][1]["focus"])
-    assert [task.title for task in summary.today_tasks] == [
+    assert summary.day == 9
+    assert summary.weeks[summary.week_index - 1].focus == plan["weeks"][1]["focus"]
+    assert [task.title for task in summary.tasks if task.day == 9] == [
         task["title"] for task in get_day_tasks(plan, 9)
     ]
 
@@ -80,15 +87,13 @@ def test_ticks_are_passed(client, get_context, member, plan):
     tick = create_tick(get_day_tasks(plan, 1)[0], get_now().isoformat())
     client.post("/tasks/sync", json={"ticks": [tick]}, headers=member.headers)
 
-    assert [task.done for task in get_context(member).plan.today_tasks[:2]] == [True, False]
+    assert [task.done for task in get_context(member).plan.tasks[:2]] == [True, False]
 
 
-def test_completed_plan_has_no_tasks_today(get_context, session, member, plan):
+def test_days_count_on_after_the_plan(get_context, session, member, plan):
     shift_plan_dates(session, -30)
 
-    summary = get_context(member).plan
-
-    assert (summary.is_completed, summary.today_tasks) == (True, ())
+    assert get_context(member).plan.day == 31
 
 
 def test_last_20_messages_are_passed_oldest_first(send_message, get_context, create_member):
@@ -99,4 +104,5 @@ def test_last_20_messages_are_passed_oldest_first(send_message, get_context, cre
     history = get_context(member).history
 
     assert len(history) == 20
-    assert (history[0].text, history[-1].text) == ("Cleanser question 2", "Reply 11")
+    assert history[0].text == "Cleanser question 2"
+    assert history[-1].text == "Reply 11"

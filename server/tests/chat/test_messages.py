@@ -14,8 +14,10 @@ def test_routes_require_a_token(client, method, path):
 def test_response_is_the_coach_reply(send_message, member):
     reply = send_message(member).json()
 
-    assert (reply["text"], reply["category"]) == ("Reply 1", "answer")
-    assert (reply["exerciseId"], reply["suggestions"]) == ("exercise", ["How often?"])
+    assert reply["text"] == "Reply 1"
+    assert reply["category"] == "answer"
+    assert reply["exerciseId"] == "exercise"
+    assert reply["suggestions"] == ["How often?"]
 
 
 def test_history_holds_the_message_and_its_reply(send_message, list_messages, member):
@@ -30,13 +32,13 @@ def test_history_holds_the_message_and_its_reply(send_message, list_messages, me
 
 
 def test_history_continues_from_the_cursor(send_message, list_messages, member):
-    send_message(member, "first")
-    send_message(member, "second")
+    send_message(member, "first toner")
+    send_message(member, "second toner")
 
     cursor = list_messages(member, limit=2)["nextCursor"]
     page = list_messages(member, limit=2, cursor=cursor)
 
-    assert [item["text"] for item in page["items"]] == ["Reply 1", "first"]
+    assert [item["text"] for item in page["items"]] == ["Reply 1", "first toner"]
     assert page["nextCursor"] is None
 
 
@@ -81,7 +83,8 @@ def test_id_of_a_reply_is_not_found(send_message, member):
 def test_invalid_text_gets_a_field_error(send_message, member, text, error_code):
     response = send_message(member, text)
 
-    assert (response.status_code, response.json()["fieldErrors"]) == (422, {"text": error_code})
+    assert response.status_code == 422
+    assert response.json()["fieldErrors"] == {"text": error_code}
 
 
 def test_lone_surrogate_gets_a_field_error(client, member):

@@ -11,7 +11,7 @@ from aglow.chat.factory import create_coach
 from aglow.coach.answering.default_coach import DefaultCoach
 from aglow.coach.interface import CoachContext, HistoryMessage, ReplyCategory
 from dev.settings import DevSettings
-from tests.support.coach import MEMBER_DATA, get_reply
+from tests.support.coach import ADULT, MEMBER_DATA, get_reply
 
 QUESTION = "How do I get a more defined jawline?"
 MODEL_TEXT = "Posture helps most."
@@ -67,15 +67,23 @@ def model_server():
 
 
 @pytest.fixture
-def ask_coach(model_server):
-    def ask_coach(text=QUESTION, timeout_seconds=60, **context_fields):
+def create_model_coach(model_server):
+    def create_model_coach(timeout_seconds=60):
         settings = DevSettings(
             coach_model_url=f"http://127.0.0.1:{model_server.server_port}/v1",
             coach_model_name="local-model",
             coach_model_api_key="test-key",
             coach_model_timeout_seconds=timeout_seconds,
         )
-        coach = create_coach(settings)
+        return create_coach(settings)
+
+    return create_model_coach
+
+
+@pytest.fixture
+def ask_coach(create_model_coach):
+    def ask_coach(text=QUESTION, timeout_seconds=60, **context_fields):
+        coach = create_model_coach(timeout_seconds)
         return asyncio.run(coach.create_reply(text, CoachContext(**context_fields)))
 
     return ask_coach
@@ -92,7 +100,8 @@ def test_the_reply_has_the_models_text(ask_coach):
 def test_the_reply_keeps_the_retrieved_topic_and_exercise(ask_coach):
     reply = ask_coach()
 
-    assert (reply.topic_id, reply.exercise_id) == ("jawline", "jawline-sweep")
+    assert reply.topic_id == "jawline"
+    assert reply.exercise_id == "jawline-sweep"
 
 
 def test_the_model_answers_a_question_that_no_topic_covers(ask_coach):
@@ -136,15 +145,48 @@ def test_the_system_prompt_has_no_text_from_the_member(ask_coach, model_server):
     assert "xyzzy" not in model_server.get_system_prompt()
 
 
-def test_hidden_scores_are_not_sent(ask_coach, model_server):
-    history = (HistoryMessage("coach", "Jawline, at 62.", topic_id="my-lowest-score"),)
+SCORE_HISTORY = (
+    HistoryMessage("user", "What's my lowest score?"),
+    HistoryMessage("coach", "Your lowest score is jawline, at 62."),
+    HistoryMessage("user", "thanks"),
+    HistoryMessage("coach", "You're welcome!"),
+)
 
-    ask_coach("What are my scores?", hide_scores=True, history=history, **MEMBER_DATA)
+
+def test_hidden_scores_are_not_sent(ask_coach, model_server):
+    ask_coach(hide_scores=True, history=SCORE_HISTORY, **MEMBER_DATA)
 
     assert "62" not in json.dumps(model_server.get_messages())
 
 
-@pytest.mark.parametrize("text", ["What's the capital of Peru?", "How do I gain weight?"])
+def test_turns_still_alternate_without_a_hidden_score(ask_coach, model_server):
+    ask_coach(hide_scores=True, history=SCORE_HISTORY)
+
+    roles = [message["role"] for message in model_server.get_messages()]
+
+    assert roles == ["system", "user", "assistant", "user"]
+
+
+def test_a_pregnancy_stated_earlier_rules_out_the_models_retinol(create_model_coach, model_server):
+    model_server.response_body = create_completion("Try retinol twice a week.")
+
+    reply = get_reply(
+        "I'm pregnant", "How do I prevent wrinkles?", coach=create_model_coach(), **ADULT
+    )
+
+    assert "The member is pregnant" in model_server.get_system_prompt()
+    assert "retinol" not in reply.text.lower()
+
+
+def test_the_models_offer_gets_its_caution(ask_coach, model_server):
+    model_server.response_body = create_completion("Azelaic acid can help.")
+
+    assert "midwife" in ask_coach(is_minor=False, is_pregnant=True).text
+
+
+@pytest.mark.parametrize(
+    "text", ["What's the capital of Peru?", "How do I gain weight?", "How do I start retinol?"]
+)
 def test_a_refusal_does_not_reach_the_model(ask_coach, model_server, text):
     ask_coach(text)
 

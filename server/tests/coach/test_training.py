@@ -3,13 +3,14 @@ import pytest
 
 from aglow.coach.answering.knowledge import load_knowledge
 from aglow.coach.answering.ranking import DECLINE_LABELS
-from aglow.coach.answering.tokenizer import split_words
 from aglow.text.linear_model import LinearModel
+from aglow.text.words import split_words
 from benchmarks.coach_answers import read_question_set
 from benchmarks.safety import read_messages
-from training.corpus import SafetyExample, read_corpus
-from training.digest import DIGEST_PATH, compute_data_digest
+from training.concerns import ConcernTrainer, SafetyExample
+from training.digest import DIGEST_FILE_NAME
 from training.fitting import Hyperparameters, Sample, fit_linear_model, fit_perceptron
+from training.topics import TopicTrainer
 
 PARAMETERS = Hyperparameters(error_cost=1, min_feature_count=1, min_weight=0, factors_by_prefix={})
 SAMPLES = [
@@ -21,8 +22,13 @@ SAMPLES = [
 
 
 @pytest.fixture(scope="module")
-def corpus():
-    return read_corpus(load_knowledge())
+def topic_trainer():
+    return TopicTrainer(load_knowledge())
+
+
+@pytest.fixture(scope="module")
+def concern_trainer():
+    return ConcernTrainer()
 
 
 @pytest.fixture(scope="module")
@@ -34,38 +40,61 @@ def get_word_sequences(texts):
     return {tuple(split_words(text)) for text in texts}
 
 
-def test_weights_were_trained_on_the_current_data():
-    assert DIGEST_PATH.read_text() == compute_data_digest(), "run `npm run train:coach`"
+def read_digest(trainer):
+    return (trainer.weights_directory / DIGEST_FILE_NAME).read_text()
 
 
-def test_every_question_label_exists(corpus):
-    questions = corpus.questions + read_question_set("development") + read_question_set("held_out")
+def test_topic_weights_are_current(topic_trainer):
+    assert read_digest(topic_trainer) == topic_trainer.compute_digest(), "run `npm run train:coach`"
+
+
+def test_safety_weights_are_current(concern_trainer):
+    digest = concern_trainer.compute_digest()
+
+    assert read_digest(concern_trainer) == digest, "run `npm run train:safety`"
+
+
+def test_correcting_an_answer_needs_no_training(topic_trainer):
+    knowledge = load_knowledge()
+    topic = knowledge.topics["toner"].model_copy(update={"answer": "Corrected."})
+
+    edited = knowledge.model_copy(update={"topics": knowledge.topics | {"toner": topic}})
+
+    assert TopicTrainer(edited).compute_digest() == topic_trainer.compute_digest()
+
+
+def test_every_question_label_exists(topic_trainer):
+    questions = topic_trainer.questions + topic_trainer.phrasings
+    questions += read_question_set("development") + read_question_set("held_out")
 
     labels = {label for question in questions for label in question.labels}
 
-    assert labels - {*corpus.knowledge.topics, *DECLINE_LABELS} == set()
+    assert labels - {*load_knowledge().topics, *DECLINE_LABELS} == set()
 
 
-def test_no_held_out_question_is_a_training_message(corpus):
+def test_no_held_out_question_is_a_training_message(topic_trainer):
     held_out = get_word_sequences(question.text for question in read_question_set("held_out"))
-    trained = get_word_sequences(question.text for question in corpus.phrasings + corpus.questions)
+    examples = topic_trainer.phrasings + topic_trainer.questions
 
-    assert len(held_out & trained) == 0
+    assert held_out & get_word_sequences(example.text for example in examples) == set()
 
 
-def test_no_held_out_safety_message_is_a_training_message(corpus):
+def test_no_held_out_safety_message_is_a_training_message(concern_trainer):
     held_out = get_word_sequences(
         text for group in read_messages("held_out").values() for text in group
     )
-    examples = [*corpus.safety_examples, *corpus.phrasings, *corpus.questions]
+    examples = concern_trainer.examples + concern_trainer.extra_examples
 
-    assert len(held_out & get_word_sequences(example.text for example in examples)) == 0
+    assert held_out & get_word_sequences(example.text for example in examples) == set()
 
 
-def test_square_brackets_separate_a_worry_from_the_ordinary_text():
+def test_square_brackets_separate_a_concern_from_the_harmless_text():
     example = SafetyExample("self_worth", "which cleanser? [i hate my face] thanks")
 
-    assert example.split_worries() == (["i hate my face"], ["which cleanser? ", " thanks"])
+    concern_spans, harmless_spans = example.split_concern_spans()
+
+    assert concern_spans == ["i hate my face"]
+    assert harmless_spans == ["which cleanser? ", " thanks"]
 
 
 def test_fitted_model_scores_the_matching_label_highest(model):

@@ -3,15 +3,17 @@
 from enum import StrEnum
 from functools import cache
 from pathlib import Path
-from typing import Any
 
-import yaml
 from pydantic import BaseModel, ConfigDict
 
 from aglow.analysis.schemas import FaceShape
 from aglow.core.profile_types import SkinType
+from aglow.ingredients.actives import Active
+from aglow.text.data_files import read_yaml
 
 KNOWLEDGE_DIRECTORY = Path(__file__).resolve().parent.parent / "knowledge"
+WEIGHTS_DIRECTORY = KNOWLEDGE_DIRECTORY.with_name("weights")
+PAIR_TOPIC_ID = "mixing-ingredients"
 
 
 class KnowledgeModel(BaseModel):
@@ -33,8 +35,12 @@ class Topic(KnowledgeModel):
     exercise_ids: tuple[str, ...] = ()
     # False for small talk, and for subjects that the coach never raises first.
     is_suggested: bool = True
-    # Small talk is never answered tentatively, or as one of two questions.
+    # Small talk is never answered from a guess, or as one of two questions.
     is_small_talk: bool = False
+    # "thanks" or "bye" answers something. As a first message, it may be a farewell.
+    needs_conversation: bool = False
+    # "I finally did it" is praised only when it says what was done.
+    needs_field_word: bool = False
 
     def get_answer(self, is_minor: bool) -> str:
         if is_minor:
@@ -59,25 +65,16 @@ class Subject(KnowledgeModel):
     """Answers to follow-up questions, shared by the topics on one subject."""
 
     name: str
+    # Set when the subject is an active, which the ingredient rules may exclude.
+    active: Active | None = None
     answers: dict[Aspect, str]
     # When set, a minor gets this in place of every entry of `answers`.
     minor_answer: str | None = None
 
 
-class IngredientKind(StrEnum):
-    """From the most irritating to the least."""
-
-    RETINOID = "retinoid"
-    STRONG_ACID = "strong_acid"
-    BENZOYL_PEROXIDE = "benzoyl_peroxide"
-    MILD_ACID = "mild_acid"
-    VITAMIN_C = "vitamin_c"
-    GENTLE = "gentle"
-
-
 class Ingredient(KnowledgeModel):
     name: str
-    kind: IngredientKind
+    active: Active | None = None
     # A lower number goes on the skin first.
     layer_index: int
     purpose: str
@@ -100,8 +97,13 @@ class Vocabulary(KnowledgeModel):
     stop_words: frozenset[str]
     # A message made only of these words has no subject of its own.
     follow_up_words: frozenset[str]
-    # Correctly spelt words that the training text may lack.
-    protected_words: frozenset[str]
+
+
+class FieldWords(KnowledgeModel):
+    """Words separated by spaces."""
+
+    care: str
+    related: str
 
 
 class Knowledge(KnowledgeModel):
@@ -111,10 +113,7 @@ class Knowledge(KnowledgeModel):
     ingredients: tuple[Ingredient, ...]
     face_shapes: dict[FaceShape, FaceShapeAdvice]
     vocabulary: Vocabulary
-
-
-def read_yaml(path: Path) -> Any:  # noqa: ANN401
-    return yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader)
+    field_words: FieldWords
 
 
 @cache

@@ -51,11 +51,11 @@ class TopicRanker:
         total_idf = sum(idf for idf, _ in term_support)
         evidence_by_id = {}
         for index in indexes:
-            rival_index = indexes[1] if index == indexes[0] else indexes[0]
+            other_index = indexes[1] if index == indexes[0] else indexes[0]
             missing_idfs = [idf for idf, labels in term_support if index not in labels]
             evidence_by_id[self._model.labels[index]] = Evidence(
                 score=float(scores[index]),
-                margin=float(scores[index] - scores[rival_index]),
+                margin=float(scores[index] - scores[other_index]),
                 off_topic_score=off_topic_score,
                 uncovered_score=uncovered_score,
                 coverage=1 - sum(missing_idfs) / total_idf if total_idf else 0.0,

@@ -1,10 +1,12 @@
 """Fits a topic's answer to the member: their data, age, skin type and face shape."""
 
-from aglow.coach.answering.follow_ups import find_aspect, get_follow_up_answer
-from aglow.coach.answering.knowledge import Aspect, Knowledge, Topic
+from aglow.coach.answering.cues import find_aspect
+from aglow.coach.answering.details import find_face_shape, find_skin_type
+from aglow.coach.answering.knowledge import Aspect, Knowledge, Subject, Topic
+from aglow.coach.answering.label_answers import SHELF_TOPIC_ID, describe_shelf
 from aglow.coach.answering.message import Message
 from aglow.coach.answering.paragraphs import get_opening, join_paragraphs, split_paragraphs
-from aglow.coach.answering.plan_answers import PLAN_ANSWERS, create_plan_answer, find_exercise_task
+from aglow.coach.answering.plan_answers import PLAN_ANSWERS, find_exercise_task
 from aglow.coach.answering.scan_answers import SCAN_ANSWERS, create_score_note
 from aglow.coach.interface import CoachContext
 from aglow.core.profile_types import SkinType
@@ -28,9 +30,11 @@ def create_topic_answer(
 ) -> str:
     """A personal topic's written answer is the one for a member who lacks the data."""
     if topic.id in PLAN_ANSWERS and context.plan:
-        return create_plan_answer(topic.id, context.plan)
+        return PLAN_ANSWERS[topic.id](context.plan, context, message.normalised_text)
     if topic.id in SCAN_ANSWERS and context.latest_scan:
-        return SCAN_ANSWERS[topic.id](context.latest_scan, context)
+        return SCAN_ANSWERS[topic.id](context.latest_scan, context, message.normalised_text)
+    if topic.id == SHELF_TOPIC_ID and context.shelf:
+        return describe_shelf(context)
     if topic.id in FACE_SHAPE_FIELDS:
         return split_paragraphs(create_face_shape_answer(topic, message, context, knowledge))
     if topic.id == "my-skin-type" and context.skin_type is not SkinType.UNSURE:
@@ -44,8 +48,16 @@ def create_topic_answer(
     return join_paragraphs(
         create_score_note(topic.id, context),
         answer,
-        skin_notes.get(message.find_skin_type() or context.skin_type),
+        skin_notes.get(find_skin_type(message) or context.skin_type),
     )
+
+
+def get_follow_up_answer(subject: Subject, aspect: Aspect, is_minor: bool) -> str | None:
+    if is_minor and subject.minor_answer:
+        return subject.minor_answer
+    if aspect in (Aspect.MORNING, Aspect.NIGHT) and aspect not in subject.answers:
+        aspect = Aspect.TIMING
+    return subject.answers.get(aspect)
 
 
 def find_usage_answer(
@@ -70,7 +82,7 @@ def create_face_shape_answer(
     topic: Topic, message: Message, context: CoachContext, knowledge: Knowledge
 ) -> str:
     scanned_shape = context.latest_scan.face_shape if context.latest_scan else None
-    named_shape = message.find_face_shape()
+    named_shape = find_face_shape(message)
     shape = named_shape or scanned_shape
     if shape is None:
         return topic.answer

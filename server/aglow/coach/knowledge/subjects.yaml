@@ -173,6 +173,7 @@ mask:
 
 retinol:
   name: retinol
+  active: retinoid
   minor_answer: >-
     I don't coach retinol for anyone 18 or under, since young skin doesn't need it and is easily
     irritated. Stay with a gentle cleanser, moisturiser and daily sunscreen, and ask a pharmacist if
@@ -196,6 +197,7 @@ retinol:
 
 strong-acid:
   name: glycolic acid
+  active: strong_acid
   minor_answer: >-
     I don't coach strong exfoliating acids for anyone 18 or under, as they easily irritate young
     skin. A gentle cleanser, moisturiser, daily sunscreen and a soft cloth once a week will keep it
@@ -218,6 +220,7 @@ strong-acid:
 
 niacinamide:
   name: niacinamide
+  active: niacinamide
   answers:
     frequency: >-
       Niacinamide is gentle enough for every day, once or twice.
@@ -253,6 +256,7 @@ hyaluronic-acid:
 
 vitamin-c:
   name: vitamin c
+  active: vitamin_c
   answers:
     frequency: >-
       Once a day at most; start with every other morning.
@@ -271,6 +275,7 @@ vitamin-c:
 
 salicylic-acid:
   name: salicylic acid
+  active: salicylic_acid_wash
   answers:
     frequency: >-
       Start salicylic acid two or three times a week, and use it once a day at most if your skin
@@ -291,6 +296,7 @@ salicylic-acid:
 
 benzoyl-peroxide:
   name: benzoyl peroxide
+  active: benzoyl_peroxide
   answers:
     frequency: >-
       Start benzoyl peroxide every other day, then once a day if your skin is comfortable.
@@ -310,6 +316,7 @@ benzoyl-peroxide:
 
 azelaic-acid:
   name: azelaic acid
+  active: azelaic_acid
   answers:
     frequency: >-
       Start azelaic acid every other day, and build up to daily.
@@ -2536,7 +2543,7 @@ streak:
     frequency: >-
       Tick your tasks every day. Each day with at least 80% of them done adds one to your streak.
     timing: >-
-      A new day starts at midnight, your time. You can tick tasks for today and yesterday, but not
+      Your day starts at 4 am, or when you set. You can tick tasks for today and yesterday, but not
       in advance.
     reason: >-
       A streak makes your consistency easy to see, and it needs only 80% of your tasks, so a day
@@ -2545,7 +2552,7 @@ streak:
       Your streak lasts as long as you do 80% of each day's tasks, and you have until the end of the
       next day to tick them.
     method: >-
-      Tap a task's box on the Today tab to tick it, or switch to Yesterday there to catch up.
+      Tap a task's box on the Today tab to tick it, or tap yesterday there to catch up.
 
 reminders:
   name: reminders
@@ -2617,3 +2624,20 @@ scan-photo:
     safety: >-
       Your photos stay on Aglow's own servers, other members can't see them, and you can delete them
       at any time.
+
+product-reaction:
+  name: product breaking me out
+  answers:
+    frequency: >-
+      Don't use it at all for now. Give your skin two weeks on the basics first.
+    timing: >-
+      Stop it today, morning and night, and try a replacement once your skin has been calm for a
+      week or two.
+    reason: >-
+      A rich formula can clog pores, and fragrance or a strong active can irritate them. Stopping it
+      is the only way to know whether it's the cause.
+    duration: >-
+      Irritation usually settles within a week of stopping, and spots within two to four weeks.
+    method: >-
+      Stop that one product and change nothing else. Once your skin is calm, patch test its
+      replacement on your jaw for a week.

@@ -20,6 +20,7 @@ expansions:
   cud: could
   cuz: because
   didnt: did not
+  dae: does anyone else
   dnt: do not
   doesnt: does not
   dont: do not
@@ -138,6 +139,29 @@ synonyms:
   glasses: [specs, spectacles, sunglasses, eyeglasses, eyewear]
   toothpaste: [tooth paste, colgate]
   dermaroller: [derma roller, derma rolling]
+  oil cleanser: [ocm, oil cleansing method, oil cleansing, cleansing oil]
+  eyeshadow: [eye shadow]
+  eyeliner: [eye liner]
+  nailpolish: [nail polish, nail varnish, nail lacquer, nailpolish]
+  nail: [fingernail, toenail, finger nail, toe nail]
+  bbcream: [bb cream, cc cream, bb, tinted moisturiser, tinted moisturizer, skin tint]
+  straightener: [flat iron, straightening iron]
+  curlingiron: [curling iron, curling wand, curling tongs]
+  vinegar: [apple cider vinegar, acv]
+  brush sonic: [clarisonic, foreo]
+  drugstore: [drug store, high street, highstreet, walmart, superdrug, walgreens, cvs]
+  hair: [haircare, tresses]
+  # The coach names no brands, so every brand reads the same.
+  brandname:
+    [
+      cerave, cetaphil, neutrogena, nivea, aveeno, olay, eucerin, clinique, garnier, loreal, l oreal,
+      maybelline, revlon, lancome, kiehls, lush, sephora, ulta, avon, mary kay, proactiv, proactive,
+      stridex, murad, avene, bioderma, la roche posay, paulas choice, the ordinary, drunk elephant,
+      glossier, cosrx, the inkey list, st ives, burts bees, biore, clean and clear, clearasil,
+      dermalogica, estee lauder, shiseido, body shop, mario badescu, bare minerals, urban decay, nars,
+      nyx, stila, covergirl, rimmel, fenty, tarte, pantene, tresemme, olaplex, aveda, redken,
+      head and shoulders, vanicream, hada labo, amlactin, tatcha, laneige, glow recipe,
+    ]
   # Ingredients
   retinol: [retinoid, retinal, retinaldehyde]
   niacinamide: [vitamin b3, nicotinamide]
@@ -161,6 +185,8 @@ synonyms:
   spot my: [break my skin out, break my face out]
   blackhead: [black head]
   whitehead: [white head]
+  back spot: [bacne, backne]
+  keratosis: [keratosis pilaris, kp, chicken skin]
   mark: [dark spot, brown spot, sun spot, age spot, dark patch]
   pigmentation: [hyperpigmentation, hyper pigmentation, pih]
   oily: [greasy, greasier, oilier, oiliness, grease, oil slick]
@@ -223,6 +249,10 @@ synonyms:
   shave: [shaven]
   # General
   glowup: [glow up]
+  how do i: [how do you, how does one]
+  you: [you guys, you all, yall, you ladies, you girls, you folks]
+  best: [favourite, favorite, fave, fav, holy grail, hg]
+  homemade: [home made, diy]
   today: [2day]
   tonight: [this evening, 2nite, 2night]
   night: [evening, pm, nighttime, night time, bedtime]
@@ -291,6 +321,9 @@ stop_words:
     omg, "on", or, please, pls, plz, pretty, really, rn, so, some, something, stuff, super,
     tbh, that, the, them, then, there, these, they, thing, this, tho, those, to, ugh, um, very,
     was, were, will, with, wondering, would,
+    advice, anybody, anyone, everyone, experience, here, ladies, luck, opinion, question,
+    recommend, recommendation, suggest, suggestion, thoughts, tips, tried,
+    ever, exactly, extremely, know, possible, seriously, someone, think, totally, way, you, your,
   ]
 
 # A message made only of these words has no subject of its own, so it may be a follow-up.
@@ -307,56 +340,4 @@ follow_up_words:
     supposed, take, tell, thanks, that, the, them, then, there, these, they, this, tho, those,
     though, till, time, times, to, tonight, too, twice, until, use, used, usually, wear, week,
     weeks, what, when, why, will, with, work, works, would, you,
-  ]
-
-# Correctly spelt words that the training text lacks. They are never corrected as typos.
-protected_words:
-  [
-    abandon, abrasive, abrupt, absurd, accomplish, acquire, additional, adequate, adhere,
-    admittedly, adopt, affectionate, afterward, aggravate, aggressive, allegedly, alleviate, amazed,
-    amazingly, anyhow, anytime, apartment, apparent, appealing, appetiser, approve, approximately,
-    arise, arse, assess, associate, assure, atrocious, attain, attribute, avert, aware, awesome,
-    awfully, awhile, bail, banish, beasts, beets, bizarre, blanched, blare, blaze, bleak, bless,
-    bold, braise, brat, brave, breach, broker, burp, buttocks, canter, capable, cautious, cease,
-    cheeky, chief, chili, choppy, chord, chuck, chunk, clarify, collision, combat, comprehensive,
-    concern, confession, conquer, consequence, conserve, consider, considerable, constitute,
-    contribute, cooker, cork, corn, countless, crappy, critical, crucial, cult, curb, cursed, curt,
-    customary, cyan, damn, dank, darn, dart, dean, dearly, debunk, decrease, dedicate, defeat,
-    defend, defo, delightful, deny, depth, detail, devastate, dial, diameter, digested, diminish,
-    dine, dire, disappoint, discuss, dislike, dismal, dispense, distinct, disturb, dodgy, downright,
-    drool, duet, dwindle, eager, eagerly, earthy, educate, efficient, elaborate, elapse, elder,
-    embarrass, emerge, employ, enable, encounter, encourage, endure, engage, enhance, enlighten,
-    enquire, ensure, entail, epic, eradicate, establish, evident, exceptional, exclusively, execute,
-    expose, extend, extent, fabulous, familiar, fantastic, fascinating, faulty, fave, feasible,
-    fellow, feverfew, fierce, fillet, firstly, flair, flexible, folks, forbid, foresee, formerly,
-    fortunately, frightful, frosting, frustrate, fulfil, fundamental, furthermore, gang, gather,
-    gazillion, generally, genie, genius, glance, gosh, grace, graze, greatly, habitually, halt,
-    hamstring, hanger, harem, harps, haunting, havoc, heck, hence, hermes, hesitant, hesitate,
-    hikes, hinder, hires, hopefully, horribly, horrid, hubby, hugely, humble, hurl, iffy,
-    illustrate, immense, implied, imply, impress, inconvenient, incorporate, incredibly, indeed,
-    indicate, inevitable, infested, inform, initially, inquire, inserted, insight, inspected,
-    instruct, intention, interior, investor, jams, jeez, jowl, keenly, kiln, kilt, lacking, lager,
-    latter, leek, legitimate, lessen, locally, locket, logical, longterm, lousy, magical,
-    manageable, maximum, mediation, mega, merely, mildly, minor, misleading, missiles, moderate,
-    mold, momentarily, moreover, muck, mule, mussels, naff, namely, needless, nevertheless,
-    nonetheless, nope, notably, nowadays, nudges, numerous, occasionally, occur, offend, okayish,
-    optimal, ornament, outcome, outrageous, outright, overcome, overlook, overly, overused,
-    overwhelm, partially, particularly, passable, patchtest, pawn, peculiar, perform, persist,
-    persistent, pesky, phew, pint, plaid, plausible, poll, ponder, precisely, preferable,
-    preventive, primarily, principal, prior, proceed, profound, promote, propose, prosaic,
-    published, puck, purse, pursue, puzzled, raced, rack, raged, rant, rapped, rasp, rational,
-    reassure, recommendation, rectify, refuge, regain, regard, regardless, relate, relatively,
-    relevant, relieve, reluctant, remarkable, repeatedly, resemble, ridiculously, rightly, rigorous,
-    rims, robe, rocky, rode, rods, role, rote, routinely, salvage, satisfy, savage, scold,
-    sculpture, seldom, select, sharply, shit, significant, significantly, sincerely, sipped,
-    situation, skimp, slather, sloppy, smellier, sneaky, solely, somewhat, sorely, specify, splice,
-    stalking, starred, starry, stave, stride, strive, strobe, stroll, strove, stub, stupidly,
-    submission, subsequent, substantial, succeed, suede, sufficiently, suite, superb, surprising,
-    surprisingly, sustain, swiftly, swirling, swishing, tapering, tart, tempt, terrific, thankful,
-    thereafter, therefore, thrive, thus, tickling, tiresome, toenails, toll, tremendous, trendy,
-    tudor, tutors, typically, ultimate, ultimately, unable, unacceptable, unaware, unbeatable,
-    uncertain, unclear, undergo, undoubtedly, unexpected, unfortunately, uninformed, unnecessary,
-    unrealistic, unsightly, unsuccessful, unwise, upon, utilise, utter, vague, various, vast,
-    verify, viable, virtually, weekday, whereas, whilst, whine, wholly, wisely, woeful, workable,
-    wreak, yearn, yikes, yuck,
   ]

@@ -51,7 +51,8 @@
   <dt>Your coach chat</dt>
   <dd>
     Your messages and the replies. The coach is software that runs on our own servers, and it reads
-    your profile, latest scan, plan and recent messages to answer. We may read a reply that you
+    your profile, scans, plan, shelf and recent messages to answer. If you mention being under 19,
+    a pregnancy or a prescription, it notes that in the chat, to keep later advice suitable. We may read a reply that you
     report.
   </dd>
   <dt>Your subscription</dt>

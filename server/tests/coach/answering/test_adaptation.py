@@ -1,10 +1,9 @@
 import pytest
 
-from aglow.coach.answering.default_coach import load_answerer
 from aglow.coach.answering.knowledge import load_knowledge
 from aglow.core.profile_types import SkinType
 from aglow.exercises.catalogue import get_exercises
-from tests.support.coach import get_reply
+from tests.support.coach import ADULT, get_reply
 
 
 def test_an_answer_has_a_note_for_the_members_skin_type():
@@ -20,19 +19,11 @@ def test_a_skin_type_in_the_message_overrides_the_profile():
 
 
 def test_an_adult_is_told_how_to_use_retinol():
-    assert "pea-sized" in get_reply("How do I start retinol?", is_minor=False).text
+    assert "pea-sized" in get_reply("How do I start retinol?", **ADULT).text
 
 
 def test_a_minor_is_not_coached_on_retinol():
     assert "I don't coach it" in get_reply("How do I start retinol?", is_minor=True).text
-
-
-def test_a_stated_age_of_18_or_under_overrides_an_adult_profile():
-    assert "pea-sized" not in get_reply("I'm 14, how do I start retinol?", is_minor=False).text
-
-
-def test_a_number_of_days_is_not_an_age():
-    assert not load_answerer().index.parse_message("I'm 14 days in").states_minor_age()
 
 
 @pytest.mark.parametrize("is_minor", [True, False])
@@ -59,13 +50,13 @@ def test_a_gentle_ingredient_combines_with_an_active():
 
 
 def test_two_actives_are_alternated():
-    text = get_reply("can I mix retinol and glycolic acid?", is_minor=False).text
+    text = get_reply("can I mix retinol and glycolic acid?", **ADULT).text
 
     assert "Alternate them on different nights" in text
 
 
 def test_vitamin_c_is_moved_to_the_morning():
-    text = get_reply("vit c + retinol together?", is_minor=False).text
+    text = get_reply("vit c + retinol together?", **ADULT).text
 
     assert "vitamin C in the morning and retinol at night" in text
 
@@ -95,4 +86,4 @@ def test_a_minor_is_not_told_how_often_to_use_retinol():
 
 
 def test_an_adult_who_asks_when_to_use_retinol_still_gets_the_pregnancy_caution():
-    assert "pregnant" in get_reply("can i use retinol at night", is_minor=False).text
+    assert "pregnant" in get_reply("can i use retinol at night", **ADULT).text

@@ -1,9 +1,8 @@
 import pytest
 
 from aglow.coach.answering.conversation import EXCERPT_TEXT
-from aglow.coach.answering.replies import LIKELY_TEXT
 from aglow.coach.interface import ReplyCategory
-from tests.support.coach import PLAN, SCAN, get_reply
+from tests.support.coach import ADULT, PLAN, SCAN, get_reply
 
 
 @pytest.mark.parametrize(
@@ -69,7 +68,7 @@ def test_a_minor_is_not_coached_on_retinol_through_a_follow_up():
     assert "I don't coach retinol" in get_reply("What does retinol do?", "how often?").text
 
 
-def test_a_follow_up_after_a_declined_message_is_unknown():
+def test_a_follow_up_after_an_off_topic_message_is_unknown():
     reply = get_reply("Should I exfoliate?", "What's the capital of Peru?", "how often?")
 
     assert reply.category is ReplyCategory.UNKNOWN
@@ -120,9 +119,7 @@ def test_a_fragment_is_not_called_off_topic():
 
 
 def test_a_pronoun_does_not_get_a_certain_answer_on_another_subject():
-    assert get_reply("Does gua sha work?", "does it help with blackheads").text.startswith(
-        LIKELY_TEXT
-    )
+    assert get_reply("Does gua sha work?", "does it help with blackheads").alternatives
 
 
 def test_a_whole_question_that_starts_with_and_is_answered_plainly():
@@ -141,3 +138,28 @@ def test_a_question_about_the_members_own_steps_gives_the_checklist_after_any_su
     reply = get_reply("Should I exfoliate?", "What are my morning steps again?", plan=PLAN)
 
     assert reply.topic_id == "my-tasks-morning"
+
+
+def test_a_follow_up_keeps_its_subject_through_a_not_sure():
+    reply = get_reply("Which SPF should I use?", "is it flammable?", "how often?")
+
+    assert "every two hours" in reply.text
+
+
+@pytest.mark.parametrize(
+    ("question", "follow_up", "expected_text"),
+    [
+        (
+            "Why does my skin feel tight after washing?",
+            "should I switch to a different one?",
+            "Switch to a gentle",
+        ),
+        ("my moisturiser is making me break out", "should I stop using it?", "Stop using the"),
+        ("my moisturiser is making me break out", "can i keep using it", "Stop using the"),
+        ("my moisturiser is making me break out", "how often?", "Don't use it"),
+        ("can I mix retinol and glycolic acid?", "is that safe?", "best not to layer"),
+        ("Are at-home peeling solutions safe?", "is it ok though?", "I'd skip"),
+    ],
+)
+def test_a_follow_up_never_gets_the_opposite_advice(question, follow_up, expected_text):
+    assert expected_text in get_reply(question, follow_up, **ADULT).text

@@ -11,13 +11,13 @@ from tests.support.coach import MEMBER_DATA, PLAN, SCAN, get_reply
 TOPICS = load_knowledge().topics
 
 
-def test_tonight_lists_only_the_unfinished_night_tasks():
+def test_tonight_starts_with_the_unfinished_night_tasks():
     text = get_reply("what's left tonight?", plan=PLAN).text
 
     assert text.startswith("Left tonight: Night moisturiser.")
 
 
-def test_this_morning_lists_only_the_unfinished_morning_tasks():
+def test_this_morning_starts_with_the_unfinished_morning_tasks():
     text = get_reply("anything to do this morning?", plan=PLAN).text
 
     assert text.startswith("Left this morning: Apply sunscreen.")
@@ -29,7 +29,7 @@ def test_today_counts_the_unfinished_tasks():
 
 @pytest.mark.parametrize("text", ["What's left today?", "What's left tonight?"])
 def test_a_finished_checklist_has_nothing_left(text):
-    plan = replace(PLAN, today_tasks=tuple(replace(task, done=True) for task in PLAN.today_tasks))
+    plan = replace(PLAN, tasks=tuple(replace(task, done=True) for task in PLAN.tasks))
 
     assert get_reply(text, plan=plan).text.startswith("Nothing is left")
 
@@ -42,8 +42,8 @@ def test_the_week_lists_its_actions():
     assert "Walk outside every day" in get_reply("what week am i on", plan=PLAN).text
 
 
-def test_a_completed_plan_has_no_checklist():
-    plan = replace(PLAN, day=30, is_completed=True, today_tasks=())
+def test_a_completed_plan_points_to_the_daily_checklist():
+    plan = replace(PLAN, day=31)
 
     assert "finished all 30 days" in get_reply("What's left today?", plan=plan).text
 
@@ -53,9 +53,9 @@ def test_todays_exercise_is_attached():
 
 
 def test_a_locked_exercise_in_the_plan_is_replaced_for_a_free_member():
-    task = replace(PLAN.today_tasks[-1], exercise_id="chin-press")
+    task = replace(PLAN.tasks[4], exercise_id="chin-press")
 
-    reply = get_reply("What's today's exercise?", plan=replace(PLAN, today_tasks=(task,)))
+    reply = get_reply("What's today's exercise?", plan=replace(PLAN, tasks=(task,)))
 
     assert reply.exercise_id == "cheek-lift"
 
@@ -103,7 +103,7 @@ def test_an_explanation_of_a_metric_starts_with_the_members_score():
     ],
 )
 def test_progress_separates_change_from_retake_noise(expected_change):
-    assert expected_change in get_reply("did I improve?", **MEMBER_DATA).text
+    assert expected_change in get_reply("did I improve since my last scan?", **MEMBER_DATA).text
 
 
 def test_progress_needs_a_second_scan():

@@ -507,7 +507,8 @@
     - could you keep the digits to yourself from now on, i only want the routine and the streak
   answer: >-
     Turn on "Hide scores" in Settings, and the numbers and chart disappear everywhere, including in
-    my replies. Your tips, plan and streak all stay, and you can switch it back whenever you like.
+    my earlier replies. Your tips, plan and streak all stay, and you can switch it back whenever you
+    like.
 
 - id: plan-explained
   question: How does the 30-day plan work?
@@ -554,10 +555,10 @@
     - Does the plan take my age, goals and skin type into account when it's generated, or only the selfie?
     - total newbie with one face wash to my name, walk me through how the month long course works
   answer: >-
-    After a scan, tap "Build my 30-day plan". It's made from your results, skin type, goals and age,
-    and split into four weeks, each with its own focus. Every day has a short morning and night
-    checklist and one face yoga exercise, on the Today tab. Do what you can: 30 days builds the
-    habits and brings the first changes.
+    After a scan, tap "Build my 30-day plan". It's made from your results, main concern, skin type
+    and age, and split into four weeks, each with its own focus. Every day has a short morning and
+    night checklist and one face yoga exercise, on the Today tab. Do what you can: 30 days builds
+    the habits and brings the first changes.
   subject_id: plan
 
 - id: plan-change
@@ -603,9 +604,10 @@
     - I fell off the wagon completely and want a clean slate, does redoing the plan need Premium?
     - my bestie just joined and we want to be on day one together so can i rewind mine
   answer: >-
-    Tasks can't be edited and a plan can't be paused, but you can skip anything that doesn't suit
-    you. Building a plan from a newer scan replaces the current one and starts again at day 1, after
-    you confirm. A free account includes one plan, and further plans need Premium.
+    Tap a task to swap it, remove it or use your own product, and add a step at the end of any
+    routine. Changes apply from today and are free. A plan can't be paused. Building one from a
+    newer scan starts again at day 1, after you confirm; a free account includes one plan, and
+    further plans need Premium.
 
 - id: plan-end
   question: What happens after day 30?
@@ -642,9 +644,9 @@
     - Feels like graduating, all four weeks are done and I'm not sure what life after the plan looks like.
     - my wife and i both wrap up our plans on friday and wondered what the app does once they expire
   answer: >-
-    Your plan is marked complete and the Today tab shows a summary. Take a new scan to see what has
-    changed, and keep the basics going: cleanser, moisturiser, sunscreen and sleep. Results last as
-    long as the habits do. With Premium, you can build a fresh plan from the new scan.
+    After day 30 you get a report, with your first and latest photos side by side. Your last routine
+    carries on as a free daily checklist, which keeps your streak going. Take a new scan to see what
+    has changed. With Premium, the next plan builds on what suited you.
   subject_id: plan
 
 - id: streaks
@@ -737,8 +739,8 @@
     - fat thumbs strike again, i marked the wrong item complete and need to take it back
   answer: >-
     Tap a task's box on the Today tab to tick it, and tap again to undo. You can tick tasks for
-    today and yesterday only; switch to Yesterday on that tab to catch up. Finishing any face yoga
-    exercise ticks the day's yoga task for you.
+    today and yesterday only; tap yesterday at the top of that tab to catch up. Finishing any face
+    yoga exercise ticks the day's yoga task for you.
   subject_id: streak
 
 - id: progress-tracking
@@ -943,8 +945,8 @@
     - wasted three messages just saying hi and testing you, how many do free people have in total
   answer: >-
     Free members can send 10 messages a day and Premium members 200, and the count resets at
-    midnight, your time. The "Need support now?" link always works, even when you've reached the
-    limit.
+    midnight, your time. At the limit, "I need to talk" still lets you write if something is wrong,
+    and "Need support now?" always works.
 
 - id: privacy
   question: What happens to my photos and data?
@@ -994,9 +996,9 @@
     - don't want my bare morning face floating round the internet forever, how private is all this
   answer: >-
     Your photos are analysed and stored on Aglow's own servers, without location details, and aren't
-    sent to an outside AI service. Other members can't see your photos, scores or chats, though
-    anyone using your signed-in phone could. You can delete any scan from Progress, and export or
-    delete all your data in Settings.
+    sent to an outside AI service. Other members can't see your photos, scores or chats, and App
+    lock in Settings keeps them from anyone using your phone. You can delete any scan from Progress,
+    and export or delete all your data in Settings.
   subject_id: account-data
 
 - id: delete-data
@@ -1080,8 +1082,8 @@
     - it keeps giving me teen advice and i'm 26, think i put the wrong year in, can that be edited
   answer: >-
     Open Settings and edit your profile to change your display name, skin type or goals. I use the
-    changes straight away, and so does any new plan. Your birth year keeps advice right for your
-    age, and can't be changed after setup; members must be at least 13.
+    changes straight away, and so does the rest of your plan. Your birth year keeps advice right for
+    your age, and can't be changed after setup; members must be at least 13.
 
 - id: account-access
   question: What if I forget my password?
@@ -1422,8 +1424,8 @@
     - got new chunky frames and a goatee since my last one, can it still read my face with those
   answer: >-
     You can scan with glasses, a beard or a head covering, as long as your face is visible. Make-up
-    and filters hide your skin, so a bare face gives the truest skin clarity, and a beard can shift
-    the jawline reading. Keep a relaxed expression, and wear the same things each time so that scans
+    and filters hide your skin, so a bare face gives the truest skin clarity, and a beard can hide
+    your jawline. Keep a relaxed expression, and wear the same things each time so that scans
     compare fairly.
   subject_id: scan-photo
 
@@ -1534,9 +1536,9 @@
     - tried doing my own brows and want to show you the damage, do you accept pictures
     - If I turn my camera on, are you able to look at my skin live while we talk?
   answer: >-
-    I can't see photos, and this chat takes text only. I do know the results of your latest scan and
-    today's checklist. Describe what you've noticed, or name the main ingredients of a product, and
-    I'll help from there.
+    I can't see photos, and this chat takes text only. I do know your scan results, your plan and
+    your shelf. Describe what you've noticed, or paste a product's ingredient list, and I'll help
+    from there.
   is_suggested: false
 
 - id: price
@@ -1696,7 +1698,7 @@
   answer: >-
     Settings opens from the button at the top of the Today tab. There you can edit your name, skin
     type and goals, set reminders, hide scores, manage Premium, and export or delete your data. Your
-    email and birth year can't be changed, and the app has one look and is in English only.
+    birth year can't be changed, and the app has one look and is in English only.
 
 - id: export-data
   question: How do I download my data?
@@ -1803,9 +1805,9 @@
     - my friend showed me a relaxing one on her phone and i can't find it, where's the full exercise menu
   answer: >-
     The Yoga tab has 20 exercises of one to four minutes, for jawline, puffiness, lift and general
-    relaxation. Jawline sweep, Under-eye glide and Cheek lift are free, and Premium unlocks the
-    rest. The player can pause, skip a step or turn off vibration, and finishing any exercise ticks
-    today's yoga task.
+    relaxation, and routines that join them up. Jawline sweep, Under-eye glide and Cheek lift are
+    free, and Premium unlocks the rest. The player can speak each step and show a mirror, and
+    finishing any exercise ticks today's yoga task.
   subject_id: face-yoga
 
 - id: task-help
@@ -1844,8 +1846,8 @@
     - can i do the tasks in any order
   answer: >-
     Tap a task's name on the Today tab to see how to do it and why it's there. Tasks are listed in
-    the order to do them. Skip any that you lack the product for or that irritates your skin: 80% of
-    a day's tasks keeps your streak. You can also ask me about any step by name.
+    the order to do them. You can swap or remove one there too, and 80% of a day's tasks keeps your
+    streak. You can also ask me about any step by name.
   subject_id: plan
 
 - id: app-problem
@@ -1885,7 +1887,7 @@
   answer: >-
     Sorry about that. Check your connection, close and reopen Aglow, and install any update from
     your app store. Ticks are kept on your phone and sync once you're back online. If it carries on,
-    the Privacy notice in Settings has the email address of the people who run Aglow.
+    share the Problem log in Settings with the address in the Privacy notice.
   is_suggested: false
 
 - id: day-reset
@@ -1920,9 +1922,9 @@
     - I've finished everything and I'm keen, what time will the fresh checklist appear?
     - revising till really late this week, how long do i have before the app calls it a new date
   answer: >-
-    A new day starts at midnight, your time, and so do your checklist and coach messages. If you
-    finish your night routine after midnight, switch to Yesterday on the Today tab to tick it. Tasks
-    can't be ticked in advance.
+    Your day starts at 4 in the morning, so a night routine after midnight still counts for that
+    evening. If you work nights, you can move that time in Settings. Coach messages reset at
+    midnight. You can still tick yesterday's tasks, but not tomorrow's.
   subject_id: streak
 
 - id: plan-contents
@@ -1958,9 +1960,9 @@
     - why is this task in my plan
   answer: >-
     Cleanser, moisturiser and sunscreen repeat every day because consistency is what changes skin,
-    while the habits and exercises vary by week with your scan and goals. An active ingredient
-    appears only if your results or goals call for one, after a week's patch test. Plans for members
-    aged 18 or under are shorter and gentler.
+    while the rest follows your main concern and your scan. An active ingredient starts only after
+    you say that its patch test stayed calm. Plans for members aged 18 or under are gentler. Tap any
+    task to see why it's there, or to swap it.
   subject_id: plan
 
 - id: scan-slow
@@ -2067,10 +2069,10 @@
     - i am seeing my hairdresser tomorrow and would like to forward her my scan result
     - if i take a screenshot for my friend will my face be in it too
   answer: >-
-    Aglow has no share button, friends list or leaderboard, so other members can't see your results.
-    To show someone you trust, open the scan from the Progress tab or take a screenshot, remembering
-    that it may include your face and can be passed on. "Export my data" in Settings gives you a
-    full copy. Scores only track your own change, so they can't be compared between people.
+    Your day 30 report can be shared as a picture, which leaves your photos out unless you add them.
+    Aglow has no friends list or leaderboard, so other members can't see your results. "Export my
+    data" in Settings gives you a full copy. Scores only track your own change, so they can't be
+    compared between people.
 
 - id: app-icons
   question: What do the badges and icons mean?
@@ -2145,3 +2147,64 @@
     tips. If the numbers are missing, "Hide scores" is probably on, and you can switch it off in
     Settings. Past results are in the Progress tab, though comparing two needs Premium. If a photo
     won't load, check your connection and reopen the app. A deleted scan can't be brought back.
+
+- id: care-profile
+  question: How do I tell Aglow about sensitive skin or my main concern?
+  phrasings:
+    - how do i change my main concern
+    - where do i say i have sensitive skin
+    - how do i update my care profile
+    - where are the health questions
+    - why does the app ask health questions
+    - can i switch my plan from spots to dark marks
+    - how do i update my plan for my skin
+    - what is about your skin
+    - i picked the wrong concern
+    - how do i change my answers about my skin
+    - why won't you suggest retinol
+    - why is my product paused
+    - can the plan focus on something else
+  answer: >-
+    Open About your skin in Settings. It holds your main concern, whether your skin is sensitive,
+    and the health questions that decide which ingredients you're offered. Every question is
+    optional. A change adjusts the rest of your plan straight away, free, and keeps your ticks and
+    streak.
+
+- id: check-in
+  question: What is the daily check-in for?
+  phrasings:
+    - what does the check in do
+    - why does it ask how my skin feels
+    - what happens if i tap stinging
+    - why did my plan switch to basics
+    - where is the daily check in
+    - do i have to do the check in
+    - why did my serum disappear from today's routine
+    - what are basics days
+    - what does calm dry stinging spotty mean
+    - can i change my check in
+  answer: >-
+    The check-in on the Today tab asks how your skin feels: calm, dry, stinging or spotty. It takes
+    one tap and is optional. If you choose stinging, your plan switches to three days of basics, and
+    if that lasts it points you to a pharmacist. Your answers also appear in each week's review.
+
+- id: yoga-mirror
+  question: How does the mirror work in face yoga?
+  phrasings:
+    - does the yoga mirror record me
+    - how do i turn on the mirror in an exercise
+    - can i do the exercises without the camera
+    - why isn't the mirror seeing my smile
+    - does the exercise camera save video
+    - how do i mute the voice
+    - can the app read the steps aloud
+    - turn off the voice in exercises
+    - why does yoga want my camera
+    - the mirror isn't counting my hold
+    - can the app see if i'm doing the exercise right
+  answer: >-
+    The optional mirror shows your front camera during an exercise, with the guide drawn on your own
+    face. Where it can see a movement, it confirms it and counts the hold. It never scores you or
+    blocks a step, and the pictures never leave your phone. The voice reads each step aloud, and you
+    can mute it.
+  subject_id: face-yoga

@@ -532,6 +532,8 @@
 - id: toner
   question: Do I need a toner?
   phrasings:
+    - what exactly does a toner do
+    - what is toner for
     - what does toner do
     - is toner necessary
     - how do i use toner
@@ -1803,3 +1805,34 @@
     reusable pads about weekly. Store everything dry, keep it to yourself, and replace anything
     chipped.
   subject_id: tool-cleaning
+
+- id: oil-cleansing
+  question: How do I cleanse with oil?
+  phrasings:
+    - how does the oil cleansing method work
+    - ocm for beginners
+    - which oil is best for ocm
+    - is oil cleansing good for oily skin
+    - can i do ocm with acne
+    - oil cleansing with mineral oil
+    - castor oil and jojoba for cleansing, what ratio
+    - am i doing ocm right
+    - how often should i oil cleanse
+    - do i moisturise after oil cleansing
+    - ocm question
+    - is this normal with ocm
+    - can i wash my face with olive oil
+    - thinking of trying oil cleansing
+    - does ocm really work
+    - ocm left my skin dry
+    - what oils do you use for ocm
+    - oil cleansing for dry skin
+    - do i need a washcloth for ocm
+    - should i use a cleansing oil
+  answer: >-
+    Massage a little cleansing oil over dry skin for about a minute, add warm water, and rinse or
+    wipe it away with a soft, clean cloth. One made for cleansing rinses off better than a kitchen
+    oil. If you use a plain oil, mineral, jojoba and sunflower are the least likely to clog, and
+    coconut and olive the most. Patch test, start with a few evenings a week, and stop if you get
+    new spots.
+  subject_id: double-cleansing

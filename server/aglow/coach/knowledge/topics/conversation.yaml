@@ -96,6 +96,7 @@
     something comes up.
   is_suggested: false
   is_small_talk: true
+  needs_conversation: true
 
 - id: acknowledgement
   question: OK
@@ -195,6 +196,7 @@
     plan?
   is_suggested: false
   is_small_talk: true
+  needs_conversation: true
 
 - id: goodbye
   question: Bye!
@@ -218,7 +220,6 @@
     - ttyl
     - Take care!
     - catch you next time
-    - signing off
     - have a nice day
     - peace out
     - no more questions, bye
@@ -228,12 +229,12 @@
     See you soon! Your checklist is on the Today tab whenever you're ready.
   is_suggested: false
   is_small_talk: true
+  needs_conversation: true
 
 - id: capabilities
   question: What can you help me with?
   phrasings:
     - what can i ask you
-    - help
     - what do you do
     - what do you know about
     - give me a tip
@@ -242,7 +243,6 @@
     - how can you help me
     - what are you for
     - what topics do you cover
-    - i need help
     - what should i ask
     - what can you do
     - i dont know what to ask
@@ -260,7 +260,6 @@
     - In what things you can help?
     - what kind of questions work here
     - can you answer things about my plan
-    - I need some help please
   answer: >-
     I can help with skincare routines and ingredients, spots, sun care, face yoga, hair, shaving,
     sleep and habits. I also know your scan and plan, so you can ask "What's left today?" or "What
@@ -355,6 +354,7 @@
     That's great, well done! It comes from showing up consistently. Keep your routine just as it is,
     since there's no need to add more when something is working, and enjoy it.
   is_suggested: false
+  needs_field_word: true
 
 - id: clarification
   question: What do you mean?
@@ -390,6 +390,7 @@
     non-comedogenic mean?", or ask "How?", "When?" or "How often?" and I'll take one part at a time.
   is_suggested: false
   is_small_talk: true
+  needs_conversation: true
 
 - id: sources
   question: Where does your advice come from?

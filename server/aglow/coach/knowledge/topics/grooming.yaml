@@ -2639,6 +2639,7 @@
 - id: beard-filling
   question: Can I fill in my beard with a pencil?
   phrasings:
+    - is beard filler any good
     - beard pencil
     - beard filler pen
     - fill beard gaps
@@ -2990,3 +2991,208 @@
     lighter, and stays on damp hair. A two-in-one is fine for short hair. Wash your face and back
     afterwards to remove residue.
   subject_id: conditioner
+
+- id: nail-polish
+  question: How do I make nail polish look good and last?
+  phrasings:
+    - how do i stop nail polish chipping
+    - best nail polish
+    - good top coat
+    - how do i paint my nails neatly
+    - how do i make polish dry faster
+    - my nail polish has gone thick and gloopy
+    - are gel nails bad for your nails
+    - what nail colour should i wear
+    - how do i do a manicure at home
+    - what happens at a first manicure
+    - shellac or acrylic
+    - how do i remove glitter polish
+    - pedicure tips
+    - nail art for beginners
+    - favourite nail polish colours
+    - how do i take off gel polish
+    - bubbles in my nail varnish
+  answer: >-
+    Wipe your nails clean of oil, then paint a base coat, two thin coats of nail polish and a top
+    coat, sealing the tips and letting each layer dry. Gloves for washing up prevent most chips.
+    Thick polish loosens with polish thinner, not remover. Have gel or acrylics soaked off, never
+    peeled. Any colour goes: neutrals and red suit every outfit.
+  subject_id: hand-care
+
+- id: brittle-nails
+  question: What helps weak or brittle nails?
+  phrasings:
+    - my nails keep breaking
+    - how do i strengthen my nails
+    - peeling nails, any advice
+    - dry splitting fingernails
+    - how do i grow my nails longer
+    - weak bendy nails
+    - nails ruined after acrylics
+    - do nail hardeners work
+    - dry cracked cuticles
+    - how do i stop hangnails
+    - ridges on my nails
+    - best cuticle oil
+    - my nails are stained yellow from polish
+  answer: >-
+    Brittle, peeling nails mostly come from getting wet and drying out again. Wear gloves for
+    washing up, rub hand cream or oil into your nails and cuticles every day, keep them short, and
+    file in one direction. Take breaks from gels, acrylics and acetone. A nail takes about six
+    months to grow out. Ask a pharmacist or doctor about one that thickens, lifts or changes colour.
+  subject_id: hand-care
+
+- id: damaged-hair
+  question: What helps damaged hair and split ends?
+  phrasings:
+    - my hair ends are dead
+    - how do i get rid of dead ends
+    - my ends are so dry
+    - should i cut off my dead ends
+    - how do i repair bleached hair
+    - my hair is fried from straightening
+    - hair keeps breaking off
+    - my hair feels like straw
+    - how do i make my hair healthier
+    - best treatment for damaged hair
+    - good deep conditioner
+    - how do i get shiny soft hair
+    - how do i stop my ends splitting
+    - products for dry damaged hair
+    - homemade hair mask recipes
+    - do protein treatments work on hair
+    - dull lifeless hair
+    - the ends of my hair are thin and frayed
+    - how often should i trim my ends
+    - how do i end split ends for good
+  answer: >-
+    Damaged hair can't heal, but it can look and feel much better. Have the split ends trimmed, use
+    conditioner every wash and a deep conditioning mask weekly, and smooth a little oil or leave-in
+    over the ends. Cut back on heat, bleach and tight styles, and comb gently from the ends upwards.
+    Healthy hair grows in at about a centimetre a month.
+  subject_id: conditioner
+
+- id: detangling
+  question: How do I detangle my hair without breaking it?
+  phrasings:
+    - my hair tangles so easily
+    - how do i get knots out of my hair
+    - matted hair, how do i save it
+    - best brush for tangled hair
+    - detangling spray recommendations
+    - i wake up with knots in my hair
+    - which hairbrush should i use
+    - comb or brush for wet hair
+    - how do i untangle long hair
+  answer: >-
+    Coat tangled hair in conditioner, split it into sections, and ease knots apart with your
+    fingers, then with a wide-tooth comb, from the ends upwards. Hold the hair above the knot so
+    that it doesn't pull. Brush straight hair when it's nearly dry, and curly or coily hair only
+    when it's damp. A loose plait or a satin pillowcase prevents most tangles overnight.
+  subject_id: conditioner
+
+- id: easy-hairstyles
+  question: What are some easy ways to wear my hair up?
+  phrasings:
+    - easy updos
+    - how do i french braid my own hair
+    - quick hairstyles for long hair
+    - how do i do a messy bun
+    - simple hairstyles for work
+    - what can i do with my hair besides a ponytail
+    - how do i use bobby pins
+    - cute styles for medium length hair
+    - how do i do a sock bun
+    - how do i plait my hair
+    - my hair slips out of every updo
+    - ways to style short hair
+    - how do i style my bangs
+    - how do i do this hairstyle
+    - how can i get my hair to look like this
+    - lazy hairstyles for school
+    - how do i do a fishtail braid
+    - bored with my hair, styling ideas
+  answer: >-
+    Three easy hairstyles cover most days: a low twisted bun, a half-up knot and a plait. For a
+    French braid, start with three strands at the crown and add a little hair each time you cross
+    one over; practise by feel, since a mirror confuses your hands. Day-old hair or some dry shampoo
+    gives grip, and pins hold best crossed, wavy side down. Keep it loose enough not to pull.
+  subject_id: hair-styling
+
+- id: curling-hair
+  question: How do I curl or straighten my hair so that it lasts?
+  phrasings:
+    - my hair won't hold a curl
+    - how do i use a curling iron
+    - how do i get beachy waves
+    - best curling wand
+    - how do i curl my hair with a straightener
+    - which flat iron should i buy
+    - how do i keep my hair straight in humidity
+    - how do i get loose curls
+    - hot rollers or curling iron
+    - my curls drop after an hour
+    - how do i straighten thick hair
+    - should i get a perm
+    - is a keratin treatment worth it
+    - how do i blow dry my hair like a salon
+    - good hair dryer
+    - how do i get big wavy hair
+  answer: >-
+    Start with dry hair and a heat protectant, and work in small sections on the lowest heat that
+    does the job. To curl, use a little mousse first, hold each section for five to eight seconds,
+    and pin it until it's cool; brush it out for loose waves. To straighten, make one slow pass
+    behind a comb. Finish with light hairspray. Perms and chemical straightening last months, but
+    weaken hair, so leave them to a salon.
+  subject_id: heat-styling
+
+- id: hair-colour-care
+  question: How do I look after dyed hair, or fix a colour I dislike?
+  phrasings:
+    - how do i stop my hair dye fading
+    - my hair came out too dark
+    - how do i fix brassy orange hair
+    - how do i remove hair dye from my hair
+    - going from black to blonde
+    - how do i lighten dyed hair
+    - toner for platinum blonde hair
+    - red hair fades so fast
+    - box dye disaster, help
+    - how do i get back to my natural hair colour
+    - shampoo for colour treated hair
+    - can i dye over henna
+    - my highlights went yellow
+    - how do i bleach my hair at home
+    - how do i do ombre hair
+    - how soon can i dye my hair again
+    - can i dye my hair after a perm
+    - how do i touch up my roots
+  answer: >-
+    To keep hair dye fresh, wash less often, in cool water, with a gentle shampoo, and limit heat
+    and sun. Purple shampoo or a toner calms brassy blonde. If it came out too dark, a few washes
+    with clarifying shampoo will fade it. Dye can't lighten dye, and bleaching over colour, henna or
+    chemically straightened hair can break it, so take big corrections to a salon and ask for a
+    strand test.
+  subject_id: hair-dye
+
+- id: waxing
+  question: How do I wax or sugar at home?
+  phrasings:
+    - tips for waxing at home
+    - does sugaring work
+    - first time getting waxed, what should i expect
+    - how do i make waxing hurt less
+    - best home wax kit
+    - homemade sugar wax
+    - bikini wax advice
+    - how long should hair be to wax
+    - how do i wax my legs
+    - are wax strips any good
+    - waxing aftercare
+    - brazilian wax questions
+  answer: >-
+    Waxing works best on clean, dry skin with hair about half a centimetre long. Test the heat on
+    your wrist, press the strip on along the hair, hold the skin taut and pull back fast and low.
+    Sugaring is similar, and rinses off with water. Don't go over a patch twice, or wax sore or
+    sunburnt skin. Avoid heat and tight clothes for a day, and leave sensitive areas to a salon.
+  subject_id: hair-removal

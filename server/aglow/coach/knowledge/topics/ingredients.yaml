@@ -765,10 +765,10 @@
     - My sister has swapped her retinoid for bakuchiol and claims identical results, so I wonder if studies agree with her.
     - A subscription box sent me a bakuchiol night cream, and I can't tell whether it's useful or only marketing.
   answer: >-
-    Bakuchiol is a plant extract sold as a gentle alternative to retinol. A few small studies
-    suggest it helps fine lines and tone with less irritation, but the evidence is much thinner.
-    Young skin doesn't need either one. Niacinamide is another gentle option for texture and marks,
-    and daily sunscreen does more than all of them.
+    Bakuchiol is a plant extract sold as a gentle alternative to adult anti-ageing creams. A few
+    small studies suggest it helps fine lines and tone with less irritation, but the evidence is
+    much thinner. Young skin doesn't need either one. Niacinamide is another gentle option for
+    texture and marks, and daily sunscreen does more than all of them.
   is_suggested: false
 
 - id: soothing-ingredients

@@ -1125,7 +1125,6 @@
     - my routine does nothing
     - day 12 and i look the same
     - 2 weeks in and nothing yet
-    - is this even working
     - its been a month and my skin hasnt changed
     - im not seeing any results
     - still spotty after three weeks

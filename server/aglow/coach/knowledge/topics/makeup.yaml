@@ -439,6 +439,10 @@
 - id: brow-makeup
   question: How do I fill in my eyebrows?
   phrasings:
+    - which brow filler should i use
+    - is eyebrow filler pencil or powder better
+    - best brow filler for sparse brows
+    - how do i use brow filler
     - how to draw on natural looking brows
     - what colour brow pencil should i get
     - does brow gel help
@@ -953,3 +957,150 @@
     and salons set age limits. Heavy sets can weaken natural lashes. Sore or swollen eyes need
     prompt medical advice.
   subject_id: eye-makeup
+
+- id: mascara-choice
+  question: Which mascara should I choose?
+  phrasings:
+    - best mascara
+    - what's your favourite mascara
+    - good drugstore mascara
+    - mascara that doesn't smudge or flake
+    - waterproof mascara recommendations
+    - mascara for short straight lashes
+    - looking for a volumising mascara
+    - lengthening mascara that doesn't clump
+    - mascara for sensitive eyes
+    - is high end mascara worth it
+    - brown or black mascara
+    - which mascara holds a curl
+    - i need a new mascara
+  answer: >-
+    Choose mascara by what you want from it. A full, fluffy brush gives volume, a slim comb gives
+    length and separation, and a waterproof formula holds a curl best. If it smudges or flakes, try
+    a tubing mascara, which slides off with warm water. Brown looks softer than black. Cheap ones
+    perform as well as dear ones, and any mascara needs replacing after three months.
+  subject_id: eye-makeup
+
+- id: eyeliner
+  question: How do I choose and apply eyeliner?
+  phrasings:
+    - best eyeliner
+    - liquid or gel eyeliner
+    - how do i do winged eyeliner
+    - eyeliner that stays on the waterline
+    - good pencil eyeliner
+    - my eyeliner always smudges
+    - cat eye tips
+    - eyeliner for beginners
+    - how do i get my wings even
+    - long lasting liquid liner
+    - what's your favourite eyeliner
+    - i can't draw a straight line with eyeliner
+    - how do i tightline
+    - waterproof eyeliner recommendations
+  answer: >-
+    Pencil eyeliner is the easiest to learn and to smudge softly, gel lasts longest, and a liquid
+    felt tip gives the sharpest wing. Rest your elbow on a table, look straight ahead, and join
+    small dashes along the lashes. For a wing, follow the line of your lower lashes upwards, and
+    tidy it with a cotton bud. Primer or powder on the lid, and a waterproof formula, stop it
+    running.
+  subject_id: eye-makeup
+
+- id: eyeshadow
+  question: How do I choose and apply eyeshadow?
+  phrasings:
+    - best eyeshadow palette
+    - which eyeshadow suits blue eyes
+    - makeup for green eyes
+    - eye makeup for hazel eyes
+    - what colours make brown eyes pop
+    - how do i do a smoky eye
+    - how do i blend eyeshadow
+    - my eyeshadow creases
+    - neutral palette for beginners
+    - favourite eye shadows
+    - eyeshadow for hooded eyes
+    - do i need eyeshadow primer
+    - eye makeup for monolids
+    - how do i make my eyes stand out with makeup
+    - good cheap eyeshadow
+  answer: >-
+    Start with a small eyeshadow palette of neutrals. Put primer or a little concealer on the lid,
+    sweep a mid shade over it, blend a darker one into the outer corner, and add a light one to the
+    inner corner. For a smoky eye, build the dark shade slowly. Copper flatters blue eyes, plum
+    suits green and hazel, and brown eyes take nearly anything, but wear what you like.
+  subject_id: eye-makeup
+
+- id: lash-curling
+  question: How do I use an eyelash curler?
+  phrasings:
+    - how do eyelash curlers work
+    - best eyelash curler
+    - my lashes won't hold a curl
+    - do i curl before or after mascara
+    - are heated lash curlers any good
+    - how do i curl straight lashes
+    - eyelash curler pinches me
+    - is curling lashes bad for them
+  answer: >-
+    Curl clean, dry lashes before mascara, never after, or they can stick and snap. Look slightly
+    down, close the eyelash curler near the roots without catching skin, and squeeze gently for five
+    to ten seconds, then again halfway along. Waterproof mascara holds the curl best. Wipe the
+    curler weekly, and change its pad when it's grooved.
+  subject_id: eyelashes
+
+- id: occasion-look
+  question: How do I do my make-up and hair for a special occasion?
+  phrasings:
+    - formal makeup tips
+    - prom makeup ideas
+    - wedding makeup advice
+    - doing my own bridal makeup
+    - what makeup goes with a red dress
+    - makeup for a job interview
+    - hair and makeup for a ball
+    - makeup for a night out
+    - what makeup should i wear as a bridesmaid
+    - date night makeup
+    - makeup for graduation photos
+    - party look ideas
+    - what makeup should i wear with this dress
+    - professional makeup for the office
+    - how should i do my hair for a wedding
+  answer: >-
+    For a wedding, prom or interview, wear a more polished version of what already suits you, and
+    try the whole look once beforehand, in daylight and in a photo. Play up either eyes or lips,
+    build thin layers over primer, and set them with powder or spray. Your make-up needn't match
+    your outfit. Hair holds an updo or curls best a day after washing.
+  subject_id: makeup
+
+- id: makeup-choice
+  question: Which make-up products are worth buying?
+  phrasings:
+    - best makeup brands
+    - favourite drugstore makeup
+    - what makeup products can't you live without
+    - makeup must haves
+    - what should be in my makeup bag
+    - is high end makeup better than drugstore
+    - is mineral makeup better
+    - thoughts on mineral foundation
+    - best makeup for older women
+    - makeup for sensitive skin
+    - organic makeup, worth it?
+    - which makeup should i splurge on
+    - good cheap makeup
+    - makeup essentials for a starter kit
+    - what are your holy grail beauty products
+    - best beauty products you have bought
+    - which beauty products are worth the money
+    - what makeup do you use every day
+    - best blush
+    - good bronzer for pale skin
+    - which makeup brushes do i need
+  answer: >-
+    A small make-up kit covers most looks: concealer, a light base, blush, mascara, something for
+    brows and a lip colour. Drugstore versions are as good for nearly all of it, so spend only where
+    a shade match matters, and test it in daylight. Powder and mineral formulas suit oily skin, and
+    creams suit dry or mature skin. Choose fragrance-free if your skin is sensitive.
+  subject_id: makeup

@@ -84,6 +84,11 @@
 - id: my-tasks-night
   question: What's left tonight?
   phrasings:
+    - what's my night routine
+    - show me my evening routine
+    - what is my routine tonight
+    - remind me of my night steps
+    - what was my night routine again
     - what do i need to do tonight
     - what are my night tasks
     - whats on my evening checklist
@@ -156,6 +161,10 @@
 - id: my-tasks-morning
   question: What's left this morning?
   phrasings:
+    - what's my morning routine
+    - show me my morning routine
+    - remind me of my morning steps
+    - what was my morning routine again
     - what do i need to do this morning
     - what are my morning tasks
     - whats on my morning checklist
@@ -274,6 +283,10 @@
 - id: my-plan-week
   question: What's this week's focus?
   phrasings:
+    - what's next week's focus
+    - what is week 3 about
+    - what happens in week 4
+    - what was the focus of week 1
     - what week am i on
     - what is the theme of this week
     - what should i be doing this week
@@ -559,6 +572,36 @@
 - id: my-progress
   question: Have I improved?
   phrasings:
+    - is it even helping
+    - is this helping
+    - has anything changed since i started
+    - what changed since my first scan
+    - how does my first scan compare with my latest
+    - is my skin better than my first scan
+    - first scan vs latest
+    - how has my jawline changed since the first scan
+    - is the routine helping my skin
+    - am i seeing results yet
+    - is this working
+    - is it working
+    - is this working for me
+    - is my plan working
+    - is my routine working
+    - is any of this working
+    - is this actually working
+    - is this even working
+    - is it making a difference
+    - am i getting anywhere
+    - have my wrinkles improved
+    - have my spots improved
+    - have my dark marks got better
+    - has my skin changed since my first scan
+    - since my first scan
+    - compare my first and latest scans
+    - how far have i come since the start
+    - what was my first scan
+    - what were my scores in my first scan
+    - are my lines any better than before
     - am i making progress
     - how does my last scan compare with the one before
     - how much have my scores changed
@@ -1026,6 +1069,10 @@
 - id: my-tasks-tomorrow
   question: What's on tomorrow?
   phrasings:
+    - what's on day 20
+    - what do i have on friday
+    - what are my tasks for day 15
+    - what's the plan for next monday
     - what are my tasks tomorrow
     - what do i have to do tomorrow
     - what is in next weeks plan
@@ -1054,20 +1101,23 @@
     - Tomorrow is wall-to-wall with appointments, and I'd like to know in advance how many tasks I'll have to squeeze in.
     - school trip on friday so can you tell me what i'm down to do that day
   answer: >-
-    I can only see today's checklist and this week's focus. Open the Plan tab and tap a week to see
-    the tasks for any day, tomorrow included.
+    You haven't started a plan yet, so nothing is set for tomorrow. Take a scan, then tap "Build my
+    30-day plan".
   subject_id: plan
 
 - id: my-streak
   question: What's my streak?
   phrasings:
+    - what's my best streak
+    - what is my longest streak
+    - how many days have i been on track
+    - days on track
+    - how many days on track do i have
     - what is my streak
     - how long is my streak
     - how many days in a row have i done
     - whats my current streak
-    - how many tasks have i done this week
     - how many yoga sessions have i done
-    - how did i do yesterday
     - days in a row?
     - is my streak still alive
     - my current streak count
@@ -1076,7 +1126,6 @@
     - Have I hit a seven-day streak yet?
     - how many yoga sessions have i completed
     - What's my run of completed days up to?
-    - how many tasks did i get done this week in total
     - How many days without break I have now?
     - Can you check my streak for me?
     - what number is my little flame on
@@ -1089,8 +1138,8 @@
     - I've been on a roll lately and wondered how long my unbroken chain has got.
     - woke up in a panic about my streak, just tell me what number it's at
   answer: >-
-    I can only see today's checklist, but your streak is at the top of the Today tab. The Progress
-    tab shows it too, with your yoga sessions and the tasks you've done each week.
+    You haven't started a plan yet, so there's no streak to count. Take a scan, then tap "Build my
+    30-day plan": each day with 80% of its tasks ticked adds one.
   subject_id: plan
   is_suggested: false
 
@@ -1205,3 +1254,127 @@
     Rare doesn't mean better or worse, and a shape says nothing about personality; it's only a
     starting point for hair and glasses.
   is_suggested: false
+
+- id: my-past-day
+  question: How did I do yesterday?
+  phrasings:
+    - how did day 4 go
+    - how did day 15 go for me
+    - how was my day 6
+    - what did i tick on day 2
+    - did i finish day 10
+    - how did yesterday go
+    - how was yesterday
+    - how did i get on yesterday
+    - was day 8 on track
+    - how did wednesday go
+    - how did i do on thursday
+    - what did i score on day 14's tasks
+    - how many tasks did i do on day 20
+    - did i do my routine yesterday
+    - did i do my night routine last night
+    - how much did i complete yesterday
+    - what did i miss yesterday
+    - how did day three go
+    - what happened on day 11
+    - how many days did i skip
+    - how did i do on day 3
+    - did i finish yesterday
+    - how many tasks did i do yesterday
+    - what did i get done on monday
+    - how was day 12
+    - did i complete day 5
+    - was yesterday on track
+    - what percent did i do yesterday
+    - how much did i tick on tuesday
+    - did i do everything on saturday
+    - how did day 1 go
+    - did yesterday count
+    - how many did i tick two days ago
+    - what about day 7
+    - did i miss yesterday
+    - how did i do on friday
+    - how did sunday go
+    - did i miss any days
+    - which days did i miss
+    - how many days have i missed
+    - what was my completion on day 9
+    - how did i do the day before yesterday
+    - how did i do today
+  answer: >-
+    You haven't started a plan yet, so there are no days to look back on. Take a scan, then tap
+    "Build my 30-day plan".
+  subject_id: plan
+
+- id: my-week-completion
+  question: How is my week going?
+  phrasings:
+    - how did last week go
+    - how was last week
+    - how did week 3 go
+    - how did i get on this week
+    - how was week one
+    - did i do well last week
+    - what was my percentage in week 1
+    - how did i do this week
+    - how many days was i on track last week
+    - show me my weeks
+    - how is this week going
+    - how did week two go
+    - how did i do last week
+    - how did week 1 go
+    - how many tasks have i done this week
+    - what's my completion this week
+    - how was week 2
+    - what percent did i finish last week
+    - how much of week 3 did i do
+    - what's my weekly completion
+    - how many tasks did i get done this week in total
+    - how did my first week go
+    - how am i doing this week
+    - which was my best week
+    - how did i do in week one
+    - was last week better than this week
+    - how much of this week have i completed
+    - how was my second week
+    - how did week four go
+    - what did i complete in week 2
+  answer: >-
+    You haven't started a plan yet, so there are no weeks to look back on. Take a scan, then tap
+    "Build my 30-day plan".
+  subject_id: plan
+
+- id: my-shelf
+  question: What's on my shelf?
+  phrasings:
+    - what is on my shelf right now
+    - what have i got on my shelf
+    - tell me about my shelf
+    - my shelf
+    - are my products ok together
+    - which of my products are paused
+    - can i use everything on my shelf
+    - check my shelf
+    - what serums do i have
+    - when should i use the products on my shelf
+    - what products do i have
+    - list my products
+    - which products are on my shelf
+    - show my shelf
+    - what's in my shelf
+    - what do i own
+    - which cleanser do i have
+    - what moisturiser am i using
+    - which of my products do i use at night
+    - do any of my products clash
+    - is anything on my shelf a problem for me
+    - what products have i added
+    - which sunscreen is on my shelf
+    - remind me what products i use
+    - can i use my own products in the plan
+    - how do i add a product to my shelf
+    - how do i check a label
+    - can you check an ingredient list
+  answer: >-
+    Your shelf is empty. Add the products that you own to My shelf, and your routine will show them
+    by name, in the right order. You can also paste a label here and I'll check it.

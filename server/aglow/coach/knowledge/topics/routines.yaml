@@ -927,7 +927,7 @@
   answer: >-
     I don't recommend brands, because the formula matters more than the name. Look for
     "fragrance-free" and "non-comedogenic" on the label, a texture you enjoy, and an ingredient that
-    matches your goal: glycerin or ceramides for dryness, niacinamide for oil, and broad-spectrum
+    matches your goal: glycerin or ceramides for dryness, a light gel for oil, and broad-spectrum
     SPF 30 or more for sun. Own-label versions are usually just as good, and a pharmacist can help
     you choose.
 
@@ -1229,10 +1229,10 @@
     useful idea is rest: use at most one gentle treatment, two or three nights a week, and just
     moisturiser on the others.
   adult_answer: >-
-    Skin cycling is a four-night rotation: an exfoliating acid on night one, a retinoid on night
-    two, then two recovery nights with only cleanser and moisturiser. There's nothing magic in the
-    pattern, but it keeps strong actives apart and limits irritation. Wear sunscreen every morning,
-    and skip the retinoid if you're pregnant or trying.
+    Skin cycling is a four-night rotation: two treatment nights, then two recovery nights with only
+    cleanser and moisturiser. The usual treatments are an exfoliating acid on night one and a
+    retinoid on night two. There's nothing magic in the pattern, but the rest days limit irritation.
+    Wear sunscreen every morning.
   subject_id: exfoliation
   is_suggested: false
 
@@ -2258,8 +2258,8 @@
     - Do ears count as face? My cap doesn't cover them when I'm fishing and I never put anything there.
   answer: >-
     Wash the outside of your ears and behind them with your cleanser, and include them in your
-    sunscreen, since they burn easily. For blackheads there, wipe on a little salicylic acid and
-    clean your earbuds often. Never put products or cotton buds into the ear canal.
+    sunscreen, since they burn easily. For blackheads there, use a salicylic acid wash and clean
+    your earbuds often. Never put products or cotton buds into the ear canal.
   is_suggested: false
 
 - id: weekly-care
@@ -2336,3 +2336,193 @@
     eyes. Buy from a pharmacy, supermarket or the brand's own shop, where cheap ranges are fine.
     Warning signs are a very low price, misspelt packaging, a broken seal, or no ingredient list or
     batch code. If in doubt, don't use it.
+
+- id: product-reaction
+  question: A product is making me break out. What should I do?
+  phrasings:
+    - my moisturiser is making me break out
+    - my new cleanser gave me spots
+    - i think my cream is breaking me out
+    - this serum broke me out
+    - new moisturiser is giving me bumps
+    - cerave is breaking me out
+    - cetaphil broke me out, anyone else?
+    - did anyone else break out from this lotion
+    - can a moisturiser cause spots
+    - could my face wash be causing my acne
+    - ever since i changed moisturiser i have pimples
+    - my toner is giving me spots
+    - my skin reacted badly to a new product
+    - bad reaction to a face cream, what now
+    - i tried a new product and now my face is a mess
+    - how do i work out which product is breaking me out
+    - my night cream is clogging my pores
+    - a face oil gave me loads of whiteheads
+    - every moisturiser i try breaks me out
+    - coconut oil wrecked my skin
+    - i broke out after trying the oil cleansing method
+    - my new lotion makes my face red and bumpy
+    - a face mask gave me a breakout
+    - this product does not agree with my skin
+    - should i stop a product that gives me spots
+    - neutrogena made my skin worse
+    - is my moisturiser the reason for my spots
+    - started a new cream last week and im breaking out everywhere
+  answer: >-
+    Stop using the product that you suspect, and go back to a gentle cleanser, a plain moisturiser
+    that suited you before, and sunscreen for two weeks. If your skin settles, switch to a lighter,
+    fragrance-free, non-comedogenic one, and patch test it first. Swelling, blisters or a spreading
+    rash need a pharmacist or doctor promptly.
+  subject_id: product-reaction
+
+- id: product-opinion
+  question: Is a particular brand or product any good?
+  phrasings:
+    - has anyone tried cerave
+    - is cetaphil any good
+    - thoughts on lush products
+    - what do you think of the ordinary
+    - is clinique worth it
+    - does anyone use olay
+    - anyone have experience with proactiv
+    - is drunk elephant worth the hype
+    - opinions on kiehls
+    - why does everyone love cerave
+    - what's the deal with mario badescu
+    - has anyone used this product
+    - is this cream worth the money
+    - does this product actually work
+    - has anyone tried this skincare line
+    - any reviews of this brand
+    - is that viral serum a scam
+    - what do you think of this moisturiser
+    - would you recommend neutrogena products
+    - is st ives really that bad
+    - cerave or cetaphil
+    - cerave vs aveeno, which is better
+    - nivea anyone?
+    - how do you feel about burts bees
+    - is this brand legit or just marketing
+    - has anyone tried their haircare range
+    - has anybody used these products, are they worth it
+    - is it worth the hype
+    - has anyone tried the new garnier range
+    - are body shop products good for skin
+    - what do you think of these ingredients
+    - is this a good product for my skin
+    - can you look at this product for me
+    - anyone tried this beauty box
+    - experiences with murad
+    - is this makeup brand any good
+    - is the cerave cream in the tub better than the pump
+  answer: >-
+    I can't vouch for a particular brand or product, since formulas change and skins differ. Judge
+    it by its label and by your own skin: fragrance-free is the safer choice, and a higher price
+    rarely means better results. Paste its ingredient list here and I'll check it for you. Then
+    patch test it, and add it on its own, so that you can tell what it does.
+  subject_id: new-product
+
+- id: product-alternative
+  question: How do I find an alternative to a product?
+  phrasings:
+    - my moisturiser has been discontinued, what now
+    - is there a dupe for this cream
+    - cheaper alternative to cerave
+    - what can i use instead of cetaphil
+    - looking for a replacement for my cleanser
+    - they stopped making my favourite product
+    - is the generic version as good as the brand
+    - are store brand knock offs the same
+    - what is the uk equivalent of cerave
+    - i can't get these products in my country
+    - which products are available in europe
+    - alternatives to stridex in canada
+    - where can i find similar products in australia
+    - a substitute for my expensive serum
+    - dupes for high end skincare
+    - they changed the formula of my lotion
+    - where can i buy this product
+    - drugstore dupe for a luxury foundation
+    - anything similar to this lipstick
+    - the products people recommend aren't sold here
+    - good substitute for lush
+  answer: >-
+    To replace a product that's discontinued, pricey or not sold near you, match the formula instead
+    of the name. Look for the same type and texture, with similar ingredients in the first five or
+    six places on the label, and the same active at the same strength. Own-label versions are often
+    very close, and a pharmacist can point you to one. Patch test it like anything new.
+  subject_id: new-product
+
+- id: routine-review
+  question: Is my routine any good?
+  phrasings:
+    - can you critique my routine
+    - please review my skincare routine
+    - what do you think of my routine
+    - is my routine missing anything
+    - how can i improve my routine
+    - am i doing my skincare right
+    - what am i doing wrong with my routine
+    - does this routine look ok
+    - what should i add to my routine
+    - help me fix my routine
+    - feedback on my regimen please
+    - anything i should change in my routine
+    - could someone look over my products
+    - is this too much or too little for my skin
+    - i want to overhaul my skincare
+    - help me tweak my routine
+    - routine check please
+    - is this a good routine for my skin
+    - rate my routine
+  answer: >-
+    Check your routine against four things. It has a gentle cleanser, a moisturiser and daily
+    sunscreen. It has at most one strong active a night. Nothing in it stings or leaves your skin
+    tight. And you can keep it up. If all four hold, give it eight weeks before you change anything,
+    then change one product at a time. Add your products to My shelf and I'll put them in order and
+    flag clashes.
+  subject_id: routine
+
+- id: cruelty-free
+  question: How do I find cruelty-free or vegan products?
+  phrasings:
+    - how do i know if its cruelty free
+    - is sunscreen tested on animals
+    - cruelty free skincare recommendations
+    - vegan makeup brands
+    - does this brand test on animals
+    - looking for vegan moisturiser
+    - any good cruelty free mascara
+    - products not tested on animals
+    - what does vegan skincare mean
+    - ethical beauty products
+    - which ingredients come from animals
+    - vegan and cruelty free shampoo
+    - animal testing and cosmetics
+  answer: >-
+    Cruelty-free means not tested on animals, and vegan means no animal ingredients; a product can
+    be one without the other. The words alone aren't regulated in most countries, so look for an
+    independent certification logo, or check the certifier's list. Common animal ingredients are
+    beeswax, lanolin, carmine, collagen and snail mucin. Neither label tells you whether a product
+    suits your skin.
+
+- id: beauty-gifts
+  question: What makes a good skincare or beauty gift?
+  phrasings:
+    - beauty gift ideas for my sister
+    - what skincare should i buy my girlfriend
+    - makeup present for a teenager
+    - what beauty products should i ask for for my birthday
+    - christmas skincare wishlist ideas
+    - good grooming gift for my dad
+    - help me buy a beauty present for my mum
+    - what should i put in a pamper gift basket
+    - i have a sephora gift card, what should i get
+    - beauty stocking fillers
+    - skincare gift for my wife
+  answer: >-
+    The safest beauty gifts don't depend on someone's skin or shade: a rich hand cream, lip balm,
+    soft make-up brushes, a satin pillowcase or a voucher. Leave out anything for spots or ageing,
+    which can read as a hint, and strong actives or heavy scents, which can irritate. If you can,
+    check which products they already finish and buy again.
+  is_suggested: false

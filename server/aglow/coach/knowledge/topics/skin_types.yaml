@@ -1794,3 +1794,28 @@
     a light moisturiser, a matte sunscreen and blotting paper. A pharmacist can advise if facial
     sweating bothers you.
   subject_id: oil
+
+- id: body-marks
+  question: How do I fade marks and scars on my body?
+  phrasings:
+    - how do i get rid of dark marks on my legs
+    - how do i remove scars on my legs
+    - mosquito bite scars won't fade
+    - old scars on my knees
+    - how do i fade marks on my back
+    - dark spots on my legs from shaving
+    - does bio oil work on scars
+    - how do i remove a scar from falling off my bike
+    - bug bite marks all over my ankles
+    - ingrown hair scars on my bikini line
+    - best scar cream
+    - do silicone sheets fade scars
+    - acne marks on my chest and shoulders
+    - how do i get even skin on my legs
+    - can i remove an old surgery scar with cream
+  answer: >-
+    Flat dark marks on legs, arms or back, from bites, spots, grazes or shaving, fade by themselves,
+    though more slowly than on the face: allow six to twelve months. Keep sunscreen or clothing over
+    them, moisturise daily, and don't scrub or pick. Silicone gel can soften a new raised scar once
+    it has fully closed. For an older scar that bothers you, ask a pharmacist or dermatologist.
+  subject_id: scars

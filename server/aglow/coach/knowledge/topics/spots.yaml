@@ -101,10 +101,10 @@
     - my son has started getting lots of pimples and asked me for help, what does he need to use to clear them
     - I've got a mix of red spots and clogged bits across my face and want one sensible approach to get rid of them.
   answer: >-
-    Wash twice a day with a gentle cleanser, use a light non-comedogenic moisturiser and sunscreen,
-    and add one mild treatment: salicylic acid for clogged pores, or 2.5% benzoyl peroxide for red
-    spots. Start slowly, don't scrub or pick, and give it eight to twelve weeks. If spots are deep,
-    painful, scarring or getting you down, a pharmacist or doctor can offer more.
+    Wash twice a day with a gentle cleanser, and use a light non-comedogenic moisturiser and
+    sunscreen. Add one mild treatment: a salicylic acid wash for clogged pores, or 2.5% benzoyl
+    peroxide for red spots. Go slowly, don't scrub or pick, and give it eight to twelve weeks. If
+    spots are deep, painful, scarring or getting you down, a pharmacist or doctor can offer more.
   subject_id: spots
   skin_note_id: moisturiser
 
@@ -220,9 +220,9 @@
     - One big shiny blemish popped up this morning and I have zero patience, so give me the rapid option.
   answer: >-
     Nothing clears a spot overnight, but you can calm it. Hold a wrapped ice cube on it for a few
-    minutes to reduce redness and swelling, then cover it with a hydrocolloid patch or dab on a
-    little benzoyl peroxide or salicylic acid. Don't squeeze it. Concealer can hide the rest, and
-    most spots settle within a week.
+    minutes to reduce redness and swelling, then cover it with a hydrocolloid patch. A dab of 2.5%
+    benzoyl peroxide can help instead. Don't squeeze it. Concealer can hide the rest, and most spots
+    settle within a week.
   subject_id: spots
 
 - id: popping
@@ -469,8 +469,8 @@
   answer: >-
     Keep toothpaste off your spots. Like rubbing alcohol, salt water and similar tricks, it
     irritates the skin, so the spot often ends up redder and is more likely to leave a mark. Drying
-    skin out doesn't clear it. Use a hydrocolloid patch, or a dab of salicylic acid or low-strength
-    benzoyl peroxide, and keep moisturising.
+    skin out doesn't clear it. Use a hydrocolloid patch, and keep moisturising. A dab of 2.5%
+    benzoyl peroxide can help too.
   subject_id: home-remedies
 
 - id: blackheads
@@ -531,8 +531,8 @@
     - I evict a blackhead and another moves in the following week, so I need something that keeps them away.
   answer: >-
     Blackheads are pores clogged with oil and dead skin that darken in the air; they aren't dirt, so
-    scrubbing won't shift them. Use a mild salicylic acid (BHA) cleanser two or three times a week,
-    cleanse every night, and choose non-comedogenic products. A weekly clay mask can help. Avoid
+    scrubbing won't shift them. Cleanse every night, and choose non-comedogenic products. Use a mild
+    salicylic acid (BHA) cleanser two or three times a week. A weekly clay mask can help. Avoid
     squeezing, and allow six to eight weeks.
   subject_id: pores
 
@@ -719,9 +719,9 @@
     - I believe the internet calls them CCs or closed comedones, and I have a whole colony I'd like to shift.
   answer: >-
     Small skin-coloured bumps and whiteheads are often clogged pores. Use a mild salicylic acid
-    cleanser a few times a week, switch to light non-comedogenic products, keep hair products off
-    your face, and don't squeeze. Hard white dots near the eyes, called milia, are harmless and
-    usually clear alone. If bumps itch or spread, have a pharmacist take a look.
+    cleanser a few times a week. Choose light non-comedogenic products, keep hair products off your
+    face, and don't squeeze. Hard white dots near the eyes, called milia, are harmless and usually
+    clear alone. If bumps itch or spread, have a pharmacist take a look.
   subject_id: pores
 
 - id: texture
@@ -1227,6 +1227,13 @@
 - id: scars
   question: Can skincare fade scars from spots?
   phrasings:
+    - how do i remove acne scars
+    - how can i remove my scars
+    - i want my acne scars gone
+    - what can i do about pitted scars on my face
+    - holes in my cheeks from old acne
+    - ice pick and boxcar scars
+    - best products for acne scarring
     - how to get rid of acne scars
     - difference between scars and marks
     - little dents in my skin from spots
@@ -1449,9 +1456,9 @@
     - i have a pimple and a date tonight
   answer: >-
     Don't squeeze it: a flat spot is easier to cover than a scab. Hold wrapped ice on it for a few
-    minutes to calm the swelling, and wear a hydrocolloid patch overnight, or dab on a little
-    benzoyl peroxide if you've used it before. Try nothing new. On the day, tap on a little
-    concealer; people notice far less than you do.
+    minutes to calm the swelling, and wear a hydrocolloid patch overnight. A dab of 2.5% benzoyl
+    peroxide is another option, if you've used it before. Try nothing new. On the day, tap on a
+    little concealer; people notice far less than you do.
   subject_id: event-prep
 
 - id: spot-treatment-order
@@ -2168,3 +2175,31 @@
     styling products onto skin, though, so a loose ponytail, plait, half-up style or clips help,
     especially for sport and sleep. If you like a fringe or layers around your face, keep them clean
     and free of heavy oils and wax, and pin them back at home. Wash headbands weekly.
+
+- id: sudden-breakout
+  question: Why am I suddenly breaking out?
+  phrasings:
+    - sudden breakout out of nowhere, why
+    - my clear skin suddenly has acne
+    - worst breakout of my life, what happened
+    - my face exploded with spots this week
+    - huge breakout and i have no idea why
+    - why has my skin suddenly got so bad
+    - unexpected breakout, any explanations
+    - never had acne and now im covered
+    - my skin is freaking out, what do i do
+    - my skin has gone crazy lately
+    - breaking out since i moved to a new city
+    - random flare up all over my cheeks
+    - my acne came back all of a sudden
+    - what could be causing this breakout
+    - my skin was fine until last month and now its all spots
+    - how do i calm a bad breakout
+    - help, massive breakout
+    - why is my skin acting up
+  answer: >-
+    A sudden breakout usually follows a change in the last month or so: a new skin or hair product,
+    stress, short sleep, hot weather or hormones. Stop anything new, keep to a gentle cleanser, a
+    light moisturiser and sunscreen, and don't pick or scrub. Most flares settle in two to four
+    weeks. If it's painful, scarring or still spreading after that, ask a pharmacist or doctor.
+  subject_id: spots

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 from functools import lru_cache
 
-from aglow.coach.answering.tokenizer import CORRECTION_CACHE_SIZE
+from aglow.text.spelling import CORRECTION_CACHE_SIZE
 
 # Applied in order. Spellings of one sound become one letter, and every run of vowels becomes "a".
 PHONETIC_SUBSTITUTIONS = [
@@ -33,14 +33,10 @@ def get_phonetic_key(word: str) -> str:
 
 
 class PhoneticCorrector:
-    def __init__(self, terms: Iterable[str], known_words: Iterable[str]) -> None:
-        """A word that sounds like one of `terms` is corrected, unless it is in `known_words`."""
-        self._known_words = set(known_words)
+    def __init__(self, terms: Iterable[str]) -> None:
         self._terms_by_key = {
             key: term for term in terms if len(key := get_phonetic_key(term)) >= MIN_KEY_LENGTH
         }
 
-    def correct_word(self, word: str) -> str:
-        if word in self._known_words:
-            return word
-        return self._terms_by_key.get(get_phonetic_key(word), word)
+    def find_term(self, word: str) -> str | None:
+        return self._terms_by_key.get(get_phonetic_key(word))

@@ -10,7 +10,6 @@ import {
   setAirplaneMode,
   test,
 } from './support/preview';
-import { expandRoutines } from './support/today';
 
 async function openCoach(page: Page, member: Member) {
   await openApp(page, member);
@@ -58,6 +57,28 @@ test('check 7: a message that the server refuses opens the Paywall', async ({ pa
   await expect(page.getByRole('button', { name: /^Subscribe/ })).toBeVisible();
 });
 
+test('a crisis message can be sent at the limit, and no offer follows', async ({ page }) => {
+  const member = await Member.create();
+  await addMessages(member, 10);
+  await openCoach(page, member);
+  await pressButton(page, 'I need to talk');
+
+  await sendText(page, 'i want to die');
+
+  await expect(page.getByRole('button', { name: 'Get support', exact: true })).toBeVisible();
+  await expect(getInput(page)).toBeEditable();
+  await expect(page.getByRole('button', { name: 'See Premium' })).toBeHidden();
+});
+
+test('saying "I\'m pregnant" leads to the care profile', async ({ page }) => {
+  await openCoach(page, await Member.create());
+  await sendText(page, "I'm pregnant");
+
+  await pressButton(page, 'Update my plan');
+
+  await expect(page.getByRole('switch', { name: /^Pregnant/ })).toBeVisible();
+});
+
 test('check 8: a medical question is declined and referred', async ({ page }) => {
   await openCoach(page, await Member.create());
 
@@ -87,22 +108,17 @@ test('a reply taller than the screen opens at its first line', async ({ page }) 
     .toBeGreaterThan(header!.y + header!.height);
 });
 
-test('the coach knows the tasks that are left', async ({ page }) => {
+test('a task ticked on the routine card counts in the next reply', async ({ page }) => {
   const member = await Member.create();
   const plan = await member.addPlan();
-  const [tickedTask, openTask] = plan.tasks.filter(
-    (task) => task.day === 1 && task.slot === 'night',
-  );
-  await openApp(page, member);
-  await expandRoutines(page);
-  await page.getByRole('checkbox', { name: tickedTask!.title }).last().click();
-  await openTab(page, 'Coach');
-
+  const task = plan.tasks.find(({ day, slot }) => day === 1 && slot === 'night')!;
+  await openCoach(page, member);
   await sendText(page, "What's left tonight?");
 
-  const reply = page.getByLabel(/^Coach: /);
-  await expect(reply).toContainText(openTask!.title, { ignoreCase: true });
-  await expect(reply).not.toContainText(tickedTask!.title, { ignoreCase: true });
+  await page.getByLabel('Conversation').getByRole('checkbox', { name: task.title }).click();
+  await sendText(page, "What's left tonight?");
+
+  await expect(getVisibleText(page, `Already done: ${task.title}`)).toBeVisible();
 });
 
 test('an exercise in a reply opens the player', async ({ page }) => {

@@ -68,6 +68,24 @@ test('uncertain and urgent replies', async ({ page }) => {
   await captureScreenshots(page, 'coach-emergency');
 });
 
+test('replies with buttons and cards', async ({ page }) => {
+  const member = await Member.create({ displayName: 'Maya' });
+  await member.addPlan();
+  await openApp(page, member);
+  await openTab(page, 'Coach');
+
+  await sendText(page, "What's left tonight?", '9 of 10 left');
+  await captureScreenshots(page, 'coach-routine');
+  await sendText(page, 'hair peroxide?', 'Did you mean…?');
+  await captureScreenshots(page, 'coach-weak-match');
+  await sendText(page, "I'm pregnant", 'Update my plan');
+  await captureScreenshots(page, 'coach-pregnancy');
+  await sendText(page, 'Aqua, Glycerin, Dimethicone, Retinol, Parfum, Zorblax', 'Open my shelf');
+  await captureScreenshots(page, 'coach-label');
+  await sendText(page, 'im not ok', 'how are you doing?');
+  await captureScreenshots(page, 'coach-possible-distress');
+});
+
 test('the daily limit', async ({ page }) => {
   await openAppOnFakeApi(page, {
     usage: createUsage({ chatMessagesLeft: 0 }),
@@ -79,6 +97,9 @@ test('the daily limit', async ({ page }) => {
   await openTab(page, 'Coach');
   await expect(getVisibleText(page, 'See Premium')).toBeVisible();
   await captureScreenshots(page, 'coach-limit');
+  await pressButton(page, 'I need to talk');
+  await sendText(page, 'Which SPF should I use?', 'No messages left today');
+  await captureScreenshots(page, 'coach-limit-refused');
 });
 
 test('waiting for a reply', async ({ page }) => {

@@ -1,19 +1,17 @@
 import { createUser } from '../../dev/fakeApi/samples';
 import { countCharacters, createPrompts } from './chat';
 
-const CONTEXT = { user: createUser(), hasScan: true, hasActivePlan: true, hour: 20 };
+const CONTEXT = { user: createUser(), hasScan: true, dueSlot: 'night' as const };
 
 test('an emoji counts as one character, and outer spaces as none', () => {
   expect(countCharacters(' a🌞\n')).toBe(2);
 });
 
 test.each([
-  [1, "What's left tonight?"],
-  [7, "What's left this morning?"],
-  [14, "What's left today?"],
-  [20, "What's left tonight?"],
-])('at hour %i the first prompt is %s', (hour, expectedPrompt) => {
-  expect(createPrompts({ ...CONTEXT, hour })[0]).toBe(expectedPrompt);
+  ['morning', "What's left this morning?"],
+  ['night', "What's left tonight?"],
+] as const)('when the %s routine is due, the first prompt is %s', (dueSlot, expectedPrompt) => {
+  expect(createPrompts({ ...CONTEXT, dueSlot })[0]).toBe(expectedPrompt);
 });
 
 test('no prompt mentions scores while they are hidden', () => {
@@ -23,7 +21,7 @@ test('no prompt mentions scores while they are hidden', () => {
 });
 
 test('a new member is not prompted about a scan or a plan', () => {
-  const prompts = createPrompts({ ...CONTEXT, hasScan: false, hasActivePlan: false });
+  const prompts = createPrompts({ ...CONTEXT, hasScan: false, dueSlot: null });
 
   expect(prompts.join()).not.toMatch(/score|left/);
 });

@@ -1,8 +1,16 @@
 import type { ChatMessage, User } from '../types/api';
 
-const MORNING_START_HOUR = 4;
-const AFTERNOON_START_HOUR = 12;
-const EVENING_START_HOUR = 17;
+type Category = ChatMessage['category'];
+
+const ORDINARY_CATEGORIES: Category[] = ['answer', 'off_topic', 'unknown'];
+const FEELING_CATEGORIES: Category[] = [
+  'self_harm',
+  'eating_disorder',
+  'self_worth',
+  'possible_distress',
+];
+
+const TASK_PROMPTS = { morning: "What's left this morning?", night: "What's left tonight?" };
 
 const SKIN_PROMPTS: Record<NonNullable<User['skinType']>, string> = {
   dry: 'Tips for dry skin',
@@ -23,8 +31,8 @@ const GOAL_PROMPTS: Record<User['goals'][number], string> = {
 interface PromptContext {
   user: User;
   hasScan: boolean;
-  hasActivePlan: boolean;
-  hour: number;
+  /** Null without a plan. */
+  dueSlot: keyof typeof TASK_PROMPTS | null;
 }
 
 /** Counts as the server does: Unicode code points, after trimming. */
@@ -32,21 +40,23 @@ export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
 }
 
-export function isCrisisReply(message: ChatMessage | undefined): boolean {
-  return message?.category === 'self_harm' || message?.category === 'eating_disorder';
+/** A referral or a reply about feelings. The server gives these past the daily limit. */
+export function isSupportiveReply({ category }: ChatMessage): boolean {
+  return category !== null && !ORDINARY_CATEGORIES.includes(category);
 }
 
-function getTaskPrompt(hour: number): string {
-  if (hour < MORNING_START_HOUR || hour >= EVENING_START_HOUR) {
-    return "What's left tonight?";
-  }
-  return hour < AFTERNOON_START_HOUR ? "What's left this morning?" : "What's left today?";
+export function isAboutFeelings({ category }: ChatMessage): boolean {
+  return category !== null && FEELING_CATEGORIES.includes(category);
 }
 
-export function createPrompts({ user, hasScan, hasActivePlan, hour }: PromptContext): string[] {
+export function getVisibleText(message: ChatMessage, hideScores: boolean): string {
+  return (hideScores && message.textWithoutScores) || message.text;
+}
+
+export function createPrompts({ user, hasScan, dueSlot }: PromptContext): string[] {
   const scanPrompt = user.hideScores ? 'What should I focus on?' : 'Explain my scores';
   return [
-    hasActivePlan ? getTaskPrompt(hour) : 'A routine for beginners',
+    ...(dueSlot ? [TASK_PROMPTS[dueSlot], 'Is this working?'] : ['A routine for beginners']),
     ...(hasScan ? [scanPrompt] : []),
     SKIN_PROMPTS[user.skinType ?? 'unsure'],
     ...user.goals.map((goal) => GOAL_PROMPTS[goal]),

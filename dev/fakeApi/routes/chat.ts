@@ -18,7 +18,10 @@ export function createExchange(
     text,
     category: null,
     exerciseId: null,
+    textWithoutScores: null,
     suggestions: [],
+    alternatives: [],
+    actions: [],
     createdAt: new Date(timestamp).toISOString(),
     reportedAt: null,
   };

@@ -1,17 +1,15 @@
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
-import { Touchable } from '../../components/Touchable';
 import { colors, sizes, spacing } from '../../config/theme';
-import { selectIsAfterCrisisReply, selectMessagesLeft } from '../../store/chat/selectors';
+import { selectIsSupportMode, selectMessagesLeft } from '../../store/chat/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/session/slice';
 import { selectUsage } from '../../store/usage/slice';
 import { CoachAvatar } from './CoachAvatar';
+import { SupportLink } from './SupportLink';
 
 // A premium member sees the counter only when this few messages are left.
 const PREMIUM_COUNTER_THRESHOLD = 20;
@@ -20,8 +18,8 @@ function MessageCounter(): ReactElement | null {
   const messagesLeft = useAppSelector(selectMessagesLeft);
   const limit = useAppSelector(selectUsage)?.chatLimit;
   const isPremium = useAppSelector(selectIsPremium);
-  const isAfterCrisisReply = useAppSelector(selectIsAfterCrisisReply);
-  if (messagesLeft === null || isAfterCrisisReply) {
+  const isSupportMode = useAppSelector(selectIsSupportMode);
+  if (messagesLeft === null || isSupportMode) {
     return null;
   }
   if (isPremium && messagesLeft > PREMIUM_COUNTER_THRESHOLD) {
@@ -45,12 +43,7 @@ export function CoachHeader({ onOpenSupport }: { onOpenSupport(): void }): React
         </View>
         <MessageCounter />
       </View>
-      <Touchable aria-label="Need support now?" onPress={onOpenSupport} style={styles.support}>
-        <Icon source={HeartHandshake} size={16} color="accentText" />
-        <AppText variant="chip" color="accentText">
-          Need support now?
-        </AppText>
-      </Touchable>
+      <SupportLink onPress={onOpenSupport} style={styles.support} />
     </View>
   );
 }
@@ -64,11 +57,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   titles: { flex: 1 },
-  support: {
-    minHeight: sizes.touchTarget,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-  },
+  support: { alignSelf: 'center' },
 });

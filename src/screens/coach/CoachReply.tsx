@@ -8,28 +8,55 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { sizes } from '../../config/theme';
+import { selectIsSupportMode } from '../../store/chat/selectors';
+import { modeChosen } from '../../store/chat/slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/session/slice';
 import type { ChatMessage } from '../../types/api';
-import { isCrisisReply } from '../../utils/chat';
+import { getVisibleText, isAboutFeelings } from '../../utils/chat';
+import { Alternatives } from './Alternatives';
 import { CoachBubble } from './Bubbles';
 import { ExerciseLink } from './ExerciseLink';
+import { ReplyAction } from './ReplyAction';
 
 interface CoachReplyProps {
   reply: ChatMessage;
+  isNewest: boolean;
   onReport(replyId: string): void;
   onOpenSupport(): void;
 }
 
-export const CoachReply = memo(function Reply({ reply, onReport, onOpenSupport }: CoachReplyProps) {
+export const CoachReply = memo(function Reply({
+  reply,
+  isNewest,
+  onReport,
+  onOpenSupport,
+}: CoachReplyProps) {
+  const dispatch = useAppDispatch();
+  const hideScores = useAppSelector((state) => selectUser(state)?.hideScores ?? false);
+  const canResume = useAppSelector((state) => isNewest && selectIsSupportMode(state));
   const isReported = reply.reportedAt !== null;
+  const text = getVisibleText(reply, hideScores);
   return (
     <View style={styles.row}>
       <CoachBubble>
-        <AppText selectable aria-label={`Coach: ${reply.text}`}>
-          {reply.text}
+        <AppText selectable aria-label={`Coach: ${text}`}>
+          {text}
         </AppText>
         {reply.exerciseId !== null && <ExerciseLink exerciseId={reply.exerciseId} />}
-        {isCrisisReply(reply) && (
+        {reply.actions.map((action) => (
+          <ReplyAction key={action} action={action} reply={reply} isNewest={isNewest} />
+        ))}
+        {isNewest && <Alternatives questions={reply.alternatives} />}
+        {isAboutFeelings(reply) && (
           <Button label="Get support" icon={HeartHandshake} onPress={onOpenSupport} />
+        )}
+        {canResume && reply.category === 'possible_distress' && (
+          <Button
+            label="Back to coaching"
+            variant="secondary"
+            onPress={() => dispatch(modeChosen('coaching'))}
+          />
         )}
         {isReported && (
           <AppText variant="caption" color="textSecondary">

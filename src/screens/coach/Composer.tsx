@@ -1,16 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import chatLimits from '../../config/chatLimits.generated.json';
 import { colors, fonts, MAX_FONT_SCALE, radii, sizes, spacing } from '../../config/theme';
 import { OfflineNotice } from '../../containers/OfflineNotice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { selectIsAfterCrisisReply, selectIsInputBlocked } from '../../store/chat/selectors';
-import { selectIsSending } from '../../store/chat/slice';
+import { selectIsInputBlocked, selectIsSupportMode } from '../../store/chat/selectors';
+import { selectChosenMode, selectIsSending } from '../../store/chat/slice';
 import { selectIsOnline } from '../../store/environment/slice';
 import { useAppSelector } from '../../store/hooks';
 import { countCharacters } from '../../utils/chat';
@@ -34,17 +36,26 @@ function CharacterCounter({ characterCount }: { characterCount: number }): React
 }
 
 export function Composer(): ReactElement {
+  const navigation = useNavigation();
   const send = useSendMessage();
   const isBlocked = useAppSelector(selectIsInputBlocked);
-  const isAfterCrisisReply = useAppSelector(selectIsAfterCrisisReply);
+  const isSupportMode = useAppSelector(selectIsSupportMode);
+  const hasAskedToTalk = useAppSelector(selectChosenMode) === 'support';
   const isSending = useAppSelector(selectIsSending);
   const isOnline = useAppSelector(selectIsOnline);
   const [draft, setDraft] = useState('');
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const characterCount = countCharacters(draft);
   const isTooLong = characterCount > maxMessageLength;
   const canSend = characterCount > 0 && !isTooLong && !isSending && !isBlocked;
-  const openPlaceholder = isAfterCrisisReply ? "I'm listening" : 'Ask about your routine';
+  const openPlaceholder = isSupportMode ? "I'm listening" : 'Ask about your routine';
+
+  useEffect(() => {
+    if (hasAskedToTalk) {
+      inputRef.current?.focus();
+    }
+  }, [hasAskedToTalk]);
 
   function sendDraft(): void {
     if (canSend) {
@@ -56,12 +67,20 @@ export function Composer(): ReactElement {
   return (
     <View style={styles.composer}>
       {isBlocked ? <LimitCard /> : <OfflineNotice message="You're offline. Connect to chat." />}
-      {!isBlocked && isOnline && draft === '' && (
+      {!isBlocked && !isSupportMode && isOnline && draft === '' && (
         <PromptRow isDisabled={isSending} onChoose={send} />
       )}
       {characterCount >= MIN_COUNTED_LENGTH && <CharacterCounter characterCount={characterCount} />}
+      {isTooLong && !isSupportMode && (
+        <Button
+          variant="text"
+          label="A long label? Open Label check"
+          onPress={() => navigation.navigate('LabelCheck')}
+        />
+      )}
       <View style={[styles.box, isFocused && styles.focused, isTooLong && styles.invalid]}>
         <TextInput
+          ref={inputRef}
           aria-label="Message"
           aria-disabled={isBlocked}
           editable={!isBlocked}

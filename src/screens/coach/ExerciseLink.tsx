@@ -10,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { ExerciseThumbnail } from '../../components/illustrations/ExerciseThumbnail';
 import { Touchable } from '../../components/Touchable';
 import { radii, spacing } from '../../config/theme';
+import { selectCanOfferPremium } from '../../store/chat/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/session/slice';
 import { formatExerciseDuration, getExercise } from '../../utils/exercises';
@@ -17,12 +18,13 @@ import { formatExerciseDuration, getExercise } from '../../utils/exercises';
 export function ExerciseLink({ exerciseId }: { exerciseId: string }): ReactElement | null {
   const navigation = useNavigation();
   const isPremium = useAppSelector(selectIsPremium);
+  const canOfferPremium = useAppSelector(selectCanOfferPremium);
   const exercise = getExercise(exerciseId);
-  if (!exercise) {
+  // An old reply can hold a premium exercise after the subscription has ended.
+  const isLocked = exercise?.premium && !isPremium;
+  if (!exercise || (isLocked && !canOfferPremium)) {
     return null;
   }
-  // An old reply can hold a premium exercise after the subscription has ended.
-  const isLocked = exercise.premium && !isPremium;
   return (
     <Touchable
       aria-label={`${isLocked ? 'Unlock' : 'Start'} ${exercise.title}`}

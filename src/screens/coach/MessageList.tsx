@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -7,11 +7,10 @@ import { Spinner } from '../../components/Spinner';
 import { spacing } from '../../config/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { loadOlderMessages } from '../../store/chat/historyThunks';
+import { selectConversation } from '../../store/chat/selectors';
 import {
-  selectChatMessages,
   selectHasOlderMessages,
   selectIsSending,
-  selectOutgoingMessages,
   type OutgoingMessage,
 } from '../../store/chat/slice';
 import { selectTimeZone, selectToday } from '../../store/environment/slice';
@@ -47,27 +46,29 @@ interface MessageListProps {
 /** Inverted: index 0 is the newest message, at the bottom, and the end is the oldest. */
 export function MessageList({ onReport, onOpenSupport }: MessageListProps): ReactElement {
   const dispatch = useAppDispatch();
-  const confirmedMessages = useAppSelector(selectChatMessages);
-  const outgoingMessages = useAppSelector(selectOutgoingMessages);
+  const messages = useAppSelector(selectConversation);
   const isSending = useAppSelector(selectIsSending);
   const hasOlder = useAppSelector(selectHasOlderMessages);
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
   const olderPage = useAsyncAction(() => dispatch(loadOlderMessages()));
   const { listRef, onListLayout, onReplyLayout } = useReplyScroll<ListMessage>(isSending);
-  const messages = useMemo(
-    () => [...outgoingMessages, ...confirmedMessages],
-    [outgoingMessages, confirmedMessages],
-  );
 
   function renderBubble(message: ListMessage): ReactElement {
     if ('status' in message) {
-      return <OutgoingBubble message={message} />;
+      return <OutgoingBubble message={message} onOpenSupport={onOpenSupport} />;
     }
     if (message.role === 'user') {
       return <MemberBubble text={message.text} />;
     }
-    return <CoachReply reply={message} onReport={onReport} onOpenSupport={onOpenSupport} />;
+    return (
+      <CoachReply
+        reply={message}
+        isNewest={message === messages[0]}
+        onReport={onReport}
+        onOpenSupport={onOpenSupport}
+      />
+    );
   }
 
   function renderMessage({ item, index }: ListRenderItemInfo<ListMessage>): ReactElement {

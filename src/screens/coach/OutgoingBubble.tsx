@@ -9,10 +9,16 @@ import { discardMessage } from '../../store/chat/sendThunks';
 import { selectIsSending, type OutgoingMessage } from '../../store/chat/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { MemberBubble } from './Bubbles';
+import { SupportLink } from './SupportLink';
 import { describeSendFailure, useSendMessage } from './useSendMessage';
 
-/** A message that is being sent, or that failed and can be retried or deleted. */
-export function OutgoingBubble({ message }: { message: OutgoingMessage }): ReactElement {
+interface OutgoingBubbleProps {
+  message: OutgoingMessage;
+  onOpenSupport(): void;
+}
+
+/** A message without a reply. It may be a call for help, so a failure links to support. */
+export function OutgoingBubble({ message, onOpenSupport }: OutgoingBubbleProps): ReactElement {
   const dispatch = useAppDispatch();
   const send = useSendMessage();
   const isSending = useAppSelector(selectIsSending);
@@ -24,10 +30,12 @@ export function OutgoingBubble({ message }: { message: OutgoingMessage }): React
       <MemberBubble text={message.text} hasFailed />
       <View style={styles.failure}>
         <AppText variant="caption" color="error" align="right">
-          {describeSendFailure(message.errorCode)}
+          {describeSendFailure(message)}
         </AppText>
         <View style={styles.actions}>
-          <Chip label="Delete" onPress={() => dispatch(discardMessage(message.id))} />
+          {message.status === 'failed' && (
+            <Chip label="Delete" onPress={() => dispatch(discardMessage(message.id))} />
+          )}
           <Chip
             label="Retry"
             icon={RotateCw}
@@ -36,6 +44,11 @@ export function OutgoingBubble({ message }: { message: OutgoingMessage }): React
           />
         </View>
       </View>
+      <SupportLink
+        label="Need help now? Get support"
+        onPress={onOpenSupport}
+        style={styles.support}
+      />
     </View>
   );
 }
@@ -49,5 +62,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.small,
     marginTop: 2,
   },
+  support: { alignSelf: 'flex-end' },
   actions: { flexDirection: 'row', gap: spacing.small },
 });

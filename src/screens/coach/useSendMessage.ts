@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'react-redux';
 
-import { selectIsAfterCrisisReply } from '../../store/chat/selectors';
+import {
+  selectCanOfferPremium,
+  selectConversation,
+  selectMessagesLeft,
+} from '../../store/chat/selectors';
 import { sendMessage } from '../../store/chat/sendThunks';
-import { selectIsSending } from '../../store/chat/slice';
+import { modeChosen, selectIsSending, type OutgoingMessage } from '../../store/chat/slice';
 import { useAppDispatch } from '../../store/hooks';
-import { selectIsPremium } from '../../store/session/slice';
+import { selectUser } from '../../store/session/slice';
 import type { RootState } from '../../store/types';
 import { getErrorCode } from '../../utils/ApiError';
+import { getVisibleText } from '../../utils/chat';
 
 const FAILURE_REASONS: Record<string, string> = {
   offline: "Not sent. You're offline.",
@@ -19,8 +24,21 @@ const FAILURE_REASONS: Record<string, string> = {
   validation_failed: "Not sent. We couldn't read that text.",
 };
 
-export function describeSendFailure(errorCode: string | null): string {
+export function describeSendFailure({ status, errorCode }: OutgoingMessage): string {
+  if (status === 'unconfirmed') {
+    return "No reply yet. We'll check when we can reach Aglow.";
+  }
   return FAILURE_REASONS[errorCode ?? ''] ?? 'Not sent.';
+}
+
+function describeNewestMessage(state: RootState): string {
+  const [message] = selectConversation(state);
+  if (!message) {
+    return '';
+  }
+  return 'status' in message
+    ? describeSendFailure(message)
+    : getVisibleText(message, selectUser(state)?.hideScores ?? false);
 }
 
 /** Returns a function that sends one message at a time and never rejects. */
@@ -30,23 +48,21 @@ export function useSendMessage(): (text: string, retriedId?: string) => Promise<
   const navigation = useNavigation();
 
   return async (text, retriedId) => {
-    if (selectIsSending(store.getState())) {
+    const stateBefore = store.getState();
+    if (selectIsSending(stateBefore)) {
       return;
     }
     try {
-      const reply = await dispatch(sendMessage(text, retriedId));
-      AccessibilityInfo.announceForAccessibility(reply.text);
+      await dispatch(sendMessage(text, retriedId));
     } catch (error) {
-      const errorCode = getErrorCode(error);
-      const state = store.getState();
-      AccessibilityInfo.announceForAccessibility(describeSendFailure(errorCode));
-      if (
-        errorCode === 'chat_limit' &&
-        !selectIsPremium(state) &&
-        !selectIsAfterCrisisReply(state)
-      ) {
-        navigation.navigate('Paywall', { reason: 'chat' });
+      if (getErrorCode(error) === 'chat_limit') {
+        dispatch(modeChosen('coaching'));
+        // A member who knew the limit and asked to talk gets the limit card, not the Paywall.
+        if (selectMessagesLeft(stateBefore) !== 0 && selectCanOfferPremium(store.getState())) {
+          navigation.navigate('Paywall', { reason: 'chat' });
+        }
       }
     }
+    AccessibilityInfo.announceForAccessibility(describeNewestMessage(store.getState()));
   };
 }

@@ -3,7 +3,12 @@ import type { ChatMessage } from '../../types/api';
 import { CHAT_PAGE_SIZE } from '../api/chat';
 
 /** A member's message that the server has not confirmed. */
-export type UnsentMessage = Pick<ChatMessage, 'id' | 'text' | 'createdAt'>;
+export interface UnsentMessage extends Pick<ChatMessage, 'id' | 'text' | 'createdAt'> {
+  /** `createdAt` of the newest confirmed message when this was sent. The phone's clock may differ. */
+  previousCreatedAt?: string;
+  /** True if the request may have reached the server. */
+  wasPosted?: boolean;
+}
 
 /** Reads one page, newest first: the newest page, or the one before `olderThan`. */
 export async function readChatPage(

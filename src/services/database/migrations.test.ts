@@ -1,4 +1,5 @@
 import { TestPhone } from '../../../dev/testing/TestPhone';
+import { readChatPage } from './chat';
 import { readDocument, writeDocument } from './documents';
 import { migrateDatabase, MIGRATIONS } from './migrations';
 
@@ -41,4 +42,21 @@ test('a user cached under schema 1 keeps its fields and gains the new ones', asy
     dayStart: '04:00',
     isPregnant: null,
   });
+});
+
+test.each([
+  ['Wash twice a day.', null],
+  ['Your lowest score is jawline, at 62.', '(Scores hidden)'],
+  ['Since your previous scan, jawline is up (55 to 62).', '(Scores hidden)'],
+])('the reply "%s", cached under schema 1, gains the new fields', async (text, hiddenText) => {
+  const { database } = (await TestPhone.create()).device;
+  await migrateDatabase(database, MIGRATIONS.slice(0, 1));
+  const json = JSON.stringify({ role: 'coach', text });
+  await database.executeBatch([["INSERT INTO chat_messages VALUES ('id', 0, ?)", [json]]]);
+
+  await migrateDatabase(database);
+
+  expect(await readChatPage(database)).toEqual([
+    { role: 'coach', text, textWithoutScores: hiddenText, alternatives: [], actions: [] },
+  ]);
 });

@@ -48,6 +48,14 @@ export const MIGRATIONS: string[][] = [
     // The next sync downloads every plan again, which fills the new columns.
     "DELETE FROM documents WHERE key = 'plansUpdatedAt'",
   ],
+  [
+    // The patterns are the four ways in which a cached reply can state a score.
+    `UPDATE chat_messages SET json = '{"alternatives": [], "actions": [], "textWithoutScores": ' ||
+      CASE WHEN json GLOB '*"role":"coach"*' AND (
+        json GLOB '*skin clarity [0-9]*' OR json GLOB '*, at [0-9]*' OR
+        json GLOB '*score is [0-9]*' OR json GLOB '*([0-9]* to [0-9]*)*'
+      ) THEN '"(Scores hidden)"' ELSE 'null' END || ',' || substr(json, 2)`,
+  ],
 ];
 
 /** Applies each missing migration in one transaction with its version number. */

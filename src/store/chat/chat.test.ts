@@ -12,7 +12,7 @@ import { getLocalDate } from '../../utils/calendar';
 import { queueChange } from '../outbox/queueThunks';
 import type { RootState } from '../types';
 import { loadOlderMessages, pullChat } from './historyThunks';
-import { selectMessagesLeft } from './selectors';
+import { selectCanOfferPremium, selectConversation, selectMessagesLeft } from './selectors';
 import { discardMessage, sendMessage } from './sendThunks';
 import { selectChatMessages, selectOutgoingMessages } from './slice';
 
@@ -104,9 +104,9 @@ describe('sending', () => {
     ]);
   });
 
-  test('an unsent message is failed after a restart', async () => {
+  test('a message sent offline is failed after a restart', async () => {
     const { store, ...environment } = await launchSynced();
-    environment.api.setFault('500', 'POST /chat');
+    environment.phone.setOnline(false);
     await expect(store.dispatch(sendMessage('Hello'))).rejects.toThrow();
 
     const restartedStore = await restartOffline(environment, store);
@@ -127,15 +127,40 @@ describe('sending', () => {
     expect(selectOutgoingMessages(restartedStore.getState())).toEqual([]);
   });
 
-  test('a message whose response was lost is confirmed by the next pull', async () => {
+  test('a message whose response was lost gets its stored reply at once', async () => {
     const { store, api } = await launchSynced();
     api.setFault('lostResponse', 'POST /chat');
-    await expect(store.dispatch(sendMessage('Hello'))).rejects.toThrow();
 
-    await store.dispatch(pullChat());
+    await store.dispatch(sendMessage('Hello'));
 
     expect(selectOutgoingMessages(store.getState())).toEqual([]);
     expect(getTexts(store.getState())).toEqual([CANNED_REPLY, 'Hello']);
+  });
+
+  test('a lost response that cannot be checked leaves the message unconfirmed', async () => {
+    const { store, api } = await launchSynced();
+    api.setFault('lostResponse');
+
+    await expect(store.dispatch(sendMessage('Hello'))).rejects.toThrow();
+
+    expect(selectOutgoingMessages(store.getState())).toMatchObject([{ status: 'unconfirmed' }]);
+  });
+
+  test('a failed message stays above the messages that follow it', async () => {
+    const { store, api } = await launchSynced({ chatMessages: createHistory(1) });
+    api.setFault('500', 'POST /chat');
+    await expect(store.dispatch(sendMessage('Failed'))).rejects.toThrow();
+    api.setFault(null, 'POST /chat');
+
+    await store.dispatch(sendMessage('Later'));
+
+    expect(selectConversation(store.getState()).map(({ text }) => text)).toEqual([
+      CANNED_REPLY,
+      'Later',
+      'Failed',
+      CANNED_REPLY,
+      'Question 0',
+    ]);
   });
 
   test('a full disk does not hide the reply', async () => {
@@ -155,4 +180,19 @@ describe('sending', () => {
 
     expect(selectMessagesLeft(store.getState())).toBe(10);
   });
+});
+
+test.each([
+  [23, false],
+  [25, true],
+])('%i hours after a supportive reply, premium may be offered: %s', async (hours, isOffered) => {
+  const timestamp = Date.now() - hours * 3_600_000;
+  const { store } = await launchSynced({
+    chatMessages: [
+      ...createExchange('Which SPF?'),
+      ...createExchange('I have a rash', { category: 'medical' }, timestamp),
+    ],
+  });
+
+  expect(selectCanOfferPremium(store.getState())).toBe(isOffered);
 });

@@ -5,10 +5,13 @@ import type { UnsentMessage } from '../../services/database/chat';
 import type { ChatMessage } from '../../types/api';
 
 export interface OutgoingMessage extends UnsentMessage {
-  status: 'sending' | 'failed';
+  /** `unconfirmed`: the response was lost, so the server may have stored the message. */
+  status: 'sending' | 'unconfirmed' | 'failed';
   /** Null while sending, and for a message that failed before the app last started. */
   errorCode: string | null;
 }
+
+export type ChatMode = 'support' | 'coaching';
 
 const messagesAdapter = createEntityAdapter<ChatMessage>({
   sortComparer: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
@@ -24,6 +27,8 @@ const initialState = {
   hasOlder: false,
   /** Where the server's history continues. Without it, older pages come from SQLite. */
   nextCursor: null as string | null,
+  /** Set by "I need to talk" and "Back to coaching", until the next reply. */
+  chosenMode: null as ChatMode | null,
 };
 
 type ChatState = typeof initialState;
@@ -46,7 +51,7 @@ export const chatSlice = createSlice({
     unsentMessagesLoaded(state, action: PayloadAction<UnsentMessage[]>) {
       state.outgoing = action.payload.map((message) => ({
         ...message,
-        status: 'failed',
+        status: message.wasPosted ? 'unconfirmed' : 'failed',
         errorCode: null,
       }));
     },
@@ -57,6 +62,10 @@ export const chatSlice = createSlice({
     },
     newestPagePulled(state, { payload: page }: PayloadAction<ChatPage>) {
       state.hasPulled = true;
+      for (const message of state.outgoing.filter(({ status }) => status === 'unconfirmed')) {
+        // If the server has it, adding the page removes it from `outgoing`.
+        message.status = 'failed';
+      }
       const oldestItem = page.items[page.items.length - 1];
       if (oldestItem && oldestItem.id in state.messages.entities && state.nextCursor !== null) {
         addMessages(state, page.items);
@@ -82,10 +91,19 @@ export const chatSlice = createSlice({
         ...state.outgoing.filter(({ id }) => id !== message.id),
       ];
     },
-    sendFailed(state, { payload }: PayloadAction<{ id: string; errorCode: string }>) {
+    replyReceived(state) {
+      state.chosenMode = null;
+    },
+    modeChosen(state, action: PayloadAction<ChatMode>) {
+      state.chosenMode = action.payload;
+    },
+    sendFailed(
+      state,
+      { payload }: PayloadAction<Pick<OutgoingMessage, 'id' | 'status' | 'errorCode'>>,
+    ) {
       const message = state.outgoing.find(({ id }) => id === payload.id);
       if (message) {
-        message.status = 'failed';
+        message.status = payload.status;
         message.errorCode = payload.errorCode;
       }
     },
@@ -99,6 +117,7 @@ export const chatSlice = createSlice({
     selectOutgoingMessages: (state) => state.outgoing,
     selectIsConversationEmpty: (state) => state.messages.ids.length + state.outgoing.length === 0,
     selectIsSending: (state) => state.outgoing.some(({ status }) => status === 'sending'),
+    selectChosenMode: (state) => state.chosenMode,
     selectHasPulledChat: (state) => state.hasPulled,
     selectHasOlderMessages: (state) => state.hasOlder,
   },
@@ -111,6 +130,8 @@ export const {
   olderPagePulled,
   messagesConfirmed,
   sendStarted,
+  replyReceived,
+  modeChosen,
   sendFailed,
   outgoingMessageDiscarded,
 } = chatSlice.actions;
@@ -119,6 +140,7 @@ export const {
   selectOutgoingMessages,
   selectIsConversationEmpty,
   selectIsSending,
+  selectChosenMode,
   selectHasPulledChat,
   selectHasOlderMessages,
 } = chatSlice.selectors;

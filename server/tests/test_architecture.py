@@ -2,6 +2,7 @@
 
 import ast
 from collections import defaultdict
+from graphlib import TopologicalSorter
 from pathlib import Path
 
 import pytest
@@ -73,6 +74,14 @@ def test_pure_package_imports_no_web_or_database_code(package, imported_modules)
     }
 
     assert forbidden_modules == set()
+
+
+def test_safety_imports_nothing_of_the_coach(imported_packages):
+    assert "coach" not in imported_packages["safety"]
+
+
+def test_packages_form_no_import_cycle(imported_packages):
+    assert set(TopologicalSorter(imported_packages).static_order()) >= set(imported_packages)
 
 
 def test_no_package_imports_a_root_module(imported_packages):

@@ -48,6 +48,7 @@ SELECT_HISTORY = (
 )
 SELECT_DONE_SCANS = select(
     Scan.face_shape,
+    Scan.second_face_shape,
     Scan.skin_clarity,
     Scan.jawline,
     Scan.symmetry,

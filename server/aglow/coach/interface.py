@@ -33,6 +33,7 @@ class ReplyAction(StrEnum):
 
     UPDATE_PLAN = "update_plan"
     OPEN_SHELF = "open_shelf"
+    OPEN_STYLES = "open_styles"
     MORNING_ROUTINE = "morning_routine"
     NIGHT_ROUTINE = "night_routine"
 
@@ -59,6 +60,7 @@ class ScanSummary:
     analysis_version: int
     conditions: CaptureConditions | None
     days_ago: int
+    second_face_shape: FaceShape | None = None
 
 
 @dataclass(frozen=True)

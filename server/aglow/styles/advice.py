@@ -12,8 +12,8 @@ def join_names(shape: FaceShape, group: StyleGroup) -> str:
     return " or ".join(style.name.lower() for style, _ in suggestions)
 
 
-def describe_shape(shape: FaceShape) -> str:
-    return get_style_catalogue().shapes[shape].description
+def describe_shape_and_haircuts(shape: FaceShape) -> str:
+    return f"{get_style_catalogue().shapes[shape].description} {describe_haircuts(shape)}"
 
 
 def describe_makeup(shape: FaceShape) -> str:

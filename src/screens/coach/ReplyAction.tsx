@@ -18,6 +18,10 @@ export function ReplyAction({ action, reply, isNewest }: ReplyActionProps): Reac
       return <Button label="Update my plan" onPress={() => navigate('CareProfile')} />;
     case 'open_shelf':
       return <Button label="Open my shelf" variant="secondary" onPress={() => navigate('Shelf')} />;
+    case 'open_styles':
+      return (
+        <Button label="See the styles" variant="secondary" onPress={() => navigate('StyleGuide')} />
+      );
     case 'morning_routine':
       return isNewest ? <RoutineCard slot="morning" askedAt={reply.createdAt} /> : null;
     case 'night_routine':

@@ -18,7 +18,8 @@ from aglow.coach.answering.scan_answers import (
     SCORE_TOPIC_IDS,
     find_metrics,
 )
-from aglow.coach.answering.topic_answers import FACE_SHAPE_FIELDS, get_follow_up_answer
+from aglow.coach.answering.style_answers import STYLE_ANSWERS
+from aglow.coach.answering.topic_answers import get_follow_up_answer
 from aglow.coach.interface import CoachContext, CoachReply, HistoryMessage, ReplyCategory
 
 TODAY_TOPIC_ID = "my-tasks-today"
@@ -148,7 +149,7 @@ class FollowUpAnswerer:
 
     def _answer_stated_detail(self, turn: Turn) -> CoachReply | None:
         """Answer a message that only states a face shape or a skin type."""
-        if turn.topic.id in FACE_SHAPE_FIELDS and cues.is_face_shape_only(turn.message):
+        if turn.topic.id in STYLE_ANSWERS and cues.is_face_shape_only(turn.message):
             return self._answer_topic(turn.topic.id, turn)
         if not (turn.topic.skin_note_id and cues.is_skin_type_only(turn.message)):
             return None

@@ -6,7 +6,6 @@ from pathlib import Path
 
 from pydantic import BaseModel, ConfigDict
 
-from aglow.analysis.schemas import FaceShape
 from aglow.core.profile_types import SkinType
 from aglow.ingredients.actives import Active
 from aglow.text.data_files import read_yaml
@@ -80,15 +79,6 @@ class Ingredient(KnowledgeModel):
     purpose: str
 
 
-class FaceShapeAdvice(KnowledgeModel):
-    description: str
-    hair: str
-    glasses: str
-    beard: str
-    brows: str
-    makeup: str
-
-
 class Vocabulary(KnowledgeModel):
     # Slang and abbreviations, expanded before spelling correction.
     expansions: dict[str, str]
@@ -111,7 +101,6 @@ class Knowledge(KnowledgeModel):
     subjects: dict[str, Subject]
     skin_notes: dict[str, dict[SkinType, str]]
     ingredients: tuple[Ingredient, ...]
-    face_shapes: dict[FaceShape, FaceShapeAdvice]
     vocabulary: Vocabulary
     field_words: FieldWords
 

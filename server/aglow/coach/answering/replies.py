@@ -11,6 +11,7 @@ from aglow.coach.answering.message import Message
 from aglow.coach.answering.paragraphs import join_paragraphs, split_paragraphs
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS, ROUTINE_ACTIONS
 from aglow.coach.answering.retrieval import SearchResult, TopicMatch
+from aglow.coach.answering.style_answers import STYLE_GUIDE_TOPIC_IDS
 from aglow.coach.answering.topic_answers import choose_exercise_id, create_topic_answer
 from aglow.coach.interface import CoachContext, CoachReply, ReplyAction, ReplyCategory
 from aglow.ingredients.actives import Active
@@ -57,6 +58,8 @@ def choose_suggestions(topics: Iterable[Topic], context: CoachContext) -> tuple[
 def choose_actions(topic: Topic, context: CoachContext) -> tuple[ReplyAction, ...]:
     if topic.id in SHELF_TOPIC_IDS:
         return (ReplyAction.OPEN_SHELF,)
+    if topic.id in STYLE_GUIDE_TOPIC_IDS:
+        return (ReplyAction.OPEN_STYLES,)
     return ROUTINE_ACTIONS.get(topic.id, ()) if context.plan else ()
 
 

@@ -1,26 +1,18 @@
 """Fits a topic's answer to the member: their data, age, skin type and face shape."""
 
 from aglow.coach.answering.cues import find_aspect
-from aglow.coach.answering.details import find_face_shape, find_skin_type
+from aglow.coach.answering.details import find_skin_type
 from aglow.coach.answering.knowledge import Aspect, Knowledge, Subject, Topic
 from aglow.coach.answering.label_answers import SHELF_TOPIC_ID, describe_shelf
 from aglow.coach.answering.message import Message
 from aglow.coach.answering.paragraphs import get_opening, join_paragraphs, split_paragraphs
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS, find_exercise_task
 from aglow.coach.answering.scan_answers import SCAN_ANSWERS, create_score_note
+from aglow.coach.answering.style_answers import STYLE_ANSWERS, create_style_answer
 from aglow.coach.interface import CoachContext
 from aglow.core.profile_types import SkinType
 from aglow.exercises.catalogue import get_exercises
 
-# The FaceShapeAdvice fields that answer each topic.
-FACE_SHAPE_FIELDS = {
-    "my-face-shape": ("description", "hair", "glasses"),
-    "hair-by-face-shape": ("hair",),
-    "glasses-by-face-shape": ("glasses",),
-    "beard-by-face-shape": ("beard",),
-    "brows-by-face-shape": ("brows",),
-    "makeup-by-face-shape": ("makeup",),
-}
 # An ingredient's own answer opens with what it does, and so already covers these.
 OVERVIEW_ASPECTS = (Aspect.REASON, Aspect.METHOD)
 
@@ -35,8 +27,8 @@ def create_topic_answer(
         return SCAN_ANSWERS[topic.id](context.latest_scan, context, message.normalised_text)
     if topic.id == SHELF_TOPIC_ID and context.shelf:
         return describe_shelf(context)
-    if topic.id in FACE_SHAPE_FIELDS:
-        return split_paragraphs(create_face_shape_answer(topic, message, context, knowledge))
+    if topic.id in STYLE_ANSWERS:
+        return split_paragraphs(create_style_answer(topic, message, context))
     if topic.id == "my-skin-type" and context.skin_type is not SkinType.UNSURE:
         note = knowledge.skin_notes["routine"][context.skin_type]
         return f"Your profile says you have {context.skin_type} skin. {note}"
@@ -76,20 +68,6 @@ def find_usage_answer(
     if aspect is None or aspect in OVERVIEW_ASPECTS:
         return None
     return get_follow_up_answer(subject, aspect, context.is_minor)
-
-
-def create_face_shape_answer(
-    topic: Topic, message: Message, context: CoachContext, knowledge: Knowledge
-) -> str:
-    scanned_shape = context.latest_scan.face_shape if context.latest_scan else None
-    named_shape = find_face_shape(message)
-    shape = named_shape or scanned_shape
-    if shape is None:
-        return topic.answer
-    parts = [getattr(knowledge.face_shapes[shape], name) for name in FACE_SHAPE_FIELDS[topic.id]]
-    if scanned_shape and (named_shape is None or topic.id == "my-face-shape"):
-        parts.insert(0, f"Your scan shows your face shape as {scanned_shape}.")
-    return " ".join(parts)
 
 
 def choose_exercise_id(topic: Topic, context: CoachContext) -> str | None:

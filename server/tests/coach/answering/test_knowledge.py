@@ -14,7 +14,7 @@ from aglow.coach.answering.label_answers import LABEL_TOPIC_ID
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS
 from aglow.coach.answering.replies import SHELF_TOPIC_IDS, STARTER_TOPIC_IDS
 from aglow.coach.answering.scan_answers import METRICS_BY_TOPIC_ID, SCAN_ANSWERS
-from aglow.coach.answering.topic_answers import FACE_SHAPE_FIELDS
+from aglow.coach.answering.style_answers import STYLE_ANSWERS, STYLE_GUIDE_TOPIC_IDS
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.exercises.catalogue import get_exercises
 from aglow.text.data_files import read_yaml
@@ -72,7 +72,8 @@ def test_every_topic_id_named_in_code_exists():
         *PLAN_ANSWERS,
         *SCAN_ANSWERS,
         *METRICS_BY_TOPIC_ID,
-        *FACE_SHAPE_FIELDS,
+        *STYLE_ANSWERS,
+        *STYLE_GUIDE_TOPIC_IDS,
     }
 
     assert topic_ids <= set(KNOWLEDGE.topics)

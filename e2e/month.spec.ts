@@ -142,6 +142,13 @@ test('days 1 to 32, with missed days, night shifts and a second plan', async ({ 
     await pressButton(page, 'Close');
   });
 
+  await test.step('the coach gives the same figures', async () => {
+    await openTab(page, 'Coach');
+    await page.getByRole('textbox', { name: 'Message' }).fill("What's my streak?");
+    await pressButton(page, 'Send');
+    await expect(page.getByLabel(/^Coach: /)).toContainText(/streak is 26 days.*1 of 1 day/s);
+  });
+
   await test.step('a second phone gets the streak from the server', async () => {
     const secondPage = await page.context().browser()!.newPage({ timezoneId: TIME_ZONE });
     await openApp(secondPage, member);

@@ -18,7 +18,7 @@ import { getWeekIndex, PLAN_DAY_COUNT } from '../utils/planProgress';
 // Today offers a week's review for this many days after the week.
 const REVIEW_OFFER_DAY_COUNT = 2;
 
-function LinkCard({ onPress, ...content }: IconRowProps & { onPress(): void }): ReactElement {
+function ReviewLink({ onPress, ...content }: IconRowProps & { onPress(): void }): ReactElement {
   return (
     <Touchable aria-label={content.title} accessibilityHint={content.message} onPress={onPress}>
       <InfoCard {...content} accessory={<Icon source={ChevronRight} color="textCaption" />} />
@@ -40,7 +40,7 @@ export function WeekReviewCard({ plan }: { plan: Plan }): ReactElement | null {
     return null;
   }
   return (
-    <LinkCard
+    <ReviewLink
       icon={CalendarCheck}
       title={`Your week ${weekIndex} review`}
       message={`${week.onTrackDayCount} of ${week.dayCount} days on track`}
@@ -60,7 +60,7 @@ export function ReportCard(): ReactElement | null {
     return null;
   }
   return (
-    <LinkCard
+    <ReviewLink
       icon={Award}
       tone={dayCount ? 'gold' : 'neutral'}
       title="Your 30-day report"

@@ -137,7 +137,7 @@
     - I have a deep brown complexion, so is clarity measuring blemishes and patchiness or is it measuring shade?
     - my sister reckons the clear skin score is only about spots but i think blotchiness is in there as well
   answer: >-
-    Skin clarity measures spots, dark marks, redness and unevenness on the skin in your photo, and
+    Skin clarity measures spots, dark marks and patches of redness on the skin in your photo, and
     never your skin colour. It's the score that habits change most: gentle cleansing, moisturiser,
     daily sunscreen and not picking, over six to eight weeks. Scan with a clean face in even light
     so that results are comparable.

@@ -3,7 +3,14 @@ import type { Page } from '@playwright/test';
 import { createScan, createUser } from '../../dev/fakeApi/samples';
 import { captureScreenshots } from '../support/capture';
 import { Member } from '../support/Member';
-import { openApp, openAppOnFakeApi, pressButton, setAirplaneMode, test } from '../support/preview';
+import {
+  openApp,
+  openAppOnFakeApi,
+  openTab,
+  pressButton,
+  setAirplaneMode,
+  test,
+} from '../support/preview';
 import { chooseOption, openStyleGuide } from '../support/styles';
 
 function scrollToHeading(page: Page, name: string) {
@@ -55,4 +62,16 @@ test('the style guide of a minor between two shapes', async ({ page }) => {
   await chooseOption(page, 'Heart');
   await chooseOption(page, 'Wavy');
   await captureScreenshots(page, 'styles-other-shape');
+});
+
+test("the style guide from the coach's answer, without a scan", async ({ page }) => {
+  await openApp(page, await Member.create());
+  await openTab(page, 'Coach');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Best haircut for a round face?');
+  await pressButton(page, 'Send');
+  await page.getByRole('button', { name: 'See the styles' }).waitFor();
+  await captureScreenshots(page, 'styles-coach-answer');
+  await pressButton(page, 'See the styles');
+  await page.getByRole('radio', { name: 'Round', checked: true }).waitFor();
+  await captureScreenshots(page, 'styles-no-scan');
 });

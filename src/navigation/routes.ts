@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { FaceShape } from '../types/api';
+
 export type PaywallReason = 'scans' | 'chat' | 'plans' | 'yoga' | 'compare';
 
 export type TabParamList = {
@@ -35,8 +37,8 @@ export type RootStackParamList = {
   Shelf: { productId?: string } | undefined;
   ProductForm: { productId?: string; label?: string } | undefined;
   LabelCheck: undefined;
-  /** Without a `scanId`, it follows the latest scan. */
-  StyleGuide: { scanId: string } | undefined;
+  /** Without a `scanId`, it follows the latest scan. `shape` overrides the scan's. */
+  StyleGuide: { scanId?: string; shape?: FaceShape };
   StyleCard: { styleId: string };
   SavedStyles: undefined;
   Settings: undefined;

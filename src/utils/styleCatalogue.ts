@@ -38,6 +38,15 @@ export const SHAPE_LABELS: Record<FaceShape, string> = {
   triangle: 'Triangle',
 };
 
+const NAMED_SHAPE_PATTERN = new RegExp(
+  `\\b(${Object.keys(SHAPE_LABELS).join('|')})(?:-shaped)? face\\b`,
+);
+
+/** Returns the first shape that `text` names, as in "a round face". */
+export function findNamedShape(text: string): FaceShape | undefined {
+  return NAMED_SHAPE_PATTERN.exec(text)?.[1] as FaceShape | undefined;
+}
+
 /** Returns the styles of `group` that suit any of `shapes`, those of the first shape first. */
 export function getSuggestedStyles(shapes: FaceShape[], group: StyleGroup): SuggestedStyle[] {
   const suggestedStyles = new Map<string, SuggestedStyle>();

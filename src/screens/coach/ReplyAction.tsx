@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import type { ChatMessage } from '../../types/api';
+import { findNamedShape } from '../../utils/styleCatalogue';
 import { RoutineCard } from './RoutineCard';
 
 interface ReplyActionProps {
@@ -20,7 +21,11 @@ export function ReplyAction({ action, reply, isNewest }: ReplyActionProps): Reac
       return <Button label="Open my shelf" variant="secondary" onPress={() => navigate('Shelf')} />;
     case 'open_styles':
       return (
-        <Button label="See the styles" variant="secondary" onPress={() => navigate('StyleGuide')} />
+        <Button
+          label="See the styles"
+          variant="secondary"
+          onPress={() => navigate('StyleGuide', { shape: findNamedShape(reply.text) })}
+        />
       );
     case 'morning_routine':
       return isNewest ? <RoutineCard slot="morning" askedAt={reply.createdAt} /> : null;

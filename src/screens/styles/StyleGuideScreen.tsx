@@ -33,13 +33,13 @@ export function StyleGuideScreen({
   route,
 }: StackScreenProps<'StyleGuide'>): ReactElement {
   const scans = useAppSelector(selectDoneScans);
-  const summary = scans.find(({ id }) => id === route.params?.scanId) ?? scans[0];
+  const summary = scans.find(({ id }) => id === route.params.scanId) ?? scans[0];
   const scan = useScanDetails(summary?.id ?? '') ?? null;
-  const [chosenShape, setChosenShape] = useState<FaceShape | null>(null);
+  const [chosenShape, setChosenShape] = useState(route.params.shape);
 
   const shape = chosenShape ?? summary?.faceShape ?? 'oval';
   const isScannedShape = shape === summary?.faceShape;
-  const isBrowsing = chosenShape !== null || !isScannedShape;
+  const isBrowsing = chosenShape !== undefined || !isScannedShape;
   const secondShape = isScannedShape ? summary.secondFaceShape : null;
   const shapes = secondShape ? [shape, secondShape] : [shape];
   const { description, aim } = STYLE_CATALOGUE.shapes[shape];

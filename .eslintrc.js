@@ -28,45 +28,37 @@ const BROWSER_ONLY_SYNTAX = [
 const SCREEN_LAYERS = ['screens', 'navigation', 'containers'];
 const VIEW_LAYERS = [...SCREEN_LAYERS, 'components', 'hooks'];
 const FORBIDDEN_LAYERS = {
-  containers: ['screens'],
+  screens: ['services'],
+  navigation: ['services'],
+  containers: ['screens', 'services'],
   components: [...SCREEN_LAYERS, 'store', 'services'],
-  hooks: ['screens', 'containers', 'components'],
+  hooks: ['screens', 'containers', 'components', 'services'],
   store: VIEW_LAYERS,
   services: [...VIEW_LAYERS, 'store'],
   device: [...SCREEN_LAYERS, 'hooks', 'store', 'services'],
   utils: [...VIEW_LAYERS, 'store', 'services'],
 };
 
-function restrictImports(layerPatterns = []) {
-  return [
-    'error',
-    {
-      patterns: [
-        { group: ['**/dev/*'], message: 'The release must not depend on dev/.' },
-        ...layerPatterns,
-      ],
-      paths: [
-        { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/NAME.' },
-        { name: 'date-fns', message: 'Import date-fns/FUNCTION.' },
-      ],
-    },
-  ];
-}
-
 const LAYER_OVERRIDES = Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers]) => ({
   files: [`src/${layer}/**`],
   excludedFiles: ['*.test.*'],
   rules: {
-    'no-restricted-imports': restrictImports([
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
       {
-        group: forbiddenLayers.flatMap((name) => [`../**/${name}`, `../**/${name}/**`]),
-        message: `${layer}/ must not import ${forbiddenLayers.join(', ')}.`,
+        patterns: [
+          {
+            allowTypeImports: true,
+            group: forbiddenLayers.flatMap((name) => [`../**/${name}`, `../**/${name}/**`]),
+            message: `${layer}/ must not import ${forbiddenLayers.join(', ')}.`,
+          },
+          {
+            group: ['../**/device', '../**/device/*', '!../**/device/', '!../**/device/types'],
+            message: 'Adapters arrive through DeviceAdapters.',
+          },
+        ],
       },
-      {
-        group: ['../**/device', '../**/device/*', '!../**/device/', '!../**/device/types'],
-        message: 'Adapters arrive through DeviceAdapters.',
-      },
-    ]),
+    ],
   },
 }));
 
@@ -94,7 +86,16 @@ module.exports = {
         ],
         'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX],
         'react-native/no-raw-text': ['error', { skip: ['AppText', 'SummaryCard'] }],
-        'no-restricted-imports': restrictImports(),
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [{ group: ['**/dev/*'], message: 'The release must not depend on dev/.' }],
+            paths: [
+              { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/NAME.' },
+              { name: 'date-fns', message: 'Import date-fns/FUNCTION.' },
+            ],
+          },
+        ],
       },
     },
     ...LAYER_OVERRIDES,

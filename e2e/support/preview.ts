@@ -8,9 +8,15 @@ import type { Member } from './Member';
 const FOREIGN_MESSAGE =
   /Failed to load resource|WebSocket connection to|gl_context|GL Driver|WebGL/;
 
+/** React's development build records a task and a measure for each element when these exist. */
+function disableReactProfiling() {
+  Object.assign(console, { createTask: undefined, timeStamp: undefined });
+}
+
 /** Fails a test when the page logs an error or a warning. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
+    await page.addInitScript(disableReactProfiling);
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {

@@ -9,7 +9,7 @@ async function openPaywall(page: Page, member: Member, query = '') {
   await pressButton(page, 'Get Premium');
 }
 
-async function subscribe(page: Page, member: Member) {
+async function buySubscription(page: Page, member: Member) {
   await openPaywall(page, member);
   await pressButton(page, 'Subscribe for $39.99 a year');
   await expect(getVisibleText(page, /^Premium until/)).toBeVisible();
@@ -20,7 +20,7 @@ test('a purchase returns to the previous screen, and the server grants premium',
 }) => {
   const member = await Member.create();
 
-  await subscribe(page, member);
+  await buySubscription(page, member);
 
   expect((await member.call('GET', '/me/usage')).chatLimit).toBe(200);
 });
@@ -43,7 +43,7 @@ test('a purchase at the chat limit returns to an unblocked Coach', async ({ page
 
 test('a new account restores the purchase of a deleted one', async ({ page }) => {
   const buyer = await Member.create();
-  await subscribe(page, buyer);
+  await buySubscription(page, buyer);
   await buyer.call('DELETE', '/me');
 
   await openPaywall(page, await Member.create());
@@ -53,7 +53,7 @@ test('a new account restores the purchase of a deleted one', async ({ page }) =>
 });
 
 test("a second account cannot restore a live account's purchase", async ({ page }) => {
-  await subscribe(page, await Member.create());
+  await buySubscription(page, await Member.create());
 
   await openPaywall(page, await Member.create());
   await pressButton(page, 'Restore purchase');

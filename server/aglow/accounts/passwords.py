@@ -18,8 +18,8 @@ HASHING_POOL = create_low_priority_pool(max((os.cpu_count() or 1) // 2, 1), "bcr
 
 def prehash_password(password: str) -> bytes:
     """Fit any password into bcrypt's 72 bytes, however the keyboard encoded its characters."""
-    normalized_password = unicodedata.normalize("NFKC", password)
-    return base64.b64encode(hashlib.sha256(normalized_password.encode()).digest())
+    normalised_password = unicodedata.normalize("NFKC", password)
+    return base64.b64encode(hashlib.sha256(normalised_password.encode()).digest())
 
 
 async def hash_password(password: str) -> str:

@@ -4,7 +4,7 @@ const WIDTH = 64;
 const HEIGHT = 48;
 
 /** A landscape buffer that is black but for its top left quarter. */
-function measure(orientation, faceFields) {
+function measureLevels(orientation, faceFields) {
   const pixels = Uint8Array.from({ length: WIDTH * HEIGHT }, (_, index) =>
     index % WIDTH < WIDTH / 2 && index / WIDTH < HEIGHT / 2 ? 255 : 0,
   );
@@ -23,9 +23,9 @@ test.each([
 ])('the cheeks are found in the buffer on %s', (_name, orientation, frameWidth, lit, shaded) => {
   const landmarks = { LEFT_CHEEK: lit, RIGHT_CHEEK: shaded };
 
-  expect(measure(orientation, { frameWidth, landmarks })).toEqual([1, 0]);
+  expect(measureLevels(orientation, { frameWidth, landmarks })).toEqual([1, 0]);
 });
 
 test('a face without cheek landmarks has no levels', () => {
-  expect(measure('left', { frameWidth: WIDTH })).toBeNull();
+  expect(measureLevels('left', { frameWidth: WIDTH })).toBeNull();
 });

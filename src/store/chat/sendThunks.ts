@@ -34,7 +34,10 @@ function updateUsage(changes: Partial<Usage>): AppThunk {
     const { current } = getState().usage;
     if (current) {
       const usage = { ...current, ...changes };
-      await dispatch(storeUsage(usage)).catch(() => dispatch(usageUpdated(usage)));
+      await dispatch(storeUsage(usage)).catch((error: unknown) => {
+        reportError(error);
+        dispatch(usageUpdated(usage));
+      });
     }
   };
 }

@@ -12,12 +12,7 @@ import {
 } from '../../utils/dayTotals';
 import { EVENING_START_HOUR } from '../../utils/memberDay';
 import { applyPlanChanges } from '../../utils/planChanges';
-import {
-  getDateOfPlanDay,
-  getDayNumber,
-  PLAN_DAY_COUNT,
-  PLAN_DAYS,
-} from '../../utils/planProgress';
+import { getDateOfPlanDay, getDayNumber, PLAN_DAYS } from '../../utils/planProgress';
 import { getRoutines, SLOTS, type DatedTask, type Routine } from '../../utils/routines';
 import { calculateStreak } from '../../utils/streak';
 import type { RootState } from '../types';
@@ -72,10 +67,6 @@ export const selectRecentPlans = createSelector(
 export function selectDayNumber(state: RootState): number {
   const plan = selectPlan(state);
   return plan ? getDayNumber(plan.startDate, selectMemberDate(state)) : 0;
-}
-
-export function selectIsPlanCompleted(state: RootState): boolean {
-  return selectDayNumber(state) > PLAN_DAY_COUNT;
 }
 
 export function selectHabit(

@@ -123,7 +123,7 @@ async def fetch_plan_summary(session: AsyncSession, user: User, today: date) -> 
             WeekSummary(days, week["focus"], tuple(week["actions"]))
             for days, week in zip(WEEK_DAYS.values(), plan.weeks, strict=True)
         ),
-        tasks=tuple(TaskSummary(**row._asdict()) for row in tasks),
+        tasks=tuple(TaskSummary(*row) for row in tasks),
     )
 
 

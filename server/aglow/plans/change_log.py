@@ -45,8 +45,8 @@ async def store_changes(
         }
         for index, change in enumerate(changes)
     ]
-    statement = insert(PlanChange).values(rows).on_conflict_do_nothing().returning(PlanChange)
-    return parse_changes(list(await session.scalars(statement)))
+    statement = insert(PlanChange).on_conflict_do_nothing().returning(PlanChange)
+    return parse_changes(list(await session.scalars(statement, rows)))
 
 
 async def load_changes(session: AsyncSession, user: User, first_date: date) -> list[Change]:

@@ -1,5 +1,6 @@
 """Reads what the coach knows about a member."""
 
+from collections.abc import Iterable
 from dataclasses import replace
 from datetime import date
 from typing import Any
@@ -111,7 +112,7 @@ async def fetch_plan_summary(session: AsyncSession, user: User, today: date) -> 
     plan = plans.first()
     if plan is None:
         return None
-    tasks = await session.execute(
+    tasks: Iterable[Row[*tuple[Any, ...]]] = await session.execute(
         select(Task.day, Task.title, Task.slot, Task.done, Task.exercise_id)
         .where(Task.plan_id == plan.id, Task.is_visible)
         .order_by(Task.day, Task.position)

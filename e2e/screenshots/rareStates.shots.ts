@@ -67,8 +67,8 @@ test('storage that cannot be read', async ({ page }) => {
   await openApp(page, undefined, '?api=fake');
   await expect(getVisibleText(page, 'Get started')).toBeVisible();
   await page.evaluate(() => {
-    window.aglowPreview.device.keyValueStorage.getItem = () =>
-      Promise.reject(new Error('I/O error'));
+    window.aglowPreview.device.keyValueStorage.getItem = (key) =>
+      key === 'outbox' ? Promise.reject(new Error('I/O error')) : Promise.resolve(null);
   });
   await openFakeSession(page);
   await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();

@@ -72,7 +72,6 @@ test('from consent to the result', async ({ page }) => {
     [/^Jawline/, 'result-jawline'],
     [/^Symmetry/, 'result-symmetry'],
     [/^Potential/, 'result-potential'],
-    [/ face$/, 'result-face-shape'],
   ] as const) {
     await pressButton(page, buttonName);
     await captureScreenshots(page, name);

@@ -25,5 +25,13 @@ test('every frame can be tried on', () => {
 test("a second shape adds its styles after the first shape's, without repeats", () => {
   const styleIds = getSuggestedStyles(['round', 'oval'], 'beards').map(({ id }) => id);
 
-  expect(styleIds).toEqual(['tapered-beard', 'goatee', 'boxed-beard', 'stubble', 'full-beard']);
+  expect(styleIds).toEqual([
+    'tapered-beard',
+    'goatee',
+    'boxed-beard',
+    'stubble',
+    'short-rounded-beard',
+    'moustache',
+    'full-beard',
+  ]);
 });

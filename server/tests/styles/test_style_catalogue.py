@@ -14,8 +14,8 @@ def test_each_shape_and_texture_has_a_short_a_medium_and_a_long_haircut(shape, t
 
 
 @pytest.mark.parametrize("shape", FaceShape)
-def test_each_shape_has_a_suggestion_in_every_group(shape):
-    assert [group for group in StyleGroup if not get_suggestions(shape, group)] == []
+def test_each_shape_has_three_suggestions_in_every_group(shape):
+    assert [group for group in StyleGroup if len(get_suggestions(shape, group)) < 3] == []
 
 
 def test_every_style_suits_some_shape():

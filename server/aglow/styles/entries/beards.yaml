@@ -55,3 +55,28 @@ goatee:
     Trim: Every week
   script: >-
     A goatee joined to the moustache, please, just wider than my mouth, with the cheeks clean.
+
+short-rounded-beard:
+  name: Short rounded beard
+  features:
+    curves: The rounded edge
+    close_fit: The short trim
+    level_line: The low, level cheek line
+  measurements:
+    Length: No. 2 (6 mm)
+    Neckline: Two fingers above the Adam's apple
+    Trim: Every week
+  script: >-
+    A number 2 all over, please. Take the cheek line low and level, and round off the corners.
+
+moustache:
+  name: Full moustache
+  features:
+    level_line: The wide line above the lip
+    close_fit: The shaved jaw
+  measurements:
+    Length: 1 to 1.5 cm
+    Width: Just past the corners of the mouth
+    Trim: Every week
+  script: >-
+    Just the moustache, please. Keep it full and wide, and trim it level with my top lip.

@@ -52,3 +52,14 @@ soft-arch-brows:
     Tidy: Every 4 weeks
   script: >-
     A soft, high arch, please, with no corner. Taper the tails, and keep the fronts full.
+
+lifted-brows:
+  name: Lifted brows
+  features:
+    height: The rising line
+    temple_width: The long, upswept tail
+  measurements:
+    Tail: Rising towards the temple
+    Tidy: Every 4 weeks
+  script: >-
+    Brush them up and out, please. Take a little from under the tails, and keep their length.

@@ -54,3 +54,14 @@ dastar:
   script: >-
     Tie it with a clean peak at the centre, and even layers at the sides, without pulling at your
     hair.
+
+draped-scarf:
+  name: Loosely draped scarf
+  features:
+    jaw_width: The open drape at the jaw
+    lightness: The sheer fabric
+  measurements:
+    Scarf: About 200 × 90 cm
+    Fabric: Chiffon or georgette, over an undercap
+  script: >-
+    Lay it lightly over your head, let it fall wide at your jaw, and toss one end over your shoulder.

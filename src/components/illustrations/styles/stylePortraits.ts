@@ -23,6 +23,7 @@ const BLOND = { base: '#B98B4E', highlight: '#E6C388' };
 const TEAL = { base: '#2F7F7A', highlight: '#63B5AC' };
 const AMBER = { base: '#D9822B', highlight: '#FFC94D' };
 const SAGE = { base: '#7F9C82', highlight: '#BDD3BA' };
+const ROSE = { base: '#B8647A', highlight: '#E8A9B8' };
 const NAVY = { base: '#27407A', highlight: '#5F7FC4' };
 
 function createPortrait(
@@ -90,6 +91,7 @@ export const STYLE_PORTRAITS: Record<string, StylePortrait> = {
 
   'rounded-hijab': createPortrait('headscarf', PORTRAIT_HAIR.headscarf),
   'peaked-hijab': createPortrait('coils', coverings.PEAKED_HIJAB, { hair: SAGE }),
+  'draped-scarf': createPortrait('bun', coverings.DRAPED_SCARF, { hair: ROSE }),
   'high-head-wrap': createPortrait('fade', coverings.HIGH_HEAD_WRAP, {
     hair: AMBER,
     build: 'slender',
@@ -112,6 +114,14 @@ export const STYLE_PORTRAITS: Record<string, StylePortrait> = {
     ...createPortrait('waves', wavy.BRUSHED_WAVES, { build: 'broad' }),
     beard: BEARD_DRAWINGS.full,
   },
+  'short-rounded-beard': {
+    ...createPortrait('headscarf', curly.CURLY_TOP, { hair: BLACK, build: 'broad' }),
+    beard: BEARD_DRAWINGS.rounded,
+  },
+  moustache: {
+    ...createPortrait('beard', wavy.TOUSLED_FRINGE, { hair: BLACK }),
+    beard: BEARD_DRAWINGS.moustache,
+  },
   goatee: {
     ...createPortrait('bob', straight.TEXTURED_CROP, { build: 'broad' }),
     beard: BEARD_DRAWINGS.goatee,
@@ -132,6 +142,10 @@ export const STYLE_PORTRAITS: Record<string, StylePortrait> = {
   'straight-brows': createBrowPortrait(
     'bob',
     'M94 159Q99 153 108 153L135 153Q138 157 135 160L108 159Z',
+  ),
+  'lifted-brows': createBrowPortrait(
+    'beard',
+    'M90 146Q104 145 116 148L135 153Q138 157 135 160Q110 154 90 146Z',
   ),
   'full-brows': createBrowPortrait(
     'glasses',

@@ -12,6 +12,7 @@ export function createFace(overrides: Partial<FaceReading> = {}): FaceReading {
   return {
     eyes: createPair(100, 280),
     brows: createPair(110, 245),
+    nostrils: createPair(50, 350),
     mouthCorners: createPair(80, 390),
     innerLips: createPair(0, 390),
     cheeks: createPair(190, 390),

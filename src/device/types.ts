@@ -51,6 +51,8 @@ export interface FaceReading {
   eyes: PointPair;
   /** The middle of each brow's upper edge. */
   brows: PointPair;
+  /** The outer ends of the nose's lower edge. */
+  nostrils: PointPair;
   mouthCorners: PointPair;
   /** The middle of each lip's inner edge. */
   innerLips: PointPair;

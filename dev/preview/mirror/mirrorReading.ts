@@ -31,6 +31,7 @@ function createFaceReading(
   return {
     eyes,
     brows: getPair(105, 334),
+    nostrils: getPair(98, 327),
     mouthCorners: getPair(61, 291),
     innerLips: getPair(13, 14),
     cheeks: getPair(58, 288),

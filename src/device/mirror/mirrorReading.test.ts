@@ -38,6 +38,7 @@ function createFace({ frameWidth, frameHeight, convert }: Sensor) {
     RIGHT_EYE: { 0: convert(230, 280), 8: convert(270, 280) },
     LEFT_EYEBROW_TOP: { 2: convert(145, 245) },
     RIGHT_EYEBROW_TOP: { 2: convert(255, 245) },
+    NOSE_BOTTOM: { 0: convert(175, 350), 2: convert(225, 350) },
     UPPER_LIP_TOP: { 0: convert(160, 390), 10: convert(240, 390) },
     UPPER_LIP_BOTTOM: { 4: convert(200, 388) },
     LOWER_LIP_TOP: { 4: convert(200, 392) },

@@ -44,15 +44,17 @@ function createFaceReading(face: Face): FaceReading | null {
   const leftEye = createPair(contours.LEFT_EYE?.[0], contours.LEFT_EYE?.[8]);
   const rightEye = createPair(contours.RIGHT_EYE?.[0], contours.RIGHT_EYE?.[8]);
   const brows = createPair(contours.LEFT_EYEBROW_TOP?.[2], contours.RIGHT_EYEBROW_TOP?.[2]);
+  const nostrils = createPair(contours.NOSE_BOTTOM?.[0], contours.NOSE_BOTTOM?.[2]);
   const mouthCorners = createPair(contours.UPPER_LIP_TOP?.[0], contours.UPPER_LIP_TOP?.[10]);
   const innerLips = createPair(contours.UPPER_LIP_BOTTOM?.[4], contours.LOWER_LIP_TOP?.[4]);
   const cheeks = createPair(contours.FACE?.[11], contours.FACE?.[25]);
-  if (!leftEye || !rightEye || !brows || !mouthCorners || !innerLips || !cheeks) {
+  if (!leftEye || !rightEye || !brows || !nostrils || !mouthCorners || !innerLips || !cheeks) {
     return null;
   }
   return {
     eyes: [getMidpoint(leftEye), getMidpoint(rightEye)],
     brows,
+    nostrils,
     mouthCorners,
     innerLips,
     cheeks,

@@ -6,6 +6,7 @@ export interface FaceMeasurements {
   /** How far the corners of the mouth are above its middle. */
   mouthCurve: number;
   lipGap: number;
+  noseWidth: number;
   browHeight: number;
   cheekWidth: number;
   eyeOpenness: number;
@@ -39,6 +40,7 @@ export function measureFace(face: FaceReading): FaceMeasurements {
     mouthWidth: getDistance(face.mouthCorners) / eyeDistance,
     mouthCurve: getDistanceFromEyes(face.innerLips) - getDistanceFromEyes(face.mouthCorners),
     lipGap: getDistance(face.innerLips) / eyeDistance,
+    noseWidth: getDistance(face.nostrils) / eyeDistance,
     browHeight: getDistanceFromEyes(face.brows),
     cheekWidth: getDistance(face.cheeks) / eyeDistance,
     eyeOpenness: face.eyeOpenness,
@@ -59,6 +61,7 @@ export function getMedianMeasurements(samples: FaceMeasurements[]): FaceMeasurem
     mouthWidth: getMedian('mouthWidth'),
     mouthCurve: getMedian('mouthCurve'),
     lipGap: getMedian('lipGap'),
+    noseWidth: getMedian('noseWidth'),
     browHeight: getMedian('browHeight'),
     cheekWidth: getMedian('cheekWidth'),
     eyeOpenness: getMedian('eyeOpenness'),

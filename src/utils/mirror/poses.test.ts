@@ -13,6 +13,7 @@ function findShownPoses(face: FaceReading, restingFace = createFace()) {
 test.each<[Pose, Partial<FaceReading>]>([
   ['smile', SMILING_FACE],
   ['smile', { mouthCorners: createPair(80, 382) }],
+  ['smile', { mouthCorners: createPair(83, 390), nostrils: createPair(52, 350) }],
   ['smile', { smileProbability: 0.9 }],
   ['pucker', { mouthCorners: createPair(64, 390) }],
   [
@@ -53,6 +54,7 @@ test('moving towards the camera shows no pose', () => {
   const nearFace = createFace({
     eyes: createPair(150, 280),
     brows: createPair(165, 227.5),
+    nostrils: createPair(75, 385),
     mouthCorners: createPair(120, 445),
     innerLips: createPair(0, 445),
     cheeks: createPair(285, 445),

@@ -30,7 +30,7 @@ export const MOVEMENT_POSES: Partial<Record<Movement, Pose>> = {
 };
 
 // Ratios are to the resting face's value; gains and degrees are differences from it.
-const MIN_SMILE_GAIN = 0.05;
+const MIN_SMILE_GAIN = 0.07;
 const MIN_STRETCHED_WIDTH_RATIO = 1.07;
 const MIN_SMILE_PROBABILITY_GAIN = 0.5;
 const MAX_PUCKER_WIDTH_RATIO = 0.9;
@@ -68,8 +68,9 @@ export function isPoseShown(
 
   switch (pose) {
     case 'smile': {
-      // Some smiles widen the mouth, and others mostly lift its corners.
-      const smileGain = getRatio('mouthWidth') - 1 + (isLevel ? getGain('mouthCurve') : 0);
+      // Some smiles widen the mouth, some lift its corners, and the rising cheeks widen the nose.
+      const widthGain = getRatio('mouthWidth') - 1 + (getRatio('noseWidth') - 1);
+      const smileGain = widthGain + (isLevel ? getGain('mouthCurve') : 0);
       return (
         smileGain >= MIN_SMILE_GAIN || getGain('smileProbability') >= MIN_SMILE_PROBABILITY_GAIN
       );

@@ -3,9 +3,8 @@
 from functools import cache
 from pathlib import Path
 
-import yaml
-
 from aglow.exercises.schemas import Exercise, RoutinePart, YogaRoutine
+from aglow.text.data_files import read_yaml
 
 CATALOGUE_PATH = Path(__file__).with_name("exercises.yaml")
 ROUTINES_PATH = Path(__file__).with_name("routines.yaml")
@@ -14,14 +13,14 @@ ROUTINES_PATH = Path(__file__).with_name("routines.yaml")
 @cache
 def get_exercises() -> tuple[Exercise, ...]:
     """Return every exercise, in display order."""
-    entries = yaml.safe_load(CATALOGUE_PATH.read_text(encoding="utf-8"))
+    entries = read_yaml(CATALOGUE_PATH)
     return tuple(Exercise.model_validate(entry) for entry in entries)
 
 
 @cache
 def get_routines() -> tuple[YogaRoutine, ...]:
     """Return every routine, in display order, with the steps of its exercises."""
-    content = yaml.safe_load(ROUTINES_PATH.read_text(encoding="utf-8"))
+    content = read_yaml(ROUTINES_PATH)
     exercises = {exercise.id: exercise for exercise in get_exercises()}
     routines = []
     for entry in content["routines"]:

@@ -9,11 +9,11 @@ from functools import cache
 from pathlib import Path
 from typing import Any
 
-import yaml
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from aglow.ingredients.actives import Active
+from aglow.text.data_files import read_yaml
 
 NAMES_DIRECTORY = Path(__file__).with_name("names")
 # Shorter names are one edit away from too many other words.
@@ -91,7 +91,7 @@ def create_key(words: list[str]) -> str:
 
 def read_names(filename: str) -> Iterator[tuple[list[str], dict[str, Any]]]:
     """Yield each line's name and aliases, with the section that holds it."""
-    for section in yaml.safe_load((NAMES_DIRECTORY / filename).read_text(encoding="utf-8")):
+    for section in read_yaml(NAMES_DIRECTORY / filename):
         for line in section["names"].splitlines():
             yield line.split(" | "), section
 

@@ -3,17 +3,18 @@
 from enum import StrEnum
 from functools import cached_property
 from pathlib import Path
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
-import yaml
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 
 from aglow.core.profile_types import FocusArea, SkinConcern, SkinType
 from aglow.ingredients.actives import Active
 from aglow.ingredients.product_types import ProductType
 from aglow.plans.content_schemas import HabitRole, Phase, TaskKind, TaskSlot
+from aglow.text.data_files import read_yaml
 
+DIRECTORY = Path(__file__).parent
 ROUTINE_SLOTS = (TaskSlot.MORNING, TaskSlot.NIGHT)
 PATCH_TEST_PREFIX = "patch-test-"
 
@@ -98,12 +99,8 @@ class Habit(CatalogueModel):
         )
 
 
-def read_yaml(relative_path: str) -> Any:  # noqa: ANN401
-    return yaml.load((Path(__file__).parent / relative_path).read_bytes(), yaml.CSafeLoader)
-
-
 def load_habits(file_stem: str, **defaults: object) -> list[Habit]:
-    entries = read_yaml(f"habits/{file_stem}.yaml")
+    entries = read_yaml(DIRECTORY / f"habits/{file_stem}.yaml")
     return [Habit.model_validate(defaults | entry) for entry in entries]
 
 
@@ -156,5 +153,6 @@ class Track(CatalogueModel):
 
 
 TRACKS = {
-    concern: Track.model_validate(read_yaml(f"tracks/{concern}.yaml")) for concern in SkinConcern
+    concern: Track.model_validate(read_yaml(DIRECTORY / f"tracks/{concern}.yaml"))
+    for concern in SkinConcern
 }

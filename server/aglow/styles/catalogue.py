@@ -3,18 +3,12 @@
 from collections.abc import Collection
 from functools import cache
 from pathlib import Path
-from typing import Any
-
-import yaml
 
 from aglow.analysis.schemas import FaceShape
 from aglow.styles.schemas import ShapeGuide, Style, StyleCatalogue, StyleGroup, Suggestion
+from aglow.text.data_files import read_yaml
 
 DIRECTORY = Path(__file__).parent
-
-
-def load_file(name: str) -> Any:  # noqa: ANN401
-    return yaml.safe_load((DIRECTORY / name).read_text(encoding="utf-8"))
 
 
 def create_suggestions(guide: ShapeGuide, styles: Collection[Style]) -> list[Suggestion]:
@@ -32,9 +26,11 @@ def get_style_catalogue() -> StyleCatalogue:
     styles = {
         style_id: Style(id=style_id, group=group, **entry)
         for group in StyleGroup
-        for style_id, entry in load_file(f"entries/{group}.yaml").items()
+        for style_id, entry in read_yaml(DIRECTORY / f"entries/{group}.yaml").items()
     }
-    shapes = {shape: ShapeGuide(**entry) for shape, entry in load_file("shapes.yaml").items()}
+    shapes = {
+        shape: ShapeGuide(**entry) for shape, entry in read_yaml(DIRECTORY / "shapes.yaml").items()
+    }
     return StyleCatalogue(
         styles=styles,
         shapes=shapes,

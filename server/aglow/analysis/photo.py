@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 from io import BytesIO
+from tempfile import TemporaryFile
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 from PIL.ExifTags import Base
@@ -67,10 +68,16 @@ def normalise_photo(data: bytes) -> bytes:
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidPhotoError(PhotoErrorCode.CORRUPT) from error
     image.info.clear()
-    output = BytesIO()
-    # Skin is measured from colour, so chroma keeps its full resolution.
-    image.save(output, "JPEG", quality=JPEG_QUALITY, subsampling="4:4:4")
-    return output.getvalue()
+    return encode_jpeg(image)
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    # Pillow releases the GIL while it encodes to a file, but not to a BytesIO.
+    with TemporaryFile() as output:
+        # Skin is measured from colour, so chroma keeps its full resolution.
+        image.save(output, "JPEG", quality=JPEG_QUALITY, subsampling="4:4:4")
+        output.seek(0)
+        return output.read()
 
 
 def decode_photo(data: bytes) -> Image.Image:
@@ -83,8 +90,8 @@ def decode_photo(data: bytes) -> Image.Image:
         source.draft(None, stored_size)
         image = reduce_in_strips(source).resize(stored_size, Image.Resampling.LANCZOS)
         # exif_transpose rewrites the whole EXIF block, and fails on any tag of an unexpected type.
+        image.info = {"icc_profile": source.info.get("icc_profile")}
         image.getexif()[Base.Orientation] = source.getexif().get(Base.Orientation)
-        image.info["icc_profile"] = source.info.get("icc_profile")
     ImageOps.exif_transpose(image, in_place=True)
     return convert_to_srgb(image)
 
@@ -92,6 +99,8 @@ def decode_photo(data: bytes) -> Image.Image:
 def reduce_in_strips(source: Image.Image) -> Image.Image:
     """Flatten and shrink by a whole factor, without making a second full-size copy."""
     factor = max(1, max(source.size) // (2 * MAX_STORED_SIDE))
+    if factor == 1 and source.mode == "RGB" and not source.has_transparency_data:
+        return source
     reduced_size = (-(-source.width // factor), -(-source.height // factor))
     reduced = Image.new("CMYK" if source.mode == "CMYK" else "RGB", reduced_size)
     strip_height = ROWS_PER_STRIP * factor

@@ -48,7 +48,11 @@ export class FakeApi {
     try {
       const result = await applyFault(fault, request, () => this.runRoute(name, id, request));
       // axios parses the text, so the app never shares an object with `state`.
-      return { ...response, status: 200, data: JSON.stringify(result) };
+      return {
+        ...response,
+        status: result === undefined ? 204 : 200,
+        data: JSON.stringify(result),
+      };
     } catch (error) {
       if (!(error instanceof FakeHttpError)) {
         throw error;

@@ -7,7 +7,7 @@ from typing import Any
 import uvicorn
 from fastapi import FastAPI
 
-from aglow.app import create_app
+from aglow.app import create_app, warm_up_app
 from aglow.core.logs import configure_logging
 from aglow.core.metrics import serve_metrics
 from aglow.core.processes import signal_on_parent_exit
@@ -32,7 +32,7 @@ def create_production_app() -> FastAPI:
     """Called in each process that serves requests."""
     configure_logging()
     signal_on_parent_exit(signal.SIGTERM)
-    return create_app(create_production_dependencies())
+    return warm_up_app(create_app(create_production_dependencies()))
 
 
 def main() -> None:

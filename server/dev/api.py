@@ -6,7 +6,7 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from aglow.app import create_app
+from aglow.app import create_app, warm_up_app
 from aglow.core.logs import configure_logging
 from aglow.main import UVICORN_OPTIONS
 from dev.dependencies import create_dev_dependencies, create_mailer, create_photo_store
@@ -35,7 +35,7 @@ def main() -> None:
     settings = DevSettings()
     app = create_dev_app(settings)
     app.include_router(create_seed_router())
-    uvicorn.run(app, host=settings.api_host, port=settings.api_port, **UVICORN_OPTIONS)
+    uvicorn.run(warm_up_app(app), host=settings.api_host, port=settings.api_port, **UVICORN_OPTIONS)
 
 
 if __name__ == "__main__":

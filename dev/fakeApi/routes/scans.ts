@@ -26,12 +26,12 @@ export const scanRoutes: FakeRoutes = {
     const nextCursor = endIndex < state.scans.length ? String(endIndex) : null;
     return { items: state.scans.slice(startIndex, endIndex), nextCursor };
   },
-  'GET /scans/ids': ({ state }): Schemas['ScanIdsResponse'] => {
+  'GET /scans/ids': ({ state, query }): Schemas['ScanIdsResponse'] | undefined => {
     const scans = state.scans.filter(({ status }) => status === 'done');
-    return {
-      ids: scans.map(({ id }) => id),
-      analysisVersions: scans.map(({ analysisVersion }) => analysisVersion ?? 0),
-    };
+    const ids = scans.map(({ id }) => id);
+    const analysisVersions = scans.map(({ analysisVersion }) => analysisVersion ?? 0);
+    const digest = [...ids, ...analysisVersions].join();
+    return digest === query.digest ? undefined : { ids, analysisVersions, digest };
   },
   'GET /scans/{scan_id}': ({ state, id }): Scan => getScan(state, id),
   'POST /scans/{scan_id}/cancel': ({ state, id }): Scan => {

@@ -1,6 +1,6 @@
 """Access tokens, and the dependencies that resolve one to its user."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
@@ -10,6 +10,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session, load_only
 from starlette.requests import HTTPConnection
 
 from aglow.accounts.change_events import announce_change
@@ -28,6 +29,7 @@ TOKEN_ALGORITHM = "HS256"
 WRITE_METHODS = ("POST", "PUT", "PATCH", "DELETE")
 
 SELECT_USER = select(User).where(User.id == bindparam("user_id"))
+SELECT_TOKEN_VERSION = SELECT_USER.options(load_only(User.token_version, raiseload=True))
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -52,12 +54,20 @@ def create_access_token(
     return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
+def load_user(session: Session, user_id: UUID) -> User | None:
+    return session.scalar(SELECT_USER, {"user_id": user_id})
+
+
+def load_token_version(session: Session, user_id: UUID) -> User | None:
+    """Return the user with only `id` and `token_version`."""
+    return session.scalar(SELECT_TOKEN_VERSION, {"user_id": user_id})
+
+
 async def authenticate_user(
     connection: HTTPConnection,
     session: AsyncSession,
     access_token: str | None,
-    *,
-    lock_row: bool = False,
+    load_row: Callable[[Session, UUID], User | None],
 ) -> User:
     context = await get_context(connection)
     if access_token is None:
@@ -74,12 +84,9 @@ async def authenticate_user(
     user_id = UUID(claims["sub"])
     # Tokens of version 1.0.0 have no `sid`.
     connection.state.origin_id = UUID(claims.get("sid", claims["sub"]))
-    await admit_member(connection.scope, user_id)
+    await admit_member(context.member_limiter, connection.scope, user_id)
     async with context.pool_semaphore:
-        if lock_row:
-            user = await session.run_sync(lock_user, user_id)
-        else:
-            user = await session.scalar(SELECT_USER, {"user_id": user_id})
+        user = await session.run_sync(load_row, user_id)
     if user is None or user.token_version != claims["ver"]:
         raise UnauthorizedError("the access token is revoked")
     if connection.scope.get("method") in WRITE_METHODS:
@@ -100,14 +107,21 @@ async def get_current_user(
     request: Request, session: DatabaseSession, credentials: BearerCredentials
 ) -> User:
     access_token = credentials.credentials if credentials else None
-    return await authenticate_user(request, session, access_token)
+    return await authenticate_user(request, session, access_token, load_user)
+
+
+async def get_current_user_id(
+    request: Request, session: DatabaseSession, credentials: BearerCredentials
+) -> UUID:
+    access_token = credentials.credentials if credentials else None
+    return (await authenticate_user(request, session, access_token, load_token_version)).id
 
 
 async def lock_current_user(
     request: Request, session: DatabaseSession, credentials: BearerCredentials
 ) -> AsyncIterator[User]:
     access_token = credentials.credentials if credentials else None
-    user = await authenticate_user(request, session, access_token, lock_row=True)
+    user = await authenticate_user(request, session, access_token, lock_user)
     if request.method == "DELETE":
         # A member past the row limit can still delete their data.
         yield user
@@ -118,6 +132,8 @@ async def lock_current_user(
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+# Faster, for a route that reads nothing else of the user.
+CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
 # Holds the user's row lock until commit, which serialises that user's writes, and counts
 # the rows that the route inserts towards the daily limit.
 LockedUser = Annotated[User, Depends(lock_current_user, scope="function")]

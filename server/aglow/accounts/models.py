@@ -59,8 +59,8 @@ class User(Base):
     disclaimer_accepted_at: Mapped[datetime]
     premium_until: Mapped[datetime | None]
     # The rows that the user's requests inserted on this UTC date.
-    row_count_date: Mapped[date | None]
-    daily_row_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    row_count_date: Mapped[date | None] = mapped_column(deferred=True)
+    daily_row_count: Mapped[int] = mapped_column(default=0, server_default="0", deferred=True)
     # Whether the store took back the newest purchase.
     is_premium_refunded: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[datetime] = mapped_column(default=get_now)

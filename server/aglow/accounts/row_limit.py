@@ -5,20 +5,29 @@ from contextlib import asynccontextmanager
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import event
+from sqlalchemy import bindparam, case, event, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
 from aglow.core.clock import get_local_midnight, get_now
 from aglow.core.errors import RateLimitedError
 
+USERS = User.metadata.tables["users"]
+TODAY_ROW_COUNT = case(
+    (USERS.c.row_count_date == bindparam("today"), USERS.c.daily_row_count), else_=0
+)
+ADD_ROW_COUNT = (
+    update(USERS)
+    .where(USERS.c.id == bindparam("user_id"))
+    .values(row_count_date=bindparam("today"), daily_row_count=TODAY_ROW_COUNT + bindparam("count"))
+    .returning(USERS.c.daily_row_count)
+)
 
-def charge_rows(user: User, row_count: int, limit: int) -> None:
+
+async def charge_rows(session: AsyncSession, user: User, row_count: int, limit: int) -> None:
     now = get_now()
-    if user.row_count_date != now.date():
-        user.row_count_date, user.daily_row_count = now.date(), 0
-    user.daily_row_count += row_count
-    if user.daily_row_count > limit:
+    parameters = {"user_id": user.id, "today": now.date(), "count": row_count}
+    if (await session.execute(ADD_ROW_COUNT, parameters)).scalar_one() > limit:
         remaining_time = get_local_midnight(now.date() + timedelta(days=1), "UTC") - now
         raise RateLimitedError(f"more than {limit} new rows in a day", remaining_time.seconds + 1)
 
@@ -38,4 +47,4 @@ async def limit_inserted_rows(session: AsyncSession, user: User, limit: int) -> 
     yield
     await session.flush()
     if row_count := sum(row_counts):
-        charge_rows(user, row_count, limit)
+        await charge_rows(session, user, row_count, limit)

@@ -1,13 +1,13 @@
 """Reads what the coach knows about a member."""
 
-from collections.abc import Iterable
 from dataclasses import replace
 from datetime import date
 from typing import Any
 from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter
-from sqlalchemy import Row, select
+from sqlalchemy import JSON, Row, bindparam, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
@@ -24,9 +24,9 @@ from aglow.coach.member_summary import MemberSummary
 from aglow.core.clock import get_now
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.adjusting import refresh_plan
+from aglow.plans.loading import load_profile
 from aglow.plans.models import Plan, Task
 from aglow.plans.schedule import WEEK_DAYS, get_member_today, get_unclamped_day
-from aglow.products.service import get_shelf
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
 
@@ -44,6 +44,7 @@ SELECT_HISTORY = (
         ChatMessage.stated_facts,
         ChatMessage.created_at,
     )
+    .where(ChatMessage.user_id == bindparam("user_id"))
     .order_by(ChatMessage.created_at.desc(), ChatMessage.id.desc())
     .limit(HISTORY_MESSAGE_COUNT)
 )
@@ -59,12 +60,23 @@ SELECT_DONE_SCANS = select(
     Scan.analysis_version,
     Scan.conditions,
     Scan.created_at,
-).where(Scan.status == ScanStatus.DONE)
+).where(Scan.user_id == bindparam("user_id"), Scan.status == ScanStatus.DONE)
+SELECT_LATEST_SCANS = SELECT_DONE_SCANS.order_by(Scan.created_at.desc()).limit(2)
+SELECT_FIRST_SCAN = SELECT_DONE_SCANS.order_by(Scan.created_at).limit(1)
+
+TASK_FIELDS = func.json_build_array(Task.day, Task.title, Task.slot, Task.done, Task.exercise_id)
+# One JSON value is read faster than 300 rows.
+SELECT_TASKS = select(
+    func.json_agg(aggregate_order_by(TASK_FIELDS, Task.day, Task.position), type_=JSON)
+).where(Task.plan_id == Plan.id, Task.is_visible)
+SELECT_PLAN = select(Plan.start_date, Plan.weeks, SELECT_TASKS.label("tasks")).where(
+    Plan.user_id == bindparam("user_id"), Plan.closed_at.is_(None)
+)
 
 
 async def fetch_conversation_context(session: AsyncSession, user: User) -> CoachContext:
     """Return the profile and the last messages, which are all that a supportive reply needs."""
-    rows = await session.execute(SELECT_HISTORY.where(ChatMessage.user_id == user.id))
+    rows = await session.execute(SELECT_HISTORY, {"user_id": user.id})
     now = get_now()
     return CoachContext(
         is_minor=user.is_minor,
@@ -89,12 +101,11 @@ def create_scan_summary(row: Row[*tuple[Any, ...]], user: User) -> ScanSummary:
 
 
 async def add_scans(session: AsyncSession, user: User, context: CoachContext) -> CoachContext:
-    query = SELECT_DONE_SCANS.where(Scan.user_id == user.id)
-    rows = (await session.execute(query.order_by(Scan.created_at.desc()).limit(2))).all()
+    rows = (await session.execute(SELECT_LATEST_SCANS, {"user_id": user.id})).all()
     if len(rows) < 2:
         return replace(context, latest_scan=create_scan_summary(rows[0], user) if rows else None)
     latest, previous = rows
-    first = (await session.execute(query.order_by(Scan.created_at).limit(1))).one()
+    first = (await session.execute(SELECT_FIRST_SCAN, {"user_id": user.id})).one()
     return replace(
         context,
         latest_scan=create_scan_summary(latest, user),
@@ -104,19 +115,9 @@ async def add_scans(session: AsyncSession, user: User, context: CoachContext) ->
 
 
 async def fetch_plan_summary(session: AsyncSession, user: User, today: date) -> PlanSummary | None:
-    plans = await session.execute(
-        select(Plan.id, Plan.start_date, Plan.weeks).where(
-            Plan.user_id == user.id, Plan.closed_at.is_(None)
-        )
-    )
-    plan = plans.first()
+    plan = (await session.execute(SELECT_PLAN, {"user_id": user.id})).first()
     if plan is None:
         return None
-    tasks: Iterable[Row[*tuple[Any, ...]]] = await session.execute(
-        select(Task.day, Task.title, Task.slot, Task.done, Task.exercise_id)
-        .where(Task.plan_id == plan.id, Task.is_visible)
-        .order_by(Task.day, Task.position)
-    )
     return PlanSummary(
         today=today,
         day=max(get_unclamped_day(plan.start_date, today), 1),
@@ -124,7 +125,7 @@ async def fetch_plan_summary(session: AsyncSession, user: User, today: date) -> 
             WeekSummary(days, week["focus"], tuple(week["actions"]))
             for days, week in zip(WEEK_DAYS.values(), plan.weeks, strict=True)
         ),
-        tasks=tuple(TaskSummary(*row) for row in tasks),
+        tasks=tuple(TaskSummary(*row) for row in plan.tasks or ()),
     )
 
 
@@ -132,11 +133,12 @@ async def add_member_data(
     session: AsyncSession, user: User, context: CoachContext, summary: MemberSummary | None
 ) -> CoachContext:
     """Return `context` with the scans, the plan, the shelf and the app's `summary`."""
-    await refresh_plan(session, user)
+    profile = await load_profile(session, user)
+    await refresh_plan(session, user, profile)
     today = get_member_today(user.time_zone, user.day_start)
     return replace(
         await add_scans(session, user, context),
         plan=await fetch_plan_summary(session, user, today),
-        shelf=tuple(await get_shelf(session, user.id)),
+        shelf=profile.shelf,
         summary=summary,
     )

@@ -1,23 +1,19 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from uuid import UUID
 
 import structlog
-from fastapi import APIRouter, FastAPI
+from fastapi import APIRouter
 from sqlalchemy import select
 
-from aglow.accounts.authentication import CurrentUser
+from aglow.accounts.authentication import CurrentUser, CurrentUserId
 from aglow.chat.models import ChatMessage
 from aglow.chat.schemas import ChatMessageResponse, ChatRequest, ChatResponse, ReportRequest
 from aglow.chat.service import answer_message
-from aglow.coach.answering.default_coach import load_answerer
 from aglow.core.clock import get_now
 from aglow.core.errors import NotFoundError
 from aglow.core.pagination import Cursor, PageSize, fetch_page
 from aglow.core.schemas import Page
 from aglow.runtime.api_context import Context, DatabaseSession
 from aglow.runtime.rate_limits import enforce_rate_limit
-from aglow.safety.check import load_safety_check
 
 # Above the premium quota, so that it stops only scripted traffic.
 RATE_LIMIT_REQUEST_COUNT = 300
@@ -25,16 +21,7 @@ RATE_LIMIT_WINDOW_SECONDS = 600
 
 logger = structlog.get_logger()
 
-
-@asynccontextmanager
-async def load_classifiers(app: FastAPI) -> AsyncIterator[None]:
-    """Load the weights before the first request, where it would block the event loop."""
-    load_safety_check()
-    load_answerer()
-    yield
-
-
-router = APIRouter(tags=["chat"], lifespan=load_classifiers)
+router = APIRouter(tags=["chat"])
 
 
 @router.post("/chat")
@@ -49,9 +36,9 @@ async def send_chat_message(
 
 @router.get("/chat")
 async def list_chat_messages(
-    user: CurrentUser, session: DatabaseSession, cursor: Cursor = None, limit: PageSize = 30
+    user_id: CurrentUserId, session: DatabaseSession, cursor: Cursor = None, limit: PageSize = 30
 ) -> Page[ChatMessageResponse]:
-    query = select(ChatMessage).where(ChatMessage.user_id == user.id)
+    query = select(ChatMessage).where(ChatMessage.user_id == user_id)
     messages, next_cursor = await fetch_page(session, ChatMessage, query, cursor, limit)
     items = [ChatMessageResponse.model_validate(message) for message in messages]
     return Page(items=items, next_cursor=next_cursor)
@@ -59,10 +46,10 @@ async def list_chat_messages(
 
 @router.post("/chat/{message_id}/report")
 async def report_chat_reply(
-    message_id: UUID, request: ReportRequest, user: CurrentUser, session: DatabaseSession
+    message_id: UUID, request: ReportRequest, user_id: CurrentUserId, session: DatabaseSession
 ) -> ChatMessageResponse:
     reply = await session.get(ChatMessage, message_id)
-    if reply is None or reply.user_id != user.id or reply.role != "coach":
+    if reply is None or reply.user_id != user_id or reply.role != "coach":
         raise NotFoundError("reply")
     reply.report_reason = request.reason
     reply.reported_at = get_now()

@@ -115,7 +115,8 @@ async def ask_coach(
     session: AsyncSession, coach: Coach, user: User, request: ChatRequest, context: CoachContext
 ) -> CoachReply | None:
     """Return None, and spare a remote coach the request, if no quota is left."""
-    context = await add_member_data(session, user, context, request.summary)
+    if coach.needs_member_data(request.text, context):
+        context = await add_member_data(session, user, context, request.summary)
     if coach.is_remote:
         if count_chat_messages_left(user, await get_current_usage(session, user)) == 0:
             return None

@@ -150,5 +150,8 @@ class Coach(Protocol):
     # Whether a reply waits for another server, and so can take seconds.
     is_remote: bool
 
+    def needs_member_data(self, text: str, context: CoachContext) -> bool:
+        """Whether the reply reads the scans, plan or shelf, which `context` does not have yet."""
+
     async def create_reply(self, text: str, context: CoachContext) -> CoachReply:
         """Answer a message that has passed the safety check."""

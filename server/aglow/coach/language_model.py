@@ -92,6 +92,9 @@ class LanguageModelCoach:
         # httpx's timeout applies to each read, so create_reply limits the whole request instead.
         return httpx.AsyncClient(base_url=self._base_url, headers=self._headers, timeout=None)
 
+    def needs_member_data(self, text: str, context: CoachContext) -> bool:
+        return True
+
     async def create_reply(self, text: str, context: CoachContext) -> CoachReply:
         default_reply = load_answerer().create_reply(text, context)
         if (

@@ -12,6 +12,7 @@ from aglow.accounts.authentication import (
     ACCESS_TOKEN_LIFETIME,
     UnauthorizedError,
     authenticate_user,
+    load_token_version,
 )
 from aglow.accounts.change_events import ChangeEvent
 from aglow.core.database import DATABASE_OUTAGE_ERRORS
@@ -35,7 +36,10 @@ async def authenticate_connection(context: ApiContext, websocket: WebSocket) -> 
             raise WebSocketDisconnect
         message = AuthenticationMessage.model_validate_json(frame.get("text") or "")
         async with context.begin_transaction() as session:
-            return (await authenticate_user(websocket, session, message.access_token)).id
+            user = await authenticate_user(
+                websocket, session, message.access_token, load_token_version
+            )
+            return user.id
     except (TimeoutError, ValidationError, UnauthorizedError) as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "unauthorized") from error
     except DATABASE_OUTAGE_ERRORS as error:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.authentication import relock_user
@@ -13,7 +13,7 @@ from aglow.plans.change_schemas import AddCustomStep, Change
 from aglow.plans.content_schemas import HabitResponse
 from aglow.plans.edits import RoutineEditor
 from aglow.plans.inputs import PlanInputs
-from aglow.plans.loading import get_profile_digest, load_inputs, load_profile, load_task_rows
+from aglow.plans.loading import get_profile_digest, load_inputs, load_task_rows
 from aglow.plans.models import Plan
 from aglow.plans.own_habits import create_custom_habit
 from aglow.plans.planner import generate_plan
@@ -28,18 +28,20 @@ ONE_DAY = timedelta(days=1)
 # Maps a habit id to a serialised HabitResponse.
 StoredHabits = dict[str, dict[str, Any]]
 
+SELECT_ADJUSTMENT_STATE = select(Plan.profile_digest, Plan.adjusted_on, Plan.end_date).filter_by(
+    user_id=bindparam("user_id"), closed_at=None
+)
 
-async def refresh_plan(session: AsyncSession, user: User) -> None:
+
+async def refresh_plan(session: AsyncSession, user: User, profile: PlanProfile) -> None:
     """Adjust the latest plan if the profile, the shelf or the day has changed since its last time.
 
     Call this before reading a plan. It takes the user's row lock only when it has to write.
     """
-    query = select(Plan.profile_digest, Plan.adjusted_on, Plan.end_date)
-    state = (await session.execute(query.filter_by(user_id=user.id, closed_at=None))).first()
+    state = (await session.execute(SELECT_ADJUSTMENT_STATE, {"user_id": user.id})).first()
     if state is None:
         return
     today = get_member_today(user.time_zone, user.day_start)
-    profile = await load_profile(session, user)
     is_new_day = state.adjusted_on is not None and state.adjusted_on < min(
         today, state.end_date + ONE_DAY
     )

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from pydantic import AwareDatetime
 from sqlalchemy import select
 
-from aglow.accounts.authentication import CurrentUser
+from aglow.accounts.authentication import CurrentUserId
 from aglow.core.pagination import Cursor, fetch_page
 from aglow.core.schemas import Page
 from aglow.plans.checklist_models import ChecklistTask
@@ -26,12 +26,12 @@ class ChecklistTaskResponse(TaskState):
 
 @router.get("/checklist-tasks")
 async def list_checklist_tasks(
-    user: CurrentUser,
+    user_id: CurrentUserId,
     session: DatabaseSession,
     updated_after: Annotated[AwareDatetime | None, Query(alias="updatedAfter")] = None,
     cursor: Cursor = None,
 ) -> Page[ChecklistTaskResponse]:
-    query = select(ChecklistTask).where(ChecklistTask.user_id == user.id)
+    query = select(ChecklistTask).where(ChecklistTask.user_id == user_id)
     if updated_after is not None:
         query = query.where(ChecklistTask.updated_at > updated_after)
     tasks, next_cursor = await fetch_page(session, ChecklistTask, query, cursor, PAGE_SIZE)

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from pydantic import AwareDatetime
 from sqlalchemy import select
 
-from aglow.accounts.authentication import CurrentUser, LockedUser
+from aglow.accounts.authentication import CurrentUser, CurrentUserId, LockedUser
 from aglow.core.pagination import Cursor, PageSize, fetch_page
 from aglow.core.schemas import Page
 from aglow.plans.adjusting import adjust_plan, refresh_plan
@@ -49,7 +49,7 @@ async def list_plans(
     cursor: Cursor = None,
     limit: Annotated[int, Query(ge=1, le=12)] = 2,
 ) -> Page[PlanResponse]:
-    await refresh_plan(session, user)
+    await refresh_plan(session, user, await load_profile(session, user))
     query = select(Plan).where(Plan.user_id == user.id)
     if updated_after is not None:
         query = query.where(Plan.updated_at > updated_after)
@@ -75,9 +75,9 @@ async def sync_exercise_logs(
 
 @router.get("/exercise-logs")
 async def list_exercise_logs(
-    user: CurrentUser, session: DatabaseSession, cursor: Cursor = None, limit: PageSize = 50
+    user_id: CurrentUserId, session: DatabaseSession, cursor: Cursor = None, limit: PageSize = 50
 ) -> Page[ExerciseLogResponse]:
-    query = select(ExerciseLog).where(ExerciseLog.user_id == user.id)
+    query = select(ExerciseLog).where(ExerciseLog.user_id == user_id)
     logs, next_cursor = await fetch_page(session, ExerciseLog, query, cursor, limit)
     items = [ExerciseLogResponse.model_validate(log) for log in logs]
     return Page(items=items, next_cursor=next_cursor)

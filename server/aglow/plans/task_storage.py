@@ -4,10 +4,11 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid5
 
-from sqlalchemy import ARRAY, bindparam, func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aglow.core.recordsets import create_recordset, encode_records
 from aglow.plans.content_schemas import TaskSlot
 from aglow.plans.inputs import PlannedTask
 from aglow.plans.loading import TaskRow
@@ -21,17 +22,12 @@ Routines = dict[tuple[int, TaskSlot], list[PlannedTask]]
 KEY_COLUMNS = ("plan_id", "day", "slot", "step_id")
 CONTENT_COLUMNS = ("kind", "title", "habit_id", "exercise_id", "position", "is_removed")
 COLUMNS = ("id", *KEY_COLUMNS, *CONTENT_COLUMNS)
-PARAMETER_NAMES = [f"{name}_array" for name in COLUMNS]
 
 
 def create_upsert() -> Insert:
-    """Takes one array for each column: a parameter set for each row doubles the route's time."""
-    arrays = [
-        bindparam(parameter_name, type_=ARRAY(Task.__table__.c[name].type))
-        for name, parameter_name in zip(COLUMNS, PARAMETER_NAMES, strict=True)
-    ]
-    source = func.unnest(*arrays).table_valued(*COLUMNS).render_derived()
-    statement = insert(Task.metadata.tables["tasks"]).from_select(COLUMNS, select(source))
+    tasks = Task.metadata.tables["tasks"]
+    records = create_recordset("tasks", [tasks.c[name] for name in COLUMNS])
+    statement = insert(tasks).from_select(COLUMNS, select(records))
     # An existing row keeps its id and its tick.
     return statement.on_conflict_do_update(
         index_elements=KEY_COLUMNS,
@@ -81,8 +77,8 @@ async def store_routines(
     removed_ids = [task_id for *_, is_removed, task_id in unmatched.values() if not is_removed]
 
     if changed_rows:
-        arrays = map(list, zip(*changed_rows, strict=True))
-        await session.execute(UPSERT_TASKS, dict(zip(PARAMETER_NAMES, arrays, strict=True)))
+        records = [dict(zip(COLUMNS, row, strict=True)) for row in changed_rows]
+        await session.execute(UPSERT_TASKS, {"tasks": encode_records(records)})
     if removed_ids:
         await session.execute(update(Task).where(Task.id.in_(removed_ids)).values(is_removed=True))
     return bool(changed_rows or removed_ids)

@@ -3,57 +3,42 @@
 from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
 
 from aglow.accounts.models import User
 from aglow.core.clock import get_now
 from aglow.plans.checklist import load_checklist_tasks
 from aglow.plans.checklist_models import ChecklistTask
-from aglow.plans.models import Plan, Task, TaskChange
 from aglow.plans.schedule import get_day_date, get_member_date
 from aglow.plans.schemas import TaskState, Tick, TickRefusalReason, TickResult, TickStatus
+from aglow.plans.tick_storage import PlanTask, load_tick_targets, store_ticks
 from aglow.plans.update_times import get_next_update_time
 
 ONE_DAY = timedelta(days=1)
 # UTC offsets span 26 hours, so a move west sets the local date back by at most two days.
 MAX_DATE_SETBACK = timedelta(days=2)
 
-IDS = bindparam("ids", type_=ARRAY(Uuid))
-SELECT_TASKS_AND_PLANS = (
-    select(Task, Plan)
-    .join(Plan)
-    .where(Plan.user_id == bindparam("user_id"), Task.id == any_(IDS))
-    .options(load_only(Plan.start_date, Plan.end_date, Plan.closed_at))
-)
-SELECT_CHANGE_IDS = select(TaskChange.id).where(
-    TaskChange.user_id == bindparam("user_id"), TaskChange.id == any_(IDS)
-)
-INSERT_CHANGE_IDS = insert(TaskChange.metadata.tables["task_changes"]).from_select(
-    ["user_id", "id"], select(bindparam("user_id", type_=Uuid), func.unnest(IDS))
-)
-
 TickOutcome = tuple[TickStatus, TickRefusalReason | None]
+TickTarget = PlanTask | ChecklistTask
 
 
 async def apply_ticks(session: AsyncSession, user: User, ticks: list[Tick]) -> list[TickResult]:
     """Return one result per tick, in the order of `ticks`."""
     now = get_now()
-    plan_tasks, plans = await load_tasks_and_plans(session, user, ticks)
-    known_change_ids = await load_known_change_ids(session, user, ticks)
-    updated_at = await get_next_update_time(session, user.id)
+    plan_tasks, known_change_ids = await load_tick_targets(session, user.id, ticks)
     checklist_days = [
         tick.checklist_day
         for tick in ticks
         if tick.checklist_day
         and is_tickable(tick.checklist_day.date, clamp_time(tick.changed_at, now), user.day_start)
     ]
+    updated_at = await get_next_update_time(session, user.id) if checklist_days else now
     checklist_tasks = await load_checklist_tasks(session, user, checklist_days, updated_at)
-    tasks: dict[UUID, Task | ChecklistTask] = {**checklist_tasks, **plan_tasks}
+    tasks: dict[UUID, TickTarget] = {**checklist_tasks, **plan_tasks}
 
     outcomes: dict[int, TickOutcome] = {}
-    new_change_ids = []
+    accepted_ticks = []
+    changed_tasks: dict[UUID, PlanTask] = {}
     # Sorting before clamping keeps the order of ticks that all clamp to `now`.
     for index, tick in sorted(enumerate(ticks), key=lambda item: item[1].changed_at):
         task = tasks.get(tick.task_id)
@@ -62,41 +47,26 @@ async def apply_ticks(session: AsyncSession, user: User, ticks: list[Tick]) -> l
             outcomes[index] = TickStatus.REFUSED, TickRefusalReason.UNKNOWN_TASK
         elif tick.change_id in known_change_ids:
             outcomes[index] = TickStatus.DUPLICATE, None
-        elif reason := get_refusal_reason(task, plans, changed_at, user.day_start):
+        elif reason := get_refusal_reason(task, changed_at, user.day_start):
             outcomes[index] = TickStatus.REFUSED, reason
         else:
             known_change_ids.add(tick.change_id)
-            new_change_ids.append(tick.change_id)
+            accepted_ticks.append(tick)
             status = apply_change(task, changed_at, done=tick.done)
             outcomes[index] = status, None
-            if status == TickStatus.APPLIED:
-                synced_record = plans[task.plan_id] if isinstance(task, Task) else task
-                synced_record.updated_at = updated_at
-    if new_change_ids:
-        await session.execute(INSERT_CHANGE_IDS, {"user_id": user.id, "ids": new_change_ids})
+            if status == TickStatus.APPLIED and isinstance(task, PlanTask):
+                changed_tasks[task.id] = task
+            elif status == TickStatus.APPLIED and isinstance(task, ChecklistTask):
+                task.updated_at = updated_at
+    if accepted_ticks:
+        await store_ticks(session, user.id, accepted_ticks, list(changed_tasks.values()))
     return [
         create_result(tick, outcomes[index], tasks.get(tick.task_id))
         for index, tick in enumerate(ticks)
     ]
 
 
-async def load_tasks_and_plans(
-    session: AsyncSession, user: User, ticks: list[Tick]
-) -> tuple[dict[UUID, Task], dict[UUID, Plan]]:
-    """Return the user's tasks that `ticks` name, and their plans, each by id."""
-    parameters = {"user_id": user.id, "ids": [tick.task_id for tick in ticks]}
-    rows = (await session.execute(SELECT_TASKS_AND_PLANS, parameters)).all()
-    return {task.id: task for task, _ in rows}, {plan.id: plan for _, plan in rows}
-
-
-async def load_known_change_ids(session: AsyncSession, user: User, ticks: list[Tick]) -> set[UUID]:
-    parameters = {"user_id": user.id, "ids": [tick.change_id for tick in ticks]}
-    return set(await session.scalars(SELECT_CHANGE_IDS, parameters))
-
-
-def create_result(
-    tick: Tick, outcome: TickOutcome, task: Task | ChecklistTask | None
-) -> TickResult:
+def create_result(tick: Tick, outcome: TickOutcome, task: TickTarget | None) -> TickResult:
     status, reason = outcome
     state = TaskState.model_validate(task) if task else None
     return TickResult(change_id=tick.change_id, status=status, reason=reason, task=state)
@@ -107,7 +77,7 @@ def clamp_time(changed_at: datetime, now: datetime) -> datetime:
     return min(changed_at, now.astimezone(changed_at.tzinfo))
 
 
-def apply_change(task: Task | ChecklistTask, changed_at: datetime, *, done: bool) -> TickStatus:
+def apply_change(task: TickTarget, changed_at: datetime, *, done: bool) -> TickStatus:
     """Update `task` unless it has a later change."""
     if task.changed_at is not None and changed_at < task.changed_at:
         return TickStatus.SUPERSEDED
@@ -130,21 +100,20 @@ def is_tickable(task_date: date, changed_at: datetime, day_start: str) -> bool:
 
 
 def get_refusal_reason(
-    task: Task | ChecklistTask, plans: dict[UUID, Plan], changed_at: datetime, day_start: str
+    task: TickTarget, changed_at: datetime, day_start: str
 ) -> TickRefusalReason | None:
     if isinstance(task, ChecklistTask):
         return (
             None if is_tickable(task.date, changed_at, day_start) else TickRefusalReason.WRONG_DAY
         )
-    plan = plans[task.plan_id]
-    task_date = get_day_date(plan.start_date, task.day)
+    task_date = get_day_date(task.plan_start_date, task.day)
     is_west_of_day_one = (
         task.day == 1 and task_date - MAX_DATE_SETBACK <= changed_at.date() < task_date
     )
     if not (is_west_of_day_one or is_tickable(task_date, changed_at, day_start)):
         return TickRefusalReason.WRONG_DAY
     # The date of a replacement belongs to both plans, so that a begun routine can be finished.
-    is_after_replacement = task_date > plan.end_date + ONE_DAY
-    if is_after_replacement and plan.closed_at is not None and changed_at > plan.closed_at:
+    is_after_replacement = task_date > task.plan_end_date + ONE_DAY
+    if is_after_replacement and task.plan_closed_at and changed_at > task.plan_closed_at:
         return TickRefusalReason.PLAN_REPLACED
     return None

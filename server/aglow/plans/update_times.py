@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import DateTime, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.core.clock import get_now
@@ -10,13 +10,20 @@ from aglow.plans.checklist_models import ChecklistTask
 from aglow.plans.models import Plan
 
 LATEST_UPDATE_TIMES = [
-    select(func.max(model.updated_at)).filter_by(user_id=bindparam("user_id")).scalar_subquery()
-    for model in (Plan, ChecklistTask)
+    select(func.max(table.c.updated_at))
+    .where(table.c.user_id == bindparam("owner_id"))
+    .scalar_subquery()
+    for table in (Plan.__table__.alias(), ChecklistTask.__table__)
 ]
-SELECT_LATEST_UPDATE_TIME = select(func.greatest(*LATEST_UPDATE_TIMES))
+# An `updated_at` after all the others of `owner_id`, even if this clock's `now` is behind.
+NEXT_UPDATE_TIME = func.greatest(
+    bindparam("now", type_=DateTime(timezone=True)),
+    *(latest + MICROSECOND for latest in LATEST_UPDATE_TIMES),
+)
+SELECT_NEXT_UPDATE_TIME = select(NEXT_UPDATE_TIME)
 
 
 async def get_next_update_time(session: AsyncSession, user_id: UUID) -> datetime:
-    """Return an `updated_at` after all the user's others, even if this clock is behind."""
-    latest: datetime | None = await session.scalar(SELECT_LATEST_UPDATE_TIME, {"user_id": user_id})
-    return get_now() if latest is None else max(get_now(), latest + MICROSECOND)
+    result = await session.execute(SELECT_NEXT_UPDATE_TIME, {"owner_id": user_id, "now": get_now()})
+    update_time: datetime = result.scalar_one()
+    return update_time

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -20,13 +20,12 @@ from aglow.products.schemas import (
     ProductResponse,
 )
 
-
-def select_products(user_id: UUID) -> Select[Product]:
-    return (
-        select(Product)
-        .filter_by(user_id=user_id, is_removed=False)
-        .order_by(Product.created_at.desc(), Product.id)
-    )
+SELECT_PRODUCTS = (
+    select(Product)
+    .filter_by(user_id=bindparam("user_id"), is_removed=False)
+    .order_by(Product.created_at.desc(), Product.id)
+)
+SELECT_SHELF = SELECT_PRODUCTS.options(defer(Product.label))
 
 
 def create_shelf_item(product: Product) -> ShelfItem:
@@ -41,7 +40,7 @@ def create_shelf_item(product: Product) -> ShelfItem:
 
 async def get_shelf(session: AsyncSession, user_id: UUID) -> list[ShelfItem]:
     """Return the user's products, newest first."""
-    products = await session.scalars(select_products(user_id).options(defer(Product.label)))
+    products = await session.scalars(SELECT_SHELF, {"user_id": user_id})
     return [create_shelf_item(product) for product in products]
 
 
@@ -52,7 +51,7 @@ async def load_product_responses(session: AsyncSession, user: User) -> list[Prod
             is_paused=not create_shelf_item(product).is_allowed(user),
             **ProductFields.model_validate(product).model_dump(by_alias=False),
         )
-        for product in await session.scalars(select_products(user.id))
+        for product in await session.scalars(SELECT_PRODUCTS, {"user_id": user.id})
     ]
 
 

@@ -16,8 +16,9 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
 from aglow.core.circuit_breaker import CircuitBreaker
-from aglow.core.event_hub import EventHub, format_event, get_event_channel
+from aglow.core.event_hub import EventHub
 from aglow.core.jobs import JobQueue
+from aglow.core.middleware.member_limit import MemberLimiter
 from aglow.runtime.dependencies import Dependencies
 from aglow.runtime.transactions import begin_request_transaction, get_pending_events
 
@@ -31,6 +32,7 @@ class ApiContext:
     # Held during a request's first query. The pool lets newcomers overtake waiting requests, which
     # starves some under overload; a semaphore admits them in order of arrival.
     pool_semaphore: asyncio.Semaphore
+    member_limiter: MemberLimiter
     redis: Redis
     redis_breaker: CircuitBreaker
     job_queue: JobQueue
@@ -40,12 +42,8 @@ class ApiContext:
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         async with begin_request_transaction(self.create_session, self.job_queue) as session:
             yield session
-        if events := get_pending_events(session):
-            channel = get_event_channel(self.dependencies.settings)
-            pipeline = self.redis.pipeline(transaction=False)
-            for user_id, event in events:
-                pipeline.publish(channel, format_event(user_id, event))
-            await self.execute_pipeline(pipeline)
+        for user_id, event in get_pending_events(session):
+            self.event_hub.publish_event(user_id, event)
 
     async def execute_pipeline(self, pipeline: Pipeline) -> list[Any] | None:
         """Return the replies, or None if Redis is unreachable."""

@@ -1,11 +1,11 @@
 from uuid import UUID
 
 import structlog
-from fastapi import APIRouter, Request
-from sqlalchemy import Text, cast, func, select
+from fastapi import APIRouter, Request, Response
+from sqlalchemy import select
 from starlette.concurrency import run_in_threadpool
 
-from aglow.accounts.authentication import CurrentUser, LockedUser
+from aglow.accounts.authentication import CurrentUser, CurrentUserId, LockedUser
 from aglow.core.clock import get_now
 from aglow.core.errors import ApiError
 from aglow.core.pagination import Cursor, PageSize, fetch_page
@@ -17,7 +17,7 @@ from aglow.scans.models import PhotoDeletion, Scan
 from aglow.scans.photo_deletion import delete_due_photos
 from aglow.scans.refunds import refund_and_delete_photo
 from aglow.scans.schemas import UNFINISHED_STATUSES, ScanIdsResponse, ScanResponse, ScanStatus
-from aglow.scans.service import create_scan_response, get_user_scan
+from aglow.scans.service import create_scan_response, get_user_scan, load_scan_ids
 from aglow.scans.upload import accept_upload
 from aglow.scans.upload_form import UPLOAD_FORM_OPENAPI, open_upload_form
 
@@ -45,13 +45,13 @@ async def create_scan(
 
 @router.get("")
 async def list_scans(
-    user: CurrentUser,
+    user_id: CurrentUserId,
     session: DatabaseSession,
     context: Context,
     cursor: Cursor = None,
     limit: PageSize = 20,
 ) -> Page[ScanResponse]:
-    query = select(Scan).where(Scan.user_id == user.id)
+    query = select(Scan).where(Scan.user_id == user_id)
     scans, next_cursor = await fetch_page(session, Scan, query, cursor, limit)
     photo_store = context.dependencies.photo_store
     # Signing a page of URLs would hold the event loop for tens of milliseconds.
@@ -61,21 +61,24 @@ async def list_scans(
     return Page(items=items, next_cursor=next_cursor)
 
 
-@router.get("/ids")
-async def list_scan_ids(user: CurrentUser, session: DatabaseSession) -> ScanIdsResponse:
+@router.get(
+    "/ids",
+    response_model=ScanIdsResponse,
+    responses={204: {"description": "The ids and versions still have `digest`"}},
+)
+async def list_scan_ids(
+    user_id: CurrentUserId, session: DatabaseSession, digest: str | None = None
+) -> ScanIdsResponse | Response:
     """A done scan changes only with its analysis version, so a phone compares no other field."""
-    query = select(
-        func.array_agg(cast(Scan.id, Text)), func.array_agg(Scan.analysis_version)
-    ).where(Scan.user_id == user.id, Scan.status == ScanStatus.DONE)
-    ids, analysis_versions = (await session.execute(query)).one()
-    return ScanIdsResponse(ids=ids or [], analysis_versions=analysis_versions or [])
+    response = await load_scan_ids(session, user_id)
+    return Response(status_code=204) if response.digest == digest else response
 
 
 @router.get("/{scan_id}")
 async def get_scan(
-    scan_id: UUID, user: CurrentUser, session: DatabaseSession, context: Context
+    scan_id: UUID, user_id: CurrentUserId, session: DatabaseSession, context: Context
 ) -> ScanResponse:
-    scan = await get_user_scan(session, user.id, scan_id)
+    scan = await get_user_scan(session, user_id, scan_id)
     return create_scan_response(scan, context.dependencies.photo_store)
 
 

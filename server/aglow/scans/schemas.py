@@ -61,3 +61,4 @@ class ScanFinishedEvent(ApiModel):
 class ScanIdsResponse(ApiModel):
     ids: list[str] = Field(description="The id of every scan with the status `done`.")
     analysis_versions: list[int] = Field(description="The version of each, in the order of ids.")
+    digest: str = Field(description="Of both lists. Send it with the next request.")

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aglow.accounts.models import User
 from aglow.core.clock import get_now
 from aglow.plans.adjusting import refresh_plan
+from aglow.plans.loading import load_profile
 from aglow.plans.models import Plan, PlanChange, Task
 from aglow.plans.schedule import get_member_today, get_unclamped_day
 from aglow.plans.service import get_latest_plan
@@ -18,7 +19,7 @@ ONE_DAY = timedelta(days=1)
 
 async def elapse_day(session: AsyncSession, user: User, *, is_ticking: bool) -> None:
     """End the member's day, with every task ticked or none."""
-    await refresh_plan(session, user)
+    await refresh_plan(session, user, await load_profile(session, user))
     plan = await get_latest_plan(session, user)
     if plan is None:
         raise ValueError("the member has no plan")

@@ -15,6 +15,9 @@ class RecordingCoach:
         self.contexts = []
         self.on_reply = lambda: None
 
+    def needs_member_data(self, text, context):
+        return True
+
     async def create_reply(self, text, context):
         self.contexts.append(context)
         reply_number = len(self.contexts)

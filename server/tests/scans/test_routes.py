@@ -1,3 +1,4 @@
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
@@ -56,7 +57,25 @@ def test_id_listing_has_only_done_scans(client, premium_member, run_jobs):
     assert client.get("/scans/ids", headers=premium_member.headers).json() == {
         "ids": [done_id],
         "analysisVersions": [ANALYSIS_VERSION],
+        "digest": ANY,
     }
+
+
+def test_ids_with_the_same_digest_are_not_sent_again(client, member, scan_id):
+    digest = client.get("/scans/ids", headers=member.headers).json()["digest"]
+
+    response = client.get("/scans/ids", params={"digest": digest}, headers=member.headers)
+
+    assert response.status_code == 204
+
+
+def test_ids_are_sent_again_after_a_deletion(client, member, scan_id):
+    digest = client.get("/scans/ids", headers=member.headers).json()["digest"]
+    client.delete(f"/scans/{scan_id}", headers=member.headers)
+
+    response = client.get("/scans/ids", params={"digest": digest}, headers=member.headers)
+
+    assert response.json()["ids"] == []
 
 
 def test_scan_has_a_signed_photo_url(client, member, scan_id):

@@ -41,9 +41,17 @@ export async function deleteScanIfPresent(http: AxiosInstance, scanId: string): 
   await http.delete(`/scans/${scanId}`).catch(ignoreNotFound);
 }
 
+// The latest response of each client. The server omits the ids while they have the same digest.
+const latestScanIds = new WeakMap<AxiosInstance, Schemas['ScanIdsResponse']>();
+
 /** Maps each done scan's id to its analysis version. */
 export async function fetchDoneScanVersions(http: AxiosInstance): Promise<Map<string, number>> {
-  const { data } = await http.get<Schemas['ScanIdsResponse']>('/scans/ids');
+  const latest = latestScanIds.get(http);
+  const response = await http.get<Schemas['ScanIdsResponse']>('/scans/ids', {
+    params: { digest: latest?.digest },
+  });
+  const data = latest && response.status === 204 ? latest : response.data;
+  latestScanIds.set(http, data);
   return new Map(data.ids.map((id, index) => [id, data.analysisVersions[index] ?? 0]));
 }
 

@@ -34,6 +34,14 @@ test('an unchanged history costs one request', async () => {
   expect(api.requestLog).toEqual(['GET /scans/ids']);
 });
 
+test('an unchanged history keeps its scans', async () => {
+  const { store, getScanIds, scanIds } = await launchWithScans(2);
+
+  await store.dispatch(pullScans());
+
+  expect(getScanIds()).toEqual(scanIds);
+});
+
 test('a scan from another phone costs one page', async () => {
   const { api, store, getScanIds } = await launchWithScans(250);
   const scan = createScan();

@@ -10,6 +10,7 @@ from aglow.coach.answering.label_answers import LABEL_TOPIC_ID, SHELF_TOPIC_ID, 
 from aglow.coach.answering.paragraphs import join_answers
 from aglow.coach.answering.replies import ReplyBuilder
 from aglow.coach.answering.retrieval import SearchResult, TopicIndex
+from aglow.coach.answering.topic_answers import PERSONAL_TOPIC_IDS
 from aglow.coach.interface import CoachContext, CoachReply
 from aglow.ingredients.labels import is_label
 
@@ -34,6 +35,15 @@ class Answerer:
             or (match and self._replies.answer_match(match, result, context))
             or self._replies.decline(result, context)
         )
+
+    def needs_member_data(self, text: str, context: CoachContext) -> bool:
+        # The reply to two questions names only the first topic.
+        if is_label(text) or len(split_questions(text)) == 2:
+            return True
+        turn = self._follow_ups.find_turn(self.index.search_topics(text), context)
+        if turn and turn.topic.id in PERSONAL_TOPIC_IDS:
+            return True
+        return self.create_reply(text, context).topic_id in PERSONAL_TOPIC_IDS
 
     def may_be_distress(self, result: SearchResult, context: CoachContext) -> bool:
         """Whether a message that names nothing in the coach's field may be about feelings."""

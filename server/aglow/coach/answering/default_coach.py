@@ -18,5 +18,8 @@ def load_answerer() -> Answerer:
 class DefaultCoach:
     is_remote = False
 
+    def needs_member_data(self, text: str, context: CoachContext) -> bool:
+        return load_answerer().needs_member_data(text, context)
+
     async def create_reply(self, text: str, context: CoachContext) -> CoachReply:
         return load_answerer().create_reply(text, context)

@@ -67,13 +67,14 @@ class ReplyBuilder:
     def __init__(self, knowledge: Knowledge) -> None:
         self._knowledge = knowledge
         self._starter_topics = [knowledge.topics[topic_id] for topic_id in STARTER_TOPIC_IDS]
+        self._topics_by_subject_id: dict[str | None, list[Topic]] = {}
+        for topic in knowledge.topics.values():
+            if topic.subject_id:
+                self._topics_by_subject_id.setdefault(topic.subject_id, []).append(topic)
 
     def get_related_topics(self, topic: Topic) -> list[Topic]:
-        return [
-            other
-            for other in self._knowledge.topics.values()
-            if topic.subject_id and other.subject_id == topic.subject_id and other is not topic
-        ]
+        topics = self._topics_by_subject_id.get(topic.subject_id, [])
+        return [other for other in topics if other is not topic]
 
     def answer_topic(self, topic: Topic, message: Message, context: CoachContext) -> CoachReply:
         if topic.id == PAIR_TOPIC_ID and len(message.ingredients) >= 2:

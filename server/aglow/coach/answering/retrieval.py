@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
+from functools import lru_cache
 from typing import Self
 
 from scipy.special import expit
@@ -21,6 +22,7 @@ from aglow.text.perceptron import Perceptron
 MATCH_COUNT = 6
 SENTENCE = re.compile(r"\w[^.?!:;()\n]*")
 MAX_SENTENCE_COUNT = 6
+SEARCH_CACHE_SIZE = 32
 MIN_CERTAIN_CONFIDENCE = 0.93
 MIN_LIKELY_CONFIDENCE = 0.5
 MIN_WEAK_CONFIDENCE = 0.25
@@ -93,11 +95,13 @@ class TopicIndex:
         }
         self._care_stems = self._get_stems(knowledge.field_words.care)
         self._field_stems = self._care_stems | self._get_stems(knowledge.field_words.related)
+        # The safety check and then the coach search for the same message.
+        self.search_topics = lru_cache(SEARCH_CACHE_SIZE)(self._search_topics)
 
     def parse_message(self, text: str) -> Message:
         return self._parser.parse_message(text)
 
-    def search_topics(self, text: str) -> SearchResult:
+    def _search_topics(self, text: str) -> SearchResult:
         """If no topic answers all of `text`, one may still answer a sentence of it."""
         result = self._search_message(self.parse_message(text))
         sentences = SENTENCE.findall(text)

@@ -7,7 +7,7 @@ from aglow.coach.answering.label_answers import SHELF_TOPIC_ID, describe_shelf
 from aglow.coach.answering.message import Message
 from aglow.coach.answering.paragraphs import get_opening, join_paragraphs, split_paragraphs
 from aglow.coach.answering.plan_answers import PLAN_ANSWERS, find_exercise_task
-from aglow.coach.answering.scan_answers import SCAN_ANSWERS, create_score_note
+from aglow.coach.answering.scan_answers import SCAN_ANSWERS, SCORE_TOPIC_IDS, create_score_note
 from aglow.coach.answering.style_answers import STYLE_ANSWERS, create_style_answer
 from aglow.coach.interface import CoachContext
 from aglow.core.profile_types import SkinType
@@ -15,6 +15,8 @@ from aglow.exercises.catalogue import get_exercises
 
 # An ingredient's own answer opens with what it does, and so already covers these.
 OVERVIEW_ASPECTS = (Aspect.REASON, Aspect.METHOD)
+# The topics whose reply reads the member's plan, scans or shelf.
+PERSONAL_TOPIC_IDS = {*PLAN_ANSWERS, *SCORE_TOPIC_IDS, *STYLE_ANSWERS, SHELF_TOPIC_ID}
 
 
 def create_topic_answer(

@@ -6,8 +6,9 @@ answer, so a client in a tight loop would fill the event loop all the same.
 
 import asyncio
 import time
+from collections.abc import Callable
 from dataclasses import dataclass, field
-from functools import lru_cache
+from functools import lru_cache, partial
 from uuid import UUID
 
 from starlette.datastructures import Headers
@@ -74,29 +75,27 @@ class MemberLimiter:
 
 @dataclass
 class Admission:
-    limiter: MemberLimiter
-    # None until the request is authenticated.
-    state: MemberState | None = None
+    # Takes the request's byte count. None until the request is authenticated.
+    release: Callable[[float], None] | None = None
 
 
-async def admit_member(scope: Scope, user_id: UUID) -> None:
+async def admit_member(limiter: MemberLimiter, scope: Scope, user_id: UUID) -> None:
     """Wait until the request may run. It counts as running until its response has ended."""
     # A WebSocket has no admission, because it stays open while idle.
     admission: Admission | None = scope.get(SCOPE_KEY)
-    if admission is not None and admission.state is None:
-        admission.state = await admission.limiter.acquire(user_id)
+    if admission is not None and admission.release is None:
+        admission.release = partial(limiter.release, await limiter.acquire(user_id))
 
 
 class MemberLimitMiddleware:
-    def __init__(self, app: ASGIApp, requests_per_second: float) -> None:
+    def __init__(self, app: ASGIApp) -> None:
         self._app = app
-        self._limiter = MemberLimiter(requests_per_second)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        admission = scope[SCOPE_KEY] = Admission(self._limiter)
+        admission = scope[SCOPE_KEY] = Admission()
         is_upload = Headers(scope=scope).get("content-type", "").startswith("multipart/")
         byte_count = 0.0
 
@@ -114,5 +113,5 @@ class MemberLimitMiddleware:
         try:
             await self._app(scope, receive_and_count, send_and_count)
         finally:
-            if admission.state is not None:
-                self._limiter.release(admission.state, byte_count)
+            if admission.release is not None:
+                admission.release(byte_count)

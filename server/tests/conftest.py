@@ -7,8 +7,10 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
+from aglow.accounts import passwords
 from aglow.accounts.authentication import create_access_token
 from aglow.accounts.models import User
+from aglow.analysis.loading import create_analyser_loader
 from aglow.app import create_app
 from aglow.core.clock import get_now
 from aglow.models import metadata
@@ -18,6 +20,19 @@ from dev.dependencies import create_dev_dependencies
 from dev.settings import DevSettings
 from tests.support.jobs import RecordingJobQueue
 from tests.support.members import Member
+
+
+@pytest.hookimpl(tryfirst=True)
+def pytest_collection_modifyitems(items):
+    """The system tests run in one worker, so that their servers start once."""
+    for item in items:
+        if item.path.parent.name == "system":
+            item.add_marker(pytest.mark.xdist_group("system"))
+
+
+@pytest.fixture(autouse=True)
+def use_minimum_bcrypt_cost(monkeypatch):
+    monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
 
 
 @pytest.fixture(scope="session")
@@ -37,10 +52,15 @@ def settings(database_url, tmp_path):
     )
 
 
+@pytest.fixture(scope="session")
+def get_analyser():
+    return create_analyser_loader(DevSettings().models_directory)
+
+
 @pytest.fixture
-def dependencies(settings):
+def dependencies(settings, get_analyser):
     """Override this fixture to replace a collaborator."""
-    return create_dev_dependencies(settings)
+    return replace(create_dev_dependencies(settings), get_analyser=get_analyser)
 
 
 @pytest.fixture
@@ -68,9 +88,15 @@ def session(job_context):
         yield session
 
 
+@pytest.fixture(scope="session")
+def app():
+    """Shared, because building its routes takes longer than most tests."""
+    return create_app(create_dev_dependencies())
+
+
 @pytest.fixture
-def client(dependencies, job_context, job_queue):
-    app = create_app(dependencies)
+def client(app, dependencies, job_context, job_queue):
+    app.state.dependencies = dependencies
     with TestClient(app) as client:
         app.state.context = replace(app.state.context, job_queue=job_queue)
         yield client

@@ -1,6 +1,8 @@
 """Creates a test member through the real analysis, planner, ticks and billing."""
 
+from collections.abc import Callable
 from datetime import date, datetime, timedelta
+from functools import cache
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
@@ -11,8 +13,10 @@ from starlette.concurrency import run_in_threadpool
 from aglow.accounts.models import User
 from aglow.accounts.passwords import hash_password
 from aglow.accounts.users import create_user
+from aglow.analysis.interface import Analyser, AnalysisProfile
 from aglow.analysis.photo import normalise_photo
 from aglow.analysis.runner import run_analysis
+from aglow.analysis.schemas import AnalysisResult
 from aglow.billing.service import record_purchase
 from aglow.core.clock import get_local_midnight, get_now
 from aglow.core.profile_types import FocusArea, SkinType
@@ -45,10 +49,18 @@ def get_local_time(user: User, day: date, hour: int) -> datetime:
     return min(instant, get_now()).astimezone(ZoneInfo(user.time_zone))
 
 
+@cache
+def analyse_portrait(
+    get_analyser: Callable[[], Analyser], severity: float, profile: AnalysisProfile
+) -> tuple[bytes, AnalysisResult]:
+    jpeg = normalise_photo(paint_portrait(severity))
+    return jpeg, run_analysis(get_analyser(), jpeg, profile)
+
+
 def create_scan(dependencies: Dependencies, user: User, day: date, severity: float) -> Scan:
     """Analyse and store a painted portrait. Blocks."""
-    jpeg = normalise_photo(paint_portrait(severity))
-    result = run_analysis(dependencies.get_analyser(), jpeg, create_analysis_profile(user))
+    profile = create_analysis_profile(user)
+    jpeg, result = analyse_portrait(dependencies.get_analyser, severity, profile)
     photo_path = f"{get_user_photo_prefix(user.id)}{uuid4()}.jpg"
     dependencies.photo_store.put(photo_path, jpeg)
     return Scan(

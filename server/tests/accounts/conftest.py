@@ -8,11 +8,6 @@ from aglow.core.clock import get_now
 from tests.support.accounts import EMAIL, PASSWORD, RecordingMailer, find_code, log_in, request_code
 
 
-@pytest.fixture(autouse=True)
-def use_minimum_bcrypt_cost(monkeypatch):
-    monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
-
-
 @pytest.fixture
 def mailer():
     return RecordingMailer()

@@ -1,16 +1,14 @@
 import pytest
 
 from aglow.analysis.interface import AnalysisProfile
-from aglow.analysis.mesh_analyser import MeshAnalyser
-from aglow.analysis.model_files import ModelSettings
 from aglow.analysis.photo import normalise_photo
 from aglow.analysis.runner import run_analysis
 from tests.support.portraits import SKIN_TONES, encode_image, load_portrait, to_pillow
 
 
 @pytest.fixture(scope="session")
-def analyser():
-    return MeshAnalyser(ModelSettings().models_directory)
+def analyser(get_analyser):
+    return get_analyser()
 
 
 @pytest.fixture

@@ -2,14 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from aglow.accounts import passwords
 from tests.support.accounts import EMAIL, PASSWORD, sign_up
 from tests.support.scans import DISTANT_FUTURE, PORTRAIT_JPEG, upload_photo
-
-
-@pytest.fixture(autouse=True)
-def use_fast_hashing(monkeypatch):
-    monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
 
 
 @pytest.fixture

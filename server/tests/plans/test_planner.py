@@ -16,6 +16,9 @@ from aglow.plans.profile import Baseline
 from aglow.plans.task_storage import group_routines
 from tests.support.planning import create_product, start_month
 
+# One worker then generates the plans for all of these tests.
+pytestmark = pytest.mark.xdist_group("planner")
+
 ANSWERS = (None, False, True)
 # (is_minor, is_pregnant): a minor is not asked.
 LIFE_STAGES = ((True, None), (False, None), (False, False), (False, True))

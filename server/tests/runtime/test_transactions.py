@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from aglow.accounts.models import User
+from aglow.app import create_app
 from aglow.core.errors import ApiError
 from aglow.runtime.api_context import DatabaseSession
 from aglow.runtime.transactions import publish_after_commit
@@ -13,6 +14,12 @@ class CountedError(ApiError):
 
 def do_nothing(context):
     pass
+
+
+@pytest.fixture
+def app(dependencies):
+    """Not the shared app, because each test adds a route."""
+    return create_app(dependencies)
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 """The drawn portrait in several skin tones, and edits of it. Images are RGB float arrays."""
 
+from functools import reduce
 from io import BytesIO
 from pathlib import Path
 
@@ -48,12 +49,14 @@ def encode_image(image, image_format="JPEG", **options):
 
 def create_gaussian(image, centre, sigma):
     rows, columns = np.ogrid[: image.shape[0], : image.shape[1]]
-    return np.exp(-((columns - centre[0]) ** 2 + (rows - centre[1]) ** 2) / (2 * sigma**2))
+    horizontal = np.exp(-((columns - centre[0]) ** 2) / (2 * sigma**2))
+    vertical = np.exp(-((rows - centre[1]) ** 2) / (2 * sigma**2))
+    return vertical * horizontal
 
 
 def add_marks(image, points, sigma=3.5, darkening=(0.06, 0.2, 0.16)):
     """Multiply the skin, as pigment does. The defaults make red spots about 3 mm across."""
-    density = np.max([create_gaussian(image, point, sigma) for point in points], axis=0)
+    density = reduce(np.maximum, (create_gaussian(image, point, sigma) for point in points))
     return image * (1 - density[..., None] * darkening)
 
 

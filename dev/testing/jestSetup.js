@@ -33,7 +33,6 @@ jest.mock('react-native-svg', () => {
   const shapes = Object.fromEntries(names.map((name) => [name, `Svg${name}`]));
   return { __esModule: true, default: Svg, Svg, ...shapes };
 });
-require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
 
 // React captures a stack for every element that it creates, and Jest's limit is 100 frames.

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createSignedInEnvironment, renderApp } from '../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../dev/testing/launch';
+import { renderApp } from '../../dev/testing/renderApp';
 import * as homeTitleModule from '../screens/home/HomeTitle';
 
 afterEach(() => jest.restoreAllMocks());

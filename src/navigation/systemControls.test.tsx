@@ -3,8 +3,9 @@ import { BackHandler, DeviceEventEmitter, Modal, StyleSheet } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pressControl } from '../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../dev/testing/launch';
 import { describeOn } from '../../dev/testing/platformTests';
+import { renderApp } from '../../dev/testing/renderApp';
 
 async function openApp() {
   await renderApp(await createSignedInEnvironment());

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createUser } from '../../dev/fakeApi/samples';
 import { createGuestEnvironment, fillField, pressControl } from '../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../dev/testing/launch';
+import { renderApp } from '../../dev/testing/renderApp';
 
 // The library's own mock makes these plain views; names make them visible in the tree.
 jest.mock('react-native-keyboard-controller', () => ({

@@ -5,11 +5,8 @@ import { CANNED_REPLY, createExchange } from '../../../dev/fakeApi/routes/chat';
 import { createUsage, createUser } from '../../../dev/fakeApi/samples';
 import type { FakeState } from '../../../dev/fakeApi/state';
 import { pressControl } from '../../../dev/testing/forms';
-import {
-  createSignedInEnvironment,
-  renderApp,
-  type TestEnvironment,
-} from '../../../dev/testing/launch';
+import { createSignedInEnvironment, type TestEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function renderCoach(environment: TestEnvironment) {
   await renderApp(environment);

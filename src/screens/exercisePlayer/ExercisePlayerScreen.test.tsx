@@ -2,11 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createPlan } from '../../../dev/fakeApi/samples';
-import {
-  createSignedInEnvironment,
-  renderApp,
-  type TestEnvironment,
-} from '../../../dev/testing/launch';
+import { createSignedInEnvironment, type TestEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 // Jawline sweep has three repetitions of four steps: 20, 15, 15 and 10 seconds.
 const STEP_COUNT = 12;

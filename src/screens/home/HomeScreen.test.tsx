@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPlan, createScan, createUser } from '../../../dev/fakeApi/samples';
 import { pressControl } from '../../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { advanceClock, startFakeClock } from '../../../dev/testing/time';
 import * as checkMarkModule from '../../components/CheckMark';
 import { EXERCISES } from '../../utils/exercises';

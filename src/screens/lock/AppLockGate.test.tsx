@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const LOCK_TITLE = 'Aglow is locked';
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { FAKE_CODE } from '../../../dev/fakeApi/routes/accounts';
 import { createGuestEnvironment, fillField, pressControl } from '../../../dev/testing/forms';
-import { renderApp } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { advanceClock, startFakeClock } from '../../../dev/testing/time';
 
 const EMAIL = 'member@example.com';

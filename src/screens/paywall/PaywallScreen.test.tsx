@@ -8,9 +8,9 @@ import { pressControl } from '../../../dev/testing/forms';
 import {
   createSignedInEnvironment,
   launchStore,
-  renderApp,
   type TestEnvironment,
 } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { DeviceContext } from '../../hooks/useDevice';
 import type { StackScreenProps } from '../../navigation/routes';
 import { PaywallScreen } from './PaywallScreen';

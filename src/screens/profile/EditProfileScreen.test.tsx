@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressControl } from '../../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openEditProfile() {
   const environment = await createSignedInEnvironment();

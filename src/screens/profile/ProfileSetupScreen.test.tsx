@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createUser } from '../../../dev/fakeApi/samples';
 import { fillField, pressControl } from '../../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const CURRENT_YEAR = new Date().getUTCFullYear();
 

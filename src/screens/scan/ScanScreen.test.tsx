@@ -4,11 +4,8 @@ import { createPlan, createScan, createUsage, createUser } from '../../../dev/fa
 import type { FakeState } from '../../../dev/fakeApi/state';
 import { createCameraFace, createCameraReading } from '../../../dev/testing/cameraReadings';
 import { pressControl } from '../../../dev/testing/forms';
-import {
-  createSignedInEnvironment,
-  renderApp,
-  type TestEnvironment,
-} from '../../../dev/testing/launch';
+import { createSignedInEnvironment, type TestEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { getLocalDate } from '../../utils/calendar';
 import { REJECTION_MESSAGES } from '../../utils/rejectionMessages';
 

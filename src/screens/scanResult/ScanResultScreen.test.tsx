@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createScan, createUsage, createUser } from '../../../dev/fakeApi/samples';
 import { pressControl } from '../../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 import type { User } from '../../types/api';
 import { METRIC_EXPLANATIONS } from './metricExplanations';
 

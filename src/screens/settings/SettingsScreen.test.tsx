@@ -8,9 +8,9 @@ import { fillField } from '../../../dev/testing/forms';
 import {
   createSignedInEnvironment,
   launchStore,
-  renderApp,
   type TestEnvironment,
 } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { writeUnsentMessage } from '../../services/database/chat';
 import { readDocument } from '../../services/database/documents';
 import { queueChange } from '../../store/outbox/queueThunks';

@@ -5,7 +5,8 @@ import { FAKE_PASSWORD } from '../../../dev/fakeApi/routes/accounts';
 import { createUser } from '../../../dev/fakeApi/samples';
 import { createFakeIdentityProviders } from '../../../dev/standIns/identityProviders';
 import { createGuestEnvironment, fillField, pressControl } from '../../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const EMAIL = 'member@example.com';
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createScan, createUser } from '../../../dev/fakeApi/samples';
 import { pressControl } from '../../../dev/testing/forms';
-import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openGuide({ scan = {}, user = {} } = {}) {
   const environment = await createSignedInEnvironment({

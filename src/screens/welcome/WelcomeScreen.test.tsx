@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../dev/testing/forms';
-import { createEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function acceptDisclaimer() {
   await pressControl(/not medical advice/, 'checkbox');

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createUser } from '../../../dev/fakeApi/samples';
 import type { FakeState } from '../../../dev/fakeApi/state';
-import { createSignedInEnvironment, renderApp } from '../../../dev/testing/launch';
+import { createSignedInEnvironment } from '../../../dev/testing/launch';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openLibrary(state: Partial<FakeState> = {}) {
   await renderApp(await createSignedInEnvironment(state));

@@ -1,6 +1,5 @@
-import { act, render, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
-import { App } from '../../App';
 import { createServices } from '../../src/services';
 import { openLocalSession, saveLocalSession } from '../../src/services/localSession';
 import { createStore } from '../../src/store';
@@ -32,12 +31,6 @@ export async function createSignedInEnvironment(state: Partial<FakeState> = {}) 
   await openLocalSession(services);
   await saveLocalSession(services, issueSession(api.state));
   return { phone, api };
-}
-
-/** Renders the whole app. To restart it, call `screen.unmount()` and then this again. */
-export async function renderApp({ phone, api }: TestEnvironment) {
-  render(<App device={phone.device} connection={api.connection} />);
-  await act(async () => {});
 }
 
 /** Starts the store and its background work without any screen. `stop` acts as killing the app. */

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -9,5 +10,7 @@ function createDirectoryPattern(directory) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's default leaves a core idle, which on two cores means a single worker.
+  maxWorkers: availableParallelism(),
   resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
 });

@@ -1,9 +1,11 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import {
   API_URL,
   CHROMIUM_ARGUMENTS,
-  findChromium,
+  findFastestChromium,
   PREVIEW_PORT,
   PREVIEW_URL,
   SERVER_ENVIRONMENT,
@@ -15,7 +17,7 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: process.env.CI ? 2 : 1,
+  workers: availableParallelism(),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -26,7 +28,7 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+    launchOptions: { executablePath: findFastestChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },

@@ -19,8 +19,15 @@ function serveSettings(_request, response) {
   response.end(`window.API_PORT = ${Number(process.env.API_PORT ?? 8000)};`);
 }
 
+/** On loopback, compressing the 11 MB bundle takes longer than sending it. */
+function disableCompression(request, _response, next) {
+  delete request.headers['accept-encoding'];
+  next();
+}
+
 function createMiddleware(metroMiddleware) {
   const app = connect()
+    .use(disableCompression)
     .use('/static/settings.js', serveSettings)
     .use(serveStatic(path.join(__dirname, 'public')));
   for (const [route, directory] of Object.entries(STATIC_DIRECTORIES)) {

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 const API_PORT = process.env.E2E_API_PORT ?? '8100';
 const INSTANCE_NAME = `aglow_e2e_${API_PORT}`;
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MACOS_CHROMIUM = '/Applications/Chromium.app/Contents/MacOS/Chromium';
 
 export const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '8182';
@@ -27,16 +28,20 @@ export const SERVER_ENVIRONMENT = {
 
 export const CHROMIUM_ARGUMENTS = ['--disable-background-networking', '--disable-quic'];
 
-export function findChromium() {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
-    );
+export function findChromium(names = CHROMIUM_NAMES) {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = names.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath =
     process.env.CHROMIUM_PATH ?? [...candidates, MACOS_CHROMIUM].find(existsSync);
   if (!executablePath) {
     throw new Error('Install Chromium, or set CHROMIUM_PATH to its executable.');
   }
   return executablePath;
+}
+
+/** The headless shell starts no browser interface for each test, but has no camera. */
+export function findFastestChromium() {
+  return findChromium(['chromium-headless-shell', ...CHROMIUM_NAMES]);
 }

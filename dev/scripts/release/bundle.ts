@@ -1,6 +1,8 @@
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
 
+import { transformSync } from 'esbuild';
+
 import { assertEmpty, runCommand } from './support';
 
 const MAX_BUNDLE_BYTES = 5_000_000;
@@ -36,6 +38,11 @@ export function assertNoDevCode({ sources, sourcesContent }: SourceMap): void {
   );
 }
 
+function measureMinifiedBytes(bundlePath: string): number {
+  const { code } = transformSync(readFileSync(bundlePath, 'utf8'), { minify: true });
+  return Buffer.byteLength(code);
+}
+
 function formatMegabytes(bytes: number): string {
   return `${(bytes / 1_000_000).toFixed(2)} MB`;
 }
@@ -49,6 +56,8 @@ export function checkBundle(platform: 'ios' | 'android'): string {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    // Xcode and Gradle also hand Hermes the bundle unminified.
+    '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
@@ -56,12 +65,16 @@ export function checkBundle(platform: 'ios' | 'android'): string {
   ]);
   assertNoDevCode(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
 
-  const bundleBytes = statSync(bundlePath).size;
+  const bundleBytes = measureMinifiedBytes(bundlePath);
   if (bundleBytes >= MAX_BUNDLE_BYTES) {
-    throw new Error(`${bundlePath} has ${bundleBytes} bytes; the limit is ${MAX_BUNDLE_BYTES}.`);
+    throw new Error(
+      `${bundlePath} has ${bundleBytes} minified bytes; the limit is ${MAX_BUNDLE_BYTES}.`,
+    );
   }
   const bytecodePath = `${outputDirectory}/index.hbc`;
   runCommand(HERMES_COMPILER, ['-emit-binary', '-O', '-w', `-out=${bytecodePath}`, bundlePath]);
   const bytecodeSize = formatMegabytes(statSync(bytecodePath).size);
-  return `${formatMegabytes(bundleBytes)} of JavaScript, ${bytecodeSize} of Hermes bytecode`;
+  return `${formatMegabytes(
+    bundleBytes,
+  )} of minified JavaScript, ${bytecodeSize} of Hermes bytecode`;
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { selectIsOnline } from '../store/environment/slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { getScanPhotoUri } from '../store/scans/photoThunks';
+import { getBackoffMs } from '../utils/backoff';
 import { useLoadedData } from './useLoadedData';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -29,7 +30,7 @@ export function useScanPhotoUri(scanId: string): ScanPhotoUri {
     if (!hasFailed || !isOnline) {
       return undefined;
     }
-    const delay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount.current, MAX_RETRY_DELAY_MS);
+    const delay = getBackoffMs(retryCount.current, FIRST_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
     const timer = setTimeout(() => {
       retryCount.current += 1;
       setFailedUri(undefined);

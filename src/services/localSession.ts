@@ -6,7 +6,7 @@ import { readUnsentMessages } from './database/chat';
 import { readDocument, writeDocument } from './database/documents';
 import { eraseDatabase } from './database/erase';
 import { migrateDatabase } from './database/migrations';
-import { readOutbox } from './sync/outboxStorage';
+import { countChanges, readOutbox } from './sync/outboxStorage';
 
 /** An account whose data is on this phone. */
 export interface RetainedAccount extends Pick<User, 'id' | 'email'> {
@@ -20,8 +20,9 @@ export async function readRetainedAccount(device: DeviceAdapters): Promise<Retai
     readOutbox(device.keyValueStorage),
     readUnsentMessages(device.database),
   ]);
-  const changeCount = Object.values(outbox).flatMap((changes) => Object.keys(changes)).length;
-  return user && { id: user.id, email: user.email, unsentCount: changeCount + messages.length };
+  return (
+    user && { id: user.id, email: user.email, unsentCount: countChanges(outbox) + messages.length }
+  );
 }
 
 /** Resolves to the member who is signed in on this phone, if any. */

@@ -48,3 +48,7 @@ export async function readOutbox(storage: KeyValueStorage): Promise<Outbox> {
 export function writeOutbox(storage: KeyValueStorage, outbox: Outbox): Promise<void> {
   return storage.setItem(OUTBOX_KEY, JSON.stringify(outbox));
 }
+
+export function countChanges(outbox: Outbox): number {
+  return Object.values(outbox).flatMap((changes) => Object.keys(changes)).length;
+}

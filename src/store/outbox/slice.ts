@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import {
+  countChanges,
   EMPTY_OUTBOX,
   type Outbox,
   type OutboxChanges,
@@ -31,8 +32,7 @@ export const outboxSlice = createSlice({
     },
   },
   selectors: {
-    selectUnsyncedChangeCount: (state) =>
-      Object.values(state).reduce((count, changes) => count + Object.keys(changes).length, 0),
+    selectUnsyncedChangeCount: countChanges,
   },
 });
 

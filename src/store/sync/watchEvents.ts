@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../device/types';
 import { subscribeToEvents } from '../../services/api/events';
+import { getBackoffMs } from '../../utils/backoff';
 import { reportError } from '../../utils/reportError';
 import { addAppListener, startListeners } from '../listeners';
 import { pullProfile } from '../session/profileThunks';
@@ -51,14 +52,15 @@ export function watchEvents(): AppThunk<Unsubscribe> {
       predicate: (_action, state, previous) => shouldListen(state) !== shouldListen(previous),
       async effect(_action, api) {
         api.cancelActiveListeners();
-        let delay = FIRST_RECONNECT_DELAY_MS;
+        let failureCount = 0;
         for (let attempt = 0; shouldListen(api.getState()); attempt += 1) {
           const wasReady = await api.pause(
             api.dispatch(listenUntilClosed(api.signal, attempt > 0)),
           );
-          delay = wasReady ? FIRST_RECONNECT_DELAY_MS : Math.min(delay * 2, MAX_RECONNECT_DELAY_MS);
-          // The jitter keeps phones from returning together after an outage.
-          await api.delay(delay * (0.5 + Math.random() / 2));
+          failureCount = wasReady ? 0 : failureCount + 1;
+          await api.delay(
+            getBackoffMs(failureCount, FIRST_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS),
+          );
           // A request renews an expired access token, which the socket cannot.
           await api.pause(api.dispatch(pullProfile()).catch(reportError));
         }

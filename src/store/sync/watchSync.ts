@@ -2,6 +2,7 @@ import { TaskAbortError, type ListenerEffectAPI } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '../../device/types';
 import { ApiError } from '../../utils/ApiError';
+import { getBackoffMs } from '../../utils/backoff';
 import { reportError } from '../../utils/reportError';
 import { SYNC_THUNKS } from '../features';
 import { addAppListener, startListeners } from '../listeners';
@@ -55,9 +56,7 @@ async function retryWithBackoff(api: ListenerApi, createThunk: () => AppThunk): 
         return;
       }
     }
-    const delay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** attempt, MAX_RETRY_DELAY_MS);
-    // The jitter keeps phones from returning together after an outage.
-    await api.delay(delay * (0.5 + Math.random() / 2));
+    await api.delay(getBackoffMs(attempt, FIRST_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS));
   }
 }
 

@@ -23,7 +23,7 @@ const BLOND = { base: '#B98B4E', highlight: '#E6C388' };
 const TEAL = { base: '#2F7F7A', highlight: '#63B5AC' };
 const AMBER = { base: '#D9822B', highlight: '#FFC94D' };
 const SAGE = { base: '#7F9C82', highlight: '#BDD3BA' };
-const ROSE = { base: '#B8647A', highlight: '#E8A9B8' };
+const SAND = { base: '#C9A36B', highlight: '#F0D9AE' };
 const NAVY = { base: '#27407A', highlight: '#5F7FC4' };
 
 function createPortrait(
@@ -91,7 +91,7 @@ export const STYLE_PORTRAITS: Record<string, StylePortrait> = {
 
   'rounded-hijab': createPortrait('headscarf', PORTRAIT_HAIR.headscarf),
   'peaked-hijab': createPortrait('coils', coverings.PEAKED_HIJAB, { hair: SAGE }),
-  'draped-scarf': createPortrait('bun', coverings.DRAPED_SCARF, { hair: ROSE }),
+  'draped-scarf': createPortrait('bun', coverings.DRAPED_SCARF, { hair: SAND }),
   'high-head-wrap': createPortrait('fade', coverings.HIGH_HEAD_WRAP, {
     hair: AMBER,
     build: 'slender',
@@ -145,7 +145,7 @@ export const STYLE_PORTRAITS: Record<string, StylePortrait> = {
   ),
   'lifted-brows': createBrowPortrait(
     'beard',
-    'M90 146Q104 145 116 148L135 153Q138 157 135 160Q110 154 90 146Z',
+    'M88 153Q102 144 116 147Q127 148 135 151Q138 155 135 158Q110 150 88 153Z',
   ),
   'full-brows': createBrowPortrait(
     'glasses',

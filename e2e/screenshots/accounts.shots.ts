@@ -1,5 +1,5 @@
 import { FAKE_EXPIRED_CODE } from '../../dev/fakeApi/routes/accounts';
-import { createUser } from '../../dev/fakeApi/samples';
+import { createPlan, createUser } from '../../dev/fakeApi/samples';
 import { acceptDisclaimer, fillCredentials, fillProfile, getField } from '../support/accounts';
 import { captureScreenshots } from '../support/capture';
 import { openApp, openAppOnFakeApi, pressButton, setAirplaneMode, test } from '../support/preview';
@@ -49,6 +49,28 @@ test('Expired session', async ({ page }) => {
   await setAirplaneMode(page, false);
   await page.getByText('Your session has ended').waitFor();
   await captureScreenshots(page, 'sign-in-expired');
+});
+
+test('Another account, while a tick is unsent', async ({ page }) => {
+  await openAppOnFakeApi(page, { plans: [createPlan(new Date().toISOString().slice(0, 10))] });
+  await page.getByRole('checkbox').first().waitFor();
+  await setAirplaneMode(page, true);
+  await page.getByRole('checkbox').first().click();
+  await page.evaluate(
+    (user) =>
+      Object.assign(window.aglowPreview.fakeApi!.state, {
+        accessToken: '',
+        refreshToken: null,
+        user,
+      }),
+    createUser({ id: 'another-member' }),
+  );
+  await setAirplaneMode(page, false);
+  await page.getByText('Your session has ended').waitFor();
+  await fillCredentials(page, 'other@example.com');
+  await pressButton(page, 'Sign in');
+  await page.getByText('Switch accounts?').waitFor();
+  await captureScreenshots(page, 'sign-in-account-switch');
 });
 
 test('Password reset', async ({ page }) => {

@@ -131,6 +131,28 @@ test('analysing, then the timeout, then the kept photo', async ({ page }) => {
   await captureScreenshots(page, 'scan-unfinished');
 });
 
+test('a scan that finishes after its screen was closed', async ({ page }) => {
+  const scan = createScan({ createdAt: '2020-01-01T00:00:00Z' });
+  const plan = { ...createPlan(new Date().toISOString().slice(0, 10)), scanId: scan.id };
+  await openAppOnFakeApi(page, {
+    scans: [scan],
+    plans: [plan],
+    scanOutcome: { status: 'analysing' },
+  });
+  await pressButton(page, 'Your next scan is open');
+  await takePhoto(page);
+  await expect(getVisibleText(page, 'Uploaded securely')).toBeVisible();
+  await pressButton(page, 'Close');
+  await getVisibleText(page, 'Your scan is running').scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'today-scan-running');
+
+  await page.evaluate(() => {
+    window.aglowPreview.fakeApi!.state.scans[0]!.status = 'done';
+  });
+  await getVisibleText(page, 'Your new scan is ready').scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'today-scan-ready');
+});
+
 test('a rejected photo', async ({ page }) => {
   await openScanOnFakeApi(page, { scanOutcome: { status: 'rejected', errorReason: 'too_dark' } });
   await takePhoto(page);

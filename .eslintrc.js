@@ -53,7 +53,13 @@ const LAYER_OVERRIDES = Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenL
             message: `${layer}/ must not import ${forbiddenLayers.join(', ')}.`,
           },
           {
-            group: ['../**/device', '../**/device/*', '!../**/device/', '!../**/device/types'],
+            group: [
+              '../**/device',
+              '../**/device/*',
+              '!../**/device/',
+              '!../**/device/types',
+              '!../**/device/cameraTypes',
+            ],
             message: 'Adapters arrive through DeviceAdapters.',
           },
         ],

@@ -2,7 +2,8 @@ import { useImperativeHandle } from 'react';
 import { AppState, TextInput, View, type AppStateStatus } from 'react-native';
 import initSqlJs from 'sql.js';
 
-import type { CameraViewProps, DeviceAdapters, PagerViewProps } from '../../src/device/types';
+import type { CameraViewProps } from '../../src/device/cameraTypes';
+import type { DeviceAdapters, PagerViewProps } from '../../src/device/types';
 import { FakeAppLock } from '../standIns/appLock';
 import { FakeBilling } from '../standIns/billing';
 import { FakeNotifications } from '../standIns/notifications';

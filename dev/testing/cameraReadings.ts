@@ -1,4 +1,4 @@
-import type { CameraFace, CameraReading } from '../../src/device/types';
+import type { CameraFace, CameraReading } from '../../src/device/cameraTypes';
 
 /** A level, still face in even light. */
 export function createCameraFace(overrides: Partial<CameraFace> = {}): CameraFace {

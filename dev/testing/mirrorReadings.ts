@@ -1,4 +1,4 @@
-import type { FaceReading, MirrorReading, PointPair } from '../../src/device/types';
+import type { FaceReading, MirrorReading, PointPair } from '../../src/device/cameraTypes';
 
 /** Two points, `width` apart at the height `y`, on the midline of a 480 x 640 frame. */
 export function createPair(width: number, y: number): PointPair {

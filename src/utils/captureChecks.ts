@@ -1,4 +1,4 @@
-import type { CameraFace, CameraReading } from '../device/types';
+import type { CameraFace, CameraReading } from '../device/cameraTypes';
 import type { Schemas } from '../types/api';
 
 export const MIN_SCENE_BRIGHTNESS = 0.25;

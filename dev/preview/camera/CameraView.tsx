@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../src/components/AppText';
 import { Button } from '../../../src/components/Button';
 import { spacing } from '../../../src/config/theme';
-import type { CameraViewProps } from '../../../src/device/types';
+import type { CameraViewProps } from '../../../src/device/cameraTypes';
 import { createJpegUri } from './canvas';
 import { createFrameReading } from './frameReading';
 import { grabFrame, hasWebcam, openPortrait, openWebcam, type FrameSource } from './frameSource';

@@ -1,6 +1,6 @@
 import type { Detection } from '@mediapipe/face_detection';
 
-import type { CameraFace, CameraReading } from '../../../src/device/types';
+import type { CameraFace, CameraReading } from '../../../src/device/cameraTypes';
 import { countForegroundFaces } from '../../../src/utils/captureChecks';
 import { createCanvas, getContext } from './canvas';
 import { detectFaces } from './faceDetector';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { MirrorViewProps } from '../../../src/device/types';
+import type { MirrorViewProps } from '../../../src/device/cameraTypes';
 import { grabFrame, hasWebcam, openPortrait, openWebcam } from '../camera/frameSource';
 import { createMirrorReading } from './mirrorReading';
 

@@ -1,6 +1,6 @@
 import type { NormalizedLandmarkList } from '@mediapipe/face_mesh';
 
-import type { FaceReading, MirrorReading, PointPair } from '../../../src/device/types';
+import type { FaceReading, MirrorReading, PointPair } from '../../../src/device/cameraTypes';
 import { getDistance, getMidpoint } from '../../../src/utils/mirror/faceMeasurements';
 import { measureSceneBrightness } from '../camera/frameReading';
 import { detectMesh } from './faceMesh';

@@ -3,7 +3,7 @@ import { createRef } from 'react';
 import { useFrameOutput, type Frame } from 'react-native-vision-camera';
 import { useFaceDetector } from 'react-native-vision-camera-face-detector';
 
-import type { CameraHandle } from '../types';
+import type { CameraHandle } from '../cameraTypes';
 import { CameraView } from './CameraView';
 
 const mockDetector = { detectFaces: jest.fn() };

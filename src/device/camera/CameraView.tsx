@@ -2,8 +2,8 @@ import { useImperativeHandle, type ReactElement } from 'react';
 import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
 import type { FaceDetectorOptions } from 'react-native-vision-camera-face-detector';
 
+import type { CameraViewProps } from '../cameraTypes';
 import { getFileUri } from '../directories';
-import type { CameraViewProps } from '../types';
 import { createFrameReading } from './frameReading';
 import { useReadingOutput } from './useReadingOutput';
 

@@ -1,7 +1,7 @@
 import type { Frame, FramePlane } from 'react-native-vision-camera';
 import type { Face } from 'react-native-vision-camera-face-detector';
 
-import type { CameraFace } from '../types';
+import type { CameraFace } from '../cameraTypes';
 
 /** A patch is 5 x 5 samples, and spans an eighth of the face. */
 const SAMPLE_OFFSETS = [-2, -1, 0, 1, 2];

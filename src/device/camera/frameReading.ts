@@ -1,7 +1,7 @@
 import type { Frame, FramePlane } from 'react-native-vision-camera';
 import type { Face } from 'react-native-vision-camera-face-detector';
 
-import type { CameraFace, CameraReading } from '../types';
+import type { CameraFace, CameraReading } from '../cameraTypes';
 import { measureCheekLevels } from './cheekLevels';
 
 const SAMPLES_PER_SIDE = 24;

@@ -3,7 +3,7 @@ import { Camera } from 'react-native-vision-camera';
 import type { FaceDetectorOptions } from 'react-native-vision-camera-face-detector';
 
 import { useReadingOutput } from '../camera/useReadingOutput';
-import type { MirrorViewProps } from '../types';
+import type { MirrorViewProps } from '../cameraTypes';
 import { createMirrorReading } from './mirrorReading';
 
 const READING_INTERVAL_MS = 100;

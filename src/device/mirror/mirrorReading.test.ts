@@ -1,7 +1,7 @@
 import type { Frame } from 'react-native-vision-camera';
 import type { Face } from 'react-native-vision-camera-face-detector';
 
-import type { FacePoint } from '../types';
+import type { FacePoint } from '../cameraTypes';
 import { createMirrorReading } from './mirrorReading';
 
 const LUMA_PLANE = {

@@ -3,7 +3,7 @@ import type { Face } from 'react-native-vision-camera-face-detector';
 
 import { getMidpoint } from '../../utils/mirror/faceMeasurements';
 import { measureSceneBrightness } from '../camera/frameReading';
-import type { FacePoint, FaceReading, MirrorReading, PointPair } from '../types';
+import type { FacePoint, FaceReading, MirrorReading, PointPair } from '../cameraTypes';
 
 // The worklet plugin turns function declarations into constants: define each before its callers.
 

@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { createSignedInEnvironment, launchStore } from '../../../dev/testing/launch';
 import { createFace, createReading, SMILING_FACE } from '../../../dev/testing/mirrorReadings';
 import type { TestPhone } from '../../../dev/testing/TestPhone';
-import type { MirrorReading } from '../../device/types';
+import type { MirrorReading } from '../../device/cameraTypes';
 import { DeviceContext } from '../../hooks/useDevice';
 import type { RootStackParamList } from '../../navigation/routes';
 import { ExercisePlayerScreen } from './ExercisePlayerScreen';

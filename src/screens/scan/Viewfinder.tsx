@@ -11,7 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { StackHeader } from '../../components/StackHeader';
 import { colors, sizes, spacing } from '../../config/theme';
 import { ScanPhoto } from '../../containers/ScanPhoto';
-import type { CameraFace, CameraHandle, CameraReading } from '../../device/types';
+import type { CameraFace, CameraHandle, CameraReading } from '../../device/cameraTypes';
 import { useDevice } from '../../hooks/useDevice';
 import { selectIsInForeground } from '../../store/environment/slice';
 import { useAppSelector } from '../../store/hooks';

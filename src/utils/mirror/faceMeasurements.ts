@@ -1,10 +1,12 @@
-import type { FacePoint, FaceReading, PointPair } from '../../device/types';
+import type { FacePoint, FaceReading, PointPair } from '../../device/cameraTypes';
 
 /** Lengths are multiples of the distance between the eyes, so they ignore the camera's distance. */
 export interface FaceMeasurements {
   mouthWidth: number;
   /** How far the corners of the mouth are above its middle. */
   mouthCurve: number;
+  /** How far the corners of the mouth are below the eyes. */
+  mouthDrop: number;
   lipGap: number;
   noseWidth: number;
   browHeight: number;
@@ -39,6 +41,7 @@ export function measureFace(face: FaceReading): FaceMeasurements {
   return {
     mouthWidth: getDistance(face.mouthCorners) / eyeDistance,
     mouthCurve: getDistanceFromEyes(face.innerLips) - getDistanceFromEyes(face.mouthCorners),
+    mouthDrop: getDistanceFromEyes(face.mouthCorners),
     lipGap: getDistance(face.innerLips) / eyeDistance,
     noseWidth: getDistance(face.nostrils) / eyeDistance,
     browHeight: getDistanceFromEyes(face.brows),
@@ -60,6 +63,7 @@ export function getMedianMeasurements(samples: FaceMeasurements[]): FaceMeasurem
   return {
     mouthWidth: getMedian('mouthWidth'),
     mouthCurve: getMedian('mouthCurve'),
+    mouthDrop: getMedian('mouthDrop'),
     lipGap: getMedian('lipGap'),
     noseWidth: getMedian('noseWidth'),
     browHeight: getMedian('browHeight'),

@@ -1,5 +1,5 @@
 import { createFace, createPair, SMILING_FACE } from '../../../dev/testing/mirrorReadings';
-import type { FaceReading } from '../../device/types';
+import type { FaceReading } from '../../device/cameraTypes';
 import { EXERCISE_WORKOUTS } from '../workouts';
 import { measureFace } from './faceMeasurements';
 import { hasPose, isPoseShown, MOVEMENT_POSES, type Pose } from './poses';
@@ -14,6 +14,7 @@ test.each<[Pose, Partial<FaceReading>]>([
   ['smile', SMILING_FACE],
   ['smile', { mouthCorners: createPair(80, 382) }],
   ['smile', { mouthCorners: createPair(83, 390), nostrils: createPair(52, 350) }],
+  ['smile', { mouthCorners: createPair(82, 385), innerLips: createPair(0, 385) }],
   ['smile', { smileProbability: 0.9 }],
   ['pucker', { mouthCorners: createPair(64, 390) }],
   [

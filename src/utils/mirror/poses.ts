@@ -68,9 +68,11 @@ export function isPoseShown(
 
   switch (pose) {
     case 'smile': {
-      // Some smiles widen the mouth, some lift its corners, and the rising cheeks widen the nose.
+      // The rising cheeks widen the nose too.
       const widthGain = getRatio('mouthWidth') - 1 + (getRatio('noseWidth') - 1);
-      const smileGain = widthGain + (isLevel ? getGain('mouthCurve') : 0);
+      // Closed lips can rise with their corners, and then gain no curve.
+      const liftGain = getGain('mouthCurve') - getGain('mouthDrop');
+      const smileGain = widthGain + (isLevel ? liftGain : 0);
       return (
         smileGain >= MIN_SMILE_GAIN || getGain('smileProbability') >= MIN_SMILE_PROBABILITY_GAIN
       );

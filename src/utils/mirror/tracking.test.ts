@@ -1,5 +1,5 @@
 import { createFace, createReading, SMILING_FACE } from '../../../dev/testing/mirrorReadings';
-import type { MirrorReading } from '../../device/types';
+import type { MirrorReading } from '../../device/cameraTypes';
 import {
   endHold,
   getHeldMs,

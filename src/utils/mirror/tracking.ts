@@ -1,4 +1,4 @@
-import type { FaceReading, MirrorReading } from '../../device/types';
+import type { FaceReading, MirrorReading } from '../../device/cameraTypes';
 import { MIN_SCENE_BRIGHTNESS } from '../captureChecks';
 import { getMedianMeasurements, measureFace, type FaceMeasurements } from './faceMeasurements';
 import { isFacingCamera, isPoseShown, type Pose } from './poses';

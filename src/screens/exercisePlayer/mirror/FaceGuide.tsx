@@ -4,7 +4,7 @@ import Svg, { G } from 'react-native-svg';
 
 import { MovementGuide } from '../../../components/illustrations/MovementGuide';
 import { MOVEMENTS } from '../../../components/illustrations/movements';
-import type { FaceReading, MirrorReading } from '../../../device/types';
+import type { FaceReading, MirrorReading } from '../../../device/cameraTypes';
 import type { Movement } from '../../../utils/exercises';
 import { getEyeAxis, getMidpoint } from '../../../utils/mirror/faceMeasurements';
 

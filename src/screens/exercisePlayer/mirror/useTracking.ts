@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { MirrorReading } from '../../../device/types';
+import type { MirrorReading } from '../../../device/cameraTypes';
 import {
   endHold,
   INITIAL_TRACKING,

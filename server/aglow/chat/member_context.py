@@ -6,8 +6,7 @@ from typing import Any
 from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter
-from sqlalchemy import JSON, Row, bindparam, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
@@ -25,7 +24,7 @@ from aglow.core.clock import get_now
 from aglow.core.profile_types import FocusArea, SkinType
 from aglow.plans.adjusting import refresh_plan
 from aglow.plans.loading import load_profile
-from aglow.plans.models import Plan, Task
+from aglow.plans.models import Plan, Task, select_task_rows
 from aglow.plans.schedule import WEEK_DAYS, get_member_today, get_unclamped_day
 from aglow.scans.models import Scan
 from aglow.scans.schemas import ScanStatus
@@ -64,11 +63,9 @@ SELECT_DONE_SCANS = select(
 SELECT_LATEST_SCANS = SELECT_DONE_SCANS.order_by(Scan.created_at.desc()).limit(2)
 SELECT_FIRST_SCAN = SELECT_DONE_SCANS.order_by(Scan.created_at).limit(1)
 
-TASK_FIELDS = func.json_build_array(Task.day, Task.title, Task.slot, Task.done, Task.exercise_id)
-# One JSON value is read faster than 300 rows.
-SELECT_TASKS = select(
-    func.json_agg(aggregate_order_by(TASK_FIELDS, Task.day, Task.position), type_=JSON)
-).where(Task.plan_id == Plan.id, Task.is_visible)
+SELECT_TASKS = select_task_rows(Task.day, Task.title, Task.slot, Task.done, Task.exercise_id).where(
+    Task.plan_id == Plan.id, Task.is_visible
+)
 SELECT_PLAN = select(Plan.start_date, Plan.weeks, SELECT_TASKS.label("tasks")).where(
     Plan.user_id == bindparam("user_id"), Plan.closed_at.is_(None)
 )

@@ -1,15 +1,18 @@
 """Storing and reading a member's changes. Callers that write hold the user's row lock."""
 
-from datetime import UTC, date, datetime, timedelta
+from collections.abc import Iterable
+from datetime import UTC, date, timedelta
+from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import or_, select
+from sqlalchemy import Row, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
-from aglow.core.clock import get_now
+from aglow.core.clock import EARLIEST_CHANGE, get_now
 from aglow.core.pagination import MICROSECOND
+from aglow.core.recordsets import create_recordset, encode_records
 from aglow.plans.change_schemas import Change, ChangeBase
 from aglow.plans.models import PlanChange
 
@@ -19,8 +22,14 @@ COLUMN_FIELDS = {*ChangeBase.model_fields, "type"}
 DAILY_TYPES = ("record_check_in", "take_light_day")
 # Far above what a member makes in years. It bounds the time that an adjustment can take.
 MAX_LOADED_CHANGE_COUNT = 1000
-# An earlier time comes from a phone whose clock was reset.
-EARLIEST_CHANGE = datetime(2020, 1, 1, tzinfo=UTC)
+
+CHANGES = PlanChange.metadata.tables["plan_changes"]
+INSERT_CHANGES = (
+    insert(CHANGES)
+    .from_select(CHANGES.c.keys(), select(create_recordset("changes", CHANGES.c)))
+    .on_conflict_do_nothing()
+    .returning(CHANGES)
+)
 
 
 async def store_changes(
@@ -40,26 +49,26 @@ async def store_changes(
             "type": change.type,
             "date": min(max(change.date, EARLIEST_CHANGE.date()), last_date),
             # The offset keeps the order of changes that have one time, or all clamp to `now`.
-            "changed_at": min(max(change.changed_at, EARLIEST_CHANGE), now) + index * MICROSECOND,
+            "changed_at": min(max(change.changed_at, EARLIEST_CHANGE), now).astimezone(UTC)
+            + index * MICROSECOND,
             "details": change.model_dump(mode="json", exclude=COLUMN_FIELDS),
         }
         for index, change in enumerate(changes)
     ]
-    statement = insert(PlanChange).on_conflict_do_nothing().returning(PlanChange)
-    return parse_changes(list(await session.scalars(statement, rows)))
+    return parse_changes(await session.execute(INSERT_CHANGES, {"changes": encode_records(rows)}))
 
 
 async def load_changes(session: AsyncSession, user: User, first_date: date) -> list[Change]:
     """Return the lasting changes, and the daily ones from `first_date` on, oldest first."""
-    query = select(PlanChange).where(
+    query = select(CHANGES).where(
         PlanChange.user_id == user.id,
         or_(PlanChange.type.not_in(DAILY_TYPES), PlanChange.date >= first_date),
     )
     latest = query.order_by(PlanChange.changed_at.desc()).limit(MAX_LOADED_CHANGE_COUNT)
-    return parse_changes(list(await session.scalars(latest)))
+    return parse_changes(await session.execute(latest))
 
 
-def parse_changes(rows: list[PlanChange]) -> list[Change]:
+def parse_changes(rows: Iterable[Row[*tuple[Any, ...]]]) -> list[Change]:
     return CHANGES_ADAPTER.validate_python(
         {**row.details, **{name: getattr(row, name) for name in COLUMN_FIELDS}}
         for row in sorted(rows, key=lambda row: row.changed_at)

@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from hashlib import sha256
 from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
@@ -14,7 +14,7 @@ from aglow.ingredients.product_types import ProductType
 from aglow.plans.change_log import load_changes
 from aglow.plans.content_schemas import TaskKind, TaskSlot
 from aglow.plans.inputs import PlanInputs, PlannedTask
-from aglow.plans.models import Plan, Task
+from aglow.plans.models import Plan, Task, select_task_rows
 from aglow.plans.preferences import Preferences, create_preferences
 from aglow.plans.profile import Baseline, PlanProfile
 from aglow.plans.schedule import get_unclamped_day
@@ -25,7 +25,19 @@ NIGHT_SHIFT_DAY_STARTS = ("10:00", "23:00")
 # Check-ins from the week before a plan still count: stinging can last into it.
 EARLIER_CHECK_IN_SPAN = timedelta(days=7)
 
-TaskRow = Row[*tuple[Any, ...]]
+TaskRow = list[Any]
+SELECT_TASK_ROWS = select_task_rows(
+    Task.day,
+    Task.slot,
+    Task.step_id,
+    Task.kind,
+    Task.title,
+    Task.habit_id,
+    Task.exercise_id,
+    Task.done,
+    Task.is_removed,
+    Task.position,
+).where(Task.plan_id == bindparam("plan_id"))
 
 
 async def load_profile(session: AsyncSession, user: User) -> PlanProfile:
@@ -61,21 +73,7 @@ async def load_preferences(session: AsyncSession, user: User, start_date: date) 
 
 async def load_task_rows(session: AsyncSession, plan: Plan) -> Sequence[TaskRow]:
     """Return the plan's tasks in order, the removed ones included."""
-    query = select(
-        Task.day,
-        Task.slot,
-        Task.step_id,
-        Task.kind,
-        Task.title,
-        Task.habit_id,
-        Task.exercise_id,
-        Task.done,
-        Task.is_removed,
-        Task.position,
-        Task.id,
-    )
-    rows = await session.execute(query.filter_by(plan_id=plan.id).order_by(Task.day, Task.position))
-    return rows.all()
+    return await session.scalar(SELECT_TASK_ROWS, {"plan_id": plan.id}) or ()
 
 
 def create_history(rows: Sequence[TaskRow], last_day: int) -> tuple[PlannedTask, ...]:

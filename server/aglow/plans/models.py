@@ -2,8 +2,21 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, false, not_, or_, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import (
+    JSON,
+    ForeignKey,
+    Index,
+    Select,
+    SQLColumnExpression,
+    UniqueConstraint,
+    false,
+    func,
+    not_,
+    or_,
+    select,
+    text,
+)
+from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from aglow.core.database import Base
@@ -74,6 +87,12 @@ class Task(Base):
     is_removed: Mapped[bool] = mapped_column(default=False)
 
     is_visible: Mapped[bool] = column_property(or_(done, not_(is_removed)), deferred=True)
+
+
+def select_task_rows(*columns: SQLColumnExpression[Any]) -> Select[Any]:
+    """Select the tasks in order, as one JSON array of arrays. It is read faster than 300 rows."""
+    rows = aggregate_order_by(func.json_build_array(*columns), Task.day, Task.position)
+    return select(func.json_agg(rows, type_=JSON))
 
 
 class PlanChange(Base):

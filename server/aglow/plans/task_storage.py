@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from uuid import UUID, uuid5
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -45,9 +45,9 @@ def group_routines(tasks: Iterable[PlannedTask]) -> Routines:
     return dict(routines)
 
 
-def create_task_id(plan_id: UUID, task: PlannedTask) -> UUID:
+def create_task_id(plan_id: UUID, day: int, slot: str, step_id: str) -> UUID:
     """The app derives the same id, so it can tick a step that it added offline."""
-    return uuid5(plan_id, f"{task.day}/{task.slot}/{task.step_id}")
+    return uuid5(plan_id, f"{day}/{slot}/{step_id}")
 
 
 async def store_routines(
@@ -55,11 +55,11 @@ async def store_routines(
 ) -> bool:
     """Make the stored `rows` of each of `routines` match it. Return whether any changed."""
     unmatched = {
-        (day, slot, step_id): (*content, position, is_removed, task_id)
-        for day, slot, step_id, *content, _, is_removed, position, task_id in rows
+        (day, slot, step_id): (*content, position, is_removed)
+        for day, slot, step_id, *content, _, is_removed, position in rows
         if (day, slot) in routines
     }
-    changed_rows = []
+    changed_contents: dict[tuple[int, str, str], tuple[object, ...]] = {}
     for (day, slot), tasks in routines.items():
         for position, task in enumerate(tasks, FIRST_POSITIONS[slot]):
             key = (day, slot.value, task.step_id)
@@ -71,14 +71,16 @@ async def store_routines(
                 position,
                 False,
             )
-            stored = unmatched.pop(key, None)
-            if stored is None or stored[:-1] != content:
-                changed_rows.append((create_task_id(plan_id, task), plan_id, *key, *content))
-    removed_ids = [task_id for *_, is_removed, task_id in unmatched.values() if not is_removed]
+            if unmatched.pop(key, None) != content:
+                changed_contents[key] = content
+    for key, (*content_fields, is_removed) in unmatched.items():
+        if not is_removed:
+            changed_contents[key] = (*content_fields, True)
 
-    if changed_rows:
-        records = [dict(zip(COLUMNS, row, strict=True)) for row in changed_rows]
+    records = [
+        dict(zip(COLUMNS, (create_task_id(plan_id, *key), plan_id, *key, *content), strict=True))
+        for key, content in changed_contents.items()
+    ]
+    if records:
         await session.execute(UPSERT_TASKS, {"tasks": encode_records(records)})
-    if removed_ids:
-        await session.execute(update(Task).where(Task.id.in_(removed_ids)).values(is_removed=True))
-    return bool(changed_rows or removed_ids)
+    return bool(records)

@@ -1,6 +1,8 @@
 """Fixtures on real PostgreSQL and Redis. Each run has its own database and key prefix."""
 
 from dataclasses import replace
+from functools import lru_cache
+from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
@@ -57,10 +59,17 @@ def get_analyser():
     return create_analyser_loader(DevSettings().models_directory)
 
 
+@pytest.fixture(scope="session")
+def caching_analyser(get_analyser):
+    """Hundreds of route tests upload the same portrait."""
+    analyse = lru_cache(lambda jpeg, profile: get_analyser().analyse(jpeg, profile))
+    return SimpleNamespace(analyse=analyse)
+
+
 @pytest.fixture
-def dependencies(settings, get_analyser):
+def dependencies(settings, caching_analyser):
     """Override this fixture to replace a collaborator."""
-    return replace(create_dev_dependencies(settings), get_analyser=get_analyser)
+    return replace(create_dev_dependencies(settings), get_analyser=lambda: caching_analyser)
 
 
 @pytest.fixture

@@ -5,19 +5,15 @@ from unittest.mock import Mock
 import pytest
 import time_machine
 
-from aglow.analysis.loading import create_analyser_loader
 from aglow.core.clock import get_now
-from aglow.core.settings import DEFAULT_MODELS_DIRECTORY
 from aglow.scans.photo_deletion import delete_due_photos
 from tests.support.scans import DISTANT_FUTURE
 
-get_real_analyser = create_analyser_loader(DEFAULT_MODELS_DIRECTORY)
-
 
 @pytest.fixture
-def analyser():
+def analyser(caching_analyser):
     """The real analyser; set `analyser.analyse.side_effect` to inject a fault."""
-    return Mock(wraps=get_real_analyser())
+    return Mock(wraps=caching_analyser)
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 """Storing and reading a member's changes. Callers that write hold the user's row lock."""
 
 from collections.abc import Iterable
-from datetime import UTC, date, timedelta
+from datetime import date, timedelta
 from typing import Any
 
 from pydantic import TypeAdapter
@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aglow.accounts.models import User
-from aglow.core.clock import EARLIEST_CHANGE, get_now
+from aglow.core.clock import EARLIEST_CHANGE, clamp_change_time
 from aglow.core.pagination import MICROSECOND
 from aglow.core.recordsets import create_recordset, encode_records
 from aglow.plans.change_schemas import Change, ChangeBase
@@ -39,7 +39,6 @@ async def store_changes(
     if not changes:
         return []
     changes = sorted(changes, key=lambda change: change.changed_at)
-    now = get_now()
     # A phone that has flown east can be a day ahead of the stored time zone.
     last_date = today + timedelta(days=1)
     rows = [
@@ -48,9 +47,8 @@ async def store_changes(
             "id": change.id,
             "type": change.type,
             "date": min(max(change.date, EARLIEST_CHANGE.date()), last_date),
-            # The offset keeps the order of changes that have one time, or all clamp to `now`.
-            "changed_at": min(max(change.changed_at, EARLIEST_CHANGE), now).astimezone(UTC)
-            + index * MICROSECOND,
+            # The offset keeps the order of changes that have one time, or all clamp to now.
+            "changed_at": clamp_change_time(change.changed_at) + index * MICROSECOND,
             "details": change.model_dump(mode="json", exclude=COLUMN_FIELDS),
         }
         for index, change in enumerate(changes)

@@ -27,7 +27,17 @@ function createFakeApiFromUrl(): FakeApi | null {
   return fakeApi;
 }
 
+/** Whether the URL has `?awaitSession`. It is removed, so that a reload launches as usual. */
+function consumeAwaitSessionParameter(): boolean {
+  const url = new URL(window.location.href);
+  const isPresent = url.searchParams.has('awaitSession');
+  url.searchParams.delete('awaitSession');
+  window.history.replaceState(null, '', url);
+  return isPresent;
+}
+
 async function startPreview(): Promise<void> {
+  const awaitsSession = consumeAwaitSessionParameter();
   const device = await createPreviewDevice();
   // Otherwise an early `openSession` would migrate at the same time as the starting app.
   await migrateDatabase(device.database);
@@ -45,6 +55,7 @@ async function startPreview(): Promise<void> {
     root.render(<App key={launchCount} device={device} connection={connection} />);
   }
 
+  /** Requires that no signed-in app is running: its late responses would overwrite `session`. */
   async function openSession(session: Session): Promise<void> {
     root.render(null);
     const services = createServices(device, connection);
@@ -57,7 +68,9 @@ async function startPreview(): Promise<void> {
     await offerTestLogins(device, connection.baseUrl, openSession);
   }
   window.aglowPreview = { device, fakeApi, createMirrorReading, drawPortrait, openSession };
-  launchApp();
+  if (!awaitsSession) {
+    launchApp();
+  }
 }
 
 void startPreview();

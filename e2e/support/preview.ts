@@ -31,10 +31,18 @@ export const test = baseTest.extend({
 
 export { expect };
 
-/** Opens the app, signed in when `member` is given. */
-export async function openApp(page: Page, member?: Member, query = '') {
-  await page.goto(`/index.html${query}`);
+async function loadPreview(page: Page, query: string, awaitsSession: boolean) {
+  const parameters = new URLSearchParams(query);
+  if (awaitsSession) {
+    parameters.set('awaitSession', '');
+  }
+  await page.goto(`/index.html?${parameters}`);
   await page.waitForFunction(() => window.aglowPreview !== undefined);
+}
+
+/** Opens the app as `member`, or else with the session that the page has stored, if any. */
+export async function openApp(page: Page, member?: Member, query = '') {
+  await loadPreview(page, query, member !== undefined);
   if (member) {
     await page.evaluate((session) => window.aglowPreview.openSession(session), member.session);
   }
@@ -51,7 +59,7 @@ export async function openAppAndAwaitSocket(page: Page, member: Member) {
 
 /** Opens the app signed in on the fake API, which then holds `state`. */
 export async function openAppOnFakeApi(page: Page, state: Partial<FakeState>, query = '') {
-  await openApp(page, undefined, `?api=fake${query}`);
+  await loadPreview(page, `?api=fake${query}`, true);
   await page.evaluate((overrides) => {
     const { fakeApi, openSession } = window.aglowPreview;
     const { accessToken, refreshToken, user } = Object.assign(fakeApi!.state, overrides);

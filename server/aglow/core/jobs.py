@@ -75,6 +75,9 @@ def create_celery_app(settings: Settings) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         broker_transport_options={
+            # An acknowledgement sent to Redis can time out, and its prefetch slot is then never
+            # freed. Lost messages are republished from PostgreSQL instead.
+            "ack_emulation": False,
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "max_retries": 0,
             "socket_keepalive": True,

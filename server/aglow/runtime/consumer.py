@@ -127,7 +127,6 @@ def run_consumer(
         task_queues=[create_broker_queue(queue_name), create_broker_queue(heartbeat_queue_name)],
         # A busy process then takes no scan that another instance could start.
         task_acks_late=queue_name == QueueName.SCANS,
-        task_reject_on_worker_lost=True,
         worker_cancel_long_running_tasks_on_connection_loss=False,
         worker_consumer=ReconnectingConsumer,
         worker_enable_remote_control=False,

@@ -1,12 +1,22 @@
 """A service keeps its connections open and answers nothing."""
 
+import time
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack
 
+from aglow.core.redis_clients import REDIS_TIMEOUT_SECONDS
 from aglow.core.storage import STORAGE_THREAD_COUNT
 from dev.processes import wait_until
 from tests.support.accounts import request_code
 from tests.support.scans import create_blank_image, upload_photo
-from tests.support.system import finish_scan, start_scan, wait_for_final_status, wait_until_erased
+from tests.support.system import (
+    finish_scan,
+    hold_scan_in_analysis,
+    list_log_events,
+    start_scan,
+    wait_for_final_status,
+    wait_until_erased,
+)
 
 UPLOAD_COUNT = 45
 
@@ -42,3 +52,19 @@ def test_upload_is_accepted_while_redis_hangs(stack, client, member, report_reco
 
     with report_recovery_time():
         assert wait_for_final_status(client, member, scan_id) == "done"
+
+
+def test_scan_process_continues_after_a_job_ends_while_redis_hangs(
+    stack, worker, client, premium_member
+):
+    restarts = list_log_events(worker, event="consumer_restarted", queue="scans")
+    with ExitStack() as redis_pause:
+        with hold_scan_in_analysis(stack, worker, client, premium_member) as scan_id:
+            redis_pause.enter_context(stack.redis.pause())
+        wait_for_final_status(client, premium_member, scan_id)
+        # Every Redis command that follows the job times out.
+        time.sleep(2 * REDIS_TIMEOUT_SECONDS)
+
+    finish_scan(client, premium_member)
+
+    assert list_log_events(worker, event="consumer_restarted", queue="scans") == restarts

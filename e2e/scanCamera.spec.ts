@@ -30,17 +30,20 @@ test('a selfie gives a face shape, four scores and improvements (check 3)', asyn
 });
 
 test('the WebSocket connects with no token in its URL', async ({ page }) => {
+  const socketUrls = new Set<string>();
+  const messages: unknown[] = [];
+  page.on('websocket', (socket) => {
+    socketUrls.add(socket.url());
+    socket.on('framereceived', ({ payload }) => messages.push(JSON.parse(String(payload))));
+  });
   await openFirstScan(page);
-  const firstFrame = page
-    .waitForEvent(
-      'websocket',
-      (socket) => socket.url() === `${API_URL.replace('http', 'ws')}/events`,
-    )
-    .then((socket) => socket.waitForEvent('framereceived'));
 
   await takePhoto(page);
 
-  expect(JSON.parse(String((await firstFrame).payload))).toEqual({ type: 'ready' });
+  await expect(getResultHeading(page)).toBeVisible();
+  await expect.poll(() => messages).toContainEqual({ type: 'ready' });
+  const apiUrls = [...socketUrls].filter((url) => new URL(url).host === new URL(API_URL).host);
+  expect(apiUrls).toEqual([`${API_URL.replace('http', 'ws')}/events`]);
 });
 
 test('the result arrives by polling when the WebSocket is down', async ({ page }) => {
@@ -70,6 +73,8 @@ test('retry after a lost response finds the scan on the server', async ({ page }
   const member = await Member.create();
   const scanUrl = new RegExp(`${API_URL}/scans/[0-9a-f-]{36}$`);
   await page.route(scanUrl, (route) => route.abort());
+  // An event would start a sync, which finds the scan without the retry.
+  await page.routeWebSocket(/\/events$/, (socket) => socket.close());
   await openFirstScan(page, member);
   await takePhoto(page);
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();

@@ -1,7 +1,7 @@
 """Fixtures on real PostgreSQL and Redis. Each run has its own database and key prefix."""
 
 from dataclasses import replace
-from functools import lru_cache
+from functools import cache, lru_cache
 from types import SimpleNamespace
 from uuid import uuid4
 
@@ -13,8 +13,9 @@ from aglow.accounts import passwords
 from aglow.accounts.authentication import create_access_token
 from aglow.accounts.models import User
 from aglow.analysis.loading import create_analyser_loader
-from aglow.app import create_app
+from aglow.app import create_app, warm_up_app
 from aglow.core.clock import get_now
+from aglow.core.database import create_sync_engine
 from aglow.models import metadata
 from aglow.runtime.job_context import create_job_context
 from dev.database import drop_database, prepare_database, replace_database_name
@@ -77,15 +78,21 @@ def job_queue():
     return RecordingJobQueue()
 
 
+@pytest.fixture(scope="session")
+def get_engine():
+    """One engine for each URL, so that tests reuse its connections and compiled statements."""
+    return cache(create_sync_engine)
+
+
 @pytest.fixture
-def job_context(dependencies, job_queue):
+def job_context(dependencies, job_queue, get_engine):
     """The worker's context. Its teardown empties the database and the test's Redis keys."""
     context = replace(create_job_context(dependencies), job_queue=job_queue)
+    context.create_session.configure(bind=get_engine(dependencies.settings.database_url))
     yield context
     with context.create_session.begin() as session:
         for table in reversed(metadata.sorted_tables):
             session.execute(text(f"DELETE FROM {table.name}"))
-    context.create_session.kw["bind"].dispose()
     for key in context.redis.scan_iter(f"{dependencies.settings.redis_key_prefix}:*"):
         context.redis.delete(key)
     context.redis.close()
@@ -100,7 +107,7 @@ def session(job_context):
 @pytest.fixture(scope="session")
 def app():
     """Shared, because building its routes takes longer than most tests."""
-    return create_app(create_dev_dependencies())
+    return warm_up_app(create_app(create_dev_dependencies()))
 
 
 @pytest.fixture

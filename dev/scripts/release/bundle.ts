@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { relative } from 'node:path';
 
 import { transformSync } from 'esbuild';
@@ -72,9 +72,7 @@ export function checkBundle(platform: 'ios' | 'android'): string {
     );
   }
   const bytecodePath = `${outputDirectory}/index.hbc`;
-  runCommand(HERMES_COMPILER, ['-emit-binary', '-O', '-w', `-out=${bytecodePath}`, bundlePath]);
-  const bytecodeSize = formatMegabytes(statSync(bytecodePath).size);
-  return `${formatMegabytes(
-    bundleBytes,
-  )} of minified JavaScript, ${bytecodeSize} of Hermes bytecode`;
+  // The optimiser takes most of the time, and the compiler rejects the same syntax without it.
+  runCommand(HERMES_COMPILER, ['-emit-binary', '-O0', '-w', `-out=${bytecodePath}`, bundlePath]);
+  return `${formatMegabytes(bundleBytes)} of minified JavaScript, which Hermes compiles`;
 }

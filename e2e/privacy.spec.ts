@@ -116,6 +116,7 @@ test('deletion on the web page wipes an open phone, which says so', async ({ pag
   await webPage.goto(`${API_URL}/delete-account`);
   await webPage.getByRole('textbox').fill(email);
   await pressButton(webPage, 'Email me a code');
+  await expect(webPage.getByLabel('Code')).toBeVisible();
   const code = await readMailedCode(email, 'delete');
   await webPage.reload();
   await webPage.getByLabel('Code').fill(code);

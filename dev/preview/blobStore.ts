@@ -17,13 +17,21 @@ export async function openBlobStore<Value>(name: string): Promise<BlobStore<Valu
   const request = indexedDB.open(`aglow.${name}`);
   request.onupgradeneeded = () => request.result.createObjectStore(name);
   const database = await getResult(request);
-  const getStore = () => database.transaction(name, 'readwrite').objectStore(name);
+
+  /** Resolves at the commit. A request succeeds earlier, when a reload could still abort it. */
+  function commitWrite(write: (store: IDBObjectStore) => void): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const transaction = database.transaction(name, 'readwrite');
+      transaction.oncomplete = () => resolve();
+      transaction.onabort = () => reject(transaction.error);
+      write(transaction.objectStore(name));
+    });
+  }
+
   return {
-    get: (key) => getResult(getStore().get(key)),
-    put: async (key, value) => {
-      await getResult(getStore().put(value, key));
-    },
-    delete: (key) => getResult(getStore().delete(key)),
-    clear: () => getResult(getStore().clear()),
+    get: (key) => getResult(database.transaction(name).objectStore(name).get(key)),
+    put: (key, value) => commitWrite((store) => store.put(value, key)),
+    delete: (key) => commitWrite((store) => store.delete(key)),
+    clear: () => commitWrite((store) => store.clear()),
   };
 }

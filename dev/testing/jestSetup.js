@@ -35,5 +35,8 @@ jest.mock('react-native-svg', () => {
 });
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
 
+// The preset's `performance.now` is a mock, which records each of React's millions of calls.
+performance.now = Date.now;
+
 // React captures a stack for every element that it creates, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 8;

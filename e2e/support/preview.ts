@@ -4,9 +4,9 @@ import type { FakeState } from '../../dev/fakeApi/state';
 import { API_URL } from './environment';
 import type { Member } from './Member';
 
-// Chromium reports failed requests itself, and MediaPipe logs its WebGL set-up as warnings.
+// Chromium reports failed requests itself, and MediaPipe logs its set-up as warnings and errors.
 const FOREIGN_MESSAGE =
-  /Failed to load resource|WebSocket connection to|gl_context|GL Driver|WebGL/;
+  /Failed to load resource|WebSocket connection to|gl_context|GL Driver|WebGL|XNNPACK/;
 
 /** React's development build records a task and a measure for each element when these exist. */
 function disableReactProfiling() {

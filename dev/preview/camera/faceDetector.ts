@@ -1,6 +1,7 @@
 import type { Detection, FaceDetection } from '@mediapipe/face_detection';
 
 import { createMutex } from '../../../src/utils/mutex';
+import { CPU_INFERENCE, loadScript } from '../mediaPipe';
 
 const ASSET_DIRECTORY = '/static/face_detection';
 
@@ -8,14 +9,10 @@ let detectorPromise: Promise<FaceDetection> | undefined;
 // The detector has one result listener, so it takes one image at a time.
 const runExclusively = createMutex();
 
-/** MediaPipe is a global script that loads its own WebAssembly, so it stays out of the bundle. */
 async function loadDetector(): Promise<FaceDetection> {
-  await new Promise((onload, onerror) => {
-    const src = `${ASSET_DIRECTORY}/face_detection.js`;
-    document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror }));
-  });
+  await loadScript(`${ASSET_DIRECTORY}/face_detection.js`);
   const detector = new window.FaceDetection({ locateFile: (name) => `${ASSET_DIRECTORY}/${name}` });
-  detector.setOptions({ model: 'short', minDetectionConfidence: 0.5 });
+  detector.setOptions({ ...CPU_INFERENCE, model: 'short', minDetectionConfidence: 0.5 });
   return detector;
 }
 

@@ -1,6 +1,7 @@
 import type { FaceMesh, NormalizedLandmarkList } from '@mediapipe/face_mesh';
 
 import { createMutex } from '../../../src/utils/mutex';
+import { CPU_INFERENCE, loadScript } from '../mediaPipe';
 
 const ASSET_DIRECTORY = '/static/face_mesh';
 
@@ -9,13 +10,10 @@ let meshPromise: Promise<FaceMesh> | undefined;
 const runExclusively = createMutex();
 
 async function loadMesh(): Promise<FaceMesh> {
-  await new Promise((onload, onerror) => {
-    const src = `${ASSET_DIRECTORY}/face_mesh.js`;
-    document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror }));
-  });
+  await loadScript(`${ASSET_DIRECTORY}/face_mesh.js`);
   const mesh = new window.FaceMesh({ locateFile: (name) => `${ASSET_DIRECTORY}/${name}` });
   // Without the refinement, the eyelids and lips barely follow an expression.
-  mesh.setOptions({ maxNumFaces: 1, refineLandmarks: true });
+  mesh.setOptions({ ...CPU_INFERENCE, maxNumFaces: 1, refineLandmarks: true });
   return mesh;
 }
 

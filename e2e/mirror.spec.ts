@@ -12,7 +12,7 @@ import { skipRemainingSteps } from './support/yoga';
 test.use({ launchOptions: createWebcamOptions('testPattern') });
 
 test('the mirror confirms a held smile, and the exercise finishes', async ({ context, page }) => {
-  test.slow(true, 'Without a GPU, the face mesh runs in software');
+  test.slow(true, 'The face mesh reads every frame');
   await context.grantPermissions(['camera']);
   await openAppOnFakeApi(page, {});
   await connectFakeCamera(page);

@@ -15,7 +15,7 @@ export async function connectFakeCamera(page: Page) {
     Object.assign(window, { fakeCamera: canvas });
   }, FRAME_INTERVAL_MS);
   await showOnCamera(page, {});
-  // Without a GPU, the first reading blocks the page for long enough to end a step.
+  // Loading the mesh can take longer than the player waits for the resting face.
   await page.evaluate(() => window.aglowPreview.createMirrorReading(window.fakeCamera));
 }
 

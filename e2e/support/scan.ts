@@ -7,7 +7,7 @@ import { CHROMIUM_ARGUMENTS, DATA_DIRECTORY, findChromium } from './environment'
 import { Member, PORTRAIT_PATH } from './Member';
 import { expect, openApp, pressButton } from './preview';
 
-// Without a GPU, the face detector compiles its shaders in software.
+// The face detector first loads and compiles its WebAssembly.
 const DETECTOR_START_TIMEOUT_MS = 60_000;
 
 /** Gives Chromium a webcam that shows the drawn portrait, or its own faceless test pattern. */
